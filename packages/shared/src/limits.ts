@@ -1,0 +1,23 @@
+/** Every limit is set well above what a real club brings. */
+export const LIMITS = {
+  nameLength: 60,
+  locationLength: 120,
+  notesLength: 2000,
+  emailLength: 254,
+  passwordMinLength: 8,
+  passwordMaxLength: 200,
+  statValue: 9999,
+  score: 99,
+  periodMinutes: 90,
+  periods: 8,
+  overtimes: 10,
+  teamsPerUser: 100,
+  staffPerTeam: 100,
+  openInvitesPerTeam: 100,
+  seasonsPerTeam: 50,
+  playersPerSeason: 500,
+  lineConfigsPerSeason: 500,
+  gamesPerSeason: 500,
+  sessionsPerGame: 50,
+  shiftsPerSession: 5000,
+} as const;

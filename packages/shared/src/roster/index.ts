@@ -1,0 +1,3 @@
+export * from './importPlan';
+export * from './jerseys';
+export * from './seasons';

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { optionalLine, requiredLine } from './fields';
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  createdAt: z.string(),
+  pushToken: z.string().nullable(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const purchaseSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  productId: z.string(),
+  purchasedAt: z.string(),
+});
+export type Purchase = z.infer<typeof purchaseSchema>;
+
+export const accountSchema = userSchema.extend({
+  hasPassword: z.boolean(),
+  purchases: z.array(purchaseSchema),
+});
+export type Account = z.infer<typeof accountSchema>;
+
+export const signInSchema = z.object({
+  token: z.string(),
+  user: userSchema,
+  /** A first code sign-in proved the address, and voided the password set before the proof. */
+  passwordVoided: z.boolean().optional(),
+});
+export type SignIn = z.infer<typeof signInSchema>;
+
+export const codeSentSchema = z.object({ delivery: z.enum(['email', 'console']) });
+export type CodeSent = z.infer<typeof codeSentSchema>;
+
+const EMAIL_HINT = 'Enter an email address, such as coach@example.com';
+const email = z
+  .string({ error: 'Email is required' })
+  .trim()
+  .toLowerCase()
+  .normalize('NFC')
+  .max(LIMITS.emailLength, {
+    abort: true,
+    error: `Email can have at most ${LIMITS.emailLength} characters`,
+  })
+  .regex(/^[^\s@"<>(),;:\\[\]\p{C}]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u, EMAIL_HINT);
+
+const password = z
+  .string({ error: 'Password is required' })
+  .normalize('NFC')
+  .max(
+    LIMITS.passwordMaxLength,
+    `Password can have at most ${LIMITS.passwordMaxLength} characters`,
+  );
+const newPassword = password.min(
+  LIMITS.passwordMinLength,
+  `Password needs at least ${LIMITS.passwordMinLength} characters`,
+);
+const displayName = requiredLine('Name', LIMITS.nameLength);
+
+export const signUpInput = z.object({ email, password: newPassword, displayName });
+export const passwordSignInInput = z.object({
+  email,
+  password: password.min(1, 'Password is required'),
+});
+export const codeRequestInput = z.object({ email });
+export const codeSignInInput = z.object({
+  email,
+  code: z
+    .string({ error: 'Code is required' })
+    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, 'The code has 6 digits'),
+  /** Names the account when the code creates one. */
+  displayName: optionalLine('Name', LIMITS.nameLength).optional(),
+});
+export const accountPatch = z
+  .object({
+    displayName,
+    password: newPassword,
+    /** Needed to replace a password, except just after a code sign-in. */
+    currentPassword: password,
+    pushToken: optionalLine('Push token', 500),
+  })
+  .partial();
+
+export type SignUpInput = z.infer<typeof signUpInput>;
+export type PasswordSignInInput = z.infer<typeof passwordSignInInput>;
+export type CodeSignInInput = z.infer<typeof codeSignInInput>;
+export type AccountPatch = z.infer<typeof accountPatch>;

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+
+const ifText = (clean: (text: string) => unknown) => (value: unknown) =>
+  typeof value === 'string' ? clean(value) : value;
+
+/** Control characters other than tab and line breaks, and halves of surrogate pairs. */
+const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
+
+const storableText = (label: string, maxLength: number) =>
+  z
+    .string({
+      error: (issue) => `${label} ${issue.input == null ? 'is required' : 'must be text'}`,
+    })
+    .max(maxLength, `${label} can have at most ${maxLength} characters`)
+    .refine((text) => !UNSTORABLE.test(text), `${label} contains a character that can’t be saved`);
+
+const tidyLine = (text: string) =>
+  text
+    .normalize('NFC')
+    .replace(/[\s\u200B]+/g, ' ')
+    .trim();
+
+export const requiredLine = (label: string, maxLength: number) =>
+  z.preprocess(ifText(tidyLine), storableText(label, maxLength).min(1, `${label} is required`));
+
+export const optionalLine = (label: string, maxLength: number) =>
+  z.preprocess(
+    ifText((text) => tidyLine(text) || null),
+    storableText(label, maxLength).nullable(),
+  );
+
+export const optionalParagraphs = (label: string, maxLength: number) =>
+  z.preprocess(
+    ifText((text) => text.normalize('NFC').trim() || null),
+    storableText(label, maxLength).nullable(),
+  );
+
+/** Reads `#12`, ` 12 `, `07`, `+3` and `−3`. Blank is null; anything else stays text, to be refused. */
+function readTypedNumber(typed: string): number | string | null {
+  const digits = typed.normalize('NFKC').trim().replace(/^#\s*/, '').replace(/^[−–]/, '-');
+  if (digits === '') return null;
+  return /^[+-]?\d+$/.test(digits) ? Number(digits) || 0 : typed;
+}
+
+export function integerBetween(label: string, min: number, max: number) {
+  const error = `${label} must be a whole number from ${min} to ${max}`;
+  return z.int({ error }).min(min, error).max(max, error);
+}
+
+/** A number as people type it. `blank` is what an empty field stands for. */
+export const typedNumber = <T extends z.ZodType>(schema: T, blank: number | null = null) =>
+  z.preprocess(
+    ifText((typed) => readTypedNumber(typed) ?? blank),
+    schema,
+  );
+
+const choiceKey = (text: string) => text.toLowerCase().replace(/[\s_-]/g, '');
+
+/** One of `values`, whatever its case or spacing. */
+export const choice = <const T extends readonly string[]>(label: string, values: T) =>
+  z.preprocess(
+    ifText((typed) => values.find((value) => choiceKey(value) === choiceKey(typed)) ?? typed),
+    z.enum(values, { error: `${label} must be one of ${values.join(', ')}` }),
+  );
+
+export const idField = (label: string) =>
+  z.guid({ error: `${label} must be a UUID` }).toLowerCase();
+
+export const flag = (label: string) => z.boolean({ error: `${label} must be true or false` });
+
+/** Any ISO 8601 moment with a zone, stored in UTC so that moments sort as text. */
+export const moment = (label: string) =>
+  z.iso
+    .datetime({
+      offset: true,
+      abort: true,
+      error: `${label} must be a date and time, such as 2026-01-31T19:30:00Z`,
+    })
+    .refine((text) => /^(19|2\d)/.test(text), {
+      abort: true,
+      error: `${label} must be in the years 1900 to 2999`,
+    })
+    .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString()));

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import {
+  choice,
+  idField,
+  integerBetween,
+  moment,
+  optionalLine,
+  requiredLine,
+  typedNumber,
+} from './fields';
+import { gameFormatSchema } from './format';
+
+export const VENUES = ['home', 'away'] as const;
+
+export const gameSchema = z.object({
+  id: z.string(),
+  seasonId: z.string(),
+  startsAt: z.string(),
+  opponent: z.string(),
+  location: z.string().nullable(),
+  homeAway: z.enum(VENUES),
+  lineConfigId: z.string().nullable(),
+  format: gameFormatSchema,
+  /** The recording that counts. The status follows it. */
+  sessionId: z.string().nullable(),
+  status: z.enum(['scheduled', 'live', 'final']),
+  scoreFor: z.int().nullable(),
+  scoreAgainst: z.int().nullable(),
+});
+export type Game = z.infer<typeof gameSchema>;
+
+const score = typedNumber(integerBetween('Score', 0, LIMITS.score).nullable());
+export const scoreFields = z.object({ scoreFor: score, scoreAgainst: score });
+
+export const gameFields = scoreFields.partial().extend({
+  startsAt: moment('Start time'),
+  opponent: requiredLine('Opponent', LIMITS.nameLength),
+  location: optionalLine('Location', LIMITS.locationLength).optional(),
+  homeAway: choice('Home or away', VENUES),
+  lineConfigId: idField('lineConfigId').nullable().optional(),
+  format: gameFormatSchema.optional(),
+});
+export const gameInput = gameFields.extend({ id: idField('id'), seasonId: idField('seasonId') });
+export const gamePatch = gameFields.extend({ sessionId: idField('sessionId') }).partial();
+export type GameInput = z.infer<typeof gameInput>;
+export type GamePatch = z.infer<typeof gamePatch>;

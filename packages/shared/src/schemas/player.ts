@@ -1,0 +1,96 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import {
+  choice,
+  flag,
+  idField,
+  integerBetween,
+  optionalParagraphs,
+  requiredLine,
+  typedNumber,
+} from './fields';
+
+export const POSITIONS = ['C', 'LW', 'RW', 'D', 'G'] as const;
+export type Position = (typeof POSITIONS)[number];
+export const SIDES = ['L', 'R'] as const;
+
+const statsSchema = z.object({
+  GP: z.int(),
+  G: z.int(),
+  A: z.int(),
+  PIM: z.int(),
+  plusMinus: z.int(),
+});
+export type Stats = z.infer<typeof statsSchema>;
+export const NO_STATS: Stats = { GP: 0, G: 0, A: 0, PIM: 0, plusMinus: 0 };
+
+export const playerSchema = z.object({
+  id: z.string(),
+  seasonId: z.string(),
+  firstName: z.string(),
+  lastName: z.string(),
+  jersey: z.int(),
+  position: z.enum(POSITIONS),
+  shoots: z.enum(SIDES).nullable(),
+  notes: z.string().nullable(),
+  stats: statsSchema,
+  archived: z.boolean(),
+  sourcePlayerId: z.string().nullable(),
+  /** Shared by all of one person's imported copies, so it outlives renames and deleted sources. */
+  lineageId: z.string(),
+  updatedAt: z.string(),
+});
+export type Player = z.infer<typeof playerSchema>;
+
+export const MAX_JERSEY = 99;
+export const jerseyField = typedNumber(integerBetween('Jersey number', 0, MAX_JERSEY));
+
+const stat = (label: string, min = 0) =>
+  typedNumber(integerBetween(label, min, LIMITS.statValue), 0);
+
+/** What the player editor fills in. */
+export const playerFields = z.object({
+  firstName: requiredLine('First name', LIMITS.nameLength),
+  lastName: requiredLine('Last name', LIMITS.nameLength),
+  jersey: jerseyField,
+  position: choice('Position', POSITIONS),
+  shoots: choice('Shoots', SIDES).nullable().optional(),
+  notes: optionalParagraphs('Notes', LIMITS.notesLength).optional(),
+  stats: z
+    .object(
+      {
+        GP: stat('GP'),
+        G: stat('G'),
+        A: stat('A'),
+        PIM: stat('PIM'),
+        plusMinus: stat('+/-', -LIMITS.statValue),
+      },
+      { error: 'Stats must hold GP, G, A, PIM or plusMinus' },
+    )
+    .partial()
+    .optional(),
+  archived: flag('archived').optional(),
+});
+export const playerInput = playerFields.extend({
+  id: idField('id'),
+  seasonId: idField('seasonId'),
+});
+export const playerPatch = playerFields.partial();
+export type PlayerInput = z.infer<typeof playerInput>;
+export type PlayerPatch = z.infer<typeof playerPatch>;
+
+export const importInput = z.object({
+  players: z
+    .array(
+      z.object({
+        id: idField('id'),
+        sourcePlayerId: idField('sourcePlayerId'),
+        jersey: jerseyField.optional(),
+      }),
+      { error: 'players must be a list' },
+    )
+    .min(1, 'Choose at least one player')
+    .max(LIMITS.playersPerSeason, `The limit is ${LIMITS.playersPerSeason} players in a season`),
+});
+export type ImportInput = z.infer<typeof importInput>;
+export type ImportPick = ImportInput['players'][number];

@@ -1,0 +1,90 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+import { GROUPS } from '../lines/slots';
+import { flag, idField, integerBetween, moment, requiredLine } from './fields';
+import { gameFormatSchema } from './format';
+import { slotsSchema } from './lineConfig';
+
+const period = integerBetween('Period', 1, LIMITS.periods + LIMITS.overtimes);
+const clockReading = (label: string) => integerBetween(label, 0, LIMITS.periodMinutes * 60_000);
+
+export const shiftSchema = z.object({
+  id: idField('id'),
+  sessionId: idField('sessionId'),
+  playerId: idField('playerId'),
+  period,
+  startClockMs: clockReading('startClockMs'),
+  endClockMs: clockReading('endClockMs').nullable(),
+});
+export type Shift = z.infer<typeof shiftSchema>;
+
+/** The body of `PUT /shifts/:id`. */
+export const shiftInput = shiftSchema.omit({ id: true });
+
+/** Where a recording stands. */
+const progressSchema = z.object({
+  gameId: idField('gameId'),
+  deviceId: z.string(),
+  period,
+  clockMs: clockReading('clockMs'),
+  running: flag('running'),
+  onIceForward: integerBetween('onIceForward', 1, 4),
+  onIceDefense: integerBetween('onIceDefense', 1, 3),
+  startedAt: moment('startedAt'),
+  endedAt: moment('endedAt').nullable(),
+  version: integerBetween('version', 0, 1_000_000_000),
+  /** The session that this one takes over or resumes. */
+  continues: idField('continues').nullable(),
+});
+
+export const sessionSchema = progressSchema.extend({
+  id: z.string(),
+  recordedBy: z.string(),
+  updatedAt: z.string(),
+});
+export type GameSession = z.infer<typeof sessionSchema>;
+
+const benchPlayerId = idField('A player on the bench');
+
+/** What another device needs, besides the shifts, to summarise a recording or take it over. */
+export const benchSchema = z.object({
+  format: gameFormatSchema,
+  slots: slotsSchema,
+  /** Each group's spots in order; null is an open spot. */
+  onIce: z.record(z.enum(GROUPS), z.array(benchPlayerId.nullable()).max(LIMITS.playersPerSeason)),
+  sitting: z.array(benchPlayerId).max(LIMITS.playersPerSeason),
+});
+export type Bench = z.infer<typeof benchSchema>;
+
+/** An entry of `GET /games/:id/sessions`. */
+export const sessionDetailSchema = sessionSchema.extend({
+  bench: benchSchema,
+  shifts: z.array(shiftSchema),
+});
+export type SessionDetail = z.infer<typeof sessionDetailSchema>;
+
+/** All that a device's recording says about a game. */
+export type RecordedGame = Omit<SessionDetail, 'version' | 'recordedBy' | 'updatedAt'>;
+
+const SHIFT_LIMIT = `The limit is ${LIMITS.shiftsPerSession} shifts in a game`;
+
+/** The body of `PUT /sessions/:id`. */
+export const sessionUpload = progressSchema.extend({
+  deviceId: requiredLine('deviceId', 100),
+  endedAt: progressSchema.shape.endedAt.default(null),
+  continues: progressSchema.shape.continues.default(null),
+  version: progressSchema.shape.version.default(1),
+  /** Left out, it stays as it was, or starts as the game's lines and format. */
+  bench: benchSchema.optional(),
+  shifts: z
+    .array(shiftSchema.partial({ sessionId: true }))
+    .max(LIMITS.shiftsPerSession, SHIFT_LIMIT)
+    .default([]),
+  removedShiftIds: z
+    .array(idField('A removed shift'))
+    .max(LIMITS.shiftsPerSession, SHIFT_LIMIT)
+    .default([]),
+  /** `shifts` is the whole list, so any other stored shift is removed. */
+  whole: flag('whole').default(false),
+});
+export type SessionUpload = z.infer<typeof sessionUpload>;

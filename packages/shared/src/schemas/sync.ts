@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { gameSchema } from './game';
+import { lineConfigSchema } from './lineConfig';
+import { playerSchema } from './player';
+import { seasonSchema } from './season';
+import { sessionSchema } from './session';
+import { membershipSchema, teamSchema } from './team';
+
+const collectionsSchema = z.object({
+  memberships: z.array(membershipSchema),
+  seasons: z.array(seasonSchema),
+  players: z.array(playerSchema),
+  lineConfigs: z.array(lineConfigSchema),
+  games: z.array(gameSchema),
+  sessions: z.array(sessionSchema),
+});
+export const COLLECTIONS = collectionsSchema.keyof().options;
+
+/** All of a team but its shifts and invites: the answer of `GET /teams/:id/snapshot`. */
+export const teamDataSchema = collectionsSchema.extend({ revision: z.int(), team: teamSchema });
+export type TeamData = z.infer<typeof teamDataSchema>;
+
+const changesSchema = z.object({
+  changed: collectionsSchema.extend({ team: teamSchema }).partial().optional(),
+  removed: z.partialRecord(z.enum(COLLECTIONS), z.array(z.string())).optional(),
+  /** After an import: each id that was not used, with the id of the player who was already there. */
+  skipped: z.record(z.string(), z.string()).optional(),
+});
+export type Changes = z.infer<typeof changesSchema>;
+
+/** A write's answer, and the push that tells the team's other devices. */
+export const changeSetSchema = changesSchema.extend({
+  teamId: z.string(),
+  revision: z.int(),
+  author: z.object({ id: z.string(), displayName: z.string() }),
+  /** The idempotency key was seen before. `revision` is the first write's, and no records follow. */
+  repeated: z.boolean().optional(),
+});
+export type ChangeSet = z.infer<typeof changeSetSchema>;
+
+/** Sent once a socket's token is accepted, and then every `HEARTBEAT_MS`. */
+const heartbeatSchema = z.object({ type: z.literal('heartbeat'), revision: z.int() });
+export const HEARTBEAT_MS = 15_000;
+
+export const socketHelloSchema = z.object({ token: z.string().max(200) });
+export const socketPushSchema = z.union([changeSetSchema, heartbeatSchema]);
+export type SocketPush = z.infer<typeof socketPushSchema>;
+
+export const SOCKET_CLOSE = { badMessage: 4400, signedOut: 4401, notMember: 4404 } as const;

@@ -1,0 +1,40 @@
+import { COLLECTIONS, type Changes, type TeamData } from '../schemas/sync';
+
+/** Who writes, and when. */
+export interface Stamp {
+  userId: string;
+  now: string;
+}
+
+function merge<T extends { id: string }>(
+  records: T[],
+  changed: T[] = [],
+  removedIds: string[] = [],
+): T[] {
+  if (changed.length + removedIds.length === 0) return records;
+  const byId = new Map([...records, ...changed].map((record) => [record.id, record]));
+  for (const id of removedIds) byId.delete(id);
+  return [...byId.values()];
+}
+
+/** Untouched collections and records keep their identity, so screens that show them don't redraw. */
+export function applyChanges(data: TeamData, { changed, removed }: Changes): TeamData {
+  const collections = COLLECTIONS.map((name) => [
+    name,
+    merge<{ id: string }>(data[name], changed?.[name], removed?.[name]),
+  ]);
+  return { ...data, team: changed?.team ?? data.team, ...Object.fromEntries(collections) };
+}
+
+/** A field that a patch leaves undefined keeps its value. */
+export function patched<T extends object>(record: T, patch: NoInfer<Partial<T>> = {}): T {
+  const given = Object.entries(patch).filter(([, value]) => value !== undefined);
+  return { ...record, ...Object.fromEntries(given) };
+}
+
+export const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
+
+export const inSeason = <T extends { seasonId: string }>(
+  records: readonly T[],
+  seasonId: string,
+): T[] => records.filter((record) => record.seasonId === seasonId);

@@ -1,0 +1,7 @@
+export * from './changes';
+export * from './games';
+export * from './lineConfigs';
+export * from './players';
+export * from './seasons';
+export * from './sessions';
+export * from './teams';
