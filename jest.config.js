@@ -11,5 +11,6 @@ module.exports = {
     nodeProject('shared', 'packages/shared'),
     nodeProject('api-client', 'packages/api-client'),
     nodeProject('api', 'apps/api'),
+    nodeProject('scripts', 'scripts'),
   ],
 };

@@ -1,1 +1,13 @@
+export * from './balance';
+export { roomToMoveEarlierMs, USUAL_SPOTS } from './changesOnIce';
+export { hasNextPeriod } from './clockChanges';
+export * from './clockText';
+export { playersOnIce, type GameState } from './gameState';
+export * from './recording';
+export * from './recordingSchema';
+export { replay } from './replay';
 export * from './shiftRules';
+export type { ClockReading } from './stints';
+export * from './summary';
+export * from './summaryText';
+export * from './takeover';

@@ -1,3 +1,4 @@
 export * from './importPlan';
 export * from './jerseys';
 export * from './seasons';
+export * from './names';

@@ -1,3 +1,4 @@
+import { dequal } from 'dequal/lite';
 import { COLLECTIONS, type Changes, type TeamData } from '../schemas/sync';
 
 /** Who writes, and when. */
@@ -12,7 +13,10 @@ function merge<T extends { id: string }>(
   removedIds: string[] = [],
 ): T[] {
   if (changed.length + removedIds.length === 0) return records;
-  const byId = new Map([...records, ...changed].map((record) => [record.id, record]));
+  const byId = new Map(records.map((record) => [record.id, record]));
+  const different = changed.filter((record) => !dequal(record, byId.get(record.id)));
+  if (different.length + removedIds.length === 0) return records;
+  for (const record of different) byId.set(record.id, record);
   for (const id of removedIds) byId.delete(id);
   return [...byId.values()];
 }

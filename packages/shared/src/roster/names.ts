@@ -1,0 +1,16 @@
+import type { Player } from '../schemas/player';
+
+type Named = Pick<Player, 'firstName' | 'lastName'>;
+
+export const REMOVED_PLAYER = 'Removed player';
+
+export const playerName = (player: Named | undefined): string =>
+  player ? `${player.firstName} ${player.lastName}` : REMOVED_PLAYER;
+
+/** "12 Ana Novak". */
+export const numberAndName = (player: (Named & Pick<Player, 'jersey'>) | undefined): string =>
+  player ? `${player.jersey} ${playerName(player)}` : REMOVED_PLAYER;
+
+/** "1 shift", "2 shifts". */
+export const countOf = (count: number, noun: string): string =>
+  `${count} ${noun}${count === 1 ? '' : 's'}`;
