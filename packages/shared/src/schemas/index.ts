@@ -1,4 +1,5 @@
 export * from './account';
+export { idField } from './fields';
 export * from './format';
 export * from './game';
 export * from './invite';

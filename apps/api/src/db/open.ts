@@ -1,0 +1,22 @@
+import { Migrator } from 'kysely';
+import { format1 } from './migrations/format1';
+import { openPostgres } from './postgres';
+import { openSqlite } from './sqlite';
+import type { Storage } from './storage';
+
+/** They run in the order of their names. A released one never changes. */
+const MIGRATIONS = { '0001_format1': format1 };
+
+export interface StoragePlace {
+  dataDir: string;
+  databaseUrl?: string;
+}
+
+export async function openStorage({ dataDir, databaseUrl }: StoragePlace): Promise<Storage> {
+  const storage = databaseUrl ? await openPostgres(databaseUrl) : openSqlite(dataDir);
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db: storage.db, provider }).migrateToLatest();
+  if (!error) return storage;
+  await storage.close();
+  throw error;
+}

@@ -1,0 +1,50 @@
+import { EventEmitter } from 'node:events';
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { Kysely, sql } from 'kysely';
+import Libsql from 'libsql';
+import { LibsqlDialect } from './sqliteDialect';
+import { collectAnnouncements, type News, type Storage } from './storage';
+import type { Tables } from './tables';
+
+export const IN_MEMORY = ':memory:';
+
+export const sqliteFileIn = (dataDir: string) => join(dataDir, 'hockey.db');
+
+export function openSqlite(dataDir: string): Storage {
+  const onDisk = dataDir !== IN_MEMORY;
+  if (onDisk) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const database = new Libsql(onDisk ? sqliteFileIn(dataDir) : IN_MEMORY);
+  database.exec(`
+    pragma busy_timeout = 5000;
+    pragma journal_mode = wal;
+    pragma synchronous = full;
+    pragma foreign_keys = on;
+    pragma secure_delete = on;
+  `);
+  const db = new Kysely<Tables>({ dialect: new LibsqlDialect(database) });
+  const news = new EventEmitter<News>();
+
+  async function scrub() {
+    await sql`pragma wal_checkpoint(truncate)`.execute(db);
+  }
+
+  return {
+    db,
+    news,
+    scrub,
+    // Holding the only connection until the news is out keeps it in the order of commits.
+    transact: (work) =>
+      db.connection().execute(async (connection) => {
+        const { result, announcements } = await connection
+          .transaction()
+          .execute((transaction) => collectAnnouncements(transaction, work));
+        for (const announcement of announcements) news.emit('announcement', announcement);
+        return result;
+      }),
+    async close() {
+      await scrub();
+      await db.destroy();
+    },
+  };
+}

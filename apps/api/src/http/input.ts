@@ -1,0 +1,48 @@
+import type { FastifyInstance, FastifySchemaCompiler } from 'fastify';
+import type { z } from 'zod';
+import { LIMITS, mustFit, Refusal } from '@hlm/shared';
+
+export const BODY_BYTES = 128 * 1024;
+export const UPLOAD_BYTES = 2 * 1024 * 1024;
+
+/** A schema checks every item of a list before its length, which is slow for a huge one. */
+function mustHaveShortLists(body: unknown): void {
+  const pending = [body];
+  let listed = 0;
+  for (const value of pending) {
+    if (typeof value !== 'object' || value === null) continue;
+    if (Array.isArray(value)) {
+      listed += value.length;
+      mustFit(value.length, LIMITS.shiftsPerSession, 'items in a list');
+      mustFit(listed, 3 * LIMITS.shiftsPerSession, 'list items in a request');
+    }
+    for (const inner of Object.values(value)) if (typeof inner === 'object') pending.push(inner);
+  }
+}
+
+/** Words for the issues that a schema has none of its own for. */
+const describeIssue: z.core.$ZodErrorMap = (issue) => {
+  const field = issue.path?.join('.');
+  if (!field) return 'The request’s body must be a JSON object';
+  return `${field} ${issue.input === undefined ? 'is required' : 'is not valid'}`;
+};
+
+const validate: FastifySchemaCompiler<z.ZodType> =
+  ({ schema }) =>
+  (input: unknown) => {
+    mustHaveShortLists(input);
+    const { data, error } = schema.safeParse(input, { error: describeIssue });
+    const issue = error?.issues[0];
+    if (!issue) return { value: data };
+    return { error: new Refusal(400, issue.message, issue.path.join('.') || undefined) };
+  };
+
+export function readInput(app: FastifyInstance): void {
+  // Clients label an empty body in many ways, and nothing here takes anything but JSON.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+  app.setValidatorCompiler(validate);
+}

@@ -1,0 +1,29 @@
+import { lineConfigInput, lineConfigPatch } from '@hlm/shared';
+import { addLineConfig, editLineConfig, removeLineConfig } from '../services/lineConfigs';
+import { bySeasonId, type TeamRouter } from './teamRouter';
+
+export function lineConfigRoutes(team: TeamRouter): void {
+  team.write('POST', '/line-configs', {
+    summary: 'Add a line configuration',
+    needs: 'edit',
+    body: lineConfigInput,
+    anchor: ({ body }) => bySeasonId(body),
+    status: 201,
+    run: (scope, { body }) => addLineConfig(scope, body),
+  });
+
+  team.write('PATCH', '/line-configs/:id', {
+    summary: 'Change a line configuration',
+    needs: 'edit',
+    anchor: 'lineConfigs',
+    body: lineConfigPatch,
+    run: (scope, { id, body }) => editLineConfig(scope, id, body),
+  });
+
+  team.write('DELETE', '/line-configs/:id', {
+    summary: 'Delete a line configuration',
+    needs: 'edit',
+    anchor: 'lineConfigs',
+    run: (scope, { id }) => removeLineConfig(scope, id),
+  });
+}

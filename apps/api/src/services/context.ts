@@ -1,0 +1,13 @@
+import type { Storage } from '../db/storage';
+import type { Rates } from '../rates';
+import type { Mailer } from './mail';
+import type { Passwords } from './passwords';
+
+/** What the services need from the world outside. */
+export interface Context {
+  storage: Storage;
+  mailer: Mailer;
+  passwords: Passwords;
+  rates: Rates;
+  now(): string;
+}

@@ -1,0 +1,27 @@
+import { mustBeAllowed, Refusal, type Changes, type Role } from '@hlm/shared';
+import type { TeamScope } from './teamAccess';
+
+const transferFirst = (field?: string) =>
+  new Refusal(409, 'A team needs an owner. Transfer ownership to someone else first', field);
+
+export async function changeRole(scope: TeamScope, id: string, role: Role): Promise<Changes> {
+  const target = await scope.find('memberships', id);
+  if (target.role === 'owner' && role !== 'owner') throw transferFirst('role');
+  const changed = { ...target, role };
+  if (role !== 'owner' || target.role === 'owner') return { changed: { memberships: [changed] } };
+  // The former owner steps down first, since the database allows one owner at every moment.
+  return {
+    changed: {
+      team: { ...scope.team, ownerId: target.userId },
+      memberships: [{ ...scope.member, role: 'editor' }, changed],
+    },
+  };
+}
+
+/** Anyone but the owner can leave, and the owner can remove anyone else. */
+export async function removeMember({ find, member }: TeamScope, id: string): Promise<Changes> {
+  if (id !== member.id) mustBeAllowed(member.role, 'manage');
+  const target = await find('memberships', id);
+  if (target.role === 'owner') throw transferFirst();
+  return { removed: { memberships: [id] } };
+}
