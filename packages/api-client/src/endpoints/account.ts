@@ -1,0 +1,42 @@
+import {
+  accountSchema,
+  codeSentSchema,
+  signInSchema,
+  type AccountPatch,
+  type CodeSignInInput,
+  type PasswordSignInInput,
+  type SignUpInput,
+} from '@hlm/shared';
+import { z } from 'zod';
+import type { Http } from '../http';
+
+const emptyAnswer = z.object({});
+
+// Without a token, a 401 here means wrong credentials and not an ended sign-in.
+const anonymousPost = (url: string, data: object) => ({
+  method: 'POST',
+  url,
+  data,
+  headers: { Authorization: false },
+});
+
+export const accountEndpoints = ({ request }: Http) => ({
+  signUp: (input: SignUpInput) => request(signInSchema, anonymousPost('/auth/signup', input)),
+  signInWithPassword: (input: PasswordSignInInput) =>
+    request(signInSchema, anonymousPost('/auth/login', input)),
+  requestCode: (email: string) =>
+    request(codeSentSchema, anonymousPost('/auth/code/request', { email })),
+  signInWithCode: (input: CodeSignInInput) =>
+    request(signInSchema, anonymousPost('/auth/code/verify', input)),
+  revokeToken: (token: string) =>
+    request(emptyAnswer, {
+      method: 'POST',
+      url: '/auth/logout',
+      data: {},
+      headers: { Authorization: `Bearer ${token}` },
+    }),
+  read: () => request(accountSchema, { url: '/account' }),
+  update: (data: AccountPatch) =>
+    request(accountSchema, { method: 'PATCH', url: '/account', data }),
+  delete: () => request(emptyAnswer, { method: 'DELETE', url: '/account' }),
+});

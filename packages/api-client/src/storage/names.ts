@@ -1,0 +1,8 @@
+/** Where each value lies on an account's shelf. A key per team and per game keeps each one small. */
+export const STORED = {
+  outbox: 'outbox',
+  shiftCacheIndex: 'shift-cache',
+  team: (teamId: string) => `team/${teamId}`,
+  recording: (key: string) => `recording/${key}`,
+  shifts: (gameId: string) => `shifts/${gameId}`,
+};

@@ -1,0 +1,162 @@
+import {
+  changeSetSchema,
+  hasEnded,
+  recordedGameOf,
+  wholeSeconds,
+  type ChangeSet,
+  type Game,
+  type Recording,
+  type SessionUpload,
+  type Shift,
+} from '@hlm/shared';
+import { dequal } from 'dequal/lite';
+import { isRefusal } from '../http';
+import { STORED } from '../storage/names';
+import { setAndOverlay } from './overlay';
+import { isUploaded, omit, type DeviceRecording, type SyncContext } from './state';
+import { withIdsReplaced } from './writes';
+import type { WriteQueue } from './writeQueue';
+
+/** How many uploaded games keep their taps, so that their summaries open with no signal. */
+const FINISHED_KEPT = 10;
+const A_YEAR_SEC = 365 * 24 * 3600;
+
+/** The games recorded on this device, and their way to the server. */
+export class Recordings {
+  /** The shifts that the server is known to hold. Without them the next upload is whole. */
+  private readonly acknowledged = new Map<string, Map<string, Shift>>();
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly queue: WriteQueue,
+  ) {}
+
+  begin(teamId: string, game: Game, recording: Recording): void {
+    this.keepForUpload({
+      key: recording.id,
+      teamId,
+      game,
+      recording,
+      version: 1,
+      uploadedVersion: 0,
+    });
+  }
+
+  /** Saves the recording. If more than the time seen has changed, it is queued for upload too. */
+  update(key: string, recording: Recording): void {
+    const before = this.get(key);
+    if (!before) return;
+    if (
+      recording.taps === before.recording.taps &&
+      recording.opening === before.recording.opening
+    ) {
+      void this.keep({ ...before, recording });
+      return;
+    }
+    // Rising with the time too keeps it above the server's, should a save be lost to a full disk.
+    const ageSec = Math.min(wholeSeconds(recording.seenAt - recording.opening.at), A_YEAR_SEC);
+    this.keepForUpload({ ...before, recording, version: Math.max(before.version + 1, ageSec) });
+  }
+
+  /** Covers a kill between saving a recording and saving the queue. */
+  queueUnsent(): void {
+    for (const local of this.all().filter((other) => !isUploaded(other))) {
+      this.queue.addUpload(local.teamId, local.game.id, local.key);
+    }
+  }
+
+  needsUpload(key: string): boolean {
+    const local = this.get(key);
+    return local !== undefined && !isUploaded(local);
+  }
+
+  /** Sends what has changed, in one request. */
+  async upload(key: string, catchUp: (answer: ChangeSet) => Promise<void>): Promise<void> {
+    const sent = this.get(key);
+    if (!sent) return;
+    const { shifts, id, ...session } = recordedGameOf(sent.recording, Date.now());
+    const known = this.acknowledged.get(id);
+    this.acknowledged.delete(id);
+    const current = new Map(shifts.map((shift) => [shift.id, shift]));
+    const data: SessionUpload = {
+      ...session,
+      version: sent.version,
+      whole: !known,
+      shifts: shifts.filter((shift) => !dequal(shift, known?.get(shift.id))),
+      removedShiftIds: [...(known?.keys() ?? [])].filter((shiftId) => !current.has(shiftId)),
+    };
+    try {
+      const answer = await this.context.http.request(changeSetSchema, {
+        method: 'PUT',
+        url: `/sessions/${id}`,
+        data,
+      });
+      await catchUp(answer);
+      this.acknowledged.set(id, current);
+      await this.change(key, (local) => ({ ...local, uploadedVersion: sent.version }));
+      await this.evictFinished();
+    } catch (error) {
+      if (!isRefusal(error, 409) || error.field !== 'version') throw error;
+      // A colleague has corrected this session. Both are kept: this one goes on under a new id.
+      await this.change(key, (local) => ({
+        ...local,
+        recording: { ...local.recording, id: this.context.newId(), continues: id },
+      }));
+    }
+  }
+
+  replacePlayerIds(replacements: Record<string, string>): void {
+    for (const { key, recording } of this.all()) {
+      const replaced = withIdsReplaced(recording, replacements);
+      if (replaced !== recording) this.update(key, replaced);
+    }
+  }
+
+  /** Removes finished games that the server has. Unsent and running games always stay. */
+  async removeFinished(
+    shouldGo: (local: DeviceRecording, newestFirst: number) => boolean,
+  ): Promise<void> {
+    const finished = this.all()
+      .filter((local) => isUploaded(local) && hasEnded(local.recording))
+      .sort((a, b) => b.recording.seenAt - a.recording.seenAt);
+    await Promise.all(finished.filter(shouldGo).map(({ key }) => this.remove(key)));
+  }
+
+  remove(key: string): Promise<void> {
+    this.acknowledged.delete(key);
+    this.context.store.setState(({ recordings }) => ({ recordings: omit(recordings, key) }));
+    return this.context.shelf.remove(STORED.recording(key));
+  }
+
+  private evictFinished(): Promise<void> {
+    return this.removeFinished((_, newestFirst) => newestFirst >= FINISHED_KEPT);
+  }
+
+  private all(): DeviceRecording[] {
+    return Object.values(this.context.store.getState().recordings);
+  }
+
+  private get(key: string): DeviceRecording | undefined {
+    return this.context.store.getState().recordings[key];
+  }
+
+  private async change(
+    key: string,
+    changed: (local: DeviceRecording) => DeviceRecording,
+  ): Promise<void> {
+    const local = this.get(key);
+    if (local) await this.keep(changed(local));
+  }
+
+  private keepForUpload(local: DeviceRecording): void {
+    void this.keep(local);
+    this.queue.addUpload(local.teamId, local.game.id, local.key);
+  }
+
+  private keep(local: DeviceRecording): Promise<void> {
+    setAndOverlay(this.context, {
+      recordings: { ...this.context.store.getState().recordings, [local.key]: local },
+    });
+    return this.context.shelf.write(STORED.recording(local.key), local);
+  }
+}

@@ -1,0 +1,115 @@
+import { changeSetSchema } from '@hlm/shared';
+import { isFinal, isRefusal } from '../http';
+import type { ConfirmedCopy } from './confirmedCopy';
+import type { Recordings } from './recordings';
+import type { ShiftCache } from './shiftCache';
+import type { SyncContext } from './state';
+import type { WriteQueue } from './writeQueue';
+import { requestOf, type QueuedWrite } from './writes';
+
+export interface SenderParts {
+  queue: WriteQueue;
+  confirmed: ConfirmedCopy;
+  recordings: Recordings;
+  shiftCache: ShiftCache;
+  retryDelayMs: (failures: number) => number;
+  onPlayersSkipped: (replacements: Record<string, string>) => void;
+}
+
+/** Sends the queue in order, one request at a time, and retries an outage without end. */
+export class Sender {
+  private running?: Promise<void>;
+  private timer?: ReturnType<typeof setTimeout>;
+  private failures = 0;
+  private wantsRefresh = false;
+  private stopped = false;
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly parts: SenderParts,
+  ) {}
+
+  /** Resolves when there is nothing left to do, or the attempt has failed. */
+  send(): Promise<void> {
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    // Started a moment later, so that `running` is set before the run can clear it.
+    this.running ??= Promise.resolve().then(() => this.run());
+    return this.running;
+  }
+
+  sendIn(delayMs: number): void {
+    if (!this.stopped) this.timer ??= setTimeout(() => void this.send(), delayMs);
+  }
+
+  refresh(): Promise<void> {
+    this.wantsRefresh = true;
+    return this.send();
+  }
+
+  stop(): void {
+    this.stopped = true;
+    clearTimeout(this.timer);
+  }
+
+  private async run(): Promise<void> {
+    const { store } = this.context;
+    try {
+      while (!this.stopped && store.getState().connection !== 'signedOut') {
+        const [next] = store.getState().queue;
+        if (next) await this.sendWrite(next);
+        else if (this.wantsRefresh) await this.refreshTeams();
+        else break;
+        this.failures = 0;
+        if (store.getState().connection !== 'online') store.setState({ connection: 'online' });
+      }
+    } catch (error) {
+      this.wantsRefresh = true;
+      store.setState({ connection: isRefusal(error, 401) ? 'signedOut' : 'offline' });
+      this.sendIn(this.parts.retryDelayMs(this.failures++));
+    } finally {
+      this.running = undefined;
+    }
+  }
+
+  private refreshTeams(): Promise<void> {
+    this.wantsRefresh = false;
+    return this.parts.confirmed.refresh();
+  }
+
+  /** A write leaves the queue only once the confirmed copy holds it, so it never blinks out. */
+  private async sendWrite(queued: QueuedWrite): Promise<void> {
+    const { queue, confirmed, recordings, shiftCache, onPlayersSkipped } = this.parts;
+    const { key, teamId, write } = queued;
+    await queue.saved;
+    if (this.stopped) return;
+    try {
+      if (write.type === 'uploadRecording') {
+        await recordings.upload(write.recordingKey, (answer) => confirmed.catchUp(answer));
+        if (!recordings.needsUpload(write.recordingKey)) queue.settle(queued);
+        return;
+      }
+      const answer = await this.context.http.request(changeSetSchema, {
+        ...requestOf(write),
+        headers: { 'Idempotency-Key': key },
+      });
+      await confirmed.catchUp(answer);
+      if ('gameId' in write) await shiftCache.fetch(teamId, write.gameId);
+      if (answer.skipped) {
+        onPlayersSkipped(answer.skipped);
+        recordings.replacePlayerIds(answer.skipped);
+      }
+      queue.settle(queued, answer.skipped);
+    } catch (error) {
+      if (!isFinal(error)) throw error;
+      await confirmed.refresh();
+      // If the team is still there, somebody else deleted it first, which is all that was asked.
+      const isDone =
+        error.status === 404 &&
+        write.type.startsWith('delete') &&
+        teamId in this.context.store.getState().confirmed;
+      if (isDone) queue.settle(queued);
+      else queue.setAside(queued, error.message);
+    }
+  }
+}

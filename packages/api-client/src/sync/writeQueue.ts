@@ -1,0 +1,104 @@
+import { STORED } from '../storage/names';
+import { setAndOverlay, withWrite } from './overlay';
+import type { SyncContext } from './state';
+import {
+  dependantsOf,
+  withIdsReplaced,
+  writeSchema,
+  type Outbox,
+  type QueuedWrite,
+  type RefusedWrite,
+  type Write,
+} from './writes';
+
+/** The writes that wait for the server, in order, and those it refused. */
+export class WriteQueue {
+  /** Resolves once every change so far has been offered to storage. */
+  saved: Promise<void> = Promise.resolve();
+
+  constructor(private readonly context: SyncContext) {}
+
+  /** Throws the server's `Refusal` at once if the write breaks a rule, and then changes nothing. */
+  add(teamId: string, write: Write): void {
+    const { store, user } = this.context;
+    const queued = this.stamp(teamId, write);
+    store.setState({
+      teams: withWrite(store.getState(), queued, user),
+      queue: [...this.outbox.queue, queued],
+    });
+    this.save();
+  }
+
+  /** A recording is kept whatever the rules say, so its upload is queued unchecked. */
+  addUpload(teamId: string, gameId: string, recordingKey: string): void {
+    const { queue, refused } = this.outbox;
+    const waiting = [...queue, ...refused, ...refused.flatMap(({ dependants }) => dependants)];
+    if (
+      waiting.some(
+        ({ write }) => write.type === 'uploadRecording' && write.recordingKey === recordingKey,
+      )
+    )
+      return;
+    this.update({
+      queue: [...queue, this.stamp(teamId, { type: 'uploadRecording', gameId, recordingKey })],
+    });
+  }
+
+  /** Drops a write that has landed. `skipped` redirects later ones to players who were already there. */
+  settle({ key }: QueuedWrite, skipped: Record<string, string> = {}): void {
+    const { queue, refused } = this.outbox;
+    this.update(
+      withIdsReplaced({ queue: queue.filter((other) => other.key !== key), refused }, skipped),
+    );
+  }
+
+  setAside(queued: QueuedWrite, reason: string): void {
+    const later = this.outbox.queue.filter(({ key }) => key !== queued.key);
+    const dependants = dependantsOf(queued.write, later);
+    this.update({
+      queue: later.filter((other) => !dependants.includes(other)),
+      refused: [...this.outbox.refused, { ...queued, reason, dependants }],
+    });
+  }
+
+  /** Queues a refused write again, as it was or fixed, with its dependants behind it. */
+  retry(key: string, fixed?: Write): void {
+    const entry = this.outbox.refused.find((other) => other.key === key);
+    if (!entry) return;
+    const queued = this.stamp(entry.teamId, fixed ?? entry.write);
+    if (fixed) withWrite(this.context.store.getState(), queued, this.context.user);
+    this.update({
+      queue: [...this.outbox.queue, queued, ...entry.dependants],
+      refused: this.outbox.refused.filter((other) => other !== entry),
+    });
+  }
+
+  discard(key: string): RefusedWrite | undefined {
+    const entry = this.outbox.refused.find((other) => other.key === key);
+    this.update({ refused: this.outbox.refused.filter((other) => other !== entry) });
+    return entry;
+  }
+
+  private get outbox(): Outbox {
+    const { queue, refused } = this.context.store.getState();
+    return { queue, refused };
+  }
+
+  private stamp(teamId: string, write: Write): QueuedWrite {
+    return {
+      key: this.context.newId(),
+      teamId,
+      at: new Date().toISOString(),
+      write: writeSchema.parse(write),
+    };
+  }
+
+  private update(change: Partial<Outbox>): void {
+    setAndOverlay(this.context, change);
+    this.save();
+  }
+
+  private save(): void {
+    this.saved = this.context.shelf.write(STORED.outbox, this.outbox);
+  }
+}

@@ -1,0 +1,210 @@
+import {
+  teamDataSchema,
+  type ChangeSet,
+  type Game,
+  type Recording,
+  type SocketPush,
+} from '@hlm/shared';
+import type { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
+import type { Http } from './http';
+import { STORED } from './storage/names';
+import { Shelf, type KeyValueStorage } from './storage/shelf';
+import { ConfirmedCopy } from './sync/confirmedCopy';
+import { setAndOverlay } from './sync/overlay';
+import { Recordings } from './sync/recordings';
+import { Sender } from './sync/sender';
+import { ShiftCache } from './sync/shiftCache';
+import {
+  deviceRecordingSchema,
+  EMPTY_SYNC_STATE,
+  type Author,
+  type SyncContext,
+  type SyncState,
+} from './sync/state';
+import { TeamSocket } from './sync/teamSocket';
+import { WriteQueue } from './sync/writeQueue';
+import { outboxSchema, withIdsReplaced, type Edit } from './sync/writes';
+
+export interface WorkspaceOptions {
+  http: Http;
+  storage: KeyValueStorage;
+  user: Author;
+  newId: () => string;
+  WebSocket: typeof WebSocket;
+  /** The workspace fills this store while it is open, and empties it on closing. */
+  store: StoreApi<SyncState>;
+  retryDelayMs?: (failures: number) => number;
+}
+
+const backOff = (failures: number) =>
+  Math.min(10_000, 500 * 2 ** failures) * (0.75 + Math.random() / 2);
+
+/** Lets a tap paint first, and a line and its pair share an upload. */
+const UPLOAD_DELAY_MS = 400;
+
+/** One account's teams, queue and games on one device, kept in step with the server. */
+export class Workspace {
+  private readonly context: SyncContext;
+  private readonly queue: WriteQueue;
+  private readonly recordings: Recordings;
+  private readonly shiftCache: ShiftCache;
+  private readonly confirmed: ConfirmedCopy;
+  private readonly sender: Sender;
+  private readonly retryDelayMs: (failures: number) => number;
+  /** Players whom an import turned out not to create. An open screen may still hold their ids. */
+  private readonly replacedIds: Record<string, string> = {};
+  private socket?: TeamSocket;
+  private isClosed = false;
+
+  private constructor(private readonly options: WorkspaceOptions) {
+    const { http, storage, user, newId, store: sharedStore } = options;
+    // A request still in flight at closing must not write into the next account's state.
+    const store = {
+      ...sharedStore,
+      setState: (change: never) => (this.isClosed ? undefined : sharedStore.setState(change)),
+    } as StoreApi<SyncState>;
+    const shelf = new Shelf(storage, `hlm/user/${user.id}/`, (health) => store.setState(health));
+    this.context = { store, shelf, http, user, newId };
+    this.retryDelayMs = options.retryDelayMs ?? backOff;
+    this.queue = new WriteQueue(this.context);
+    this.recordings = new Recordings(this.context, this.queue);
+    this.shiftCache = new ShiftCache(this.context);
+    this.confirmed = new ConfirmedCopy(this.context, (teamId) => this.forgetGamesOf(teamId));
+    this.sender = new Sender(this.context, {
+      queue: this.queue,
+      confirmed: this.confirmed,
+      recordings: this.recordings,
+      shiftCache: this.shiftCache,
+      retryDelayMs: this.retryDelayMs,
+      onPlayersSkipped: (replacements) => Object.assign(this.replacedIds, replacements),
+    });
+  }
+
+  /** Loads what the device holds before anything can write. It never waits for the network. */
+  static async open(options: WorkspaceOptions): Promise<Workspace> {
+    const workspace = new Workspace(options);
+    await workspace.load();
+    void workspace.refresh();
+    return workspace;
+  }
+
+  /** Shows the edit at once and queues it, or throws the `Refusal` of the rule it breaks. */
+  edit(teamId: string, edit: Edit): void {
+    this.queue.add(teamId, withIdsReplaced(edit, this.replacedIds));
+    void this.sender.send();
+  }
+
+  retryRefused(key: string, fixed?: Edit): void {
+    this.queue.retry(key, fixed);
+    void this.sender.send();
+  }
+
+  discardRefused(key: string): void {
+    const entry = this.queue.discard(key);
+    for (const { write } of entry ? [entry, ...entry.dependants] : []) {
+      if (write.type === 'uploadRecording') void this.recordings.remove(write.recordingKey);
+    }
+  }
+
+  beginRecording(teamId: string, game: Game, recording: Recording): void {
+    this.recordings.begin(teamId, game, recording);
+    this.sender.sendIn(UPLOAD_DELAY_MS);
+  }
+
+  saveRecording(key: string, recording: Recording): void {
+    this.recordings.update(key, withIdsReplaced(recording, this.replacedIds));
+    this.sender.sendIn(UPLOAD_DELAY_MS);
+  }
+
+  /** Makes a game's shifts available to `sessionsOfGame`. Rejects if they need fetching and can't be. */
+  loadShifts(teamId: string, gameId: string): Promise<void> {
+    return this.shiftCache.load(teamId, gameId);
+  }
+
+  /** Takes in the answer of a call that was not queued. */
+  accept(changeSet: ChangeSet): Promise<void> {
+    return this.confirmed.catchUp(changeSet);
+  }
+
+  /** Listens to one team's pushes, or to none. */
+  watchTeam(teamId: string | undefined): void {
+    if (this.socket?.options.teamId === teamId) return;
+    this.socket?.close();
+    this.socket = undefined;
+    if (!teamId || this.isClosed) return;
+    this.socket = new TeamSocket({
+      ...this.options,
+      teamId,
+      retryDelayMs: this.retryDelayMs,
+      onPush: (push) => void this.receive(teamId, push),
+      onLost: () => void this.sender.refresh(),
+    });
+  }
+
+  /** Sends and fetches now: at launch, on return to the foreground, and when the network is back. */
+  async refresh(): Promise<void> {
+    this.context.shelf.retryUnsaved();
+    await this.sender.refresh();
+    if (this.context.store.getState().connection === 'online') this.socket?.connect();
+  }
+
+  /** Carries on after a 401, once the same account has a new token. */
+  resume(): Promise<void> {
+    this.context.store.setState({ connection: 'connecting' });
+    return this.refresh();
+  }
+
+  /** `cache` keeps the queue and unsent games for this account. `everything` keeps nothing. */
+  async close(forget?: 'cache' | 'everything'): Promise<void> {
+    const { shelf, store } = this.context;
+    this.sender.stop();
+    this.watchTeam(undefined);
+    if (forget) {
+      const teamIds = Object.keys(store.getState().confirmed);
+      for (const teamId of teamIds) await this.confirmed.forget(teamId);
+    }
+    if (forget === 'everything') for (const name of await shelf.names()) await shelf.remove(name);
+    store.setState(EMPTY_SYNC_STATE);
+    this.isClosed = true;
+    await shelf.close();
+  }
+
+  private async load(): Promise<void> {
+    const { shelf, store } = this.context;
+    store.setState(EMPTY_SYNC_STATE);
+    const names = await shelf.names();
+    const readAll = async <Schema extends z.ZodType>(prefix: string, schema: Schema) => {
+      const values = await Promise.all(
+        names.filter((name) => name.startsWith(prefix)).map((name) => shelf.read(name, schema)),
+      );
+      return values.filter((value) => value !== undefined);
+    };
+    const [outbox, teams, recordings] = await Promise.all([
+      shelf.read(STORED.outbox, outboxSchema),
+      readAll(STORED.team(''), teamDataSchema),
+      readAll(STORED.recording(''), deviceRecordingSchema),
+      this.shiftCache.open(),
+    ]);
+    setAndOverlay(this.context, {
+      ...outbox,
+      confirmed: Object.fromEntries(teams.map((data) => [data.team.id, data])),
+      recordings: Object.fromEntries(recordings.map((local) => [local.key, local])),
+    });
+    this.recordings.queueUnsent();
+  }
+
+  private async receive(teamId: string, push: SocketPush): Promise<void> {
+    const { confirmed, connection } = this.context.store.getState();
+    const isInStep =
+      'type' in push
+        ? push.revision === confirmed[teamId]?.revision
+        : await this.confirmed.apply(push);
+    if (!isInStep || connection === 'offline') await this.sender.refresh();
+  }
+
+  private async forgetGamesOf(teamId: string): Promise<void> {
+    await this.shiftCache.forgetTeam(teamId);
+    await this.recordings.removeFinished((local) => local.teamId === teamId);
+  }
+}
