@@ -5,6 +5,28 @@ const nodeProject = (displayName, folder) => ({
   transform: { '\\.ts$': '@swc/jest' },
 });
 
+const phoneProject = (platform) => ({
+  displayName: platform,
+  rootDir: 'apps/mobile',
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.ts'],
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      {
+        configFile: `${__dirname}/apps/mobile/babel.config.js`,
+        caller: { name: 'metro', bundler: 'metro', platform },
+      },
+    ],
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|nativewind|react-error-boundary|standard-navigation))',
+  ],
+});
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -12,5 +34,7 @@ module.exports = {
     nodeProject('api-client', 'packages/api-client'),
     nodeProject('api', 'apps/api'),
     nodeProject('scripts', 'scripts'),
+    phoneProject('ios'),
+    phoneProject('android'),
   ],
 };

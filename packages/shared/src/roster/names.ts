@@ -14,3 +14,12 @@ export const numberAndName = (player: (Named & Pick<Player, 'jersey'>) | undefin
 /** "1 shift", "2 shifts". */
 export const countOf = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** For the rink and the bench: the last name, after an initial if a team-mate shares it. */
+export function shortName(player: Player | undefined, roster: readonly Player[]): string {
+  if (!player) return 'Removed';
+  const isShared = roster.some(
+    (other) => other.id !== player.id && !other.archived && other.lastName === player.lastName,
+  );
+  return isShared ? `${[...player.firstName][0]}. ${player.lastName}` : player.lastName;
+}

@@ -1,0 +1,46 @@
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Sheet } from './Sheet';
+
+export interface SheetAction {
+  label: string;
+  detail?: string;
+  icon: IconName;
+  destructive?: boolean;
+  onPress: () => unknown;
+}
+
+interface ActionSheetProps {
+  title: string;
+  /** False entries are left out, so that a condition can stand in the list. */
+  actions: (SheetAction | false | undefined)[];
+  onClose: () => void;
+}
+
+/** A menu. It closes before the chosen action runs. */
+export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Card>
+        {actions
+          .filter((action) => !!action)
+          .map(({ label, detail, icon, destructive, onPress }, index) => (
+            <Row
+              key={label}
+              divided={index > 0}
+              title={label}
+              spokenLabel={label}
+              titleTone={destructive ? 'red' : 'white'}
+              detail={detail}
+              leading={<Icon name={icon} colour={destructive ? 'red' : 'teal'} />}
+              onPress={() => {
+                onClose();
+                onPress();
+              }}
+            />
+          ))}
+      </Card>
+    </Sheet>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Position } from '@hlm/shared';
+import { View } from 'react-native';
+import { Text } from './Text';
+import { FILLS, type Tone } from './tones';
+
+const POSITION_TONES: Record<Position, Tone> = {
+  G: 'teal',
+  D: 'blue',
+  C: 'purple',
+  LW: 'green',
+  RW: 'green',
+};
+
+export function PositionChip({ position }: { position: Position }) {
+  return (
+    <View className={`rounded-sm px-1.5 py-[1px] ${FILLS[POSITION_TONES[position]]}`}>
+      <Text variant="plain" tone="page" className="text-11 font-bold">
+        {position}
+      </Text>
+    </View>
+  );
+}
+
+export function JerseyCircle({ jersey }: { jersey: number | undefined }) {
+  return (
+    <View className="min-h-10 min-w-10 items-center justify-center rounded-full bg-raised">
+      <Text variant="plain" tabular className="text-16 font-bold">
+        {jersey ?? '–'}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from './Text';
+import type { TextTone } from './tones';
+import { Touchable } from './Touchable';
+
+export interface RowProps {
+  title: string;
+  titleTone?: TextTone;
+  /** Follows the title, such as a position chip. */
+  tag?: ReactNode;
+  detail?: string;
+  detailTone?: TextTone;
+  leading?: ReactNode;
+  /** A value at the end, inside the tappable area. */
+  trailing?: ReactNode;
+  /** A control of its own at the end, outside the tappable area. */
+  control?: ReactNode;
+  onPress?: () => void;
+  spokenLabel?: string;
+  /** A line above, for every row of a card but the first. */
+  divided?: boolean;
+}
+
+export function Row({
+  title,
+  titleTone,
+  tag,
+  detail,
+  detailTone,
+  leading,
+  trailing,
+  control,
+  onPress,
+  spokenLabel,
+  divided,
+}: RowProps) {
+  const classes = 'min-h-14 flex-1 flex-row items-center gap-3 px-3 py-2';
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row items-center gap-1.5">
+          <Text variant="name" tone={titleTone} className="shrink">
+            {title}
+          </Text>
+          {tag}
+        </View>
+        {detail ? (
+          <Text variant="detail" tone={detailTone}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+    </>
+  );
+  return (
+    <View className={`flex-row items-center bg-card ${divided ? 'border-t border-raised' : ''}`}>
+      {onPress ? (
+        <Touchable aria-label={spokenLabel} onPress={onPress} className={classes}>
+          {content}
+        </Touchable>
+      ) : (
+        <View className={classes}>{content}</View>
+      )}
+      {control && <View className="flex-row items-center pr-2">{control}</View>}
+    </View>
+  );
+}

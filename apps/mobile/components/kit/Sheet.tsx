@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
+import { askToConfirm } from '../../stores/feedback';
+import { IconButton } from './Button';
+import { FeedbackLayer } from './FeedbackLayer';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Closing asks first, so that typed text is not lost. */
+  isDirty?: boolean;
+  children: ReactNode;
+  /** Stays in view under the scrolling content, and above the keyboard. */
+  footer?: ReactNode;
+}
+
+/** Rises from the bottom on a phone, and is centred on a tablet. Mount it to show it. */
+export function Sheet({ title, onClose, isDirty, children, footer }: SheetProps) {
+  const centred = useIsWide();
+  const close = async () => {
+    const question = {
+      title: 'Discard your changes?',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      destructive: true,
+    };
+    if (!isDirty || (await askToConfirm(question))) onClose();
+  };
+  return (
+    <Overlay label={title} centred={centred} onClose={close} above={<FeedbackLayer atTop />}>
+      {!centred && <View className="mt-2 h-1 w-10 self-center rounded-full bg-edge" />}
+      <View className="flex-row items-center py-1 pl-4 pr-2">
+        <Text variant="heading" role="heading" className="flex-1" numberOfLines={2}>
+          {title}
+        </Text>
+        <IconButton label="Close" icon="close" onPress={close} />
+      </View>
+      <ScrollView
+        className="shrink grow-0"
+        contentContainerClassName="gap-3 px-4 pb-4"
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View className="gap-2 border-t border-raised px-4 py-3">{footer}</View> : null}
+    </Overlay>
+  );
+}

@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import { Text } from './Text';
+import { TINTS, type Tone } from './tones';
+
+/** A badge: coloured text on its own tint. */
+export function Tag({
+  label,
+  tone = 'teal',
+  round,
+}: {
+  label: string | number;
+  tone?: Tone;
+  round?: boolean;
+}) {
+  return (
+    <View className={`px-2 py-0.5 ${round ? 'rounded-full' : 'rounded-sm'} ${TINTS[tone]}`}>
+      <Text
+        variant="plain"
+        tone={tone === 'muted' ? 'soft' : tone}
+        className="text-12 font-semibold"
+        numberOfLines={1}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,102 @@
+import { countOf } from '@hlm/shared';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { View } from 'react-native';
+import { stackTo } from '../../navigation/routes';
+import { openTeam } from '../../stores/openTeam';
+import { selectRunningGame } from '../../stores/runningGame';
+import { dismissUnreadable, OFFLINE_NOTICE, useSync } from '../../stores/sync';
+import { Icon, Text, Touchable, type IconName, type Tone } from '../kit';
+import { TINTS } from '../kit/tones';
+
+interface NoticeProps {
+  tone: Tone;
+  icon: IconName;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+function Notice({ tone, icon, message, action }: NoticeProps) {
+  const classes = `flex-row items-center gap-2 px-4 py-1.5 ${TINTS[tone]}`;
+  const content = (
+    <>
+      <Icon name={icon} size={16} colour={tone} />
+      <Text variant="plain" tone={tone} className="flex-1 text-14 font-semibold">
+        {message}
+      </Text>
+      {action && (
+        <Text variant="plain" className="text-14 font-bold">
+          {action.label}
+        </Text>
+      )}
+    </>
+  );
+  if (!action)
+    return (
+      <View role="status" className={classes}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable onPress={action.onPress} className={`min-h-11 ${classes}`}>
+      {content}
+    </Touchable>
+  );
+}
+
+function RunningGameNotice() {
+  const navigation = useNavigation();
+  const game = useSync((state) => selectRunningGame(state)?.game);
+  const teamId = useSync((state) => selectRunningGame(state)?.teamId);
+  if (!game || !teamId) return null;
+  const returnToBench = () => {
+    openTeam(teamId, game.seasonId);
+    (navigation.getParent() ?? navigation).reset(stackTo('GameMode', { gameId: game.id }));
+  };
+  return (
+    <Notice
+      tone="teal"
+      icon="stopwatch"
+      message={`Tracking the ${game.opponent} game`}
+      action={{ label: 'Back to game', onPress: returnToBench }}
+    />
+  );
+}
+
+/** What the coach should know on any screen: a running game, no connection, changes at risk. */
+export function Notices() {
+  const navigation = useNavigation();
+  const { name: screen } = useRoute();
+  const isOffline = useSync(({ connection }) => connection === 'offline');
+  const refusedCount = useSync(({ refused }) => refused.length);
+  const isUnsaved = useSync(({ unsaved }) => unsaved.length > 0);
+  const hasUnreadable = useSync(({ unreadable }) => unreadable.length > 0);
+  return (
+    <View>
+      {screen !== 'TonightLines' && <RunningGameNotice />}
+      {isOffline && <Notice tone="amber" icon="cloud-offline" message={OFFLINE_NOTICE} />}
+      {isUnsaved && (
+        <Notice
+          tone="red"
+          icon="warning"
+          message="This device can’t save. Free some space, and keep the app open until it has synced."
+        />
+      )}
+      {hasUnreadable && (
+        <Notice
+          tone="red"
+          icon="warning"
+          message="Some data on this device couldn’t be read, and was set aside."
+          action={{ label: 'OK', onPress: dismissUnreadable }}
+        />
+      )}
+      {refusedCount > 0 && screen !== 'RefusedChanges' && (
+        <Notice
+          tone="red"
+          icon="alert-circle"
+          message={`${countOf(refusedCount, 'change')} didn’t sync`}
+          action={{ label: 'Review', onPress: () => navigation.navigate('RefusedChanges') }}
+        />
+      )}
+    </View>
+  );
+}

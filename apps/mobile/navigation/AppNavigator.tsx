@@ -1,0 +1,80 @@
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useCallback, useEffect, useState } from 'react';
+import { useTeam } from '../hooks/useTeam';
+import { TeamListScreen } from '../screens/teams/TeamListScreen';
+import { selectRunningGame } from '../stores/runningGame';
+import { useSync, watchTeam } from '../stores/sync';
+import { palette } from '../theme/tokens';
+import { linking, stackFromAddress } from './addressBar';
+import { stackTo, type StackRoutes } from './routes';
+import { TeamTabs } from './TeamTabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const THEME = {
+  ...DarkTheme,
+  colors: {
+    primary: palette.teal,
+    background: palette.page,
+    card: palette.card,
+    text: palette.white,
+    border: palette.raised,
+    notification: palette.red,
+  },
+};
+
+const HEADER = {
+  headerTintColor: palette.teal,
+  headerTitleStyle: { color: palette.white, fontWeight: '700' },
+  headerBackButtonDisplayMode: 'minimal',
+} as const;
+
+const TAB_TITLE = { formatter: () => 'Hockey Lineup Manager' };
+
+function openingStack() {
+  const running = selectRunningGame(useSync.getState());
+  if (running) return stackTo('GameMode', { gameId: running.game.id });
+  return stackFromAddress() ?? stackTo('TeamList');
+}
+
+export function AppNavigator() {
+  const [initialState] = useState(openingStack);
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const teamId = useTeam(({ team }) => team.id);
+  // A team made offline has no socket until the server knows of it.
+  const isOnServer = useSync(({ confirmed }) => teamId !== undefined && teamId in confirmed);
+  useEffect(() => watchTeam(isOnServer ? teamId : undefined), [teamId, isOnServer]);
+
+  const leaveLostTeam = useCallback(() => {
+    if (teamId || !navigation.isReady()) return;
+    if (navigation.getRootState()?.routes.some(({ name }) => name === 'TeamHome'))
+      navigation.resetRoot(stackTo('TeamList'));
+  }, [navigation, teamId]);
+  useEffect(leaveLostTeam, [leaveLostTeam]);
+
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={TAB_TITLE}
+      onReady={leaveLostTeam}
+      onStateChange={leaveLostTeam}
+    >
+      <Stack.Navigator screenOptions={HEADER}>
+        <Stack.Screen
+          name="TeamList"
+          component={TeamListScreen}
+          options={{ title: 'Lineup Manager' }}
+        />
+        <Stack.Screen name="TeamHome" component={TeamTabs} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,10 @@
+import { ListTitle } from '../../components/kit';
+import { Screen } from '../../components/shell/Screen';
+
+export function StaffScreen() {
+  return (
+    <Screen>
+      <ListTitle title="Staff" />
+    </Screen>
+  );
+}

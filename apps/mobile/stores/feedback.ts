@@ -1,0 +1,59 @@
+import { create } from 'zustand';
+import { shareText } from '../platform/share';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface Question {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+interface FeedbackState {
+  toast?: Toast;
+  question?: Question & { answer: (confirmed: boolean) => void };
+  /** The mounted feedback layers. The last is on top, and shows the toast and the question. */
+  layers: string[];
+}
+
+export const useFeedback = create<FeedbackState>(() => ({ layers: [] }));
+
+export const showToast = (message: string, action?: Toast['action']): void =>
+  useFeedback.setState({ toast: { message, action } });
+
+export const hideToast = (): void => useFeedback.setState({ toast: undefined });
+
+export function askToConfirm(question: Question): Promise<boolean> {
+  useFeedback.getState().question?.answer(false);
+  return new Promise((resolve) => {
+    const answer = (confirmed: boolean) => {
+      useFeedback.setState({ question: undefined });
+      resolve(confirmed);
+    };
+    useFeedback.setState({ question: { ...question, answer } });
+  });
+}
+
+export const reasonOf = (error: unknown): string =>
+  error instanceof Error ? error.message : String(error);
+
+/** Runs an action that has no form to show its error in. Resolves to whether it worked. */
+export async function attempt(action: () => unknown): Promise<boolean> {
+  try {
+    await action();
+    return true;
+  } catch (error) {
+    showToast(reasonOf(error));
+    return false;
+  }
+}
+
+export const share = (text: string): Promise<boolean> =>
+  attempt(async () => {
+    if ((await shareText(text)) === 'copied') showToast('Copied. Paste it into a message.');
+  });

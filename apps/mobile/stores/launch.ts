@@ -1,0 +1,50 @@
+import { create } from 'zustand';
+import { claimStorage } from '../platform/deviceStorage';
+import { keepAppForOffline } from '../platform/offlineShell';
+import { onWake } from '../platform/wakeEvents';
+import { restoreAccount, useAccount } from './account';
+import { loadDeviceId } from './device';
+import { reasonOf } from './feedback';
+import { openTeam, restoreOpenTeam } from './openTeam';
+import { selectRunningGame } from './runningGame';
+import { closeWorkspace, refreshTeams, useSync } from './sync';
+
+type LaunchState =
+  { phase: 'loading' | 'ready' | 'openElsewhere' } | { phase: 'failed'; reason: string };
+
+export const useLaunch = create<LaunchState>(() => ({ phase: 'loading' }));
+
+let releaseStorage: (() => void) | undefined;
+
+function stepAside(): void {
+  releaseStorage?.();
+  useLaunch.setState({ phase: 'openElsewhere' });
+  useAccount.setState({ user: undefined });
+  void closeWorkspace();
+}
+
+/** Loads what the device holds. It also takes the app back from another browser tab. */
+export async function openApp(): Promise<void> {
+  useLaunch.setState({ phase: 'loading' });
+  try {
+    releaseStorage?.();
+    releaseStorage = claimStorage(stepAside);
+    await Promise.all([loadDeviceId(), restoreOpenTeam(), restoreAccount()]);
+    const running = selectRunningGame(useSync.getState());
+    if (running) openTeam(running.teamId, running.game.seasonId);
+    useLaunch.setState({ phase: 'ready' });
+  } catch (error) {
+    useLaunch.setState({ phase: 'failed', reason: reasonOf(error) });
+  }
+}
+
+/** Starts the app, and returns the function that stops it. */
+export function launch(): () => void {
+  void openApp().then(keepAppForOffline);
+  const stopListening = onWake(() => void refreshTeams());
+  return () => {
+    stopListening();
+    releaseStorage?.();
+    void closeWorkspace();
+  };
+}

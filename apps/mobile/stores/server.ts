@@ -1,0 +1,17 @@
+import { createHttp, type Http } from '@hlm/api-client';
+import { create } from 'zustand';
+import { defaultServerAddress } from '../platform/serverAddress';
+
+/** No token while an account is open means that the server ended the sign-in. */
+export const useToken = create<{ token?: string }>(() => ({}));
+
+let http: Http | undefined;
+
+export function server(): Http {
+  http ??= createHttp({
+    baseUrl: (process.env.EXPO_PUBLIC_API_URL || defaultServerAddress()).trim().replace(/\/+$/, ''),
+    getToken: () => useToken.getState().token,
+    onTokenRefused: () => useToken.setState({ token: undefined }),
+  });
+  return http;
+}

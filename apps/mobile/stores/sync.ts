@@ -1,0 +1,49 @@
+import { EMPTY_SYNC_STATE, STORED, Workspace, type SyncState } from '@hlm/api-client';
+import type { User } from '@hlm/shared';
+import { create } from 'zustand';
+import { deviceStorage } from '../platform/deviceStorage';
+import { newId } from '../platform/ids';
+import { server } from './server';
+
+/** The signed-in account's teams, queue and games. */
+export const useSync = create<SyncState>(() => EMPTY_SYNC_STATE);
+
+let opened: Workspace | undefined;
+
+export function workspace(): Workspace {
+  if (!opened) throw new Error('Sign in first');
+  return opened;
+}
+
+export async function openWorkspace(user: User): Promise<void> {
+  opened = await Workspace.open({
+    http: server(),
+    storage: deviceStorage,
+    store: useSync,
+    user,
+    newId,
+    WebSocket,
+  });
+}
+
+export async function closeWorkspace(forget?: Parameters<Workspace['close']>[0]): Promise<void> {
+  const closing = opened;
+  opened = undefined;
+  await closing?.close(forget);
+}
+
+export const refreshTeams = async (): Promise<void> => opened?.refresh();
+
+export const watchTeam = (teamId: string | undefined): void => opened?.watchTeam(teamId);
+
+export const OFFLINE_NOTICE = 'Offline – changes will sync';
+
+/** Where the latest edits are: on the server, on this device only, or in memory only. */
+export type SaveStatus = 'uploaded' | 'onDevice' | 'unsaved';
+
+export function selectSaveStatus({ queue, unsaved }: SyncState): SaveStatus {
+  if (queue.length === 0) return 'uploaded';
+  return unsaved.includes(STORED.outbox) ? 'unsaved' : 'onDevice';
+}
+
+export const dismissUnreadable = (): void => useSync.setState({ unreadable: [] });

@@ -1,0 +1,10 @@
+import type { Config } from 'tailwindcss';
+import { fontSizes, palette, radii, spacing } from './theme/tokens';
+
+export default {
+  content: ['./App.tsx', './{components,navigation,screens}/**/*.{ts,tsx}'],
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module types
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  theme: { colors: palette, borderRadius: radii, spacing, fontSize: fontSizes },
+} satisfies Config;

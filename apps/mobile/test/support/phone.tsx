@@ -1,0 +1,81 @@
+import { STORED, Shelf } from '@hlm/api-client';
+import {
+  applyChanges,
+  createGame,
+  createLineConfig,
+  createPlayer,
+  foundTeam,
+  playerInput,
+} from '@hlm/shared';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { SAMPLE_PLAYERS } from '../../../api/src/demo/samplePlayers';
+import { App } from '../../App';
+import { newId } from '../../platform/ids';
+import { tokenVault } from '../../platform/tokenVault';
+import { deviceShelf } from '../../stores/device';
+
+const now = new Date().toISOString();
+const user = {
+  id: newId(),
+  email: 'coach@example.com',
+  displayName: 'Sam Rivera',
+  createdAt: now,
+  pushToken: null,
+};
+
+function sampleTeam() {
+  const stamp = { userId: user.id, now };
+  const [seasonId, lineConfigId] = [newId(), newId()];
+  let data = foundTeam(
+    { id: newId(), name: 'Wolves U14', level: 'youth', seasonId, seasonLabel: '2025–26' },
+    user.displayName,
+    stamp,
+  );
+  const slots = {};
+  for (const { slot, fields } of SAMPLE_PLAYERS) {
+    slots[slot] = newId();
+    data = applyChanges(
+      data,
+      createPlayer(data, playerInput.parse({ ...fields, id: slots[slot], seasonId }), stamp),
+    );
+  }
+  data = applyChanges(
+    data,
+    createLineConfig(
+      data,
+      { id: lineConfigId, seasonId, name: 'Game lines', kind: 'game', slots },
+      stamp,
+    ),
+  );
+  return applyChanges(
+    data,
+    createGame(data, {
+      id: newId(),
+      seasonId,
+      startsAt: now,
+      opponent: 'Hawks',
+      homeAway: 'home',
+      lineConfigId,
+    }),
+  );
+}
+
+export const press = async (name: string | RegExp) =>
+  fireEvent.press(await screen.findByRole('button', { name }));
+
+export const type = async (label: string, typed: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), typed);
+
+/** Launches the whole app on a phone that is signed in and holds the sample team, and opens it. */
+export async function launchOnPhone(tab?: string) {
+  const data = sampleTeam();
+  await AsyncStorage.clear();
+  await tokenVault.write('token');
+  await deviceShelf.write('user', user);
+  await new Shelf(AsyncStorage, `hlm/user/${user.id}/`).write(STORED.team(data.team.id), data);
+  render(<App />);
+  await press(/Wolves U14/);
+  if (tab) fireEvent.press(await screen.findByLabelText(tab));
+  return data;
+}
