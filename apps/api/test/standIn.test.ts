@@ -49,7 +49,10 @@ test('a request dropped after its write takes effect', async () => {
 
 test('a request can be refused, or answered by a Wi-Fi sign-in page', async () => {
   onWrites({ refuse: 503 });
-  expect(await rename('Refused')).toMatchObject({ status: 503, body: { message: /503/ } });
+  expect(await rename('Refused')).toMatchObject({
+    status: 503,
+    body: { message: expect.stringContaining('503') },
+  });
   onWrites({ wifiPage: true });
   expect((await rename('Refused')).body).toContain('<h1>');
   expect(await teamName()).not.toBe('Refused');

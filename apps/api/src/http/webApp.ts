@@ -8,6 +8,7 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
   if (!existsSync(root)) return;
   await app.register(fastifyStatic, {
     root,
+    dotfiles: 'ignore',
     preCompressed: true,
     cacheControl: false,
     setHeaders(response, path) {

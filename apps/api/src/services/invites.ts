@@ -83,6 +83,16 @@ export async function editInvite(
   return edited;
 }
 
+export async function revokeInvitesOf({ db, team }: TeamScope, userId: string): Promise<void> {
+  await db
+    .updateTable('invites')
+    .set({ status: 'revoked' })
+    .where('teamId', '=', team.id)
+    .where('createdBy', '=', userId)
+    .where('status', '=', 'open')
+    .execute();
+}
+
 async function join(transaction: Transaction, caller: Caller, code: string, now: string) {
   const { db } = transaction;
   const { id: userId, displayName } = await lockCaller(db, caller);

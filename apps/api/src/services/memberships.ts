@@ -1,5 +1,7 @@
 import { mustBeAllowed, Refusal, type Changes, type Role } from '@hlm/shared';
+import { revokeInvitesOf } from './invites';
 import type { TeamScope } from './teamAccess';
+import type { Outcome } from './teamWrites';
 
 const transferFirst = (field?: string) =>
   new Refusal(409, 'A team needs an owner. Transfer ownership to someone else first', field);
@@ -19,9 +21,14 @@ export async function changeRole(scope: TeamScope, id: string, role: Role): Prom
 }
 
 /** Anyone but the owner can leave, and the owner can remove anyone else. */
-export async function removeMember({ find, member }: TeamScope, id: string): Promise<Changes> {
+export async function removeMember(scope: TeamScope, id: string): Promise<Outcome> {
+  const { find, member } = scope;
   if (id !== member.id) mustBeAllowed(member.role, 'manage');
   const target = await find('memberships', id);
   if (target.role === 'owner') throw transferFirst();
-  return { removed: { memberships: [id] } };
+  return {
+    removed: { memberships: [id] },
+    // A former owner knows their own codes, and could let themselves back in.
+    storeDetail: () => revokeInvitesOf(scope, target.userId),
+  };
 }

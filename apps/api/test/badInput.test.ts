@@ -1,0 +1,165 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { refusalSchema, SOCKET_CLOSE } from '@hlm/shared';
+import { exampleOf, EXAMPLES, fullTeam } from './support/routes';
+import { connect, follow } from './support/socket';
+import { PLAYER, refusal, uploadOf } from './support/team';
+import { testServer } from './support/testServer';
+
+const server = testServer();
+let team;
+beforeEach(async () => void (team = await fullTeam(server.url)));
+
+const SEEDED = { seed: 20_260_131, numRuns: Number(process.env.FUZZ_RUNS ?? 40) };
+
+const awkward = fc.constantFrom(
+  ...[undefined, null, true, '', ' ', '\0', 'a\0b', '\ud800', 'x'.repeat(3000), '__proto__'],
+  ...[-1, 0, 1.5, 100, 2 ** 31, 1e21, '1e9', [], {}, [null], [[]], { toString: 1 }],
+  ...['0000-00-00', '2026-02-30T00:00:00Z', '9999-12-31T23:59:59-23:59'],
+);
+const anyValue = fc.oneof(awkward, awkward, fc.jsonValue({ maxDepth: 2 }), fc.uuid());
+
+const pathsIn = (value) =>
+  typeof value !== 'object' || value === null
+    ? [[]]
+    : [
+        [],
+        ...Object.entries(value).flatMap(([key, inner]) =>
+          pathsIn(inner).map((path) => [key, ...path]),
+        ),
+      ];
+
+function replaced(value, [key, ...rest], replacement) {
+  if (key === undefined) return replacement;
+  const copy = Array.isArray(value) ? [...value] : { ...value };
+  return Object.assign(copy, { [key]: replaced(value[key], rest, replacement) });
+}
+
+function expectNoFault({ status, body }) {
+  expect(status).toBeLessThan(500);
+  if (status < 400) return;
+  expect(refusalSchema.parse(body)).toEqual(body);
+  expect(body.message).not.toMatch(/^Invalid input|undefined|\[object/);
+}
+
+test.each([...Object.keys(EXAMPLES).filter((route) => /^P/.test(route)), 'POST /auth/code/verify'])(
+  'generated bodies give no 5xx, and a refused one changes nothing: %s',
+  async (route) => {
+    const verify = { email: 'a@example.com', code: '123456', displayName: 'A' };
+    const example = () =>
+      EXAMPLES[route]
+        ? exampleOf(route, team)
+        : { method: 'POST', path: '/auth/code/verify', body: verify };
+    const property = fc.asyncProperty(fc.nat(), anyValue, async (choice, value) => {
+      if (route === 'POST /auth/logout') team.owner = await server.signUp();
+      const { method, path, body } = example();
+      const paths = pathsIn(body);
+      const bad = JSON.stringify(replaced(body, paths[choice % paths.length], value));
+      const before = await team.staff.get(`/teams/${team.id}`);
+      const answer = await team.owner.send(method, path, bad);
+      expectNoFault(answer);
+      if (answer.status >= 400) expect(await team.staff.get(`/teams/${team.id}`)).toEqual(before);
+    });
+    await fc.assert(property, SEEDED);
+  },
+);
+
+test('bad ids in paths and queries get a 4xx on every route', async () => {
+  for (const route of Object.keys(EXAMPLES)) {
+    const { method, path, body } = exampleOf(route, team);
+    if (!/[0-9a-f-]{36}/.test(path)) continue;
+    for (const id of ['1', '%00', '%', "'--", 'x'.repeat(2000), `${team.id}&teamId=1&seasonId=1`]) {
+      const answer = await team.owner.send(method, path.replace(/[0-9a-f-]{36}/, id), body);
+      expect(answer.status).toBeGreaterThanOrEqual(400);
+      expectNoFault(answer);
+    }
+  }
+});
+
+test.each([
+  [{ jersey: 100 }, 'Jersey number must be a whole number from 0 to 99', 'jersey'],
+  [{ jersey: 1.5 }, 'Jersey number must be a whole number from 0 to 99', 'jersey'],
+  [{ firstName: undefined }, 'First name is required', 'firstName'],
+  [{ lastName: 'x'.repeat(61) }, 'Last name can have at most 60 characters', 'lastName'],
+  [{ notes: 'a\0b' }, 'Notes contains a character that can’t be saved', 'notes'],
+  [{ position: 'X' }, 'Position must be one of C, LW, RW, D, G', 'position'],
+  [{ stats: { G: -1 } }, 'G must be a whole number from 0 to 9999', 'stats.G'],
+])('a player with %j is refused by name', async (fields, message, field) => {
+  const input = { id: randomUUID(), seasonId: team.seasonId, jersey: 1, ...PLAYER, ...fields };
+  expect(await team.owner.send('POST', '/players', input)).toMatchObject(
+    refusal(400, message, field),
+  );
+});
+
+test.each([
+  ['cut short', '{"name": ', 400, /not valid JSON/],
+  ['poisoned', '{"__proto__": {"admin": true}}', 400, /not valid JSON/],
+  ['missing', undefined, 400, /must be a JSON object/],
+  ['a list', '[]', 400, /must be a JSON object/],
+  [
+    'deeply nested',
+    `{"name": ${'{"a":'.repeat(20_000)}1${'}'.repeat(20_001)}`,
+    400,
+    /must be text/,
+  ],
+  ['too large', JSON.stringify({ name: 'x'.repeat(140_000) }), 413, /too large/],
+])('a body that is %s is refused', async (_what, body, status, message) => {
+  expect(await team.owner.send('PATCH', `/teams/${team.id}`, body)).toMatchObject(
+    refusal(status, message),
+  );
+});
+
+test('a huge list is refused before its items are checked', async () => {
+  const upload = uploadOf(team.gameId, { shifts: Array(500_000).fill({}) });
+  expect(await team.owner.send('PUT', `/sessions/${randomUUID()}`, upload)).toMatchObject(
+    refusal(422, 'The limit is 5000 items in a list'),
+  );
+});
+
+test('fields that a client may not set are ignored', async () => {
+  const { owner, staff } = team;
+  await staff.patch(`/teams/${team.id}`, { ownerId: staff.id, deletedAt: 'now', revision: 0 });
+  await staff.patch(`/players/${team.playerId}`, { id: randomUUID(), seasonId: team.nextSeasonId });
+  const snapshot = await team.snapshot();
+  expect(snapshot.team).toMatchObject({ ownerId: owner.id, deletedAt: null });
+  expect(snapshot.players).toMatchObject([{ id: team.playerId, seasonId: team.seasonId }]);
+});
+
+test('a list without its parent, a bad key and a plain request to the socket say what is wrong', async () => {
+  const { send } = team.owner;
+  expect(await send('GET', '/players')).toMatchObject(
+    refusal(400, 'teamId or seasonId is required'),
+  );
+  expect(
+    await send('DELETE', `/teams/${team.id}`, undefined, { 'idempotency-key': 'k'.repeat(201) }),
+  ).toMatchObject(refusal(400, /Idempotency-Key/));
+  expect(await send('GET', `/teams/${team.id}/socket`)).toMatchObject(refusal(426, /WebSocket/));
+});
+
+test('generated socket messages close that socket and no other', async () => {
+  const bystander = await follow(team.owner, team.id);
+  const message = fc.oneof(
+    fc.string({ unit: 'binary' }),
+    fc.json(),
+    anyValue.map((token) => JSON.stringify({ token })),
+    fc.uint8Array({ maxLength: 2000, size: 'max' }),
+  );
+  const property = fc.asyncProperty(
+    message,
+    fc.boolean(),
+    fc.boolean(),
+    async (data, binary, admitted) => {
+      const { socket, closed } = await (admitted
+        ? follow(team.owner, team.id)
+        : connect(server.url, team.id));
+      socket.send(data, { binary });
+      const [notText, tooBig] = [1007, 1009];
+      expect([SOCKET_CLOSE.badMessage, SOCKET_CLOSE.signedOut, notText, tooBig]).toContain(
+        await closed,
+      );
+    },
+  );
+  await fc.assert(property, { ...SEEDED, numRuns: SEEDED.numRuns * 4 });
+  await team.addPlayer(1);
+  expect((await bystander.next()).changed.players).toHaveLength(1);
+});
