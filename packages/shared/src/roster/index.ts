@@ -2,3 +2,4 @@ export * from './importPlan';
 export * from './jerseys';
 export * from './seasons';
 export * from './names';
+export * from './playerEdits';

@@ -1,0 +1,110 @@
+import {
+  changedPlayerFields,
+  numberAndName,
+  playerName,
+  type Player,
+  type PlayerPatch,
+} from '@hlm/shared';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useMay, useTeam } from '../../hooks/useTeam';
+import { askToConfirm, attempt } from '../../stores/feedback';
+import { archivePlayer, changePlayer, removePlayer, restorePlayer } from '../../stores/roster';
+import { Button, ErrorText, Sheet, Text } from '../kit';
+import { ArchivedNote } from './ArchivedNote';
+import { typedValuesOf, usePlayerForm } from './playerForm';
+import { PlayerInputs } from './PlayerInputs';
+
+interface EditPlayerSheetProps {
+  /** The player when the sheet opened. */
+  opened: Player;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetProps) {
+  // By lineage, since an imported player's id changes if a colleague's import got there first.
+  const live = useTeam(({ players }) =>
+    players.find(
+      ({ seasonId, lineageId }) => seasonId === opened.seasonId && lineageId === opened.lineageId,
+    ),
+  );
+  const player = live ?? opened;
+  const mayEdit = useMay('edit');
+  const disabled = !mayEdit || !live;
+  const form = usePlayerForm(opened);
+  const { isDirty, reset } = form;
+
+  // An untouched form follows colleagues' edits. A save carries only what differs from it.
+  const [shown, setShown] = useState(opened);
+  if (!isDirty && live && live !== shown) setShown(live);
+  useEffect(() => reset(typedValuesOf(shown), { keepFieldsRef: true }), [shown, reset]);
+
+  const saveWith = (write: (changes: PlayerPatch) => void) =>
+    form.submit((fields) => {
+      write(changedPlayerFields(shown, fields));
+      onClose();
+    });
+  const save = saveWith((changes) => changePlayer(player.id, changes));
+  const archive = saveWith((changes) => archivePlayer(player, changes));
+  const restore = saveWith((changes) => restorePlayer(player, changes));
+
+  const remove = async () => {
+    const isSure = await askToConfirm({
+      title: `Delete ${playerName(player)}?`,
+      message:
+        'They leave every line, and past summaries show them as “Removed player”. This can’t be undone. To keep their name and stats, archive them instead.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (isSure && (await attempt(() => removePlayer(player.id)))) onClose();
+  };
+
+  const footer = (
+    <>
+      <ErrorText message={live ? form.error : 'This player has been deleted.'} />
+      <View className="flex-row gap-2">
+        <Button
+          kind={player.archived ? 'secondary' : 'primary'}
+          label="Save"
+          onPress={save}
+          disabled={disabled}
+          className="flex-1"
+        />
+        {player.archived && (
+          <Button label="Restore" onPress={restore} disabled={disabled} className="flex-1" />
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <Sheet title={numberAndName(player)} onClose={onClose} isDirty={isDirty} footer={footer}>
+      {children}
+      {!mayEdit && <Text tone="muted">You have view-only access to this team.</Text>}
+      {mayEdit && player.archived && <ArchivedNote player={player} />}
+      <PlayerInputs form={form} onSubmit={player.archived ? restore : save} disabled={disabled} />
+      <View className="mt-1 flex-row gap-2">
+        {!player.archived && (
+          <Button
+            kind="secondary"
+            icon="archive-outline"
+            label="Archive"
+            onPress={archive}
+            disabled={disabled}
+            className="flex-1"
+          />
+        )}
+        <Button
+          kind="danger"
+          icon="trash-outline"
+          label="Delete"
+          spokenLabel="Delete player"
+          onPress={remove}
+          disabled={disabled}
+          className="flex-1"
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,77 @@
+import type { Position } from '@hlm/shared';
+import { View } from 'react-native';
+import { ChoiceField, optionsOf, TextField } from '../kit';
+import type { PlayerForm } from './playerForm';
+import { StatsFields } from './StatsFields';
+
+const POSITION_OPTIONS = optionsOf<Position>({
+  C: 'Center',
+  LW: 'Left wing',
+  RW: 'Right wing',
+  D: 'Defense',
+  G: 'Goalie',
+});
+const SIDE_OPTIONS = optionsOf({ L: 'Left', R: 'Right', '': 'Not set' });
+
+const NAME_INPUT = {
+  autoCapitalize: 'words',
+  autoCorrect: false,
+  autoComplete: 'off',
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  className: 'flex-1',
+} as const;
+
+interface PlayerInputsProps {
+  form: PlayerForm;
+  onSubmit: () => void;
+  disabled?: boolean;
+  autoFocus?: boolean;
+}
+
+export function PlayerInputs({ form, onSubmit, disabled, autoFocus }: PlayerInputsProps) {
+  const field = { control: form.control, disabled };
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <TextField
+          {...field}
+          {...NAME_INPUT}
+          name="firstName"
+          label="First name"
+          autoFocus={autoFocus}
+          onSubmitEditing={() => form.setFocus('lastName')}
+        />
+        <TextField
+          {...field}
+          {...NAME_INPUT}
+          name="lastName"
+          label="Last name"
+          onSubmitEditing={() => form.setFocus('jersey')}
+        />
+      </View>
+      <View className="flex-row gap-2">
+        <TextField
+          {...field}
+          name="jersey"
+          label="Jersey number"
+          placeholder="0–99"
+          keyboardType="number-pad"
+          selectTextOnFocus
+          onSubmitEditing={disabled ? undefined : onSubmit}
+          className="flex-1"
+        />
+        <ChoiceField
+          {...field}
+          name="position"
+          label="Position"
+          options={POSITION_OPTIONS}
+          className="flex-1"
+        />
+      </View>
+      <ChoiceField {...field} name="shoots" label="Shoots" options={SIDE_OPTIONS} chips />
+      <StatsFields {...field} />
+      <TextField {...field} name="notes" label="Notes" multiline />
+    </>
+  );
+}

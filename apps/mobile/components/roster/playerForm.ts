@@ -1,0 +1,21 @@
+import { NO_STATS, playerFields, type PlayerPatch } from '@hlm/shared';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+
+const schema = playerFields.omit({ archived: true });
+
+/** Every value is text, as the fields hold it, so that retyping a number is no change. */
+export const typedValuesOf = (player: PlayerPatch = {}) => ({
+  firstName: player.firstName ?? '',
+  lastName: player.lastName ?? '',
+  jersey: String(player.jersey ?? ''),
+  position: player.position ?? 'C',
+  shoots: player.shoots ?? null,
+  notes: player.notes ?? '',
+  stats: Object.fromEntries(
+    Object.entries({ ...NO_STATS, ...player.stats }).map(([name, value]) => [name, String(value)]),
+  ),
+});
+
+export const usePlayerForm = (player?: PlayerPatch) => useSchemaForm(schema, typedValuesOf(player));
+
+export type PlayerForm = ReturnType<typeof usePlayerForm>;
