@@ -11,6 +11,9 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
     dotfiles: 'ignore',
     preCompressed: true,
     cacheControl: false,
+    // These go by size and date, which two releases' packages can share.
+    etag: false,
+    lastModified: false,
     setHeaders(response, path) {
       const lifetime = HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache';
       response.setHeader('cache-control', lifetime);
