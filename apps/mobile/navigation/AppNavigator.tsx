@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useState } from 'react';
 import { useTeam } from '../hooks/useTeam';
+import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { TeamListScreen } from '../screens/teams/TeamListScreen';
 import { selectRunningGame } from '../stores/runningGame';
 import { useSync, watchTeam } from '../stores/sync';
@@ -73,6 +74,7 @@ export function AppNavigator() {
           component={TeamListScreen}
           options={{ title: 'Lineup Manager' }}
         />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="TeamHome" component={TeamTabs} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,6 +1,10 @@
-import { accountEndpoints } from '@hlm/api-client';
+import { accountEndpoints, type SyncState } from '@hlm/api-client';
 import {
   userSchema,
+  type Account,
+  type AccountPatch,
+  type CodeSent,
+  type CodeSignInInput,
   type PasswordSignInInput,
   type SignIn,
   type SignUpInput,
@@ -10,8 +14,9 @@ import { create } from 'zustand';
 import { tokenVault } from '../platform/tokenVault';
 import { deviceShelf } from './device';
 import { clearOpenTeam } from './openTeam';
+import { retireToken, revokeRetiredTokens } from './retiredTokens';
 import { server, useToken } from './server';
-import { closeWorkspace, openWorkspace, workspace } from './sync';
+import { closeWorkspace, openWorkspace, refreshTeams, workspace } from './sync';
 
 const STORED_USER = 'user';
 
@@ -31,23 +36,30 @@ export async function restoreAccount(): Promise<void> {
   useAccount.setState({ user });
 }
 
+/** The latest sign-out's clearing up, which the next sign-in waits for. */
+let leaving: Promise<unknown> = Promise.resolve();
+
 async function leaveAccount(forget: 'cache' | 'everything'): Promise<void> {
   useAccount.setState({ user: undefined });
   useToken.setState({ token: undefined });
   clearOpenTeam();
-  await Promise.all([closeWorkspace(forget), deviceShelf.remove(STORED_USER), tokenVault.clear()]);
+  const steps = [closeWorkspace(forget), deviceShelf.remove(STORED_USER), tokenVault.clear()];
+  leaving = Promise.allSettled(steps);
+  await Promise.all(steps);
 }
 
-async function enterAccount({ token, user }: SignIn): Promise<void> {
+export async function enterAccount({ token, user }: SignIn): Promise<void> {
   const before = useAccount.getState().user;
   // The other account's queue must be closed before this token can be used.
   if (before && before.id !== user.id) await leaveAccount('cache');
+  await leaving;
   await tokenVault.write(token);
   await deviceShelf.write(STORED_USER, user);
   useToken.setState({ token });
   if (before?.id === user.id) void workspace().resume();
   else await openWorkspace(user);
   useAccount.setState({ user });
+  void revokeRetiredTokens();
 }
 
 export const signUp = async (input: SignUpInput): Promise<void> =>
@@ -56,12 +68,46 @@ export const signUp = async (input: SignUpInput): Promise<void> =>
 export const signInWithPassword = async (input: PasswordSignInInput): Promise<void> =>
   enterAccount(await endpoints().signInWithPassword(input));
 
+export const requestCode = (email: string): Promise<CodeSent> => endpoints().requestCode(email);
+
+/** Stops short of `enterAccount`, since a new password may be due first. */
+export const verifyCode = (input: CodeSignInInput): Promise<SignIn> =>
+  endpoints().signInWithCode(input);
+
+export async function enterWithNewPassword(signIn: SignIn, password: string): Promise<void> {
+  await endpoints().choosePassword(signIn.token, password);
+  await enterAccount(signIn);
+}
+
+async function keepUser(account: Account): Promise<Account> {
+  // The answer may arrive after a sign-out.
+  if (useAccount.getState().user?.id !== account.id) return account;
+  const user = userSchema.parse(account);
+  useAccount.setState({ user });
+  workspace().renameUser(user.displayName);
+  await deviceShelf.write(STORED_USER, user);
+  return account;
+}
+
+export const loadAccount = async (): Promise<Account> => keepUser(await endpoints().read());
+
+export async function changeAccount(patch: AccountPatch): Promise<void> {
+  await keepUser(await endpoints().update(patch));
+  if (patch.displayName) void refreshTeams();
+}
+
+/** How many of the account's changes and games exist on this device only. */
+export const selectUnsentCount = ({ queue, refused }: SyncState): number =>
+  refused.reduce((count, { dependants }) => count + 1 + dependants.length, queue.length);
+
 /** Works offline too. Unsent changes and games stay on the device, for this account only. */
 export async function signOut(): Promise<void> {
   const { token } = useToken.getState();
   await leaveAccount('cache');
-  if (token)
-    endpoints()
-      .revokeToken(token)
-      .catch(() => undefined);
+  if (token) await retireToken(token);
+}
+
+export async function deleteAccount(): Promise<void> {
+  await endpoints().delete();
+  await leaveAccount('everything');
 }

@@ -6,6 +6,8 @@ import { restoreAccount, useAccount } from './account';
 import { loadDeviceId } from './device';
 import { reasonOf } from './feedback';
 import { openTeam, restoreOpenTeam } from './openTeam';
+import { showPushMessages } from './push';
+import { revokeRetiredTokens } from './retiredTokens';
 import { selectRunningGame } from './runningGame';
 import { closeWorkspace, refreshTeams, useSync } from './sync';
 
@@ -41,9 +43,15 @@ export async function openApp(): Promise<void> {
 /** Starts the app, and returns the function that stops it. */
 export function launch(): () => void {
   void openApp().then(keepAppForOffline);
-  const stopListening = onWake(() => void refreshTeams());
+  void revokeRetiredTokens();
+  const stopListening = onWake(() => {
+    void refreshTeams();
+    void revokeRetiredTokens();
+  });
+  const stopShowingPush = showPushMessages();
   return () => {
     stopListening();
+    stopShowingPush();
     releaseStorage?.();
     void closeWorkspace();
   };

@@ -127,6 +127,11 @@ export class Workspace {
     return this.confirmed.catchUp(changeSet);
   }
 
+  /** The name that a team made offline shows for its owner. */
+  renameUser(displayName: string): void {
+    this.context.user = { ...this.context.user, displayName };
+  }
+
   /** Listens to one team's pushes, or to none. */
   watchTeam(teamId: string | undefined): void {
     if (this.socket?.options.teamId === teamId) return;

@@ -27,7 +27,7 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
           .filter((action) => !!action)
           .map(({ label, detail, icon, destructive, onPress }, index) => (
             <Row
-              key={label}
+              key={index}
               divided={index > 0}
               title={label}
               spokenLabel={label}

@@ -1,5 +1,7 @@
+export { ActionRow, RowSpinner } from './ActionRow';
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { Button, IconButton } from './Button';
+export { Callout } from './Callout';
 export { Card } from './Card';
 export { Chips } from './Chips';
 export { ChoiceField } from './ChoiceField';

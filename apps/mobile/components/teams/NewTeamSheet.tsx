@@ -2,8 +2,8 @@ import { seasonLabelOn, teamInput } from '@hlm/shared';
 import { useState } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { startTeam } from '../../stores/teams';
-import { Button, ChoiceField, ErrorText, optionsOf, Sheet, TextField } from '../kit';
-import { LEVEL_LABELS } from './labels';
+import { Button, ErrorText, Sheet, TextField } from '../kit';
+import { TeamFields } from './TeamFields';
 
 const schema = teamInput.omit({ id: true, seasonId: true });
 
@@ -32,15 +32,7 @@ export function NewTeamSheet({
       isDirty={isDirty}
       footer={<Button label="Create team" onPress={save} />}
     >
-      <TextField
-        control={control}
-        name="name"
-        label="Team name"
-        autoFocus
-        autoCapitalize="words"
-        onSubmitEditing={save}
-      />
-      <ChoiceField control={control} name="level" label="Level" options={optionsOf(LEVEL_LABELS)} />
+      <TeamFields control={control} onSubmit={save} />
       <TextField control={control} name="seasonLabel" label="First season" onSubmitEditing={save} />
       <ErrorText message={error} />
     </Sheet>

@@ -1,50 +1,61 @@
-import { passwordSignInInput, signUpInput } from '@hlm/shared';
+import { countOf } from '@hlm/shared';
 import { useState } from 'react';
-import { Button, ErrorText, Text, TextField } from '../../components/kit';
+import { Image, View } from 'react-native';
+import icon from '../../assets/icon.png';
+import { CodeForm } from '../../components/account/CodeForm';
+import { CodeRequestForm } from '../../components/account/CodeRequestForm';
+import { NewPasswordForm } from '../../components/account/NewPasswordForm';
+import { PasswordForm } from '../../components/account/PasswordForm';
+import type { SignInStep } from '../../components/account/signInSteps';
+import { Callout, Text } from '../../components/kit';
 import { CentredPage } from '../../components/shell/CentredPage';
-import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { signInWithPassword, signUp } from '../../stores/account';
+import { selectUnsentCount, useAccount } from '../../stores/account';
+import { useSync } from '../../stores/sync';
+
+const ICON_SIZE = { width: 112, height: 80 };
+
+/** An account that is still open here had its sign-in ended by the server. */
+function WhySignedOut() {
+  const isEnded = useAccount(({ user }) => user !== undefined);
+  const unsent = useSync(selectUnsentCount);
+  if (!isEnded) return null;
+  const next = unsent
+    ? `Sign in again to send ${countOf(unsent, 'change')} kept on this device.`
+    : 'Sign in again to carry on.';
+  return (
+    <Callout
+      stripe="amber"
+      message={`You were signed out, perhaps because your password changed. ${next}`}
+    />
+  );
+}
+
+function firstStep(): SignInStep {
+  return {
+    name: 'password',
+    typed: { email: useAccount.getState().user?.email ?? '', displayName: '' },
+  };
+}
 
 export function SignInScreen() {
-  const [isNew, setIsNew] = useState(false);
-  const { control, submit, error, isSubmitting } = useSchemaForm(
-    isNew ? signUpInput : passwordSignInInput,
-    { email: '', password: '', displayName: '' },
-  );
-  const enter = submit((values) =>
-    isNew ? signUp(signUpInput.parse(values)) : signInWithPassword(values),
-  );
+  const [step, goTo] = useState(firstStep);
   return (
     <CentredPage>
-      <Text variant="title" role="heading" className="text-center">
-        Hockey Lineup Manager
-      </Text>
-      {isNew && (
-        <TextField control={control} name="displayName" label="Your name" autoComplete="name" />
+      <View className="items-center gap-2 pb-2">
+        <Image source={icon} aria-hidden style={ICON_SIZE} />
+        <Text variant="plain" role="heading" className="text-center text-24 font-bold">
+          Hockey Lineup Manager
+        </Text>
+      </View>
+      {step.name === 'password' && (
+        <>
+          <WhySignedOut />
+          <PasswordForm step={step} goTo={goTo} />
+        </>
       )}
-      <TextField
-        control={control}
-        name="email"
-        label="Email"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-      />
-      <TextField
-        control={control}
-        name="password"
-        label="Password"
-        secureTextEntry
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        onSubmitEditing={enter}
-      />
-      <ErrorText message={error} />
-      <Button label={isNew ? 'Create account' : 'Sign in'} busy={isSubmitting} onPress={enter} />
-      <Button
-        kind="link"
-        label={isNew ? 'I already have an account' : 'Create an account'}
-        onPress={() => setIsNew(!isNew)}
-      />
+      {step.name === 'codeRequest' && <CodeRequestForm step={step} goTo={goTo} />}
+      {step.name === 'code' && <CodeForm step={step} goTo={goTo} />}
+      {step.name === 'newPassword' && <NewPasswordForm signIn={step.signIn} />}
     </CentredPage>
   );
 }

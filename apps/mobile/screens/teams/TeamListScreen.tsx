@@ -1,52 +1,68 @@
-import type { TeamData } from '@hlm/shared';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
-import {
-  Button,
-  Card,
-  IconButton,
-  ListTitle,
-  Loading,
-  Placeholder,
-  Tag,
-  Text,
-} from '../../components/kit';
+import { useShallow } from 'zustand/react/shallow';
+import { Button, IconButton, ListTitle, Loading, Placeholder } from '../../components/kit';
 import { Screen } from '../../components/shell/Screen';
-import { LEVEL_LABELS, ROLE_TAGS } from '../../components/teams/labels';
+import { JoinTeamSheet } from '../../components/teams/JoinTeamSheet';
+import { LostTeams } from '../../components/teams/LostTeams';
 import { NewTeamSheet } from '../../components/teams/NewTeamSheet';
-import { roleOf } from '../../hooks/useTeam';
+import { TeamCard } from '../../components/teams/TeamCard';
+import { useAction } from '../../hooks/useAction';
+import { useHeader } from '../../hooks/useHeader';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAccount } from '../../stores/account';
-import { openTeam, seasonShown } from '../../stores/openTeam';
-import { useSync } from '../../stores/sync';
+import { openTeam } from '../../stores/openTeam';
+import { refreshTeams, useSync } from '../../stores/sync';
 
-function TeamCard({ data, onPress }: { data: TeamData; onPress: () => void }) {
-  const role =
-    ROLE_TAGS[
-      roleOf(
-        data,
-        useAccount(({ user }) => user?.id),
-      )
-    ];
+function SettingsButton() {
+  const navigation = useNavigation();
   return (
-    <Card stripe={role.tone} onPress={onPress} className="flex-row items-center gap-3 p-4">
-      <View className="flex-1 gap-1">
-        <Text variant="heading">{data.team.name}</Text>
-        <Text variant="detail">
-          {LEVEL_LABELS[data.team.level]} · {seasonShown(data.seasons)?.label}
-        </Text>
-      </View>
-      <Tag {...role} />
-    </Card>
+    <IconButton
+      icon="settings-outline"
+      label="Settings"
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+}
+const SETTINGS_BUTTON = <SettingsButton />;
+
+/** With nothing on the device, only the server can tell whether there are any teams. */
+function NoTeams({ onCreate }: { onCreate: () => void }) {
+  const connection = useSync((state) => state.connection);
+  const { run, isBusy } = useAction();
+  if (connection === 'connecting') return <Loading label="Loading your teams" />;
+  if (connection === 'online') {
+    return (
+      <Placeholder
+        icon="shield"
+        title="No teams yet"
+        message="A team holds your roster, lines and games."
+      >
+        <Button label="Create your first team" onPress={onCreate} />
+      </Placeholder>
+    );
+  }
+  return (
+    <Placeholder
+      icon="cloud-offline"
+      title="Can’t load your teams"
+      message="This device holds none yet. Any you have will appear once it connects."
+    >
+      <Button label="Try again" busy={isBusy} onPress={() => run(refreshTeams)} />
+    </Placeholder>
   );
 }
 
 export function TeamListScreen({ navigation }: ScreenProps<'TeamList'>) {
-  const teams = Object.values(useSync((state) => state.teams)).sort((a, b) =>
-    a.team.name.localeCompare(b.team.name),
+  useHeader('Lineup Manager', SETTINGS_BUTTON);
+  const teamIds = useSync(
+    useShallow(({ teams }) =>
+      Object.values(teams)
+        .sort((a, b) => a.team.name.localeCompare(b.team.name))
+        .map(({ team }) => team.id),
+    ),
   );
-  const isConnecting = useSync(({ connection }) => connection === 'connecting');
-  const [isCreating, setIsCreating] = useState(false);
+  const [sheet, setSheet] = useState<'new' | 'join'>();
+  const close = () => setSheet(undefined);
   const open = (teamId: string) => {
     openTeam(teamId);
     navigation.navigate('TeamHome');
@@ -54,27 +70,23 @@ export function TeamListScreen({ navigation }: ScreenProps<'TeamList'>) {
   return (
     <Screen>
       <ListTitle title="Teams">
-        <IconButton filled icon="add" label="New team" onPress={() => setIsCreating(true)} />
+        <IconButton filled icon="add" label="New team" onPress={() => setSheet('new')} />
       </ListTitle>
-      {teams.map((data) => (
-        <TeamCard key={data.team.id} data={data} onPress={() => open(data.team.id)} />
+      <LostTeams />
+      {teamIds.map((teamId) => (
+        <TeamCard key={teamId} teamId={teamId} onPress={() => open(teamId)} />
       ))}
-      {teams.length === 0 && isConnecting && <Loading label="Loading your teams" />}
-      {teams.length === 0 && !isConnecting && (
-        <Placeholder
-          icon="shield"
-          title="No teams yet"
-          message="A team holds your roster, lines and games."
-        >
-          <Button label="Create your first team" onPress={() => setIsCreating(true)} />
-        </Placeholder>
+      {teamIds.length === 0 && <NoTeams onCreate={() => setSheet('new')} />}
+      <Button
+        kind="secondary"
+        icon="ticket"
+        label="Join with a code"
+        onPress={() => setSheet('join')}
+      />
+      {sheet === 'new' && (
+        <NewTeamSheet onClose={close} onCreated={() => navigation.navigate('TeamHome')} />
       )}
-      {isCreating && (
-        <NewTeamSheet
-          onClose={() => setIsCreating(false)}
-          onCreated={() => navigation.navigate('TeamHome')}
-        />
-      )}
+      {sheet === 'join' && <JoinTeamSheet onClose={close} />}
     </Screen>
   );
 }

@@ -20,6 +20,8 @@ const anonymousPost = (url: string, data: object) => ({
   headers: { Authorization: false },
 });
 
+const bearing = (token: string) => ({ Authorization: `Bearer ${token}` });
+
 export const accountEndpoints = ({ request }: Http) => ({
   signUp: (input: SignUpInput) => request(signInSchema, anonymousPost('/auth/signup', input)),
   signInWithPassword: (input: PasswordSignInInput) =>
@@ -33,7 +35,15 @@ export const accountEndpoints = ({ request }: Http) => ({
       method: 'POST',
       url: '/auth/logout',
       data: {},
-      headers: { Authorization: `Bearer ${token}` },
+      headers: bearing(token),
+    }),
+  /** Straight after a code sign-in, before its token is the app's own. */
+  choosePassword: (token: string, password: string) =>
+    request(accountSchema, {
+      method: 'PATCH',
+      url: '/account',
+      data: { password },
+      headers: bearing(token),
     }),
   read: () => request(accountSchema, { url: '/account' }),
   update: (data: AccountPatch) =>

@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { Switch } from 'react-native';
+import { useAction } from '../../hooks/useAction';
+import { useAccount } from '../../stores/account';
+import { setNotifications } from '../../stores/push';
+import { palette } from '../../theme/tokens';
+import { Icon, Row } from '../kit';
+
+const SWITCH_LOOK = {
+  trackColor: { false: palette.muted, true: palette.teal },
+  thumbColor: palette.white,
+  /** The browser's switch reads this one while it is on. */
+  activeThumbColor: palette.white,
+  style: { minWidth: 52, minHeight: 28, margin: 8 },
+};
+
+export function NotificationsRow() {
+  const isOn = useAccount(({ user }) => !!user?.pushToken);
+  const { run, isBusy } = useAction();
+  const [wanted, setWanted] = useState(isOn);
+  const toggle = (value: boolean) =>
+    run(() => {
+      setWanted(value);
+      return setNotifications(value);
+    });
+  return (
+    <Row
+      divided
+      title="Notifications"
+      detail="Shown only while the app is open"
+      leading={<Icon name="notifications" />}
+      control={
+        <Switch
+          aria-label="Notifications"
+          value={isBusy ? wanted : isOn}
+          onValueChange={toggle}
+          {...SWITCH_LOOK}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,54 @@
+import { passwordSignInInput, signUpInput } from '@hlm/shared';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { signInWithPassword, signUp } from '../../stores/account';
+import { Button, ErrorText } from '../kit';
+import { EmailField, NameField, PasswordField } from './fields';
+import type { CodePurpose, StepProps } from './signInSteps';
+
+/** Sign-in and sign-up, which share what has been typed. */
+export function PasswordForm({ step, goTo }: StepProps<'password'>) {
+  const [isNew, setIsNew] = useState(false);
+  const { control, submit, error, isSubmitting, getValues, reset, setFocus } = useSchemaForm(
+    isNew ? signUpInput : passwordSignInInput,
+    { ...step.typed, password: '' },
+  );
+  const enter = submit((values) =>
+    isNew ? signUp(signUpInput.parse(values)) : signInWithPassword(values),
+  );
+  const switchForm = () => {
+    reset(getValues());
+    setIsNew(!isNew);
+  };
+  const askForCode = (purpose: CodePurpose) => {
+    const { email, displayName } = getValues();
+    goTo({ name: 'codeRequest', purpose, typed: { email, displayName } });
+  };
+  return (
+    <>
+      {isNew && <NameField control={control} onSubmitEditing={() => setFocus('email')} />}
+      <EmailField control={control} onSubmitEditing={() => setFocus('password')} />
+      <PasswordField control={control} isNew={isNew} onSubmitEditing={enter} />
+      <ErrorText message={error} />
+      <View className="gap-2">
+        <Button label={isNew ? 'Create account' : 'Sign in'} busy={isSubmitting} onPress={enter} />
+        <Button
+          kind="secondary"
+          label="Use an email code"
+          onPress={() => askForCode(isNew ? 'signUp' : 'signIn')}
+        />
+        <View className="flex-row flex-wrap justify-around">
+          <Button
+            kind="link"
+            label={isNew ? 'I already have an account' : 'Create an account'}
+            onPress={switchForm}
+          />
+          {!isNew && (
+            <Button kind="link" label="Forgot password?" onPress={() => askForCode('reset')} />
+          )}
+        </View>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { View } from 'react-native';
+import { Text } from '../kit';
+
+export function StepHeading({ title, message }: { title: string; message: string }) {
+  return (
+    <View className="gap-1">
+      <Text variant="heading" role="heading" aria-level={2}>
+        {title}
+      </Text>
+      <Text>{message}</Text>
+    </View>
+  );
+}

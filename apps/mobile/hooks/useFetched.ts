@@ -1,0 +1,32 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { reasonOf } from '../stores/feedback';
+import { useSync } from '../stores/sync';
+
+export interface Fetched<Value> {
+  /** The latest value that loaded. It outlasts a later failure. */
+  value?: Value;
+  error?: string;
+  reload: () => Promise<void>;
+}
+
+/**
+ * Something that only the server holds. It loads when the screen comes into view, when the
+ * connection changes, and when `load` or `version` does.
+ */
+export function useFetched<Value>(load: () => Promise<Value>, version?: unknown): Fetched<Value> {
+  const [state, setState] = useState<Omit<Fetched<Value>, 'reload'>>({});
+  const isOffline = useSync(({ connection }) => connection === 'offline');
+  const latest = useRef(0);
+  const reload = useCallback(async () => {
+    const turn = ++latest.current;
+    const outcome = await load().then(
+      (value) => ({ value, error: undefined }),
+      (error: unknown) => ({ error: reasonOf(error) }),
+    );
+    if (turn === latest.current) setState((before) => ({ ...before, ...outcome }));
+  }, [load]);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- the last two are reasons to load again
+  useFocusEffect(useCallback(() => void reload(), [reload, isOffline, version]));
+  return { ...state, reload };
+}
