@@ -7,6 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useState } from 'react';
 import { useTeam } from '../hooks/useTeam';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
+import { RefusedChangesScreen } from '../screens/refused/RefusedChangesScreen';
 import { TeamListScreen } from '../screens/teams/TeamListScreen';
 import { selectRunningGame } from '../stores/runningGame';
 import { useSync, watchTeam } from '../stores/sync';
@@ -75,6 +76,7 @@ export function AppNavigator() {
           options={{ title: 'Lineup Manager' }}
         />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="RefusedChanges" component={RefusedChangesScreen} />
         <Stack.Screen name="TeamHome" component={TeamTabs} />
       </Stack.Navigator>
     </NavigationContainer>
