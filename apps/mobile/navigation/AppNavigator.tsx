@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useCallback, useEffect, useState } from 'react';
 import { useTeam } from '../hooks/useTeam';
+import { LineEditorScreen } from '../screens/lines/LineEditorScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { RefusedChangesScreen } from '../screens/refused/RefusedChangesScreen';
 import { TeamListScreen } from '../screens/teams/TeamListScreen';
@@ -78,6 +79,12 @@ export function AppNavigator() {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="RefusedChanges" component={RefusedChangesScreen} />
         <Stack.Screen name="TeamHome" component={TeamTabs} />
+        {/* On iOS, a swipe back would take drags that start on a line's label. */}
+        <Stack.Screen
+          name="LineEditor"
+          component={LineEditorScreen}
+          options={{ gestureEnabled: false }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -11,10 +11,21 @@ const POSITION_TONES: Record<Position, Tone> = {
   RW: 'green',
 };
 
-export function PositionChip({ position }: { position: Position }) {
+export function PositionChip({
+  position,
+  maxTextScale,
+}: {
+  position: Position;
+  maxTextScale?: number;
+}) {
   return (
     <View className={`rounded-sm px-1.5 py-[1px] ${FILLS[POSITION_TONES[position]]}`}>
-      <Text variant="plain" tone="page" className="text-11 font-bold">
+      <Text
+        variant="plain"
+        tone="page"
+        className="text-11 font-bold"
+        maxFontSizeMultiplier={maxTextScale}
+      >
         {position}
       </Text>
     </View>

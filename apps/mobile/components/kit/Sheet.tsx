@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { askToConfirm } from '../../stores/feedback';
@@ -16,6 +16,9 @@ interface SheetProps {
   /** Stays in view under the scrolling content, and above the keyboard. */
   footer?: ReactNode;
 }
+
+/** Tells a sheet's content that closing it would lose typed text. */
+export const SheetIsDirty = createContext(false);
 
 /** Rises from the bottom on a phone, and is centred on a tablet. Mount it to show it. */
 export function Sheet({ title, onClose, isDirty, children, footer }: SheetProps) {
@@ -44,7 +47,7 @@ export function Sheet({ title, onClose, isDirty, children, footer }: SheetProps)
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
       >
-        {children}
+        <SheetIsDirty value={!!isDirty}>{children}</SheetIsDirty>
       </ScrollView>
       {footer ? <View className="gap-2 border-t border-raised px-4 py-3">{footer}</View> : null}
     </Overlay>

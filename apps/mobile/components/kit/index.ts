@@ -13,7 +13,7 @@ export { JerseyCircle, PositionChip } from './PlayerMarks';
 export { Row } from './Row';
 export { Select } from './Select';
 export { optionsOf, type Option } from './selectProps';
-export { Sheet } from './Sheet';
+export { Sheet, SheetIsDirty } from './Sheet';
 export { Tag } from './Tag';
 export { Text } from './Text';
 export { TextBox, TextField } from './TextField';

@@ -1,10 +1,123 @@
-import { ListTitle } from '../../components/kit';
+import { countOf, type LineConfig } from '@hlm/shared';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { ActionSheet, Button, IconButton, ListTitle, Placeholder } from '../../components/kit';
+import { listOfGames } from '../../components/lines/labels';
+import { LinesCard } from '../../components/lines/LinesCard';
+import { LinesFormSheet } from '../../components/lines/LinesFormSheet';
 import { Screen } from '../../components/shell/Screen';
+import { useMay, useSeason, useSeasonRecords } from '../../hooks/useTeam';
+import { askToConfirm, attempt } from '../../stores/feedback';
+import { addLines, changeLines, duplicateLines, gamesUsing, removeLines } from '../../stores/lines';
+
+type OpenSheet = { type: 'new' } | { type: 'menu' | 'rename'; config: LineConfig };
 
 export function LinesListScreen() {
+  const navigation = useNavigation();
+  const seasonId = useSeason()?.id;
+  const configs = useSeasonRecords('lineConfigs');
+  const games = useSeasonRecords('games');
+  const mayEdit = useMay('edit');
+  const [opened, setSheet] = useState<OpenSheet>();
+  const sheet = mayEdit ? opened : undefined;
+
+  const close = () => setSheet(undefined);
+  const startNew = () => setSheet({ type: 'new' });
+  const openEditor = (lineConfigId: string) => navigation.navigate('LineEditor', { lineConfigId });
+
+  const rename = (config: LineConfig, { name, kind }: Pick<LineConfig, 'name' | 'kind'>) => {
+    const changes = {
+      ...(name !== config.name && { name }),
+      ...(kind !== config.kind && { kind }),
+    };
+    if (Object.keys(changes).length > 0) changeLines(config.id, changes);
+  };
+
+  const remove = async ({ id, name }: LineConfig) => {
+    const users = gamesUsing(games, id);
+    const isSure = await askToConfirm({
+      title: `Delete “${name}”?`,
+      message:
+        users.length > 0
+          ? `This leaves ${countOf(users.length, 'game')} without lines: ${listOfGames(users)}. Recorded ice time is kept.`
+          : 'No game uses these lines.',
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (isSure) await attempt(() => removeLines(id));
+  };
+
   return (
     <Screen>
-      <ListTitle title="Lines" />
+      <ListTitle title="Lines">
+        {mayEdit && <IconButton filled icon="add" label="New lines" onPress={startNew} />}
+      </ListTitle>
+      {[...configs]
+        .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
+        .map((config) => (
+          <LinesCard
+            key={config.id}
+            config={config}
+            gameCount={gamesUsing(games, config.id).length}
+            onOpen={() => openEditor(config.id)}
+            onMenu={mayEdit ? () => setSheet({ type: 'menu', config }) : undefined}
+          />
+        ))}
+      {configs.length === 0 && (
+        <Placeholder
+          icon="grid"
+          title="No lines yet"
+          message={
+            mayEdit
+              ? 'Drag players onto the rink, and keep a set of lines for each game or practice.'
+              : 'Lines appear here once a coach has built them.'
+          }
+        >
+          {mayEdit && <Button label="Build your first lines" onPress={startNew} />}
+        </Placeholder>
+      )}
+      {sheet?.type === 'new' && seasonId && (
+        <LinesFormSheet
+          title="New lines"
+          submitLabel="Create lines"
+          initial={{ name: '', kind: 'game' }}
+          onSave={(fields) => openEditor(addLines({ ...fields, seasonId }))}
+          onClose={close}
+        />
+      )}
+      {sheet?.type === 'rename' && (
+        <LinesFormSheet
+          title="Rename lines"
+          submitLabel="Save"
+          initial={{ name: sheet.config.name, kind: sheet.config.kind }}
+          onSave={(fields) => rename(sheet.config, fields)}
+          onClose={close}
+        />
+      )}
+      {sheet?.type === 'menu' && (
+        <ActionSheet
+          title={sheet.config.name}
+          onClose={close}
+          actions={[
+            {
+              label: 'Duplicate',
+              icon: 'copy-outline',
+              onPress: () => attempt(() => duplicateLines(sheet.config.id)),
+            },
+            {
+              label: 'Rename',
+              icon: 'pencil',
+              onPress: () => setSheet({ ...sheet, type: 'rename' }),
+            },
+            {
+              label: 'Delete',
+              icon: 'trash-outline',
+              destructive: true,
+              onPress: () => remove(sheet.config),
+            },
+          ]}
+        />
+      )}
     </Screen>
   );
 }

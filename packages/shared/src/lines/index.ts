@@ -1,1 +1,5 @@
+export * from './fill';
+export * from './labels';
+export * from './moves';
 export * from './slots';
+export * from './undo';

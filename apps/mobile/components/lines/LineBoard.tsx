@@ -1,0 +1,103 @@
+import {
+  fillEmptySlots,
+  SLOT_KEYS,
+  unassignedPlayers,
+  type SlotKey,
+  type Slots,
+  type SlotsPatch,
+} from '@hlm/shared';
+import { useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useSeasonRecords } from '../../hooks/useTeam';
+import { showToast } from '../../stores/feedback';
+import { Drawer } from './board/Drawer';
+import { layOutBoard, type Size } from './board/layout';
+import { Rink } from './board/Rink';
+import { DragLayer } from './drag/DragLayer';
+import { liftedFrom, type Piece } from './drag/pieces';
+import { useDrag } from './drag/useDrag';
+import { BoardSheet, type Subject } from './sheets/BoardSheet';
+
+/** From this window height, the whole rink fits above two rows of unassigned players. */
+const TALL_FROM = 800;
+
+export interface LineBoardProps {
+  seasonId: string;
+  slots: Slots;
+  /** Given only the slots that change. A swap is one patch. */
+  onChange: (patch: SlotsPatch) => void;
+  readOnly?: boolean;
+  /** Slots to pick out, such as those that a colleague has just changed. */
+  litSlots?: readonly SlotKey[];
+}
+
+function SizedBoard(props: LineBoardProps & { size: Size }) {
+  const { seasonId, slots, onChange, readOnly = false, litSlots = [], size } = props;
+  const roster = useSeasonRecords('players', seasonId);
+  const rowsBelow = useWindowDimensions().height >= TALL_FROM ? 2 : 1;
+  const drawerRows = useIsWide() ? undefined : rowsBelow;
+  const layout = useMemo(() => layOutBoard(size, drawerRows), [size, drawerRows]);
+  const lineup = { slots, roster };
+  const spares = unassignedPlayers(slots, roster);
+  const scene = { layout, lineup, spares };
+
+  const [subject, setSubject] = useState<Subject>();
+  const open = (piece: Piece) =>
+    setSubject(liftedFrom(piece, slots) ?? { kind: 'vacancy', id: piece.id as SlotKey });
+  const change = (patch: SlotsPatch) => {
+    if (!readOnly && Object.keys(patch).length > 0) onChange(patch);
+  };
+  const board = useRef<View>(null);
+  const { drag, carried } = useDrag({ board, scene, onDrop: change, onTap: open });
+
+  const fill = () => {
+    const patch = fillEmptySlots(slots, roster);
+    if (Object.keys(patch).length > 0) change(patch);
+    else showToast('No unassigned player plays the empty positions');
+  };
+  const mayFill = !readOnly && spares.length > 0 && SLOT_KEYS.some((slot) => !slots[slot]);
+
+  const parts = { lineup, drag, lifted: carried?.lifted, readOnly };
+  return (
+    <>
+      <View ref={board} collapsable={false} className="flex-1">
+        <Rink {...parts} layout={layout.rink} litSlots={litSlots} />
+        <Drawer
+          {...parts}
+          layout={layout.drawer}
+          spares={spares}
+          onFill={mayFill ? fill : undefined}
+        />
+        {carried && <DragLayer drag={drag} carried={carried} scene={scene} />}
+      </View>
+      {subject && (
+        <BoardSheet
+          subject={subject}
+          lineup={lineup}
+          readOnly={readOnly}
+          onChange={change}
+          onClose={() => setSubject(undefined)}
+        />
+      )}
+    </>
+  );
+}
+
+/** The line editor: the rink, the drawer of unassigned players, and their sheets. It fills its parent. */
+export function LineBoard(props: LineBoardProps) {
+  const [size, setSize] = useState<Size>();
+  return (
+    <View
+      testID="line-board"
+      className="flex-1 overflow-hidden"
+      onLayout={({ nativeEvent }) => {
+        const { width, height } = nativeEvent.layout;
+        // A screen that another covers has no size in a browser.
+        if (width > 0 && height > 0) setSize({ width, height });
+      }}
+    >
+      {size && <SizedBoard {...props} size={size} />}
+    </View>
+  );
+}

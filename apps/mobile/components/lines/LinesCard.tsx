@@ -1,0 +1,36 @@
+import { countOf, SLOT_KEYS, type LineConfig } from '@hlm/shared';
+import { View } from 'react-native';
+import { Card, formatMoment, IconButton, Tag, Text, Touchable } from '../kit';
+import { KIND_LABELS, KIND_TONES } from './labels';
+
+interface LinesCardProps {
+  config: LineConfig;
+  gameCount: number;
+  onOpen: () => void;
+  /** Absent for viewers. */
+  onMenu?: () => void;
+}
+
+export function LinesCard({ config, gameCount, onOpen, onMenu }: LinesCardProps) {
+  const { name, kind, slots, updatedAt } = config;
+  const filled = `${SLOT_KEYS.filter((slot) => slots[slot]).length} of ${SLOT_KEYS.length} slots`;
+  return (
+    <Card stripe={KIND_TONES[kind]} className="flex-row items-center pr-1">
+      <Touchable onPress={onOpen} className="flex-1 gap-1 py-3 pl-4 pr-2">
+        <View className="flex-row items-center gap-2">
+          <Text variant="heading" className="shrink">
+            {name}
+          </Text>
+          <Tag label={KIND_LABELS[kind]} tone={KIND_TONES[kind]} />
+        </View>
+        <Text variant="detail" tone="soft">
+          {gameCount > 0 ? `${filled} · Used by ${countOf(gameCount, 'game')}` : filled}
+        </Text>
+        <Text variant="detail">Edited {formatMoment(updatedAt, 'dateAndTime')}</Text>
+      </Touchable>
+      {onMenu && (
+        <IconButton icon="ellipsis-horizontal" label={`Options for ${name}`} onPress={onMenu} />
+      )}
+    </Card>
+  );
+}

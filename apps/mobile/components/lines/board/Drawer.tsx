@@ -1,0 +1,103 @@
+import { numberAndName, type Player } from '@hlm/shared';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Button, SectionLabel, Text } from '../../kit';
+import { Draggable, type PieceProps } from '../drag/Draggable';
+import type { Lifted } from '../drag/pieces';
+import type { DragControls } from '../drag/useDrag';
+import {
+  DRAWER_HEADING,
+  drawerContentSize,
+  drawerOverflows,
+  drawerTileFrame,
+  type DrawerLayout,
+} from './layout';
+import { tileOf, type Lineup } from './lineup';
+import { ScrollWindow } from './ScrollWindow';
+import { Tile, type TileProps } from './Tile';
+
+type SpareProps = PieceProps & TileProps & { player: Player };
+
+const Spare = memo(function Spare({ player, name, look, ...piece }: SpareProps) {
+  const label = `Unassigned: ${numberAndName(player)}, ${player.position}`;
+  return (
+    <Draggable {...piece} kind="spare" id={player.id} label={label}>
+      <Tile player={player} name={name} look={look} />
+    </Draggable>
+  );
+});
+
+function emptyNote({ roster }: Lineup, readOnly: boolean): string {
+  if (roster.every(({ archived }) => archived))
+    return 'No players yet. Add them on the Roster tab.';
+  return `Everyone has a slot.${readOnly ? '' : ' Drag a player here to take them out.'}`;
+}
+
+interface DrawerProps {
+  layout: DrawerLayout;
+  lineup: Lineup;
+  spares: readonly Player[];
+  drag: DragControls;
+  lifted: Lifted | undefined;
+  readOnly: boolean;
+  /** Absent when there is nothing to fill. */
+  onFill?: () => void;
+}
+
+/** The unassigned players. Its size never changes with their number, so the rink stays still. */
+export function Drawer({ layout, lineup, spares, drag, lifted, readOnly, onFill }: DrawerProps) {
+  const overflows = drawerOverflows(layout, spares.length);
+  const isBelow = layout.axis === 'x';
+  return (
+    <>
+      <View
+        testID="drawer"
+        className={`absolute border-edge bg-card ${isBelow ? 'rounded-t-xl border-t' : 'border-l'}`}
+        style={layout.frame}
+      >
+        <View className="justify-center pl-3 pr-1" style={{ height: DRAWER_HEADING }}>
+          <SectionLabel label="Unassigned" count={spares.length}>
+            {onFill && (
+              <Button
+                kind="link"
+                label={layout.frame.width < 340 ? 'Fill' : 'Fill empty slots'}
+                spokenLabel="Fill empty slots"
+                onPress={onFill}
+              />
+            )}
+          </SectionLabel>
+        </View>
+        {spares.length === 0 && (
+          <Text variant="detail" className="px-3">
+            {emptyNote(lineup, readOnly)}
+          </Text>
+        )}
+      </View>
+      <ScrollWindow
+        testID="spares"
+        scroller={drag.drawer}
+        frame={layout.window}
+        content={drawerContentSize(layout, spares.length)}
+        axis={layout.axis}
+        overflows={overflows}
+      >
+        {spares.map((player, index) => (
+          <View
+            key={player.id}
+            className="absolute"
+            style={drawerTileFrame(layout, index, spares.length)}
+          >
+            <Spare
+              player={player}
+              name={tileOf(lineup, player.id).name}
+              look={lifted?.id === player.id ? 'ghost' : undefined}
+              drag={drag}
+              scrollAxis={overflows ? layout.axis : undefined}
+              readOnly={readOnly}
+            />
+          </View>
+        ))}
+      </ScrollWindow>
+    </>
+  );
+}

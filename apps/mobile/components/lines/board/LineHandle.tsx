@@ -1,0 +1,14 @@
+import { View } from 'react-native';
+import { Icon, Text } from '../../kit';
+
+/** A row's label. The grip shows that the whole line can be dragged by it. */
+export function LineHandle({ label, hasGrip }: { label: string; hasGrip: boolean }) {
+  return (
+    <View className="flex-1 items-center justify-center">
+      <Text variant="detail" tone="soft" className="font-bold" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+      {hasGrip && <Icon name="reorder-two" size={16} colour="muted" />}
+    </View>
+  );
+}

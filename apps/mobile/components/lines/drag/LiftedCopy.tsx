@@ -1,0 +1,31 @@
+import { LINE_SLOTS } from '@hlm/shared';
+import { View } from 'react-native';
+import { LineHandle } from '../board/LineHandle';
+import { tileOf, type Lineup } from '../board/lineup';
+import { Tile } from '../board/Tile';
+import type { Lifted } from './pieces';
+
+const SHADOW = { boxShadow: '0 6px 16px rgba(0, 0, 0, 0.6)' };
+
+export function LiftedCopy({ lifted, lineup }: { lifted: Lifted; lineup: Lineup }) {
+  return (
+    <View className="flex-1 flex-row rounded-md bg-card" style={SHADOW}>
+      {lifted.kind === 'player' ? (
+        <Tile {...tileOf(lineup, lifted.id)} look="lifted" />
+      ) : (
+        <>
+          <View className="w-11">
+            <LineHandle label={lifted.id} hasGrip />
+          </View>
+          <View className="flex-1 flex-row gap-1.5">
+            {LINE_SLOTS[lifted.id].map((slot) => (
+              <View key={slot} className="flex-1">
+                <Tile {...tileOf(lineup, lineup.slots[slot])} slot={slot} look="lifted" />
+              </View>
+            ))}
+          </View>
+        </>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,9 @@
+import type { RefObject } from 'react';
+import type { View, ViewStyle } from 'react-native';
+
+const claimPointer = () => undefined;
+
+/** On a phone, a gesture that activates already takes the touch from scrolling and pressing. */
+export const useDragGuard = (_area: RefObject<View | null>): (() => void) => claimPointer;
+
+export const MOVING_LAYER: ViewStyle = {};

@@ -1,0 +1,35 @@
+import { useCallback, useEffect, useRef, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+/**
+ * Answers a function that claims the pointer that is down in `area` for a drag, so that the
+ * browser makes no scroll, menu or click of it.
+ */
+export function useDragGuard(area: RefObject<View | null>): () => void {
+  const isClaimed = useRef(false);
+  useEffect(() => {
+    const element = area.current as unknown as HTMLElement;
+    const listening = new AbortController();
+    // A browser lets a touch be cancelled only by a listener that was there before it began.
+    const options = { capture: true, passive: false, signal: listening.signal };
+    const release = ({ isPrimary }: PointerEvent) => {
+      if (isPrimary) isClaimed.current = false;
+    };
+    const cancel = (event: Event) => {
+      if (isClaimed.current && event.cancelable) event.preventDefault();
+    };
+    const swallow = (event: MouseEvent) => {
+      // A click from a keyboard or a screen reader has no count.
+      if (isClaimed.current && event.detail > 0) event.stopPropagation();
+    };
+    element.addEventListener('pointerdown', release, options);
+    element.addEventListener('click', swallow, options);
+    for (const type of ['touchmove', 'touchend', 'contextmenu'])
+      element.addEventListener(type, cancel, options);
+    return () => listening.abort();
+  }, [area]);
+  return useCallback(() => void (isClaimed.current = true), []);
+}
+
+/** Moves a view without repainting what lies beneath it. */
+export const MOVING_LAYER = { willChange: 'transform, opacity' };
