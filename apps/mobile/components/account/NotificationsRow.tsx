@@ -11,7 +11,7 @@ const SWITCH_LOOK = {
   thumbColor: palette.white,
   /** The browser's switch reads this one while it is on. */
   activeThumbColor: palette.white,
-  style: { minWidth: 52, minHeight: 28, margin: 8 },
+  style: { width: 52, height: 30, margin: 8 },
 };
 
 export function NotificationsRow() {

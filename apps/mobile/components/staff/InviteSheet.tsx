@@ -24,19 +24,15 @@ export function InviteSheet({ invite, teamName, onClose }: InviteSheetProps) {
     <Sheet
       title={`${ROLE_TAGS[invite.role].label} invite`}
       onClose={onClose}
-      footer={
-        <>
-          <Button icon="share-outline" label="Share invite" onPress={() => share(message)} />
-          <Button kind="danger" label="Revoke invite" busy={isBusy} onPress={() => run(revoke)} />
-        </>
-      }
+      footer={<Button icon="share-outline" label="Share invite" onPress={() => share(message)} />}
     >
       <Card className="items-center p-4">
         <Text selectable variant="title" tone="teal" className="tracking-widest">
           {invite.code}
         </Text>
       </Card>
-      <Text className="text-center">Give this code to one person. {terms}</Text>
+      <Text>Give this code to one person. {terms}</Text>
+      <Button kind="danger" label="Revoke invite" busy={isBusy} onPress={() => run(revoke)} />
     </Sheet>
   );
 }
