@@ -9,6 +9,7 @@ import { useTeam } from '../hooks/useTeam';
 import { LineEditorScreen } from '../screens/lines/LineEditorScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { RefusedChangesScreen } from '../screens/refused/RefusedChangesScreen';
+import { ImportRosterScreen } from '../screens/roster/ImportRosterScreen';
 import { TeamListScreen } from '../screens/teams/TeamListScreen';
 import { selectRunningGame } from '../stores/runningGame';
 import { useSync, watchTeam } from '../stores/sync';
@@ -85,6 +86,7 @@ export function AppNavigator() {
           component={LineEditorScreen}
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="ImportRoster" component={ImportRosterScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -17,6 +17,7 @@ export { Sheet, SheetIsDirty } from './Sheet';
 export { Tag } from './Tag';
 export { Text } from './Text';
 export { TextBox, TextField } from './TextField';
+export { TickRow } from './TickRow';
 export type { TextTone, Tone } from './tones';
 export { Touchable } from './Touchable';
 export { formatMoment } from './dates';

@@ -1,10 +1,62 @@
-import { ListTitle } from '../../components/kit';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton, ListTitle, Placeholder, SectionLabel } from '../../components/kit';
+import { PlayerSheet } from '../../components/roster/PlayerSheet';
+import { RosterList } from '../../components/roster/RosterList';
 import { Screen } from '../../components/shell/Screen';
+import { useMay, useSeason, useSeasonRecords } from '../../hooks/useTeam';
 
 export function RosterScreen() {
+  const navigation = useNavigation();
+  const season = useSeason();
+  const players = useSeasonRecords('players');
+  const mayEdit = useMay('edit');
+  const [openId, setOpenId] = useState<string>();
+  const [isAdding, setIsAdding] = useState(false);
+  const activeCount = players.filter(({ archived }) => !archived).length;
+  const adding = { label: 'Add player', onPress: () => setIsAdding(true), disabled: !mayEdit };
+  const importing = { onPress: () => navigation.navigate('ImportRoster'), disabled: !mayEdit };
+
+  const header =
+    activeCount > 0 ? (
+      <View className="pb-1">
+        <ListTitle title="Roster">
+          <IconButton filled icon="add" {...adding} />
+        </ListTitle>
+        <SectionLabel label="Players" count={activeCount}>
+          <Button kind="link" label="Import from season" className="-mr-2 shrink" {...importing} />
+        </SectionLabel>
+      </View>
+    ) : (
+      <View className="gap-3">
+        <ListTitle title="Roster" />
+        <Placeholder
+          icon="shirt"
+          title="No players yet"
+          message={
+            mayEdit
+              ? `Add players to ${season?.label} one by one, or bring over an earlier roster.`
+              : 'Players show here once a coach adds them. You have view-only access.'
+          }
+        >
+          <Button {...adding} />
+          <Button kind="secondary" label="Import from previous season" {...importing} />
+        </Placeholder>
+      </View>
+    );
+
   return (
-    <Screen>
-      <ListTitle title="Roster" />
+    <Screen scrolls={false}>
+      <RosterList
+        key={season?.id}
+        players={players}
+        mayEdit={mayEdit}
+        header={header}
+        onOpen={setOpenId}
+      />
+      {isAdding && <PlayerSheet onClose={() => setIsAdding(false)} />}
+      {openId && <PlayerSheet playerId={openId} onClose={() => setOpenId(undefined)} />}
     </Screen>
   );
 }

@@ -3,3 +3,5 @@ export * from './jerseys';
 export * from './seasons';
 export * from './names';
 export * from './playerEdits';
+export * from './importPreview';
+export { seasonLabelOn } from './seasonLabels';

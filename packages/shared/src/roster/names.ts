@@ -15,11 +15,27 @@ export const numberAndName = (player: (Named & Pick<Player, 'jersey'>) | undefin
 export const countOf = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-/** For the rink and the bench: the last name, after an initial if a team-mate shares it. */
+/** Equal for spellings that differ only in case, accents, spaces and punctuation. */
+export const looseSpelling = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f\s\p{P}`ʼ]/gu, '')
+    .toLowerCase();
+
+/** The first letter, with the marks that belong to it. */
+const initialOf = ({ firstName }: Named) => /^.\p{M}*/u.exec(firstName)?.[0].toUpperCase();
+
+/** For the rink and the bench: the last name, and as much more as tells team-mates apart. */
 export function shortName(player: Player | undefined, roster: readonly Player[]): string {
   if (!player) return 'Removed';
-  const isShared = roster.some(
-    (other) => other.id !== player.id && !other.archived && other.lastName === player.lastName,
+  const lastName = player.lastName.toLowerCase();
+  const sharers = roster.filter(
+    (other) =>
+      other.id !== player.id && !other.archived && other.lastName.toLowerCase() === lastName,
   );
-  return isShared ? `${[...player.firstName][0]}. ${player.lastName}` : player.lastName;
+  if (sharers.length === 0) return player.lastName;
+  const initial = initialOf(player);
+  return sharers.some((other) => initialOf(other) === initial)
+    ? playerName(player)
+    : `${initial}. ${player.lastName}`;
 }

@@ -1,13 +1,54 @@
+import type { Player } from '../schemas/player';
 import type { Season } from '../schemas/season';
+import { looseSpelling } from './names';
+import { monthsOfLabel, seasonLabelOn, shiftedLabel } from './seasonLabels';
 
-const beginning = (season: Season) => Date.parse(season.startDate ?? season.createdAt);
+type Dated = Pick<Season, 'label' | 'startDate' | 'createdAt'>;
 
-/** Oldest first: by start date, or by creation for a season that has none. */
-export const sortSeasons = (seasons: readonly Season[]): Season[] =>
-  [...seasons].sort((a, b) => beginning(a) - beginning(b));
+/** "2023–24" began in 2023–24, even if it was only added today. */
+function beginning({ label, startDate, createdAt }: Dated): number {
+  if (startDate) return Date.parse(startDate);
+  const { from = -Infinity, until = Infinity } = monthsOfLabel(label) ?? {};
+  return Math.min(Math.max(Date.parse(createdAt), from), until);
+}
 
-/** The season being played on `date`, such as "2025–26". A new one begins in June. */
-export function seasonLabelOn(date: Date): string {
-  const firstYear = date.getFullYear() - (date.getMonth() < 5 ? 1 : 0);
-  return `${firstYear}–${String(firstYear + 1).slice(2)}`;
+/** Oldest first: by start date, else by creation, within the years that the label names. */
+export const sortSeasons = <T extends Dated>(seasons: readonly T[]): T[] =>
+  [...seasons].sort(
+    (a, b) => beginning(a) - beginning(b) || Date.parse(a.createdAt) - Date.parse(b.createdAt),
+  );
+
+export const seasonLabelled = (seasons: readonly Season[], label: string): Season | undefined =>
+  seasons.find((season) => looseSpelling(season.label) === looseSpelling(label));
+
+export function wouldBeLatest(seasons: readonly Season[], label: string, now: Date): boolean {
+  const added = { label, startDate: null, createdAt: now.toISOString() };
+  return sortSeasons<Dated>([...seasons, added]).at(-1) === added;
+}
+
+/** An unused label for the season after the team's latest, or before its earliest. */
+export function suggestSeasonLabel(
+  seasons: readonly Season[],
+  side: 'next' | 'previous',
+  today: Date,
+): string {
+  const step = side === 'next' ? 1 : -1;
+  const withYears = sortSeasons(seasons).filter(({ label }) => monthsOfLabel(label));
+  let label: string | undefined =
+    withYears.at(side === 'next' ? -1 : 0)?.label ?? seasonLabelOn(today);
+  while (label && seasonLabelled(seasons, label)) label = shiftedLabel(label, step);
+  return label ?? '';
+}
+
+/** The latest earlier season, or else the nearest later one. Empty seasons come last. */
+export function seasonToImportFrom(
+  seasons: readonly Season[],
+  players: readonly Player[],
+  intoId: string,
+): Season | undefined {
+  const sorted = sortSeasons(seasons);
+  const at = sorted.findIndex(({ id }) => id === intoId);
+  const nearestFirst = [...sorted.slice(0, at).reverse(), ...sorted.slice(at + 1)];
+  const peopled = new Set(players.map(({ seasonId }) => seasonId));
+  return nearestFirst.find(({ id }) => peopled.has(id)) ?? nearestFirst[0];
 }

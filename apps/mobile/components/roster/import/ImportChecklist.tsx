@@ -1,0 +1,79 @@
+import { countOf, picksToImport, type ImportPick, type ImportRow } from '@hlm/shared';
+import { useHeaderHeight } from '@react-navigation/elements';
+import { useRef, useState } from 'react';
+import { FlatList, KeyboardAvoidingView } from 'react-native';
+import { newId } from '../../../platform/ids';
+import { attempt, showToast } from '../../../stores/feedback';
+import { importRoster } from '../../../stores/roster';
+import { COLUMN, Screen } from '../../shell/Screen';
+import { placeIn } from '../CardSlice';
+import { PlayerSheet } from '../PlayerSheet';
+import { useRowsInView } from '../useRowsInView';
+import { CandidateRow } from './CandidateRow';
+import { ChecklistHeading } from './ChecklistHeading';
+import { ImportFooter } from './ImportFooter';
+import { useImportDraft } from './useImportDraft';
+
+interface ImportChecklistProps {
+  intoId: string;
+  refused?: { key: string; reason: string; picks: ImportPick[] };
+  onDone: () => void;
+}
+
+export function ImportChecklist({ intoId, refused, onDone }: ImportChecklistProps) {
+  const draft = useImportDraft(intoId, refused?.picks);
+  const { rows, tickedCount, choose } = draft;
+  const list = useRef<FlatList<ImportRow>>(null);
+  const [editedId, setEditedId] = useState<string>();
+
+  const send = () => {
+    importRoster(intoId, picksToImport(rows, newId, refused?.picks), refused?.key);
+    if (tickedCount > 0) showToast(`Imported ${countOf(tickedCount, 'player')}`);
+    onDone();
+  };
+  const footer = (
+    <ImportFooter
+      draft={draft}
+      hasPicks={picksToImport(rows, () => '', refused?.picks).length > 0}
+      onShow={(item) => list.current?.scrollToItem({ item, viewPosition: 0.3 })}
+      onImport={() => attempt(send)}
+    />
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useHeaderHeight()}
+      style={{ flex: 1 }}
+    >
+      <Screen scrolls={false} footer={footer}>
+        <FlatList
+          ref={list}
+          data={rows}
+          keyExtractor={({ source }) => source.id}
+          initialNumToRender={useRowsInView()}
+          keyboardShouldPersistTaps="handled"
+          // On Android, a clipped row's number box would lose the keyboard.
+          removeClippedSubviews={false}
+          tabIndex={0}
+          contentContainerClassName={COLUMN}
+          onScrollToIndexFailed={({ index, averageItemLength }) =>
+            list.current?.scrollToOffset({ offset: index * averageItemLength })
+          }
+          ListHeaderComponent={
+            <ChecklistHeading draft={draft} intoId={intoId} refusal={refused?.reason} />
+          }
+          renderItem={({ item, index }) => (
+            <CandidateRow
+              {...item}
+              {...placeIn(rows, index)}
+              onChoose={choose}
+              onEdit={setEditedId}
+            />
+          )}
+        />
+        {editedId && <PlayerSheet playerId={editedId} onClose={() => setEditedId(undefined)} />}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}

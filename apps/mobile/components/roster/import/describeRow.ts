@@ -1,0 +1,20 @@
+import { numberAndName, playerName, type ImportRow } from '@hlm/shared';
+import type { TextTone } from '../../kit';
+
+/** The line under a player's name: the one thing that matters most about their row. */
+export function describeRow(row: ImportRow): { text?: string; tone?: TextTone } {
+  const { source, copy, namesake, jersey, problem } = row;
+  if (copy?.archived) return { text: 'Already imported, then archived' };
+  if (copy) {
+    const isRenamed = playerName(copy) !== playerName(source);
+    return { text: isRenamed ? `Already imported as ${numberAndName(copy)}` : 'Already imported' };
+  }
+  if (problem) return { text: problem, tone: 'amber' };
+  if (jersey !== source.jersey) return { text: `Was number ${source.jersey}`, tone: 'teal' };
+  if (namesake) {
+    const place = namesake.archived ? 'among the archived' : 'on the roster';
+    return { text: `Same name as number ${namesake.jersey} ${place}`, tone: 'blue' };
+  }
+  if (source.archived) return { text: 'Archived in that season' };
+  return { text: source.shoots ? `Shoots ${source.shoots}` : undefined };
+}

@@ -1,0 +1,111 @@
+import { jerseyField, type ImportPick, type Player } from '../schemas/player';
+import { inSeason } from '../writes/changes';
+import { planImport } from './importPlan';
+import { jerseyTakenMessage, nearestFreeJersey, sortByJersey, takenJerseys } from './jerseys';
+import { looseSpelling, playerName } from './names';
+
+/** What the coach has changed on a row, by the source player's id. */
+export type ImportChoices = Record<string, { ticked?: boolean; typedJersey?: string }>;
+
+export interface ImportRow {
+  source: Player;
+  ticked: boolean;
+  /** The same person, already in the season. Such a row is never ticked. */
+  copy?: Player;
+  /** Someone of the same name who came into the season another way. */
+  namesake?: Player;
+  /** The number that the player would get. */
+  jersey: number;
+  typedJersey?: string;
+  /** Why the number can't be used. The import waits until no row has one. */
+  problem?: string;
+  /** A free number, offered to this row alone. */
+  suggestion?: number;
+}
+
+function numberOf(source: Player, typed = ''): Pick<ImportRow, 'jersey' | 'problem'> {
+  if (typed.trim() === '') return { jersey: source.jersey };
+  const { data, error } = jerseyField.safeParse(typed);
+  return { jersey: data ?? source.jersey, problem: error?.issues[0]?.message };
+}
+
+function rowsOf(sources: Player[], roster: Player[], choices: ImportChoices): ImportRow[] {
+  const copies = new Map(roster.map((player) => [player.lineageId, player]));
+  const sourceLineages = new Set(sources.map(({ lineageId }) => lineageId));
+  const unrelated = new Map(
+    roster
+      .filter(({ lineageId }) => !sourceLineages.has(lineageId))
+      .map((player) => [looseSpelling(playerName(player)), player]),
+  );
+  return sortByJersey(sources).map((source) => {
+    const copy = copies.get(source.lineageId);
+    if (copy) return { source, copy, ticked: false, jersey: source.jersey };
+    const namesake = unrelated.get(looseSpelling(playerName(source)));
+    const { ticked = !source.archived && !namesake, typedJersey } = choices[source.id] ?? {};
+    if (!ticked) return { source, namesake, ticked, jersey: source.jersey };
+    return { source, namesake, ticked, typedJersey, ...numberOf(source, typedJersey) };
+  });
+}
+
+/** Of two who want one number, it stays with the player who last wore it. */
+const claimRank = ({ source, jersey }: ImportRow) =>
+  jersey !== source.jersey ? 2 : Number(source.archived);
+
+/** The checklist for importing one season's players into another. */
+export function previewImport(
+  players: readonly Player[],
+  { fromId, intoId }: { fromId: string; intoId: string },
+  choices: ImportChoices = {},
+): ImportRow[] {
+  const sources = inSeason(players, fromId);
+  const roster = inSeason(players, intoId);
+  const rows = rowsOf(sources, roster, choices);
+  const claims = rows
+    .filter(({ ticked, problem }) => ticked && !problem)
+    .sort((a, b) => claimRank(a) - claimRank(b));
+  const picks = picksOf(claims, (source) => `copy of ${source.id}`);
+  const { copies, clashes } = planImport([...sources, ...roster], intoId, picks, '');
+  const clashing = new Set(clashes.map(({ sourcePlayerId }) => sourcePlayerId));
+  const taken = takenJerseys([...roster, ...copies]);
+  return rows.map((row) => {
+    const problem = clashing.has(row.source.id) ? jerseyTakenMessage(row.jersey) : row.problem;
+    if (!problem) return row;
+    const suggestion = nearestFreeJersey(row.jersey, taken);
+    if (suggestion !== undefined) taken.add(suggestion);
+    return { ...row, problem, suggestion };
+  });
+}
+
+/** Each pick names its number, so that a queued import gives the numbers that were shown. */
+const picksOf = (rows: readonly ImportRow[], idFor: (source: Player) => string): ImportPick[] =>
+  rows.map(({ source, jersey }) => ({ id: idFor(source), sourcePlayerId: source.id, jersey }));
+
+/**
+ * The picks to send. Those of a refused import keep their ids, and stay in even if a colleague has
+ * since imported the player: the answer then redirects the edits that were queued behind them.
+ */
+export function picksToImport(
+  rows: readonly ImportRow[],
+  newId: () => string,
+  refused: readonly ImportPick[] = [],
+): ImportPick[] {
+  const keptIds = new Map(refused.map((pick) => [pick.sourcePlayerId, pick.id]));
+  return picksOf(
+    rows.filter(({ ticked, copy, source }) => ticked || (copy && keptIds.has(source.id))),
+    (source) => keptIds.get(source.id) ?? newId(),
+  );
+}
+
+/** The checklist as it stood when `picks` were made from these source players. */
+export function choicesOfPicks(
+  sources: readonly Player[],
+  picks: readonly ImportPick[],
+): ImportChoices {
+  return Object.fromEntries(
+    sources.map(({ id, jersey: own }) => {
+      const pick = picks.find(({ sourcePlayerId }) => sourcePlayerId === id);
+      const jersey = pick?.jersey ?? own;
+      return [id, { ticked: !!pick, typedJersey: jersey === own ? undefined : String(jersey) }];
+    }),
+  );
+}
