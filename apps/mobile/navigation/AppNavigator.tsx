@@ -36,6 +36,9 @@ const HEADER = {
   headerTintColor: palette.teal,
   headerTitleStyle: { color: palette.white, fontWeight: '700' },
   headerBackButtonDisplayMode: 'minimal',
+  // Read by the browser's header, where a long title would otherwise run under the buttons.
+  headerTitleContainerStyle: { flexShrink: 1 },
+  headerRightContainerStyle: { flexBasis: 'auto' },
 } as const;
 
 const TAB_TITLE = { formatter: () => 'Hockey Lineup Manager' };

@@ -4,6 +4,8 @@ import { shareText } from '../platform/share';
 export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** When it goes, however many sheets it has moved between. */
+  until: number;
 }
 
 export interface Question {
@@ -24,7 +26,7 @@ interface FeedbackState {
 export const useFeedback = create<FeedbackState>(() => ({ layers: [] }));
 
 export const showToast = (message: string, action?: Toast['action']): void =>
-  useFeedback.setState({ toast: { message, action } });
+  useFeedback.setState({ toast: { message, action, until: Date.now() + (action ? 7000 : 3500) } });
 
 export const hideToast = (): void => useFeedback.setState({ toast: undefined });
 

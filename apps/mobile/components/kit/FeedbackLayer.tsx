@@ -13,7 +13,7 @@ function ToastBar({ toast, atTop }: { toast: Toast; atTop?: boolean }) {
   const { message, action } = toast;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, toast.action ? 7000 : 3500);
+    const timer = setTimeout(hideToast, toast.until - Date.now());
     return () => clearTimeout(timer);
   }, [toast]);
   const act = () => {

@@ -41,7 +41,7 @@ export function Row({
       {leading}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="name" tone={titleTone} className="shrink">
+          <Text variant="name" tone={titleTone} className="min-w-0 shrink">
             {title}
           </Text>
           {tag}

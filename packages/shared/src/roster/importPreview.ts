@@ -67,11 +67,14 @@ export function previewImport(
   const { copies, clashes } = planImport([...sources, ...roster], intoId, picks, '');
   const clashing = new Set(clashes.map(({ sourcePlayerId }) => sourcePlayerId));
   const taken = takenJerseys([...roster, ...copies]);
+  // An unticked player may yet be ticked, so their number is offered last.
+  const spokenFor = new Set([...taken, ...sources.map(({ jersey }) => jersey)]);
   return rows.map((row) => {
     const problem = clashing.has(row.source.id) ? jerseyTakenMessage(row.jersey) : row.problem;
     if (!problem) return row;
-    const suggestion = nearestFreeJersey(row.jersey, taken);
-    if (suggestion !== undefined) taken.add(suggestion);
+    const suggestion =
+      nearestFreeJersey(row.jersey, spokenFor) ?? nearestFreeJersey(row.jersey, taken);
+    if (suggestion !== undefined) [taken, spokenFor].forEach((set) => set.add(suggestion));
     return { ...row, problem, suggestion };
   });
 }

@@ -25,7 +25,7 @@ export function statsLine({ position, stats }: Pick<Player, 'position' | 'stats'
   const { plusMinus } = stats;
   const counts = (['GP', 'G', 'A', 'PIM'] as const)
     .filter((name) => position !== 'G' || name === 'GP' || stats[name] > 0)
-    .map((name) => `${stats[name]} ${name}`);
+    .map((name) => `${stats[name]}\u00a0${name}`);
   const rating = plusMinus ? [`${plusMinus > 0 ? '+' : '−'}${Math.abs(plusMinus)}`] : [];
   return [...counts, ...rating].join(' · ');
 }

@@ -4,7 +4,7 @@ import type { TextTone } from '../../kit';
 /** The line under a player's name: the one thing that matters most about their row. */
 export function describeRow(row: ImportRow): { text?: string; tone?: TextTone } {
   const { source, copy, namesake, jersey, problem } = row;
-  if (copy?.archived) return { text: 'Already imported, then archived' };
+  if (copy?.archived) return { text: 'Imported, then archived' };
   if (copy) {
     const isRenamed = playerName(copy) !== playerName(source);
     return { text: isRenamed ? `Already imported as ${numberAndName(copy)}` : 'Already imported' };
