@@ -15,6 +15,9 @@ export const serverStep: BuildStep = {
       target: 'node20.19',
       // These hold native code, so they are installed and not bundled.
       external: ['libsql', '@node-rs/argon2'],
+      // Node keeps the source in memory. Names stay, for stack traces.
+      minifyWhitespace: true,
+      lineLimit: 200,
       banner: { js: '#!/usr/bin/env node' },
       logLevel: 'warning',
     });
