@@ -10,6 +10,9 @@ import { LineEditorScreen } from '../screens/lines/LineEditorScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { RefusedChangesScreen } from '../screens/refused/RefusedChangesScreen';
 import { ImportRosterScreen } from '../screens/roster/ImportRosterScreen';
+import { GameModeScreen } from '../screens/game/GameModeScreen';
+import { SummaryScreen } from '../screens/game/SummaryScreen';
+import { GameDetailScreen } from '../screens/schedule/GameDetailScreen';
 import { TeamListScreen } from '../screens/teams/TeamListScreen';
 import { selectRunningGame } from '../stores/runningGame';
 import { useSync, watchTeam } from '../stores/sync';
@@ -90,6 +93,14 @@ export function AppNavigator() {
           options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="ImportRoster" component={ImportRosterScreen} />
+        <Stack.Screen name="GameDetail" component={GameDetailScreen} />
+        {/* A thumb that slides off the bench's left edge must not leave the game. */}
+        <Stack.Screen
+          name="GameMode"
+          component={GameModeScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

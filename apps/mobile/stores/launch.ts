@@ -5,6 +5,7 @@ import { onWake } from '../platform/wakeEvents';
 import { restoreAccount, useAccount } from './account';
 import { loadDeviceId } from './device';
 import { reasonOf } from './feedback';
+import { followRunningGame } from './liveGame';
 import { openTeam, restoreOpenTeam } from './openTeam';
 import { showPushMessages } from './push';
 import { revokeRetiredTokens } from './retiredTokens';
@@ -42,6 +43,7 @@ export async function openApp(): Promise<void> {
 
 /** Starts the app, and returns the function that stops it. */
 export function launch(): () => void {
+  const stopFollowing = followRunningGame();
   void openApp().then(keepAppForOffline);
   void revokeRetiredTokens();
   const stopListening = onWake(() => {
@@ -52,6 +54,7 @@ export function launch(): () => void {
   return () => {
     stopListening();
     stopShowingPush();
+    stopFollowing();
     releaseStorage?.();
     void closeWorkspace();
   };

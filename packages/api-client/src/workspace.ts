@@ -117,6 +117,10 @@ export class Workspace {
     this.sender.sendIn(UPLOAD_DELAY_MS);
   }
 
+  leaveRecording(key: string): void {
+    this.recordings.removeIfUntapped(key);
+  }
+
   /** Makes a game's shifts available to `sessionsOfGame`. Rejects if they need fetching and can't be. */
   loadShifts(teamId: string, gameId: string): Promise<void> {
     return this.shiftCache.load(teamId, gameId);

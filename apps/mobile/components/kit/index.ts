@@ -21,3 +21,4 @@ export { TickRow } from './TickRow';
 export type { TextTone, Tone } from './tones';
 export { Touchable } from './Touchable';
 export { formatMoment } from './dates';
+export { MomentField } from './MomentField';

@@ -7,4 +7,7 @@ const LOOKS = {
   unsaved: { label: 'Not saved', tone: 'red' },
 } as const;
 
-export const SaveTag = ({ status }: { status: SaveStatus }) => <Tag {...LOOKS[status]} />;
+export function SaveTag({ status, uploadedLabel }: { status: SaveStatus; uploadedLabel?: string }) {
+  const { label, tone } = LOOKS[status];
+  return <Tag label={(status === 'uploaded' && uploadedLabel) || label} tone={tone} />;
+}

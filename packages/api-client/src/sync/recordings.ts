@@ -31,25 +31,24 @@ export class Recordings {
     private readonly queue: WriteQueue,
   ) {}
 
+  /** A fresh recording stays at version 0, unknown to the server, until its first tap. */
   begin(teamId: string, game: Game, recording: Recording): void {
-    this.keepForUpload({
-      key: recording.id,
-      teamId,
-      game,
-      recording,
-      version: 1,
-      uploadedVersion: 0,
-    });
+    const local = { key: recording.id, teamId, game, recording, version: 0, uploadedVersion: 0 };
+    if (recording.continues) this.keepForUpload({ ...local, version: 1 });
+    else void this.keep(local);
+  }
+
+  /** Someone who only looked at game mode leaves no live game behind. */
+  removeIfUntapped(key: string): void {
+    if (this.get(key)?.version === 0) void this.remove(key);
   }
 
   /** Saves the recording. If more than the time seen has changed, it is queued for upload too. */
   update(key: string, recording: Recording): void {
     const before = this.get(key);
     if (!before) return;
-    if (
-      recording.taps === before.recording.taps &&
-      recording.opening === before.recording.opening
-    ) {
+    const hasNewFormat = before.version > 0 && recording.opening !== before.recording.opening;
+    if (recording.taps === before.recording.taps && !hasNewFormat) {
       void this.keep({ ...before, recording });
       return;
     }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { GameFormat } from '../schemas/format';
+import { gameFormatSchema, type GameFormat } from '../schemas/format';
 
 const minutesAndSeconds = (seconds: number) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
@@ -26,6 +26,18 @@ export const clockField = z
   .string()
   .transform(parseClock)
   .pipe(z.int({ error: 'Enter minutes and seconds, such as 12:34' }));
+
+/** A period's typed length, in seconds: whole minutes, or minutes and seconds. */
+export const periodLengthField = z
+  .string()
+  .transform((typed) =>
+    /^\s*\d{1,3}\s*$/.test(typed) ? Number(typed) * 60 : (parseClock(typed) ?? NaN) / 1000,
+  )
+  .pipe(z.int({ error: 'Enter minutes, such as 15' }))
+  .pipe(gameFormatSchema.shape.periodsSec.element);
+
+export const periodLengthText = (seconds: number): string =>
+  minutesAndSeconds(seconds).replace(/:00$/, '');
 
 const ordinal = (count: number) => `${count}${['st', 'nd', 'rd'][count - 1] ?? 'th'}`;
 

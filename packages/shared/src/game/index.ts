@@ -11,3 +11,4 @@ export type { ClockReading } from './stints';
 export * from './summary';
 export * from './summaryText';
 export * from './takeover';
+export * from './results';

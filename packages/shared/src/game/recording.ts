@@ -32,7 +32,8 @@ export function observe(recording: Recording, wallMs: number): Recording {
 export const stateAt = (recording: Recording, wallMs: number): GameState =>
   advance(replay(recording), observe(recording, wallMs).seenAt);
 
-export const hasEnded = (recording: Recording): boolean => replay(recording).endedAt !== null;
+/** Nothing is recorded after an end. */
+export const hasEnded = ({ taps }: Recording): boolean => taps.at(-1)?.type === 'end';
 
 /** An action that changes nothing is not recorded, and so takes no undo step. */
 export function record(recording: Recording, action: BenchAction, wallMs: number): Recording {

@@ -1,0 +1,33 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { View } from 'react-native';
+import { formatMoment } from './dates';
+import { INPUT_BOX } from './FieldFrame';
+import type { MomentInputProps } from './MomentField';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Android has one dialog for the date and another for the time. */
+export function MomentInput({ value, onChange }: MomentInputProps) {
+  const choose = (mode: 'date' | 'time') =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: new Date(value),
+      onValueChange: (_, date) => onChange(date.toISOString()),
+    });
+  return (
+    <View className="flex-row gap-2">
+      {(['date', 'time'] as const).map((mode) => (
+        <Touchable
+          key={mode}
+          accessibilityHint={`Changes the ${mode}`}
+          onPress={() => choose(mode)}
+          className={`${INPUT_BOX} flex-1 justify-center border-edge`}
+        >
+          <Text variant="plain" className="text-16">
+            {formatMoment(value, mode)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { matchup, resultOf, type Game } from '@hlm/shared';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { Card, formatMoment, Tag, Text } from '../kit';
+import { describeVenue } from './venues';
+
+const OUTCOME_TONES = { W: 'green', L: 'red', T: 'amber' } as const;
+
+function Standing({ game }: { game: Game }) {
+  const result = resultOf(game);
+  if (result)
+    return (
+      <Text
+        variant="heading"
+        tabular
+        tone={OUTCOME_TONES[result.outcome]}
+      >{`${result.outcome} ${result.score}`}</Text>
+    );
+  if (game.status === 'scheduled') return null;
+  return game.status === 'live' ? <Tag label="Live" /> : <Tag label="Final" tone="muted" />;
+}
+
+export const GameCard = memo(function GameCard({
+  game,
+  onOpen,
+}: {
+  game: Game;
+  onOpen?: (gameId: string) => void;
+}) {
+  const stripe =
+    game.status === 'live' ? 'teal' : game.status === 'final' || resultOf(game) ? 'muted' : 'blue';
+  return (
+    <Card
+      stripe={stripe}
+      onPress={onOpen && (() => onOpen(game.id))}
+      className="flex-row items-center gap-3 py-3 pl-3 pr-4"
+    >
+      <View className="min-w-11 items-center">
+        <Text variant="label">{formatMoment(game.startsAt, 'weekday')}</Text>
+        <Text variant="plain" tabular className="text-20 font-bold">
+          {formatMoment(game.startsAt, 'dayOfMonth')}
+        </Text>
+      </View>
+      <View className="flex-1 gap-0.5">
+        <Text variant="name">{matchup(game)}</Text>
+        <Text variant="detail">{`${formatMoment(game.startsAt, onOpen ? 'time' : 'dateAndTime')} · ${describeVenue(game)}`}</Text>
+      </View>
+      <Standing game={game} />
+    </Card>
+  );
+});

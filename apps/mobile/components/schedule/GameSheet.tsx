@@ -1,0 +1,112 @@
+import { gameFields, matchup, type Game, type LineConfig } from '@hlm/shared';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { useSeasonRecords } from '../../hooks/useTeam';
+import { askToConfirm, attempt } from '../../stores/feedback';
+import { openTeamData } from '../../stores/openTeam';
+import { addGame, changeGame, removeGame } from '../../stores/schedule';
+import { Button, ChoiceField, ErrorText, MomentField, optionsOf, Sheet, TextField } from '../kit';
+import { FormatRow } from './FormatRow';
+import { ScoreFields } from './ScoreFields';
+import { VENUE_LABELS } from './venues';
+
+const USUAL_START_HOUR = 19;
+
+function newGameValues(lineConfigs: readonly LineConfig[]) {
+  const gameLines = lineConfigs.filter(({ kind }) => kind === 'game');
+  return {
+    opponent: '',
+    startsAt: new Date(new Date().setHours(USUAL_START_HOUR, 0, 0, 0)).toISOString(),
+    homeAway: 'home',
+    location: '',
+    lineConfigId: gameLines.length === 1 ? gameLines[0]?.id : null,
+    format: openTeamData().team.lastFormat,
+  };
+}
+
+interface GameSheetProps {
+  seasonId: string;
+  /** Without one, the sheet adds a game. */
+  game?: Game;
+  onClose: () => void;
+  onDeleted?: () => void;
+}
+
+export function GameSheet({ seasonId, game, onClose, onDeleted }: GameSheetProps) {
+  const lineConfigs = useSeasonRecords('lineConfigs', seasonId);
+  const [before] = useState(game);
+  const [values] = useState(() => before ?? newGameValues(lineConfigs));
+  const { control, submit, error, isDirty, setValue } = useSchemaForm(gameFields, values);
+  const format = useWatch({ control, name: 'format' });
+  const save = submit((fields) => {
+    if (before) changeGame(before, fields);
+    else addGame({ ...fields, seasonId });
+    onClose();
+  });
+  const remove = async (doomed: Game) => {
+    const message =
+      doomed.status === 'scheduled' ? undefined : 'Its recorded ice time goes with it.';
+    const question = {
+      title: `Delete the game ${matchup(doomed)}?`,
+      message,
+      confirmLabel: 'Delete',
+      destructive: true,
+    };
+    if ((await askToConfirm(question)) && (await attempt(() => removeGame(doomed.id))))
+      onDeleted?.();
+  };
+  const lineOptions = [
+    { value: '', label: 'None yet' },
+    ...lineConfigs.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  return (
+    <Sheet
+      title={game ? 'Edit game' : 'New game'}
+      onClose={onClose}
+      isDirty={isDirty}
+      footer={
+        <>
+          <ErrorText message={error} />
+          <Button label="Save game" onPress={save} />
+        </>
+      }
+    >
+      <TextField
+        control={control}
+        name="opponent"
+        label="Opponent"
+        autoCapitalize="words"
+        autoFocus={!game}
+      />
+      <MomentField control={control} name="startsAt" label="Date and time" />
+      <ChoiceField
+        control={control}
+        name="homeAway"
+        label="Home or away"
+        options={optionsOf(VENUE_LABELS)}
+        chips
+      />
+      <TextField
+        control={control}
+        name="location"
+        label="Location (optional)"
+        autoCapitalize="words"
+      />
+      {game ? (
+        <>
+          <ScoreFields control={control} />
+          <Button kind="danger" label="Delete game" onPress={() => remove(game)} />
+        </>
+      ) : (
+        <>
+          <ChoiceField control={control} name="lineConfigId" label="Lines" options={lineOptions} />
+          <FormatRow
+            format={format}
+            onChange={(chosen) => setValue('format', chosen, { shouldDirty: true })}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,68 @@
+import { formatClock, periodName, type Game, type SessionDetail } from '@hlm/shared';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useStaffName } from '../../hooks/useGame';
+import { useMay } from '../../hooks/useTeam';
+import { attempt } from '../../stores/feedback';
+import { selectOwnTaps, undoEndOfGame } from '../../stores/recordings';
+import { changeGame } from '../../stores/schedule';
+import { useSync } from '../../stores/sync';
+import { RecordingSaveTag } from '../bench/BenchHeader';
+import { Button, Card, Text } from '../kit';
+
+/** Whose recording this is, whether it counts, and what can be done about it. */
+export function RecordingStatus({
+  game,
+  session,
+  recordingCount,
+}: {
+  game: Game;
+  session: SessionDetail;
+  recordingCount: number;
+}) {
+  const navigation = useNavigation();
+  const name = useStaffName(session.recordedBy);
+  const canEdit = useMay('edit');
+  const canUndoEnd = useSync(
+    (state) => session.endedAt !== null && selectOwnTaps(state, session) !== undefined,
+  );
+  const isCounted = (game.sessionId ?? session.id) === session.id;
+  const undoEnd = () =>
+    attempt(() => {
+      undoEndOfGame(session);
+      navigation.dispatch(StackActions.replace('GameMode', { gameId: game.id }));
+    });
+
+  if (!isCounted) {
+    return (
+      <Card stripe="amber" className="gap-2 p-4">
+        <Text>
+          {name}’s recording is kept, but not counted. A game has one recording that counts.
+        </Text>
+        {canEdit && (
+          <Button
+            kind="secondary"
+            label="Count this recording instead"
+            onPress={() => attempt(() => changeGame(game, { sessionId: session.id }))}
+          />
+        )}
+      </Card>
+    );
+  }
+  const reading = `${formatClock(session.clockMs)} in the ${periodName(session.bench.format, session.period)}`;
+  const others =
+    recordingCount > 1 ? ` The game’s page lists all ${recordingCount} recordings.` : '';
+  return (
+    <View className="flex-row items-center gap-2">
+      <RecordingSaveTag gameId={game.id} />
+      <Text variant="detail" className="flex-1">
+        {(session.endedAt
+          ? `Recorded by ${name}.`
+          : `${name} is recording. Totals up to ${reading}.`) + others}
+      </Text>
+      {canUndoEnd && canEdit && (
+        <Button kind="link" label="Undo end" spokenLabel="Undo end of game" onPress={undoEnd} />
+      )}
+    </View>
+  );
+}

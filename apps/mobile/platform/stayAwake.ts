@@ -1,0 +1,1 @@
+export { useKeepAwake as useStayAwake } from 'expo-keep-awake';
