@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { clientOf } from '../../apps/api/test/support/client';
 import { SAMPLE_PLAYERS, sampleStats } from '../../apps/api/src/demo/samplePlayers';
 import { button, field, tap } from './app';
+import { pointerOn } from './drag';
 
 /** The sample team's server, as its coach. */
 export function rosterApi(server, sample) {
@@ -24,19 +25,27 @@ export function rosterApi(server, sample) {
     addSeason,
     addPlayer,
     playersOf: (seasonId) => api.get(`/players?seasonId=${seasonId}`),
+    async makeAssistantViewer() {
+      const staff = await api.get(`/memberships?teamId=${sample.teamId}`);
+      const { id } = staff.find(({ userId }) => userId === sample.assistant.user.id);
+      await api.patch(`/memberships/${id}`, { role: 'viewer' });
+    },
     /** "Season A" with the first `count` sample players, and after it an empty, current "Season B". */
     async addSeasonPair(count) {
-      const fromId = await addSeason('Season A');
+      const fromId = await addSeason('Season A', { startDate: '2990-09-01' });
       for (const player of SAMPLE_PLAYERS.slice(0, count)) {
         const stats = sampleStats(player, 30);
         await create('/players', { ...player.fields, seasonId: fromId, stats, notes: 'Private' });
       }
-      return { fromId, intoId: await addSeason('Season B', { isCurrent: true }) };
+      return {
+        fromId,
+        intoId: await addSeason('Season B', { startDate: '2991-09-01', isCurrent: true }),
+      };
     },
   };
 }
 
-export const rosterRows = (page: Page) => button(page, /^\d+ .* GP/);
+export const rosterRows = (page: Page) => button(page, /^\d+ .*\sGP/);
 
 export const rosterRow = (page: Page, numberAndName: string) =>
   button(page, new RegExp(`^${numberAndName}, `));
@@ -58,17 +67,13 @@ export async function addPlayerByHand(page: Page, firstName, lastName, jersey) {
   await tap(page, 'Save');
 }
 
-/** A real touch from the right of `row`. `midway` runs before the finger lifts. */
-export async function swipe(page: Page, row, { dx = 0, dy = 0, midway = async () => {} }) {
+/** A real touch, from the right of `row`. */
+export async function swipe(page: Page, row, { dx = 0, dy = 0 }) {
   await row.scrollIntoViewIfNeeded();
   const box = await row.boundingBox();
-  const [x, y] = [box.x + box.width - 40, box.y + box.height / 2];
-  const cdp = await page.context().newCDPSession(page);
-  const touch = (type, touchPoints) => cdp.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await touch('touchStart', [{ x, y }]);
-  for (let step = 1; step <= 10; step++)
-    await touch('touchMove', [{ x: x + (dx * step) / 10, y: y + (dy * step) / 10 }]);
-  await midway();
-  await touch('touchEnd', []);
-  await cdp.detach();
+  const from = { x: box.x + box.width - 40, y: box.y + box.height / 2 };
+  const finger = await pointerOn(page);
+  await finger.press(from);
+  await finger.moveTo({ x: from.x + dx, y: from.y + dy }, 10);
+  await finger.release();
 }

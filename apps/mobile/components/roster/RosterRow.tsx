@@ -1,7 +1,5 @@
 import { numberAndName, playerName, statsLine, type Player } from '@hlm/shared';
-import { memo, useCallback } from 'react';
-import { attempt } from '../../stores/feedback';
-import { archivePlayer } from '../../stores/roster';
+import { memo } from 'react';
 import { JerseyCircle, PositionChip, Row } from '../kit';
 import { CardSlice, type SlicePlace } from './CardSlice';
 import { RestoreButton } from './RestoreButton';
@@ -19,7 +17,6 @@ export const RosterRow = memo(function RosterRow({
   onOpen,
   ...place
 }: RosterRowProps) {
-  const archive = useCallback(() => void attempt(() => archivePlayer(player)), [player]);
   const stats = statsLine(player);
   const row = (
     <Row
@@ -35,11 +32,7 @@ export const RosterRow = memo(function RosterRow({
   );
   return (
     <CardSlice {...place}>
-      {mayEdit && !player.archived ? (
-        <SwipeToArchive onArchive={archive}>{row}</SwipeToArchive>
-      ) : (
-        row
-      )}
+      {mayEdit && !player.archived ? <SwipeToArchive player={player}>{row}</SwipeToArchive> : row}
     </CardSlice>
   );
 });

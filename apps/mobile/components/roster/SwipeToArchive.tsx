@@ -1,8 +1,12 @@
-import { useMemo, useState, type ReactNode } from 'react';
+import type { Player } from '@hlm/shared';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useDragGuard } from '../../platform/dragGuard';
+import { attempt } from '../../stores/feedback';
+import { archivePlayer } from '../../stores/roster';
 import { Icon, Text } from '../kit';
 
 /** Far enough to uncover the whole label. */
@@ -13,33 +17,35 @@ const SLOP = 12;
  * A row that archives when it is pulled to the left and let go. The library's own swipeable
  * mounts six animated views a row, which a whole roster appearing at once can't afford.
  */
-export function SwipeToArchive({
-  onArchive,
-  children,
-}: {
-  onArchive: () => void;
-  children: ReactNode;
-}) {
+export function SwipeToArchive({ player, children }: { player: Player; children: ReactNode }) {
   const offset = useSharedValue(0);
   const [isSwiping, setIsSwiping] = useState(false);
+  const area = useRef<View>(null);
+  const claimPointer = useDragGuard(area);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const pan = useMemo(
-    () =>
-      Gesture.Pan()
-        .activeOffsetX(-SLOP)
-        .failOffsetX(SLOP)
-        .failOffsetY([-SLOP, SLOP])
-        .onStart(() => scheduleOnRN(setIsSwiping, true))
-        .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
-        .onEnd(({ translationX }, wasReleased) => {
-          if (wasReleased && translationX < -ARCHIVE_FROM) scheduleOnRN(onArchive);
-          offset.set(withTiming(0, { duration: 160 }, () => scheduleOnRN(setIsSwiping, false)));
-        }),
-    [offset, onArchive],
-  );
+  const pan = useMemo(() => {
+    const archive = () => void attempt(() => archivePlayer(player));
+    const begin = () => {
+      claimPointer();
+      setIsSwiping(true);
+    };
+    return Gesture.Pan()
+      .withTestId(`swipe-${player.id}`)
+      .activeOffsetX(-SLOP)
+      .failOffsetX(SLOP)
+      .failOffsetY([-SLOP, SLOP])
+      .onStart(() => scheduleOnRN(begin))
+      .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
+      .onEnd(({ translationX }, wasReleased) => {
+        if (wasReleased && translationX < -ARCHIVE_FROM) scheduleOnRN(archive);
+        offset.set(
+          withTiming(0, { duration: 160 }, (isBack) => isBack && scheduleOnRN(setIsSwiping, false)),
+        );
+      });
+  }, [claimPointer, offset, player]);
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View collapsable={false}>
+      <View ref={area} collapsable={false}>
         {isSwiping && (
           <View className="absolute inset-0 flex-row items-center justify-end gap-2 bg-amber pr-4">
             <Icon name="archive" size={20} colour="page" />
@@ -48,10 +54,7 @@ export function SwipeToArchive({
             </Text>
           </View>
         )}
-        {/* Out of reach during a swipe, or letting go of a mouse would also press the row. */}
-        <Animated.View style={slide} pointerEvents={isSwiping ? 'none' : 'auto'}>
-          {children}
-        </Animated.View>
+        <Animated.View style={slide}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );

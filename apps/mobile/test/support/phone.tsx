@@ -8,7 +8,7 @@ import {
   playerInput,
 } from '@hlm/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SAMPLE_PLAYERS } from '../../../api/src/demo/samplePlayers';
 import { App } from '../../App';
 import { newId } from '../../platform/ids';
@@ -61,8 +61,11 @@ function sampleTeam() {
   );
 }
 
-export const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
+/** Also waits for what the press starts, such as a form's checks. */
+export async function press(name: string | RegExp) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
 
 export const type = async (label: string, typed: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), typed);

@@ -20,12 +20,16 @@ interface ImportChecklistProps {
   onDone: () => void;
 }
 
+const DRAWING_MS = 100;
+
 export function ImportChecklist({ intoId, refused, onDone }: ImportChecklistProps) {
   const draft = useImportDraft(intoId, refused?.picks);
   const { rows, tickedCount, choose } = draft;
   const list = useRef<FlatList<ImportRow>>(null);
   const [editedId, setEditedId] = useState<string>();
 
+  const show = (item?: ImportRow) =>
+    item && list.current?.scrollToItem({ item, viewPosition: 0.3 });
   const send = () => {
     importRoster(intoId, picksToImport(rows, newId, refused?.picks), refused?.key);
     if (tickedCount > 0) showToast(`Imported ${countOf(tickedCount, 'player')}`);
@@ -35,7 +39,7 @@ export function ImportChecklist({ intoId, refused, onDone }: ImportChecklistProp
     <ImportFooter
       draft={draft}
       hasPicks={picksToImport(rows, () => '', refused?.picks).length > 0}
-      onShow={(item) => list.current?.scrollToItem({ item, viewPosition: 0.3 })}
+      onShow={show}
       onImport={() => attempt(send)}
     />
   );
@@ -57,9 +61,11 @@ export function ImportChecklist({ intoId, refused, onDone }: ImportChecklistProp
           removeClippedSubviews={false}
           tabIndex={0}
           contentContainerClassName={COLUMN}
-          onScrollToIndexFailed={({ index, averageItemLength }) =>
-            list.current?.scrollToOffset({ offset: index * averageItemLength })
-          }
+          // A row that is not drawn yet has no place. Going towards it gets it drawn.
+          onScrollToIndexFailed={({ index, averageItemLength }) => {
+            list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
+            setTimeout(() => show(rows[index]), DRAWING_MS);
+          }}
           ListHeaderComponent={
             <ChecklistHeading draft={draft} intoId={intoId} refusal={refused?.reason} />
           }

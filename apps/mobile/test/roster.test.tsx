@@ -1,0 +1,69 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { openTeamData } from '../stores/openTeam';
+import { launchOnPhone, press, type } from './support/phone';
+
+const row = (name) => screen.queryByRole('button', { name: new RegExp(`^${name}, `) });
+const wearing = (jersey) => openTeamData().players.find((player) => player.jersey === jersey);
+
+test('a player is added with phone keypads, once the number is free', async () => {
+  await launchOnPhone();
+  await press('Add player');
+  expect(screen.getByLabelText('Jersey number').props.keyboardType).toBe('number-pad');
+  expect(screen.getByLabelText('+/-').props.keyboardType).toBe(
+    Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
+  );
+  await type('First name', 'Noa');
+  await type('Last name', 'Weiss');
+  await type('Jersey number', '#9');
+  await type('+/-', '-4');
+  await press('Save');
+  expect(await screen.findByText('Number 9 is already taken')).toBeOnTheScreen();
+
+  await type('Jersey number', '0');
+  await press('Save');
+  expect(await screen.findByText('Noa Weiss')).toBeOnTheScreen();
+  expect(wearing(0)).toMatchObject({ stats: { plusMinus: -4 } });
+});
+
+test('a long swipe archives, and Undo puts the player back in their slot', async () => {
+  await launchOnPhone();
+  await screen.findByText('Ida Berg');
+  const { id } = wearing(2)!;
+  const swipe = (translationX) =>
+    act(async () =>
+      fireGestureHandler(getByGestureTestId(`swipe-${id}`), [
+        { state: State.BEGAN },
+        { state: State.ACTIVE, translationX },
+        { state: State.END, translationX },
+      ]),
+    );
+  await swipe(-40);
+  expect(row('2 Ida Berg')).toBeOnTheScreen();
+
+  await swipe(-160);
+  await screen.findByText('Archived 2 Ida Berg');
+  expect(row('2 Ida Berg')).toBeNull();
+  expect(openTeamData().lineConfigs[0].slots.D1L).toBeNull();
+
+  await press('Undo');
+  expect(row('2 Ida Berg')).toBeOnTheScreen();
+  expect(openTeamData().lineConfigs[0].slots.D1L).toBe(id);
+});
+
+test('with no signal, a new season gets last season’s roster', async () => {
+  await launchOnPhone();
+  await press('Season 2025–26');
+  await press('New season');
+  await press('Create season');
+  await press('Import from previous season');
+  fireEvent.press(await screen.findByRole('checkbox', { name: /^2 Ida Berg/ }));
+  await press('Import 19 players');
+
+  expect(await screen.findByRole('button', { name: /^3 Max Roy/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Season 2026–27' })).toBeOnTheScreen();
+  expect(row('2 Ida Berg')).toBeNull();
+  expect(openTeamData().players).toHaveLength(39);
+});

@@ -1,0 +1,210 @@
+import { NO_STATS } from '@hlm/shared';
+import {
+  button,
+  expectAccessible,
+  field,
+  OFFLINE_BANNER,
+  openSampleTeam,
+  queueEmptied,
+  readyForOffline,
+  tap,
+  text,
+} from './support/app';
+import { SMALL_PHONE } from './support/browser';
+import { expect, test } from './support/fixtures';
+import { importRow, rosterApi, rosterRow, rosterRows } from './support/roster';
+
+async function importTen(page) {
+  await tap(page, 'Import from previous season');
+  await expect(button(page, 'Import 15 players')).toBeEnabled();
+  await tap(page, 'None');
+  await expect(button(page, 'Import 0 players')).toBeDisabled();
+  for (let index = 0; index < 10; index++) await page.getByRole('checkbox').nth(index).tap();
+  await expectAccessible(page);
+  await tap(page, 'Import 10 players');
+}
+
+const expectTenShown = (page) =>
+  expect(rosterRows(page)).toHaveText(Array(10).fill(/\D0\sGP · 0\sG · 0\sA · 0\sPIM$/));
+
+async function expectTenSaved(api, intoId, sources) {
+  await expect.poll(() => api.playersOf(intoId)).toHaveLength(10);
+  for (const copy of await api.playersOf(intoId)) {
+    const { firstName, lastName, jersey, position, shoots } = sources.find(
+      ({ id }) => id === copy.sourcePlayerId,
+    );
+    expect(copy).toMatchObject({
+      firstName,
+      lastName,
+      jersey,
+      position,
+      shoots,
+      notes: null,
+      stats: NO_STATS,
+    });
+  }
+  expect(await api.playersOf(sources[0].seasonId)).toEqual(sources);
+}
+
+test('acceptance check 3: 10 of 15 players arrive with zero stats', async ({
+  page,
+  server,
+  sample,
+}) => {
+  const api = rosterApi(server, sample);
+  const { fromId, intoId } = await api.addSeasonPair(15);
+  const sources = await api.playersOf(fromId);
+  await openSampleTeam(page, server.url, sample.coach);
+  await importTen(page);
+  await expectTenShown(page);
+  await expectTenSaved(api, intoId, sources);
+
+  await tap(page, 'Import from season');
+  await expect(text(page, 'Already imported')).toHaveCount(10);
+  await expect(button(page, 'Import 5 players')).toBeEnabled();
+});
+
+test('acceptance check 3: offline, through a reload and a reconnect', async ({
+  page,
+  context,
+  server,
+  sample,
+}) => {
+  const api = rosterApi(server, sample);
+  const { fromId, intoId } = await api.addSeasonPair(15);
+  const sources = await api.playersOf(fromId);
+  await openSampleTeam(page, server.url, sample.coach);
+  await readyForOffline(page);
+  await context.setOffline(true);
+  await importTen(page);
+  await expectTenShown(page);
+  await page.reload();
+  await expect(text(page, OFFLINE_BANNER)).toBeVisible();
+  await expectTenShown(page);
+  expect(await api.playersOf(intoId)).toEqual([]);
+
+  await context.setOffline(false);
+  await queueEmptied(page);
+  await expectTenSaved(api, intoId, sources);
+  await expectTenShown(page);
+});
+
+test('clashes are settled on their rows before anything is saved', async ({
+  page,
+  server,
+  sample,
+}) => {
+  const api = rosterApi(server, sample);
+  const { fromId, intoId } = await api.addSeasonPair(4);
+  await api.addPlayer(fromId, 0, 'Jun Park');
+  await api.addPlayer(fromId, 21, 'Old Timer', { archived: true });
+  await api.addPlayer(intoId, 9, 'Noa Weiss');
+  await api.addPlayer(intoId, 71, 'leo TREMBLAY');
+  await openSampleTeam(page, server.url, sample.coach);
+  await tap(page, 'Import from season');
+
+  await expect(importRow(page, '17 Léo Tremblay')).not.toBeChecked();
+  await expect(importRow(page, '17 Léo Tremblay')).toContainText('Same name as number 71');
+  await expect(importRow(page, '21 Old Timer')).not.toBeChecked();
+  await expect(importRow(page, '9 Ana Novak')).toContainText('Number 9 is already taken');
+  await expect(button(page, 'Import 4 players')).toBeDisabled();
+  await expectAccessible(page);
+
+  await tap(page, 'All');
+  await importRow(page, '17 Léo Tremblay').tap();
+  await expect(importRow(page, '21 Old Timer')).toContainText('Number 21 is already taken');
+  await tap(page, 'Use 22 for Old Timer');
+  await field(page, 'New number for Ana Novak').fill('0');
+  await expect(importRow(page, '9 Ana Novak')).toContainText('Number 0 is already taken');
+  await field(page, 'New number for Ana Novak').fill('#07');
+  await tap(page, 'Import 5 players');
+
+  await expect(rosterRows(page)).toHaveText([
+    /^0Jun/,
+    /^7Ana/,
+    /^9Noa/,
+    /^11Emil/,
+    /^21Chidi/,
+    /^22Old/,
+    /^71leo/,
+  ]);
+});
+
+test('the footer leads to a clash that is out of view', async ({ page, server, sample }) => {
+  const api = rosterApi(server, sample);
+  const { intoId } = await api.addSeasonPair(20);
+  await api.addPlayer(intoId, 35, 'Noa Weiss');
+  await page.setViewportSize(SMALL_PHONE);
+  await openSampleTeam(page, server.url, sample.coach);
+  await tap(page, 'Import from season');
+  await tap(page, /^Settle 1 number first/);
+  await expect(button(page, 'Use 36 for Jun Park')).toBeInViewport({ ratio: 1 });
+  await importRow(page, '35 Jun Park').tap();
+  await expect(button(page, 'Import 19 players')).toBeEnabled();
+});
+
+test('a deleted copy is offered again, and an archived one is restored', async ({
+  page,
+  server,
+  sample,
+}) => {
+  const api = rosterApi(server, sample);
+  await api.delete(`/players/${sample.slots.D1L}`);
+  await api.patch(`/players/${sample.slots.D3L}`, { archived: true });
+  await api.patch(`/players/${sample.slots.D1R}`, { firstName: 'Matt' });
+  await openSampleTeam(page, server.url, sample.coach);
+  await tap(page, 'Import from season');
+
+  await expect(text(page, 'Already imported as 4 Matt Diaz')).toBeVisible();
+  await tap(page, 'Restore Max Roy');
+  await tap(page, 'Import 1 player');
+  await expect(rosterRow(page, '2 Ida Berg')).toBeVisible();
+  await expect(rosterRow(page, '3 Max Roy')).toHaveAccessibleName(/14\sGP/);
+});
+
+test('a clash found on reconnecting is fixed in place, with the edit behind it', async ({
+  page,
+  context,
+  server,
+  sample,
+}) => {
+  const api = rosterApi(server, sample);
+  const { intoId } = await api.addSeasonPair(3);
+  await openSampleTeam(page, server.url, sample.coach);
+  await tap(page, 'Import from previous season');
+  await context.setOffline(true);
+  await importRow(page, '21 Chidi Okafor').tap();
+  await tap(page, 'Import 2 players');
+  await rosterRow(page, '9 Ana Novak').tap();
+  await field(page, 'Notes').fill('Captain');
+  await tap(page, 'Save');
+  await api.addPlayer(intoId, 9, 'Noa Weiss');
+  await context.setOffline(false);
+
+  await tap(page, /didn’t sync/);
+  await tap(page, /^Fix: Import 2 players/);
+  await expect(importRow(page, '21 Chidi Okafor')).not.toBeChecked();
+  await tap(page, 'Use 10 for Ana Novak');
+  await tap(page, 'Import 2 players');
+  await expect(text(page, 'Nothing to fix')).toBeVisible();
+  await expect
+    .poll(() => api.playersOf(intoId))
+    .toMatchObject([{ jersey: 9 }, { jersey: 10, notes: 'Captain' }, { jersey: 17 }]);
+});
+
+test('an open import follows a lost role and a deleted season', async ({
+  page,
+  server,
+  sample,
+}) => {
+  const api = rosterApi(server, sample);
+  const { intoId } = await api.addSeasonPair(3);
+  await openSampleTeam(page, server.url, sample.assistant);
+  await tap(page, 'Import from previous season');
+  await api.makeAssistantViewer();
+  await expect(text(page, 'View only')).toBeVisible();
+  await api.delete(`/seasons/${intoId}`);
+  await expect(text(page, 'This season was deleted')).toBeVisible();
+  await tap(page, 'Go back');
+  await expect(rosterRows(page)).toHaveCount(3);
+});

@@ -1,0 +1,221 @@
+import {
+  button,
+  expectAccessible,
+  field,
+  openSampleTeam,
+  queueEmptied,
+  signIn,
+  tap,
+  text,
+} from './support/app';
+import { SMALL_PHONE } from './support/browser';
+import { expect, test } from './support/fixtures';
+import {
+  addPlayerByHand,
+  fillPlayer,
+  rosterApi,
+  rosterRow,
+  rosterRows,
+  swipe,
+} from './support/roster';
+import { PASSWORD, signUp } from '../apps/api/test/support/client';
+
+test('acceptance check 1: a new team opens on its empty roster', async ({ page, server }) => {
+  const { email } = await signUp(server.url);
+  await page.goto(server.url);
+  await signIn(page, { email, password: PASSWORD });
+  await tap(page, 'Create your first team');
+  await field(page, 'Team name').fill('Wolves U14');
+  await tap(page, 'Create team');
+
+  await expect(page.getByRole('heading', { name: 'Wolves U14' })).toBeVisible();
+  await expect(text(page, 'No players yet')).toBeVisible();
+  await expect(button(page, 'Add player')).toBeEnabled();
+  await expect(button(page, 'Import from previous season')).toBeEnabled();
+  await expectAccessible(page);
+});
+
+test('acceptance check 2: a second number 12 is blocked', async ({ page, server, sample }) => {
+  const api = rosterApi(server, sample);
+  await api.addPlayer(sample.seasonId, 12, 'Noa Weiss');
+  await openSampleTeam(page, server.url, sample.coach);
+  await addPlayerByHand(page, 'Eli', 'Stone', '#12');
+
+  await expect(text(page, 'Number 12 is already taken')).toBeVisible();
+  await expect(field(page, 'Last name')).toHaveValue('Stone');
+  await expectAccessible(page);
+  await queueEmptied(page);
+  expect(await api.playersOf(sample.seasonId)).toHaveLength(21);
+});
+
+test('acceptance check 7: a viewer’s controls are disabled', async ({ page, server, sample }) => {
+  await rosterApi(server, sample).makeAssistantViewer();
+  await openSampleTeam(page, server.url, sample.assistant);
+  await expect(button(page, 'Add player')).toBeDisabled();
+  await expect(button(page, 'Import from season')).toBeDisabled();
+  await swipe(page, rosterRow(page, '2 Ida Berg'), { dx: -200 });
+  await rosterRow(page, '2 Ida Berg').tap();
+
+  for (const label of ['First name', 'Last name', 'Jersey number', 'GP', '+/-', 'Notes'])
+    await expect(field(page, label)).not.toBeEditable();
+  await expect(field(page, 'Position')).toBeDisabled();
+  await expect(page.getByRole('radio', { name: 'Right' })).toBeDisabled();
+  for (const name of ['Save', 'Archive', 'Delete player'])
+    await expect(button(page, name)).toBeDisabled();
+  await expectAccessible(page);
+});
+
+test('players are added one after another, and 0 comes first', async ({ page, server, sample }) => {
+  await openSampleTeam(page, server.url, sample.coach);
+  await tap(page, 'Add player');
+  await fillPlayer(page, ' Zoë ', 'D’Arcy', '00');
+  await field(page, 'Position').selectOption('D');
+  await field(page, '+/-').fill('-3');
+  await tap(page, 'Save and add another');
+  await expect(field(page, 'First name')).toBeFocused();
+  await expect(field(page, 'First name')).toHaveValue('');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+
+  await fillPlayer(page, '明', '李', '0');
+  await tap(page, 'Save');
+  await expect(text(page, 'Number 0 is already taken')).toBeVisible();
+  await field(page, 'Jersey number').fill(' 01 ');
+  await tap(page, 'Save');
+
+  await expect(rosterRows(page).nth(0)).toHaveAccessibleName(/^0 Zoë D’Arcy, D, .* −3$/);
+  await expect(rosterRows(page).nth(1)).toHaveAccessibleName(/^1 明 李, D, .*PIM$/);
+});
+
+test('a save keeps what a colleague changed meanwhile', async ({ page, server, sample }) => {
+  const api = rosterApi(server, sample);
+  const path = `/players/${sample.slots.D1L}`;
+  await openSampleTeam(page, server.url, sample.coach);
+  await rosterRow(page, '2 Ida Berg').tap();
+  await api.patch(path, { notes: 'Captain' });
+  await expect(field(page, 'Notes')).toHaveValue('Captain');
+
+  await field(page, 'G').fill('40');
+  await api.patch(path, { lastName: 'Borg', stats: { A: 50 } });
+  await expect(page.getByRole('heading', { name: '2 Ida Borg' })).toBeVisible();
+  await tap(page, 'Save');
+  await expect
+    .poll(() => api.get(path))
+    .toMatchObject({ lastName: 'Borg', notes: 'Captain', stats: { G: 40, A: 50 } });
+});
+
+test('a player deleted under an open editor leaves the typed text in view', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openSampleTeam(page, server.url, sample.coach);
+  await rosterRow(page, '2 Ida Berg').tap();
+  await field(page, 'Notes').fill('Back in March');
+  await rosterApi(server, sample).delete(`/players/${sample.slots.D1L}`);
+  await expect(text(page, 'This player has been deleted.')).toBeVisible();
+  await expect(field(page, 'Notes')).toHaveValue('Back in March');
+  await expect(button(page, 'Save')).toBeDisabled();
+});
+
+test('a swipe archives, and Undo restores the player’s lines too', async ({
+  page,
+  server,
+  sample,
+}) => {
+  const api = rosterApi(server, sample);
+  const slotsNow = async () => (await api.get(`/line-configs/${sample.lineConfigId}`)).slots;
+  await openSampleTeam(page, server.url, sample.coach);
+  await swipe(page, rosterRow(page, '3 Max Roy'), { dx: -60 });
+  await swipe(page, rosterRow(page, '2 Ida Berg'), { dx: -200 });
+  await expect(rosterRow(page, '2 Ida Berg')).toBeHidden();
+  await expect.poll(slotsNow).toEqual({ ...sample.slots, D1L: null });
+
+  await tap(page, 'Undo');
+  await expect(rosterRow(page, '2 Ida Berg')).toBeVisible();
+  await expect.poll(slotsNow).toEqual(sample.slots);
+});
+
+test('rows still scroll by touch, and a short mouse swipe opens nothing', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openSampleTeam(page, server.url, sample.coach);
+  const box = (await rosterRow(page, '2 Ida Berg').boundingBox())!;
+  await page.mouse.move(box.x + 250, box.y + 20);
+  await page.mouse.down();
+  await page.mouse.move(box.x + 180, box.y + 20, { steps: 8 });
+  await expect(text(page, 'Archive')).toBeVisible();
+  await page.mouse.up();
+  await expect(text(page, 'Archive')).toBeHidden();
+  await expect(field(page, 'First name')).toBeHidden();
+
+  await swipe(page, rosterRow(page, '9 Ana Novak'), { dy: -350 });
+  await expect(rosterRow(page, '2 Ida Berg')).not.toBeInViewport();
+  await expect(button(page, /^Archived/)).toHaveCount(0);
+});
+
+test('a player archived from the editor is restored under a free number', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openSampleTeam(page, server.url, sample.coach);
+  await rosterRow(page, '30 Elsa Lund').tap();
+  await tap(page, 'Archive');
+  await addPlayerByHand(page, 'Noa', 'Weiss', '30');
+  await tap(page, 'Archived, 1');
+  await expectAccessible(page);
+  await tap(page, 'Restore Elsa Lund');
+
+  await expect(text(page, /^Number 30 is already taken\..* 31 is free/)).toBeVisible();
+  await field(page, 'Jersey number').fill('31');
+  await tap(page, 'Restore');
+  await expect(rosterRow(page, '31 Elsa Lund')).toBeVisible();
+  await expect(button(page, /^Archived/)).toHaveCount(0);
+});
+
+test('deleting a player asks first', async ({ page, server, sample }) => {
+  await openSampleTeam(page, server.url, sample.coach);
+  await rosterRow(page, '2 Ida Berg').tap();
+  await tap(page, 'Delete player');
+  await tap(page, 'Cancel');
+  await tap(page, 'Delete player');
+  await tap(page, 'Delete');
+  await expect(rosterRows(page).first()).toHaveAccessibleName(/^3 Max Roy/);
+  await expect.poll(() => rosterApi(server, sample).playersOf(sample.seasonId)).toHaveLength(19);
+});
+
+test('a player refused on reconnecting reopens as typed', async ({
+  page,
+  context,
+  server,
+  sample,
+}) => {
+  const api = rosterApi(server, sample);
+  await openSampleTeam(page, server.url, sample.coach);
+  await expect(rosterRow(page, '2 Ida Berg')).toBeVisible();
+  await context.setOffline(true);
+  await addPlayerByHand(page, 'Eli', 'Stone', '12');
+  await expect(rosterRow(page, '12 Eli Stone')).toBeVisible();
+  await api.addPlayer(sample.seasonId, 12, 'Noa Weiss');
+  await context.setOffline(false);
+
+  await tap(page, /1 change didn’t sync/);
+  await tap(page, 'Fix: Add 12 Eli Stone');
+  await expect(field(page, 'Last name')).toHaveValue('Stone');
+  await field(page, 'Jersey number').fill('13');
+  await tap(page, 'Save');
+  await expect(text(page, 'Nothing to fix')).toBeVisible();
+  await expect
+    .poll(() => api.playersOf(sample.seasonId))
+    .toContainEqual(expect.objectContaining({ lastName: 'Stone', jersey: 13 }));
+});
+
+test('the longest name shows whole on a small phone', async ({ page, server, sample }) => {
+  const name = `Jean-François ${'W'.repeat(60)}`;
+  await rosterApi(server, sample).addPlayer(sample.seasonId, 0, name);
+  await page.setViewportSize(SMALL_PHONE);
+  await openSampleTeam(page, server.url, sample.coach);
+  await expect(text(page, name)).toBeInViewport({ ratio: 1 });
+});
