@@ -31,15 +31,15 @@ export async function pointerOn(page: Page, pointer: Pointer = 'touch') {
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
   const isTouch = pointer === 'touch';
 
-  async function press(place: Place) {
-    at = await centreOf(place);
+  async function press(point: Point) {
+    at = point;
     if (isTouch) return void (await touch('touchStart', at));
     await page.mouse.move(at.x, at.y);
     await page.mouse.down();
   }
 
-  async function moveTo(place: Place, steps = 8) {
-    const [from, to] = [at, await centreOf(place)];
+  async function glide(to: Point, steps = 8) {
+    const from = at;
     for (let step = 1; step <= steps; step++) {
       const part = step / steps;
       at = { x: from.x + (to.x - from.x) * part, y: from.y + (to.y - from.y) * part };
@@ -48,19 +48,20 @@ export async function pointerOn(page: Page, pointer: Pointer = 'touch') {
   }
 
   return {
-    press,
-    moveTo,
+    moveTo: async (place: Place, steps?: number) => glide(await centreOf(place), steps),
     /** Holds a piece until it lifts. The page's clock must be running. */
     async lift(piece: Locator) {
       await expect(page.getByTestId('lifted')).toHaveCount(0);
       await piece.scrollIntoViewIfNeeded();
-      await press(piece);
+      await press(await centreOf(piece));
       await expect(page.getByTestId('lifted')).toBeVisible();
     },
     /** Lands and moves in one go, so that even a busy machine sees no hold. */
-    async flick(from: Point, to: Point) {
-      const pressing = press(from);
-      await Promise.all([pressing, Promise.resolve().then(() => moveTo(to))]);
+    async flick(from: Place, to: Place) {
+      const [start, end] = [await centreOf(from), await centreOf(to)];
+      const pressing = press(start);
+      if (!isTouch) await pressing;
+      await Promise.all([pressing, glide(end, 5)]);
     },
     release: () => (isTouch ? touch('touchEnd') : page.mouse.up()),
     /** The system takes the touch away, as for an incoming call. */

@@ -86,12 +86,7 @@ export function AppNavigator() {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="RefusedChanges" component={RefusedChangesScreen} />
         <Stack.Screen name="TeamHome" component={TeamTabs} />
-        {/* On iOS, a swipe back would take drags that start on a line's label. */}
-        <Stack.Screen
-          name="LineEditor"
-          component={LineEditorScreen}
-          options={{ gestureEnabled: false }}
-        />
+        <Stack.Screen name="LineEditor" component={LineEditorScreen} />
         <Stack.Screen name="ImportRoster" component={ImportRosterScreen} />
         <Stack.Screen name="GameDetail" component={GameDetailScreen} />
         {/* A thumb that slides off the bench's left edge must not leave the game. */}

@@ -1,6 +1,13 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 
+/** A browser goes on scrolling under an active gesture, until the pointer is claimed. */
+export const GESTURES_STOP_SCROLLING = false;
+
+/** Gesture Handler skips the move that leaves a view, so a quick drag could end short of its target. */
+const repeatLastMove = (event: PointerEvent) =>
+  event.target?.dispatchEvent(new PointerEvent('pointermove', event));
+
 /**
  * Answers a function that claims the pointer that is down in `area` for a drag, so that the
  * browser makes no scroll, menu or click of it.
@@ -23,6 +30,7 @@ export function useDragGuard(area: RefObject<View | null>): () => void {
       if (isClaimed.current && event.detail > 0) event.stopPropagation();
     };
     element.addEventListener('pointerdown', release, options);
+    element.addEventListener('pointerup', repeatLastMove, options);
     element.addEventListener('click', swallow, options);
     for (const type of ['touchmove', 'touchend', 'contextmenu'])
       element.addEventListener(type, cancel, options);

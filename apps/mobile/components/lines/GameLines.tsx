@@ -1,4 +1,4 @@
-import { countOf, freeLinesName, type Game, type LineConfig } from '@hlm/shared';
+import { countOf, freeLinesName, matchup, type Game, type LineConfig } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -7,7 +7,7 @@ import { askToConfirm, attempt } from '../../stores/feedback';
 import { attachLines, gamesUsing, giveOwnLines } from '../../stores/lines';
 import { Button, Card, formatMoment, Placeholder, SectionLabel, Text } from '../kit';
 import { AttachLinesSheet } from './AttachLinesSheet';
-import { listOfGames, matchupOf } from './labels';
+import { listOfGames } from './labels';
 import { SlotGrid } from './SlotGrid';
 
 /** A game's lines at a glance, and the ways to attach, change and edit them. */
@@ -24,7 +24,7 @@ export function GameLines({ game }: { game: Game }) {
   const openEditor = (lineConfigId: string) => navigation.navigate('LineEditor', { lineConfigId });
 
   const nameAmong = (taken: string[]) =>
-    freeLinesName(matchupOf(game), `, ${formatMoment(game.startsAt, 'date')}`, taken);
+    freeLinesName(matchup(game), `, ${formatMoment(game.startsAt, 'date')}`, taken);
   const isOwn = others.length === 0 && config?.name.startsWith(nameAmong([]));
   const makeOwn = (source?: LineConfig) =>
     attempt(() => {

@@ -6,7 +6,8 @@ import {
   type Slots,
   type SlotsPatch,
 } from '@hlm/shared';
-import { useMemo, useRef, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useSeasonRecords } from '../../hooks/useTeam';
@@ -58,7 +59,7 @@ function SizedBoard(props: LineBoardProps & { size: Size }) {
   };
   const mayFill = !readOnly && spares.length > 0 && SLOT_KEYS.some((slot) => !slots[slot]);
 
-  const parts = { lineup, drag, lifted: carried?.lifted, readOnly };
+  const parts = { lineup, drag, carried, readOnly };
   return (
     <>
       <View ref={board} collapsable={false} className="flex-1">
@@ -87,6 +88,9 @@ function SizedBoard(props: LineBoardProps & { size: Size }) {
 /** The line editor: the rink, the drawer of unassigned players, and their sheets. It fills its parent. */
 export function LineBoard(props: LineBoardProps) {
   const [size, setSize] = useState<Size>();
+  const navigation = useNavigation();
+  // On iOS, the swipe that goes back would take every drag to the right.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
   return (
     <View
       testID="line-board"

@@ -1,11 +1,8 @@
-import type { Game, LineKind } from '@hlm/shared';
+import { matchup, type Game, type LineKind } from '@hlm/shared';
 import { formatMoment, type Tone } from '../kit';
 
 export const KIND_LABELS: Record<LineKind, string> = { game: 'Game', practice: 'Practice' };
 export const KIND_TONES: Record<LineKind, Tone> = { game: 'teal', practice: 'purple' };
-
-export const matchupOf = ({ homeAway, opponent }: Game): string =>
-  `${homeAway === 'home' ? 'vs' : 'at'} ${opponent}`;
 
 const GAMES_NAMED = 5;
 
@@ -14,7 +11,7 @@ export function listOfGames(games: readonly Game[]): string {
   const named = [...games]
     .sort((a, b) => a.startsAt.localeCompare(b.startsAt))
     .slice(0, GAMES_NAMED)
-    .map((game) => `${matchupOf(game)} (${formatMoment(game.startsAt, 'date')})`)
+    .map((game) => `${matchup(game)} (${formatMoment(game.startsAt, 'date')})`)
     .join(', ');
   return games.length > GAMES_NAMED ? `${named} and ${games.length - GAMES_NAMED} more` : named;
 }

@@ -1,10 +1,9 @@
-import { numberAndName, type Player } from '@hlm/shared';
+import { numberAndName, sortByJersey, type Player } from '@hlm/shared';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Button, SectionLabel, Text } from '../../kit';
 import { Draggable, type PieceProps } from '../drag/Draggable';
-import type { Lifted } from '../drag/pieces';
-import type { DragControls } from '../drag/useDrag';
+import type { Carried, DragControls } from '../drag/useDrag';
 import {
   DRAWER_HEADING,
   drawerContentSize,
@@ -13,7 +12,7 @@ import {
   type DrawerLayout,
 } from './layout';
 import { tileOf, type Lineup } from './lineup';
-import { ScrollWindow } from './ScrollWindow';
+import { Viewport } from './Viewport';
 import { Tile, type TileProps } from './Tile';
 
 type SpareProps = PieceProps & TileProps & { player: Player };
@@ -38,15 +37,18 @@ interface DrawerProps {
   lineup: Lineup;
   spares: readonly Player[];
   drag: DragControls;
-  lifted: Lifted | undefined;
+  carried: Carried | undefined;
   readOnly: boolean;
   /** Absent when there is nothing to fill. */
   onFill?: () => void;
 }
 
 /** The unassigned players. Its size never changes with their number, so the rink stays still. */
-export function Drawer({ layout, lineup, spares, drag, lifted, readOnly, onFill }: DrawerProps) {
-  const overflows = drawerOverflows(layout, spares.length);
+export function Drawer({ layout, lineup, spares, drag, carried, readOnly, onFill }: DrawerProps) {
+  // A drag that began here must go on even if a colleague places that player, so the tile stays.
+  const held = lineup.roster.find(({ id }) => id === carried?.piece.id);
+  const tiles = held && !spares.includes(held) ? sortByJersey([...spares, held]) : spares;
+  const overflows = drawerOverflows(layout, tiles.length);
   const isBelow = layout.axis === 'x';
   return (
     <>
@@ -67,37 +69,37 @@ export function Drawer({ layout, lineup, spares, drag, lifted, readOnly, onFill 
             )}
           </SectionLabel>
         </View>
-        {spares.length === 0 && (
+        {tiles.length === 0 && (
           <Text variant="detail" className="px-3">
             {emptyNote(lineup, readOnly)}
           </Text>
         )}
       </View>
-      <ScrollWindow
+      <Viewport
         testID="spares"
         scroller={drag.drawer}
-        frame={layout.window}
-        content={drawerContentSize(layout, spares.length)}
+        frame={layout.viewport}
+        content={drawerContentSize(layout, tiles.length)}
         axis={layout.axis}
         overflows={overflows}
       >
-        {spares.map((player, index) => (
+        {tiles.map((player, index) => (
           <View
             key={player.id}
             className="absolute"
-            style={drawerTileFrame(layout, index, spares.length)}
+            style={drawerTileFrame(layout, index, tiles.length)}
           >
             <Spare
               player={player}
               name={tileOf(lineup, player.id).name}
-              look={lifted?.id === player.id ? 'ghost' : undefined}
+              look={carried?.lifted.id === player.id ? 'ghost' : undefined}
               drag={drag}
               scrollAxis={overflows ? layout.axis : undefined}
               readOnly={readOnly}
             />
           </View>
         ))}
-      </ScrollWindow>
+      </Viewport>
     </>
   );
 }

@@ -2,18 +2,24 @@ import { lineTitle, type LineKey, type SlotKey } from '@hlm/shared';
 import { Fragment, memo } from 'react';
 import { View } from 'react-native';
 import { Draggable, type PieceProps } from '../drag/Draggable';
-import type { DragControls } from '../drag/useDrag';
-import type { Lifted } from '../drag/pieces';
+import type { Carried, DragControls } from '../drag/useDrag';
 import type { Frame, RinkLayout } from './layout';
 import { LineHandle } from './LineHandle';
 import { spokenSlot, tileOf, type Lineup } from './lineup';
 import { RinkDrawing } from './RinkDrawing';
-import { ScrollWindow } from './ScrollWindow';
+import { Viewport } from './Viewport';
 import { Tile, type TileProps } from './Tile';
 
-type SlotProps = PieceProps & TileProps & { slot: SlotKey; frame: Frame; isLit: boolean };
+interface SlotProps extends PieceProps, TileProps {
+  slot: SlotKey;
+  frame: Frame;
+  isLit: boolean;
+  /** A drag began here, and must go on even if a colleague empties the slot. */
+  isHeld: boolean;
+}
 
-const Slot = memo(function Slot({ slot, frame, player, name, look, isLit, ...piece }: SlotProps) {
+const Slot = memo(function Slot(props: SlotProps) {
+  const { slot, frame, player, name, look, isLit, isHeld, ...piece } = props;
   return (
     <View className="absolute" style={frame}>
       <Draggable
@@ -21,7 +27,7 @@ const Slot = memo(function Slot({ slot, frame, player, name, look, isLit, ...pie
         kind="slot"
         id={slot}
         label={spokenSlot(slot, player)}
-        isEmpty={!player && !look}
+        isEmpty={!player && !isHeld}
       >
         <Tile slot={slot} player={player} name={name} look={look} />
       </Draggable>
@@ -48,21 +54,22 @@ interface RinkProps {
   layout: RinkLayout;
   lineup: Lineup;
   drag: DragControls;
-  lifted: Lifted | undefined;
+  carried: Carried | undefined;
   litSlots: readonly SlotKey[];
   readOnly: boolean;
 }
 
-export function Rink({ layout, lineup, drag, lifted, litSlots, readOnly }: RinkProps) {
-  const scrollAxis = layout.contentHeight > layout.window.height ? ('y' as const) : undefined;
+export function Rink({ layout, lineup, drag, carried, litSlots, readOnly }: RinkProps) {
+  const scrollAxis = layout.contentHeight > layout.viewport.height ? ('y' as const) : undefined;
   const piece = { drag, scrollAxis, readOnly };
+  const lifted = carried?.lifted;
   const isLifted = (slot: SlotKey, line: LineKey | undefined) =>
     lifted?.kind === 'line' ? lifted.id === line : lifted?.id === lineup.slots[slot];
   return (
-    <ScrollWindow
+    <Viewport
       testID="rink"
       scroller={drag.rink}
-      frame={layout.window}
+      frame={layout.viewport}
       content={{ height: layout.contentHeight }}
       axis="y"
       overflows={!!scrollAxis}
@@ -85,11 +92,12 @@ export function Rink({ layout, lineup, drag, lifted, litSlots, readOnly }: RinkP
               slot={slot}
               frame={layout.slots[slot]}
               look={isLifted(slot, line) ? 'ghost' : undefined}
+              isHeld={carried?.piece.id === slot}
               isLit={litSlots.includes(slot)}
             />
           ))}
         </Fragment>
       ))}
-    </ScrollWindow>
+    </Viewport>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Icon, PositionChip, Text } from '../../kit';
 
 /** Tiles have a set size, which holds text up to this scale. Sheets list names at any size. */
-const MAX_TEXT_SCALE = 1.3;
+export const MAX_TEXT_SCALE = 1.3;
 
 export interface TileProps {
   player?: Player;
@@ -16,9 +16,11 @@ export interface TileProps {
 }
 
 function Vacancy({ slot, look }: TileProps) {
-  const colours = look ? 'border-2 border-teal bg-teal/10' : 'border border-muted bg-page/70';
+  const border = look ? 'border-2 border-teal' : 'border border-muted';
   return (
-    <View className={`flex-1 items-center justify-center rounded-md border-dashed ${colours}`}>
+    <View
+      className={`flex-1 items-center justify-center rounded-md border-dashed bg-page/70 ${border}`}
+    >
       <Text variant="detail" className="font-semibold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {slot && slotMark(slot)}
       </Text>
@@ -30,11 +32,11 @@ function Vacancy({ slot, look }: TileProps) {
 export function Tile({ player, name, slot, look }: TileProps) {
   if (!player || look === 'ghost') return <Vacancy slot={slot} look={look} />;
   const isOff = slot && isOffPosition(player, slot);
-  const resting = isOff ? 'border-2 border-amber px-[7px]' : 'border border-edge px-2';
+  const resting = isOff ? 'border-2 border-amber px-[7px]' : 'border border-muted/40 px-2';
   const border = look ? 'border-2 border-teal px-[7px]' : resting;
   return (
     <View className={`flex-1 justify-center overflow-hidden rounded-md bg-input ${border}`}>
-      <View className="flex-row items-center gap-1">
+      <View className="flex-row items-center justify-between">
         <Text
           variant="plain"
           tabular
@@ -43,20 +45,20 @@ export function Tile({ player, name, slot, look }: TileProps) {
         >
           {player.jersey}
         </Text>
-        <View className="flex-1 items-end">
-          {isOff && <Icon name="warning" size={14} colour="amber" />}
-        </View>
         <PositionChip position={player.position} maxTextScale={MAX_TEXT_SCALE} />
       </View>
-      <Text
-        variant="detail"
-        tone="soft"
-        className="leading-tight"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      >
-        {name}
-      </Text>
+      <View className="flex-row items-center">
+        <Text
+          variant="detail"
+          tone="soft"
+          className="flex-1 leading-tight"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
+          {name}
+        </Text>
+        {isOff && <Icon name="warning" size={14} colour="amber" />}
+      </View>
     </View>
   );
 }

@@ -16,8 +16,8 @@ export interface Frame extends Size {
 export type Axis = 'x' | 'y';
 
 export interface RinkLayout {
-  /** The scrolling window, on the board. The other frames are in its content. */
-  window: Frame;
+  /** The scrolling viewport, on the board. The other frames are in its content. */
+  viewport: Frame;
   contentHeight: number;
   ice: Frame;
   rows: (SlotRow & { frame: Frame; handle: Frame })[];
@@ -28,8 +28,8 @@ export interface RinkLayout {
 
 export interface DrawerLayout {
   frame: Frame;
-  /** The scrolling window under the drawer's heading, on the board. */
-  window: Frame;
+  /** The scrolling viewport under the drawer's heading, on the board. */
+  viewport: Frame;
   /** It scrolls at right angles to the way to the rink, so a drag is never taken for a scroll. */
   axis: Axis;
   tile: Size;
@@ -61,15 +61,15 @@ export const clamp = (value: number, min: number, max: number): number => {
   return Math.min(max, Math.max(min, value));
 };
 
-function layOutRink(window: Frame): RinkLayout {
+function layOutRink(viewport: Frame): RinkLayout {
   const ends = 2 * (ICE_MARGIN + ICE_END);
-  const fitted = Math.floor((window.height - ends) / SLOT_ROWS.length);
+  const fitted = Math.floor((viewport.height - ends) / SLOT_ROWS.length);
   const pitch = clamp(fitted, ROW_PITCH.min, ROW_PITCH.max);
-  const contentHeight = Math.max(window.height, pitch * SLOT_ROWS.length + ends);
-  const iceWidth = Math.min(MAX_ICE_WIDTH, window.width - 2 * ICE_MARGIN);
+  const contentHeight = Math.max(viewport.height, pitch * SLOT_ROWS.length + ends);
+  const iceWidth = Math.min(MAX_ICE_WIDTH, viewport.width - 2 * ICE_MARGIN);
   const iceHeight = pitch * SLOT_ROWS.length + 2 * ICE_END;
   const ice = {
-    left: Math.round((window.width - iceWidth) / 2),
+    left: Math.round((viewport.width - iceWidth) / 2),
     top: Math.round((contentHeight - iceHeight) / 2),
     width: iceWidth,
     height: iceHeight,
@@ -89,7 +89,7 @@ function layOutRink(window: Frame): RinkLayout {
     const handle = { left: first - HANDLE_WIDTH, top, width: HANDLE_WIDTH, height };
     return { ...row, handle, frame: { ...handle, width: HANDLE_WIDTH + span } };
   });
-  return { window, contentHeight, ice, rows, slots, rowGap: pitch - height };
+  return { viewport, contentHeight, ice, rows, slots, rowGap: pitch - height };
 }
 
 const underHeading = (frame: Frame): Frame => ({
@@ -104,18 +104,18 @@ function drawerBelow(board: Size, rows: number): DrawerLayout {
   const columns = Math.max(3, Math.floor(board.width / 130));
   const width = Math.floor((board.width - DRAWER_PADDING) / (columns + PEEK)) - TILE_GAP;
   const tile = { width, height: TILE_HEIGHT };
-  return { frame, window: underHeading(frame), axis: 'x', tile, columns, rows };
+  return { frame, viewport: underHeading(frame), axis: 'x', tile, columns, rows };
 }
 
 function drawerBeside(board: Size): DrawerLayout {
   const width = clamp(Math.round(board.width * 0.36), 230, 420);
   const frame = { left: board.width - width, top: 0, width, height: board.height };
-  const window = underHeading(frame);
+  const viewport = underHeading(frame);
   const columns = width > 360 ? 3 : 2;
   const tileWidth = Math.floor((width - 2 * DRAWER_PADDING + TILE_GAP) / columns) - TILE_GAP;
   const tile = { width: tileWidth, height: TILE_HEIGHT };
-  const rows = Math.floor((window.height - TILE_GAP) / (TILE_HEIGHT + TILE_GAP));
-  return { frame, window, axis: 'y', tile, columns, rows };
+  const rows = Math.floor((viewport.height - TILE_GAP) / (TILE_HEIGHT + TILE_GAP));
+  return { frame, viewport, axis: 'y', tile, columns, rows };
 }
 
 /** `drawerRows` is the height of a drawer under the rink. With none, it stands beside the rink. */
@@ -146,5 +146,5 @@ export function drawerTileFrame(drawer: DrawerLayout, index: number, count: numb
 export function drawerContentSize(drawer: DrawerLayout, count: number): Partial<Size> {
   const last = drawerTileFrame(drawer, count - 1, count);
   if (drawer.axis === 'y') return { height: last.top + last.height + DRAWER_PADDING };
-  return { width: Math.max(drawer.window.width, last.left + last.width + DRAWER_PADDING) };
+  return { width: Math.max(drawer.viewport.width, last.left + last.width + DRAWER_PADDING) };
 }

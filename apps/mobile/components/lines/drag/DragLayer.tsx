@@ -21,7 +21,7 @@ export function DragLayer({ drag, carried, scene }: DragLayerProps) {
   const { holding, finger } = drag.hand;
   const { offset } = drag.rink;
   const { at, grip, lifted, size } = carried;
-  const { window } = scene.layout.rink;
+  const { viewport } = scene.layout.rink;
   const { zones, drawer } = targetsOf(lifted, scene);
 
   // A piece that is only held aims at nothing, so lifting one near an edge scrolls nothing.
@@ -34,7 +34,7 @@ export function DragLayer({ drag, carried, scene }: DragLayerProps) {
 
   const onZone = useAnimatedStyle(() => {
     const point = aim.get();
-    const frame = point && zoneAt(zones, window, offset.get(), point)?.frame;
+    const frame = point && zoneAt(zones, viewport, offset.get(), point)?.frame;
     if (!frame) return { opacity: 0 };
     const transform = [{ translateX: frame.left }, { translateY: frame.top - offset.get() }];
     return { opacity: 1, transform };
@@ -53,7 +53,7 @@ export function DragLayer({ drag, carried, scene }: DragLayerProps) {
   const { width, height } = zones[0]?.frame ?? size;
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0">
-      <View className="absolute overflow-hidden" style={window}>
+      <View className="absolute overflow-hidden" style={viewport}>
         <Animated.View testID="target-light" style={[MOVING, { width, height }, onZone]}>
           <View className="absolute -inset-1 rounded-lg border-2 border-teal bg-teal/25" />
         </Animated.View>

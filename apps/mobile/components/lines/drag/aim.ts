@@ -32,32 +32,31 @@ export function distance(from: Point, to: Point): number {
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
-/** What a moving finger means: along the axis it scrolls, and any other way it drags. */
-export function intentOf(from: Point, to: Point, scrollAxis: Axis | undefined) {
+/** Whether a finger has set off more along an axis than across it. */
+export function runsAlong(axis: Axis | undefined, from: Point, to: Point): boolean {
   'worklet';
-  if (distance(from, to) < SLOP) return undefined;
-  const axis = Math.abs(to.x - from.x) > Math.abs(to.y - from.y) ? 'x' : 'y';
-  return axis === scrollAxis ? 'scroll' : 'drag';
+  const heading = Math.abs(to.x - from.x) > Math.abs(to.y - from.y) ? 'x' : 'y';
+  return heading === axis && distance(from, to) >= SLOP;
 }
 
 /** The zone of the rink under a point of the board. Zones scrolled out of view catch nothing. */
 export function zoneAt<Key extends string>(
   zones: Zone<Key>[],
-  window: Frame,
+  viewport: Frame,
   scrolled: number,
   point: Point,
 ): Zone<Key> | undefined {
   'worklet';
-  if (!contains(window, point)) return undefined;
-  const inContent = { x: point.x - window.left, y: point.y - window.top + scrolled };
+  if (!contains(viewport, point)) return undefined;
+  const inContent = { x: point.x - viewport.left, y: point.y - viewport.top + scrolled };
   return zones.find(({ reach }) => contains(reach, inContent));
 }
 
 /** Points to scroll each millisecond: faster nearer an edge, and none over the drawer. */
-export function edgeSpeed(window: Frame, { x, y }: Point): number {
+export function edgeSpeed(viewport: Frame, { x, y }: Point): number {
   'worklet';
-  const bottom = window.top + window.height;
-  if (x >= window.left + window.width || y >= bottom) return 0;
+  const bottom = viewport.top + viewport.height;
+  if (x >= viewport.left + viewport.width || y >= bottom) return 0;
   const depth = (gap: number) => clamp(1 - gap / EDGE_BAND, 0, 1);
-  return (depth(bottom - y) - depth(y - window.top)) * TOP_SPEED_PER_MS;
+  return (depth(bottom - y) - depth(y - viewport.top)) * TOP_SPEED_PER_MS;
 }

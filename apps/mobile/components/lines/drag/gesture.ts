@@ -1,8 +1,9 @@
 import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { GESTURES_STOP_SCROLLING } from '../../../platform/dragGuard';
 import type { Axis } from '../board/layout';
-import { intentOf, SLOP, type Point } from './aim';
+import { runsAlong, SLOP, type Point } from './aim';
 import type { Piece } from './pieces';
 
 const HOLD_MS = 250;
@@ -11,7 +12,6 @@ const HOLD_MS = 250;
 export interface Touchdown {
   at: Point;
   grip: Point;
-  isMouse: boolean;
 }
 
 /** What every piece's gesture shares. Points are in the window. */
@@ -26,6 +26,14 @@ export interface Hand {
   onRelease: (point?: Point) => void;
 }
 
+function slideAcross(scrollAxis: Axis | undefined): PanGesture {
+  const across: [number, number] = [-SLOP, SLOP];
+  const along: [number, number] = [-2 * SLOP, 2 * SLOP];
+  if (scrollAxis === 'x') return Gesture.Pan().activeOffsetY(across).failOffsetX(along);
+  if (scrollAxis === 'y') return Gesture.Pan().activeOffsetX(across).failOffsetY(along);
+  return Gesture.Pan().minDistance(SLOP);
+}
+
 /** A piece lifts when it is held, or as soon as it moves in a way that can't be a scroll. */
 export function dragGesture(piece: Piece, hand: Hand, scrollAxis: Axis | undefined) {
   const { holding, touchdown, finger, onLift, onRelease } = hand;
@@ -34,16 +42,18 @@ export function dragGesture(piece: Piece, hand: Hand, scrollAxis: Axis | undefin
   const carry = (pan: PanGesture) =>
     pan
       .maxPointers(1)
-      .onBegin(({ absoluteX, absoluteY, x, y, pointerType }) => {
+      .onBegin(({ absoluteX, absoluteY, x, y }) => {
         'worklet';
-        const at = { x: absoluteX, y: absoluteY };
-        if (!holding.get()) touchdown.set({ at, grip: { x, y }, isMouse: pointerType === MOUSE });
+        if (!holding.get()) touchdown.set({ at: { x: absoluteX, y: absoluteY }, grip: { x, y } });
       })
       .onStart(({ absoluteX, absoluteY, x, y, pointerType }) => {
         'worklet';
         if (holding.get() || pointerType === KEY) return;
+        const now = { x: absoluteX, y: absoluteY };
+        const mayScroll = !GESTURES_STOP_SCROLLING && pointerType !== MOUSE;
+        if (mayScroll && runsAlong(scrollAxis, touchdown.get().at, now)) return;
         holding.set(piece.id);
-        finger.set({ x: absoluteX, y: absoluteY });
+        finger.set(now);
         scheduleOnRN(onLift, piece, { x: absoluteX - x, y: absoluteY - y }, touchdown.get());
       })
       .onUpdate(({ absoluteX, absoluteY }) => {
@@ -63,18 +73,9 @@ export function dragGesture(piece: Piece, hand: Hand, scrollAxis: Axis | undefin
     .failOffsetX([-SLOP, SLOP])
     .failOffsetY([-SLOP, SLOP]);
 
-  const slide = Gesture.Pan()
-    .withTestId(`slide-${piece.id}`)
-    .manualActivation(true)
-    .onTouchesMove(({ allTouches: [touch] }, state) => {
-      'worklet';
-      if (!touch || holding.get()) return;
-      const { at, isMouse } = touchdown.get();
-      const to = { x: touch.absoluteX, y: touch.absoluteY };
-      const intent = intentOf(at, to, isMouse ? undefined : scrollAxis);
-      if (intent === 'drag') state.activate();
-      if (intent === 'scroll') state.fail();
-    });
+  const slide = slideAcross(GESTURES_STOP_SCROLLING ? scrollAxis : undefined).withTestId(
+    `slide-${piece.id}`,
+  );
 
   return Gesture.Race(carry(hold), carry(slide));
 }

@@ -55,7 +55,7 @@ export function homeOf(lifted: Lifted, scene: Scene, scrolled: Scrolled): Frame 
   if (index < 0) return undefined;
   const [x, y] = drawer.axis === 'x' ? [scrolled.drawer, 0] : [0, scrolled.drawer];
   const inDrawer = drawerTileFrame(drawer, index, scene.spares.length);
-  return shifted(inDrawer, drawer.window.left - x, drawer.window.top - y);
+  return shifted(inDrawer, drawer.viewport.left - x, drawer.viewport.top - y);
 }
 
 function zonesOf<Key extends string>(frames: [Key, Frame][], x: number, y: number): Zone<Key>[] {
@@ -72,7 +72,7 @@ export function targetsOf(lifted: Lifted, { layout: { rink, drawer }, lineup }: 
     const rows = rink.rows.flatMap(({ line, frame }): [LineKey, Frame][] =>
       line && siblingLines(lifted.id).includes(line) ? [[line, frame]] : [],
     );
-    return { zones: zonesOf<LineKey | SlotKey>(rows, rink.window.width, rink.rowGap / 2) };
+    return { zones: zonesOf<LineKey | SlotKey>(rows, rink.viewport.width, rink.rowGap / 2) };
   }
   const origin = slotOfPlayer(lineup.slots, lifted.id);
   const slots = SLOT_KEYS.filter((slot) => slot !== origin);
@@ -88,7 +88,7 @@ export function dropAt(point: Point, lifted: Lifted, scene: Scene, scrolled: Scr
   const { slots } = scene.lineup;
   const { zones, drawer } = targetsOf(lifted, scene);
   if (drawer && contains(drawer, point)) return placePlayer(slots, lifted.id, null);
-  const zone = zoneAt(zones, scene.layout.rink.window, scrolled.rink, point);
+  const zone = zoneAt(zones, scene.layout.rink.viewport, scrolled.rink, point);
   if (!zone) return {};
   return lifted.kind === 'line'
     ? tradeLines(slots, lifted.id, zone.key as LineKey)

@@ -7,7 +7,7 @@ import { useLatest } from '../../../hooks/useLatest';
 import { useDragGuard } from '../../../platform/dragGuard';
 import { hapticTick } from '../../../platform/haptics';
 import type { Size } from '../board/layout';
-import { useScroller, type Scroller } from '../board/ScrollWindow';
+import { useScroller, type Scroller } from '../board/Viewport';
 import { distance, SLOP, type Point } from './aim';
 import type { Hand, Touchdown } from './gesture';
 import { dropAt, homeOf, liftedFrom, type Lifted, type Piece, type Scene } from './pieces';
@@ -50,7 +50,7 @@ export function useDrag({ board, ...options }: DragOptions) {
   const rink = useScroller();
   const drawer = useScroller();
   const holding = useSharedValue<string | null>(null);
-  const touchdown = useSharedValue<Touchdown>({ at: NOWHERE, grip: NOWHERE, isMouse: false });
+  const touchdown = useSharedValue<Touchdown>({ at: NOWHERE, grip: NOWHERE });
   const finger = useSharedValue(NOWHERE);
   const origin = useSharedValue(NOWHERE);
   const [carried, setCarried] = useState<Carried>();
@@ -124,7 +124,7 @@ export function useDrag({ board, ...options }: DragOptions) {
 
   // Once the device has turned, the finger is no longer over what it was aiming at.
   const { layout } = options.scene;
-  const { width } = layout.rink.window;
+  const { width } = layout.rink.viewport;
   useEffect(() => drag.abandon(holding.get()), [drag, holding, width]);
 
   // A notice that appears mid-drag pushes the board down.

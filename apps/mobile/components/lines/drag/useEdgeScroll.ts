@@ -5,7 +5,7 @@ import {
   type DerivedValue,
 } from 'react-native-reanimated';
 import { clamp, type RinkLayout } from '../board/layout';
-import type { Scroller } from '../board/ScrollWindow';
+import type { Scroller } from '../board/Viewport';
 import { edgeSpeed, type Point } from './aim';
 
 /** A drag that only crosses an edge, as from the drawer, leaves the rink where it is. */
@@ -16,13 +16,13 @@ const LONGEST_FRAME_MS = 50;
 export function useEdgeScroll(
   aim: DerivedValue<Point | null>,
   { ref, offset }: Scroller,
-  { window, contentHeight }: RinkLayout,
+  { viewport, contentHeight }: RinkLayout,
 ): void {
   const lingeredMs = useSharedValue(0);
-  const end = contentHeight - window.height;
+  const end = contentHeight - viewport.height;
   useFrameCallback(({ timeSincePreviousFrame }) => {
     const point = aim.get();
-    const speed = point ? edgeSpeed(window, point) : 0;
+    const speed = point ? edgeSpeed(viewport, point) : 0;
     const elapsedMs = Math.min(timeSincePreviousFrame ?? 0, LONGEST_FRAME_MS);
     lingeredMs.set(speed === 0 ? 0 : lingeredMs.get() + elapsedMs);
     if (lingeredMs.get() < LINGER_MS) return;

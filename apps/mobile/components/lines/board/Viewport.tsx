@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedRef,
@@ -22,7 +22,7 @@ export function useScroller(): Scroller {
 /** In a browser, a touch that runs across the axis is then left to the drag. */
 const PANS = { x: 'web:touch-pan-x', y: 'web:touch-pan-y' };
 
-interface ScrollWindowProps {
+interface ViewportProps {
   testID: string;
   scroller: Scroller;
   frame: Frame;
@@ -33,17 +33,20 @@ interface ScrollWindowProps {
 }
 
 /** A scrolling part of the board, whose offset the UI thread can read. */
-export function ScrollWindow({
+export function Viewport({
   testID,
-  scroller: { ref },
+  scroller: { ref, offset },
   frame,
   content,
   axis,
   overflows,
   children,
-}: ScrollWindowProps) {
+}: ViewportProps) {
+  // A change of axis starts a new scroll view, at its beginning.
+  useEffect(() => offset.set(0), [axis, offset]);
   return (
     <Animated.ScrollView
+      key={axis}
       ref={ref}
       testID={testID}
       horizontal={axis === 'x'}

@@ -1,0 +1,182 @@
+import fc from 'fast-check';
+import {
+  candidatesFor,
+  changedSlots,
+  changeOfPatch,
+  EMPTY_SLOTS,
+  fillEmptySlots,
+  freeLinesName,
+  isOffPosition,
+  LINE_KEYS,
+  lineConfigFields,
+  patchSlots,
+  placePlayer,
+  reverseChange,
+  SLOT_KEYS,
+  slotMark,
+  slotTitle,
+  tradeLines,
+  unassignedPlayers,
+} from '../src';
+import { playerWith, roster, slots, uuid } from './sample';
+
+fc.configureGlobal({ seed: 20260101, numRuns: 300 });
+
+const spare = playerWith(21);
+const squad = [...roster, spare];
+const emptied = (...keys) => ({ ...slots, ...Object.fromEntries(keys.map((key) => [key, null])) });
+
+describe('a drop changes only the slots it must', () => {
+  test.each([
+    ['drawer to empty slot', emptied('F1C'), spare.id, 'F1C', { F1C: spare.id }],
+    ['slot to empty slot', emptied('F2C'), slots.F1C, 'F2C', { F1C: null, F2C: slots.F1C }],
+    ['slot to occupied slot', slots, slots.F1C, 'F2C', { F1C: slots.F2C, F2C: slots.F1C }],
+    ['drawer to occupied slot', slots, spare.id, 'F1C', { F1C: spare.id }],
+    ['slot to drawer', slots, slots.F1C, null, { F1C: null }],
+    ['slot to itself', slots, slots.F1C, 'F1C', {}],
+    ['drawer to drawer', slots, spare.id, null, {}],
+  ] as const)('%s', (_, from, playerId, target, patch) => {
+    expect(placePlayer(from, playerId!, target)).toEqual(patch);
+  });
+
+  test('pairs trade places side for side, and a line never trades with a pair', () => {
+    expect(tradeLines(emptied('D1R', 'D3R'), 'D1', 'D3')).toEqual({
+      D1L: slots.D3L,
+      D3L: slots.D1L,
+    });
+    expect(tradeLines(slots, 'F1', 'D1')).toEqual({});
+  });
+});
+
+describe('filling empty slots', () => {
+  const defender = (serial, shoots) => playerWith(serial, { position: 'D', shoots });
+
+  test('puts defence on the side they shoot, then unknown sides, then the off side', () => {
+    const defence = [defender(1, 'R'), defender(2, 'R'), defender(3, 'R'), defender(4, 'R')];
+    expect(fillEmptySlots(EMPTY_SLOTS, [...defence, defender(5, null), defender(6, 'L')])).toEqual({
+      ...{ D1R: uuid(1), D2R: uuid(2), D3R: uuid(3) },
+      ...{ D1L: uuid(6), D2L: uuid(5), D3L: uuid(4) },
+    });
+  });
+
+  test('leaves a slot empty rather than use an archived player or one of another position', () => {
+    const waiting = [playerWith(30, { position: 'G', archived: true }), spare];
+    expect(fillEmptySlots(emptied('G2', 'F4LW'), waiting)).toEqual({});
+  });
+});
+
+test('an empty slot lists its own position first, and the unassigned before the placed', () => {
+  const { ofPosition, others } = candidatesFor('F4C', emptied('F4C', 'G2'), squad);
+  expect(ofPosition.map(({ jersey }) => jersey)).toEqual([11, 21, 2, 5, 8]);
+  expect(others.map(({ jersey }) => jersey).slice(0, 3)).toEqual([20, 1, 3]);
+});
+
+describe('undo', () => {
+  const undoAfter = (mine, theirs, { from = slots, players = squad } = {}) =>
+    reverseChange(patchSlots(patchSlots(from, mine), theirs), changeOfPatch(from, mine), players);
+  const swap = placePlayer(slots, slots.F1C!, 'F2C');
+
+  test('leaves a colleague’s edit elsewhere alone', () => {
+    expect(undoAfter(swap, { G2: null })).toEqual({ F1C: slots.F1C, F2C: slots.F2C });
+  });
+
+  test('keeps a whole swap once a colleague has changed half of it', () => {
+    expect(undoAfter(swap, { F1C: spare.id })).toEqual({});
+  });
+
+  test('does not pull a player out of the slot a colleague gave them', () => {
+    expect(undoAfter({ F1C: null }, { F4C: slots.F1C })).toEqual({});
+  });
+
+  test('does not bring back an archived player', () => {
+    const players = squad.map((player) => ({ ...player, archived: player.id === slots.F1C }));
+    expect(undoAfter({ F1C: spare.id }, {}, { players })).toEqual({});
+  });
+
+  test('takes back the part of a fill that still stands', () => {
+    const from = emptied('F4C', 'G2');
+    expect(undoAfter(fillEmptySlots(from, roster), { F4C: spare.id }, { from })).toEqual({
+      G2: null,
+    });
+  });
+});
+
+describe('over random edits', () => {
+  const line = fc.constantFrom(...LINE_KEYS);
+  const edit = fc.oneof(
+    {
+      weight: 6,
+      arbitrary: fc.tuple(fc.constantFrom(...squad), fc.option(fc.constantFrom(...SLOT_KEYS))).map(
+        ([{ id }, target]) =>
+          (at) =>
+            placePlayer(at, id, target),
+      ),
+    },
+    fc.tuple(line, line).map(
+      ([one, other]) =>
+        (at) =>
+          tradeLines(at, one, other),
+    ),
+    fc.constant((at) => fillEmptySlots(at, squad)),
+  );
+  const apply = (at, made) => patchSlots(at, made(at));
+  const anySlots = fc.array(edit, { maxLength: 30 }).map((edits) => edits.reduce(apply, slots));
+  const placed = (at) => Object.values(at).filter(Boolean);
+
+  test('each player is in one slot or in the drawer, and undo restores the lines', () => {
+    fc.assert(
+      fc.property(anySlots, edit, (before, made) => {
+        const after = apply(before, made);
+        const everyone = [...placed(after), ...unassignedPlayers(after, squad).map(({ id }) => id)];
+        expect(everyone.sort()).toEqual(squad.map(({ id }) => id));
+        expect(Object.keys(made(before)).sort()).toEqual(changedSlots(before, after).sort());
+        const undone = reverseChange(after, changeOfPatch(before, made(before)), squad);
+        expect(patchSlots(after, undone)).toEqual(before);
+      }),
+    );
+  });
+
+  test('undo never alters a slot that a colleague changed', () => {
+    fc.assert(
+      fc.property(anySlots, edit, edit, (before, mine, theirs) => {
+        const afterMine = apply(before, mine);
+        const afterTheirs = apply(afterMine, theirs);
+        const undo = reverseChange(afterTheirs, changeOfPatch(before, mine(before)), squad);
+        const undone = patchSlots(afterTheirs, undo);
+        for (const slot of changedSlots(afterMine, afterTheirs))
+          expect(undone[slot]).toBe(afterTheirs[slot]);
+        expect(new Set(placed(undone)).size).toBe(placed(undone).length);
+      }),
+    );
+  });
+
+  test('a fill moves nobody, places nobody off position, and leaves nothing to fill', () => {
+    fc.assert(
+      fc.property(anySlots, (before) => {
+        const patch = fillEmptySlots(before, squad);
+        for (const slot of changedSlots(before, patchSlots(before, patch))) {
+          expect(before[slot]).toBeNull();
+          expect(
+            isOffPosition(
+              squad.find(({ id }) => id === patch[slot])!,
+              slot,
+            ),
+          ).toBe(false);
+        }
+        expect(fillEmptySlots(patchSlots(before, patch), squad)).toEqual({});
+      }),
+    );
+  });
+});
+
+test('slots are named as coaches say them', () => {
+  const keys = ['F2C', 'D1L', 'G2'] as const;
+  expect(keys.map(slotTitle)).toEqual(['Line 2 centre', 'Pair 1 left defence', 'Backup goalie']);
+  expect(keys.map(slotMark)).toEqual(['C', 'LD', 'Backup']);
+});
+
+test('a copy’s name is free, and fits even when the original is as long as names get', () => {
+  expect(freeLinesName('Home', ' copy', ['Home copy'])).toBe('Home copy (2)');
+  const name = freeLinesName('🏒'.repeat(30), ' copy', []);
+  expect(lineConfigFields.shape.name.parse(name)).toBe(`${'🏒'.repeat(27)} copy`);
+});
