@@ -5,3 +5,5 @@ import type { stackTo, StackRoutes } from './routes';
 export const linking: LinkingOptions<StackRoutes> | undefined = undefined;
 
 export const stackFromAddress = (): ReturnType<typeof stackTo> | undefined => undefined;
+
+export function clearAddress(): void {}

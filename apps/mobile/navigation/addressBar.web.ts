@@ -21,3 +21,6 @@ export const linking: LinkingOptions<StackRoutes> = {
 };
 
 export const stackFromAddress = () => stackFromQuery(location.search);
+
+/** So that whoever signs in next starts at their teams, and not where the last person was. */
+export const clearAddress = (): void => history.replaceState(null, '', '/');

@@ -11,6 +11,7 @@ import { showPushMessages } from './push';
 import { revokeRetiredTokens } from './retiredTokens';
 import { selectRunningGame } from './runningGame';
 import { closeWorkspace, refreshTeams, useSync } from './sync';
+import { noteLostTeams } from './teams';
 
 type LaunchState =
   { phase: 'loading' | 'ready' | 'openElsewhere' } | { phase: 'failed'; reason: string };
@@ -51,10 +52,12 @@ export function launch(): () => void {
     void revokeRetiredTokens();
   });
   const stopShowingPush = showPushMessages();
+  const stopNoting = noteLostTeams();
   return () => {
     stopListening();
     stopShowingPush();
     stopFollowing();
+    stopNoting();
     releaseStorage?.();
     void closeWorkspace();
   };

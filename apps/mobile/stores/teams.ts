@@ -1,4 +1,5 @@
 import type { Membership, Team, TeamInput, TeamPatch } from '@hlm/shared';
+import { create } from 'zustand';
 import { newId } from '../platform/ids';
 import { useAccount } from './account';
 import { editTeam, openTeam } from './openTeam';
@@ -14,9 +15,14 @@ export function startTeam(fields: Omit<TeamInput, 'id' | 'seasonId'>): void {
 export const changeTeam = (id: string, body: TeamPatch): void =>
   editTeam({ type: 'updateTeam', id, body });
 
+let unansweredJoin: { code: string; key: string } | undefined;
+
 /** Resolves to the team, unless the connection was lost just after joining it. */
 export async function joinTeam(code: string): Promise<Team | undefined> {
-  const { teamId } = await changeOnServer(undefined, ({ redeemInvite }) => redeemInvite(code));
+  if (unansweredJoin?.code !== code) unansweredJoin = { code, key: newId() };
+  const { key } = unansweredJoin;
+  const { teamId } = await changeOnServer(undefined, ({ redeemInvite }) => redeemInvite(code, key));
+  unansweredJoin = undefined;
   return useSync.getState().teams[teamId]?.team;
 }
 
@@ -34,11 +40,20 @@ export const leaveTeam = (own: Membership): Promise<void> =>
 export const deleteTeam = (teamId: string): Promise<void> =>
   partWith(teamId, () => changeOnServer(teamId, (endpoints) => endpoints.deleteTeam(teamId)));
 
-/** Reports each team that someone else takes away. Returns the function that stops. */
-export const onTeamLost = (listener: (team: Team) => void): (() => void) =>
+/** Teams that someone else took away, until the coach has read so. */
+export const useLostTeams = create<{ lost: Team[] }>(() => ({ lost: [] }));
+
+export const dismissLostTeam = (teamId: string): void =>
+  useLostTeams.setState(({ lost }) => ({ lost: lost.filter(({ id }) => id !== teamId) }));
+
+/** Returns the function that stops. */
+export const noteLostTeams = (): (() => void) =>
   useSync.subscribe(({ confirmed }, before) => {
-    if (confirmed === before.confirmed || !useAccount.getState().user) return;
-    for (const { team } of Object.values(before.confirmed)) {
-      if (!(team.id in confirmed) && !partingIds.has(team.id)) listener(team);
-    }
+    if (confirmed === before.confirmed) return;
+    const known = useLostTeams.getState().lost;
+    const held = Object.values(before.confirmed).map(({ team }) => team);
+    const isLost = ({ id }: Team) => !(id in confirmed) && !partingIds.has(id);
+    // Signing out drops every team too, and the next account must not see their names.
+    const lost = useAccount.getState().user ? [...known, ...held].filter(isLost) : [];
+    if (lost.length + known.length > 0) useLostTeams.setState({ lost });
   });

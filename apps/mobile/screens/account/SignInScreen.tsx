@@ -1,5 +1,5 @@
 import { countOf } from '@hlm/shared';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { Image, View } from 'react-native';
 import icon from '../../assets/icon.png';
 import { CodeForm } from '../../components/account/CodeForm';
@@ -9,6 +9,7 @@ import { PasswordForm } from '../../components/account/PasswordForm';
 import type { SignInStep } from '../../components/account/signInSteps';
 import { Callout, Text } from '../../components/kit';
 import { CentredPage } from '../../components/shell/CentredPage';
+import { clearAddress } from '../../navigation/addressBar';
 import { selectUnsentCount, useAccount } from '../../stores/account';
 import { useSync } from '../../stores/sync';
 
@@ -39,6 +40,7 @@ function firstStep(): SignInStep {
 
 export function SignInScreen() {
   const [step, goTo] = useState(firstStep);
+  useEffect(clearAddress, []);
   return (
     <CentredPage>
       <View className="items-center gap-2 pb-2">

@@ -8,8 +8,14 @@ export const staffEndpoints = ({ request }: Http) => ({
   createInvite: (teamId: string, role: InviteRole) =>
     request(inviteSchema, { method: 'POST', url: '/invites', data: { teamId, role } }),
   revokeInvite: (id: string) => request(inviteSchema, { method: 'DELETE', url: `/invites/${id}` }),
-  redeemInvite: (code: string) =>
-    request(changeSetSchema, { method: 'POST', url: '/invites/redeem', data: { code } }),
+  /** Under the same key, a retry after a lost answer succeeds instead of finding the code used. */
+  redeemInvite: (code: string, key: string) =>
+    request(changeSetSchema, {
+      method: 'POST',
+      url: '/invites/redeem',
+      data: { code },
+      headers: { 'Idempotency-Key': key },
+    }),
   setRole: (membershipId: string, role: Role) =>
     request(changeSetSchema, {
       method: 'PATCH',
