@@ -4,6 +4,7 @@ import {
   goBack,
   openSampleTeam,
   readyForOffline,
+  signIn,
   tap,
   text,
   OFFLINE_BANNER,
@@ -52,4 +53,19 @@ test('only one tab is active, and the other offers to take over', async ({
   await tap(page, 'Use it here');
   await expect(text(second, 'Open in another tab')).toBeVisible();
   await expect(page.getByRole('tab', { name: 'Roster' })).toBeVisible();
+});
+
+test('a device that holds no teams and can’t reach the server does not claim there are none', async ({
+  page,
+  server,
+  sample,
+}) => {
+  server.switchboard.set(({ url }) => (url === '/teams' ? { drop: 'before' } : undefined));
+  await page.goto(server.url);
+  await signIn(page, sample.coach);
+  await expect(text(page, 'Can’t load your teams')).toBeVisible();
+  await expect(button(page, 'Create your first team')).toHaveCount(0);
+  await expectAccessible(page);
+  server.switchboard.clear();
+  await expect(button(page, /^Wolves U14.*Youth.*Owner$/)).toBeVisible({ timeout: 20_000 });
 });

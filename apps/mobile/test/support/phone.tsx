@@ -64,7 +64,8 @@ function sampleTeam() {
 /** Also waits for what the press starts, such as a form's checks. */
 export async function press(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  // The handler is not awaited, since it may itself be waiting for the answer to a question.
+  await act(async () => void fireEvent.press(button));
 }
 
 export const type = async (label: string, typed: string) =>

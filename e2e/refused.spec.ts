@@ -1,0 +1,244 @@
+import { openRecording, record } from '@hlm/shared';
+import { randomUUID } from 'node:crypto';
+import {
+  button,
+  expectAccessible,
+  field,
+  openSampleTeam,
+  openTab,
+  queueEmptied,
+  signIn,
+  tap,
+  text,
+} from './support/app';
+import { expect, test } from './support/fixtures';
+import { apiAs, renameTeam } from './support/staff';
+
+const ONE_REFUSED = /^1 change didn’t sync/;
+
+const store = (page, sample, name: string, value: object) =>
+  page.evaluate(
+    ([key, stored]) => localStorage.setItem(key, stored),
+    [`hlm/user/${sample.coach.user.id}/${name}`, JSON.stringify({ format: 1, value })],
+  );
+
+function holdWrite(page, sample, write: object) {
+  const queue = [{ key: randomUUID(), teamId: sample.teamId, at: new Date().toISOString(), write }];
+  return store(page, sample, 'outbox', { queue, refused: [] });
+}
+
+/** Leaves a finished, unsent one-minute game on the device, as game mode would offline. */
+async function holdRecording(page, server, sample) {
+  const game = await apiAs(server, sample.coach).get(`/games/${sample.todayGameId}`);
+  const startMs = Date.now() - 120_000;
+  const ids = { id: randomUUID(), gameId: game.id, deviceId: 'bench' };
+  const started = record(
+    openRecording(ids, game.format, sample.slots, startMs),
+    { type: 'start' },
+    startMs,
+  );
+  const recording = record(started, { type: 'end' }, startMs + 60_000);
+  const value = {
+    key: ids.id,
+    teamId: sample.teamId,
+    game,
+    recording,
+    version: 1,
+    uploadedVersion: 0,
+  };
+  await store(page, sample, `recording/${ids.id}`, value);
+  return game;
+}
+
+test('a refused duplicate number holds up nothing behind it, and is fixed from the list', async ({
+  page,
+  context,
+  server,
+  sample,
+}) => {
+  const assistant = apiAs(server, sample.assistant);
+  await openSampleTeam(page, server.url, sample.coach);
+  await context.setOffline(true);
+  await tap(page, 'Add player');
+  await field(page, 'First name').fill('Ana');
+  await field(page, 'Last name').fill('Quill');
+  await field(page, 'Jersey number').fill('98');
+  await tap(page, 'Save');
+  await openTab(page, 'Staff');
+  await renameTeam(page, 'Wolves U15');
+  await holdRecording(page, server, sample);
+  await assistant.post('/players', {
+    id: randomUUID(),
+    seasonId: sample.seasonId,
+    firstName: 'Bo',
+    lastName: 'First',
+    jersey: 98,
+    position: 'D',
+  });
+  await page.goto('about:blank');
+  await context.setOffline(false);
+  await page.goto(server.url);
+
+  await tap(page, ONE_REFUSED);
+  await queueEmptied(page);
+  expect((await assistant.get(`/teams/${sample.teamId}`)).name).toBe('Wolves U15');
+  expect((await assistant.get(`/games/${sample.todayGameId}`)).status).toBe('final');
+  await expect(text(page, 'Number 98 is already taken')).toBeVisible();
+  await expectAccessible(page);
+
+  await tap(page, 'Fix: Add 98 Ana Quill');
+  await field(page, 'Jersey number').fill('96');
+  await tap(page, 'Save');
+  await expect(text(page, 'Nothing to fix')).toBeVisible();
+  await expectAccessible(page);
+  await queueEmptied(page);
+  expect(await assistant.get(`/players?seasonId=${sample.seasonId}`)).toContainEqual(
+    expect.objectContaining({ lastName: 'Quill', jersey: 96 }),
+  );
+});
+
+for (const [what, pathsOf, expected] of [
+  [
+    'game and its lines',
+    (sample) => [`/games/${sample.todayGameId}`, `/line-configs/${sample.lineConfigId}`],
+    'seasonId',
+  ],
+  ['whole season', (sample) => [`/seasons/${sample.seasonId}`], 'lastSeasonId'],
+] as const) {
+  test(`a recording is saved after a colleague deleted the ${what}`, async ({
+    page,
+    server,
+    sample,
+  }) => {
+    const assistant = apiAs(server, sample.assistant);
+    await openSampleTeam(page, server.url, sample.coach);
+    await holdRecording(page, server, sample);
+    for (const path of pathsOf(sample)) await assistant.delete(path);
+    await page.reload();
+    await tap(page, ONE_REFUSED);
+    await tap(page, 'Restore game: Upload the ice time of the Hawks game');
+    await expect(text(page, 'Nothing to fix')).toBeVisible();
+    await queueEmptied(page);
+    expect(await assistant.get(`/games/${sample.todayGameId}`)).toMatchObject({
+      opponent: 'Hawks',
+      status: 'final',
+      lineConfigId: null,
+      seasonId: sample[expected],
+    });
+    const [session] = await assistant.get(`/games/${sample.todayGameId}/sessions`);
+    expect(session.shifts).toHaveLength(6);
+  });
+}
+
+test('a game added offline, whose lines were deleted, is saved with the recording that waits on it', async ({
+  page,
+  server,
+  sample,
+}) => {
+  const assistant = apiAs(server, sample.assistant);
+  await openSampleTeam(page, server.url, sample.coach);
+  const body = await holdRecording(page, server, sample);
+  await assistant.delete(`/games/${body.id}`);
+  await assistant.delete(`/line-configs/${sample.lineConfigId}`);
+  await holdWrite(page, sample, { type: 'createGame', body });
+  await page.reload();
+  await tap(page, ONE_REFUSED);
+  await expect(text(page, 'Upload the ice time of the Hawks game')).toBeVisible();
+  await tap(page, 'Restore game: Add the Hawks game');
+  await expect(text(page, 'Nothing to fix')).toBeVisible();
+  await queueEmptied(page);
+  expect(await assistant.get(`/games/${body.id}`)).toMatchObject({
+    status: 'final',
+    lineConfigId: null,
+  });
+});
+
+test('discarding a recorded game first says what is lost', async ({ page, server, sample }) => {
+  await openSampleTeam(page, server.url, sample.coach);
+  await holdRecording(page, server, sample);
+  await apiAs(server, sample.assistant).delete(`/games/${sample.todayGameId}`);
+  await page.reload();
+  await tap(page, ONE_REFUSED);
+  await tap(page, /^Discard: /);
+  await expect(page.getByRole('dialog')).toContainText('Hawks game is erased: 6 shifts');
+  await tap(page, 'Keep');
+  await tap(page, /^Discard: /);
+  await tap(page, 'Discard');
+  await expect(text(page, 'Nothing to fix')).toBeVisible();
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .not.toContain('/recording/');
+});
+
+test('an edit made before a demotion can be sent once the role is back', async ({
+  page,
+  context,
+  server,
+  sample,
+}) => {
+  const coach = apiAs(server, sample.coach);
+  const members = await coach.get(`/memberships?teamId=${sample.teamId}`);
+  const membership = `/memberships/${members.find(({ role }) => role === 'editor').id}`;
+  await openSampleTeam(page, server.url, sample.assistant, 'Staff');
+  await context.setOffline(true);
+  await renameTeam(page, 'Wolves U15');
+  await coach.patch(membership, { role: 'viewer' });
+  await context.setOffline(false);
+  await tap(page, ONE_REFUSED);
+  await expect(text(page, 'You have view-only access to this team')).toBeVisible();
+  await expect(button(page, /^Try again: /)).toHaveCount(0);
+
+  await coach.patch(membership, { role: 'editor' });
+  await tap(page, 'Try again: Rename the team to Wolves U15');
+  await queueEmptied(page);
+  expect((await coach.get(`/teams/${sample.teamId}`)).name).toBe('Wolves U15');
+});
+
+test('a refused import is fixed on the import screen, in its own team', async ({
+  page,
+  server,
+  sample,
+}) => {
+  const coach = apiAs(server, sample.coach);
+  const [teamId, seasonId] = [randomUUID(), randomUUID()];
+  await coach.post('/teams', {
+    id: teamId,
+    name: 'Otters',
+    level: 'youth',
+    seasonId,
+    seasonLabel: 'Spring',
+  });
+  const [source] = await coach.get(`/players?seasonId=${sample.seasonId}`);
+  const nextSeasonId = randomUUID();
+  await coach.post('/seasons', { id: nextSeasonId, teamId: sample.teamId, label: 'Next' });
+  await coach.post('/players', {
+    id: randomUUID(),
+    seasonId: nextSeasonId,
+    firstName: 'Bo',
+    lastName: 'First',
+    jersey: source.jersey,
+    position: 'D',
+  });
+  await page.goto(server.url);
+  await signIn(page, sample.coach);
+  await tap(page, /^Otters/);
+  const write = {
+    type: 'importPlayers',
+    seasonId: nextSeasonId,
+    body: { players: [{ id: randomUUID(), sourcePlayerId: source.id }] },
+  };
+  await holdWrite(page, sample, write);
+  await page.reload();
+
+  await tap(page, ONE_REFUSED);
+  await tap(page, 'Fix: Import 1 player into the Next season');
+  await page.getByLabel(/^New number for/).fill('96');
+  await tap(page, /^Import 1/);
+  await expect(text(page, 'Nothing to fix')).toBeVisible();
+  await queueEmptied(page);
+  expect(await coach.get(`/players?seasonId=${nextSeasonId}`)).toContainEqual(
+    expect.objectContaining({ sourcePlayerId: source.id, jersey: 96 }),
+  );
+  await tap(page, 'Done');
+  await expect(button(page, /^Otters/)).toBeVisible();
+});
