@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { setFlagsFromString } from 'node:v8';
 import { version } from '../package.json';
 import { backUp, restore } from './db/backup';
@@ -19,6 +20,7 @@ async function serve(settings: Settings) {
   const server = await startServer(settings);
   stopOnSignal(server.close);
   console.log(`Hockey Lineup Manager is running at ${server.url}`);
+  console.log(`Its data is in ${settings.databaseUrl ? 'PostgreSQL' : resolve(settings.dataDir)}`);
 }
 
 async function main([command, file, ...extra]: string[]) {

@@ -6,7 +6,13 @@ import { collectAnnouncements, type News, type Storage } from './storage';
 import type { Tables } from './tables';
 
 export async function openPostgres(connectionString: string): Promise<Storage> {
-  const config = { connectionString, connectionTimeoutMillis: 10_000, keepAlive: true };
+  const config = {
+    connectionString,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    // Frees a team's lock when the instance that holds it has vanished.
+    idle_in_transaction_session_timeout: 30_000,
+  };
   const news = new EventEmitter<News>();
   const stopListening = await listen(config, news);
 

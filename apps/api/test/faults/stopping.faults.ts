@@ -92,7 +92,7 @@ test('SIGTERM finishes the request under way, closes the sockets and exits with 
   expect(await exited).toEqual({
     code: 0,
     signal: null,
-    output: expect.stringMatching(/^.*running at.*\n$/),
+    output: expect.stringMatching(/^.*running at.*\nIts data is in.*\n$/),
   });
   const again = clientOf((await site.start()).url, team.owner.token);
   expect((await again.get(`/teams/${team.id}`)).name).toBe('Just in time');
