@@ -2,7 +2,12 @@ import type { Player } from '@hlm/shared';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useDragGuard } from '../../platform/dragGuard';
 import { attempt } from '../../stores/feedback';
@@ -13,6 +18,22 @@ import { Icon, Text } from '../kit';
 const ARCHIVE_FROM = 110;
 const SLOP = 12;
 
+/** Covers the row during a swipe, so that rows at rest hold nothing animated. */
+function SlidingCopy({ offset, children }: { offset: SharedValue<number>; children: ReactNode }) {
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  return (
+    <View aria-hidden pointerEvents="none" className="absolute inset-0 bg-amber">
+      <View className="absolute inset-0 flex-row items-center justify-end gap-2 pr-4">
+        <Icon name="archive" size={20} colour="page" />
+        <Text variant="name" tone="page">
+          Archive
+        </Text>
+      </View>
+      <Animated.View style={slide}>{children}</Animated.View>
+    </View>
+  );
+}
+
 /**
  * A row that archives when it is pulled to the left and let go. The library's own swipeable
  * mounts six animated views a row, which a whole roster appearing at once can't afford.
@@ -22,7 +43,6 @@ export function SwipeToArchive({ player, children }: { player: Player; children:
   const [isSwiping, setIsSwiping] = useState(false);
   const area = useRef<View>(null);
   const claimPointer = useDragGuard(area);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const pan = useMemo(() => {
     const archive = () => void attempt(() => archivePlayer(player));
     const begin = () => {
@@ -46,15 +66,8 @@ export function SwipeToArchive({ player, children }: { player: Player; children:
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View ref={area} collapsable={false}>
-        {isSwiping && (
-          <View className="absolute inset-0 flex-row items-center justify-end gap-2 bg-amber pr-4">
-            <Icon name="archive" size={20} colour="page" />
-            <Text variant="name" tone="page">
-              Archive
-            </Text>
-          </View>
-        )}
-        <Animated.View style={slide}>{children}</Animated.View>
+        {children}
+        {isSwiping && <SlidingCopy offset={offset}>{children}</SlidingCopy>}
       </View>
     </GestureDetector>
   );

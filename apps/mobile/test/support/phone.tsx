@@ -68,8 +68,10 @@ export async function press(name: string | RegExp) {
   await act(async () => void fireEvent.press(button));
 }
 
-export const type = async (label: string, typed: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), typed);
+export async function type(label: string, typed: string) {
+  const field = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(field, typed));
+}
 
 /** Launches the whole app on a phone that is signed in and holds the sample team, and opens it. */
 export async function launchOnPhone(tab?: string) {

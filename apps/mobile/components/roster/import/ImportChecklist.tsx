@@ -20,6 +20,8 @@ interface ImportChecklistProps {
   onDone: () => void;
 }
 
+/** Enough for a usual roster. Every row that is drawn slows a tick a little. */
+const SCREENS_DRAWN = 7;
 const DRAWING_MS = 100;
 
 export function ImportChecklist({ intoId, refused, onDone }: ImportChecklistProps) {
@@ -56,6 +58,7 @@ export function ImportChecklist({ intoId, refused, onDone }: ImportChecklistProp
           data={rows}
           keyExtractor={({ source }) => source.id}
           initialNumToRender={useRowsInView()}
+          windowSize={SCREENS_DRAWN}
           keyboardShouldPersistTaps="handled"
           // On Android, a clipped row's number box would lose the keyboard.
           removeClippedSubviews={false}
