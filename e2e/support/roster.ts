@@ -73,7 +73,6 @@ export async function swipe(page: Page, row, { dx = 0, dy = 0 }) {
   const box = await row.boundingBox();
   const from = { x: box.x + box.width - 40, y: box.y + box.height / 2 };
   const finger = await pointerOn(page);
-  await finger.press(from);
-  await finger.moveTo({ x: from.x + dx, y: from.y + dy }, 10);
+  await finger.flick(from, { x: from.x + dx, y: from.y + dy });
   await finger.release();
 }

@@ -19,7 +19,7 @@ export function ImportRosterScreen({ navigation, route }: ScreenProps<'ImportRos
   const mayEdit = useMay('edit');
   useHeader(into ? `Import into ${into.label}` : 'Import');
 
-  const leave = () => navigation.goBack();
+  const leave = () => navigation.isFocused() && navigation.goBack();
   const deadEnd = (icon: IconName, title: string, message: string) => (
     <Screen>
       <Placeholder icon={icon} title={title} message={message}>
