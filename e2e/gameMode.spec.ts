@@ -1,0 +1,303 @@
+import { playScript } from '../scripts/gameScript';
+import { SAMPLE_PLAYERS } from '../apps/api/src/demo/samplePlayers';
+import { clientOf } from '../apps/api/test/support/client';
+import { countOf, formatDuration } from '@hlm/shared';
+import {
+  button,
+  expectAccessible,
+  field,
+  goBack,
+  openSampleTeam,
+  openTab,
+  tap,
+  text,
+} from './support/app';
+import {
+  endGame,
+  expectSummaryRow,
+  expectTotals,
+  expectUploaded,
+  gameClock,
+  openBench,
+  openTodaysGame,
+  pick,
+  putOn,
+  sendLine,
+  wait,
+} from './support/bench';
+import { PHONE, SMALL_PHONE, TABLET } from './support/browser';
+import { expect, test } from './support/fixtures';
+
+const F1 = [9, 17, 21];
+const F2 = [11, 19, 27];
+
+test('acceptance check 8: after 60 s of line 1 and 30 s of line 2, they show 1:00 and 0:30', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openBench(page, server.url, sample.coach);
+  await tap(page, 'Start clock');
+  await wait(page, 60);
+  await sendLine(page, 'F2');
+  await wait(page, 30);
+  await expectTotals(page, F1, '1:00');
+  await expectTotals(page, F2, '0:30');
+  await expect(gameClock(page)).toHaveText('18:30');
+  await expect(page.getByTestId('shift-F')).toHaveText('0:30');
+  await expect(page.getByTestId('shift-D')).toHaveText('1:30');
+  await expect(page.getByTestId('line-F3')).toContainText('NEXT');
+});
+
+test('acceptance check 9: with the clock paused, nobody’s ice time increases', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openBench(page, server.url, sample.coach);
+  await tap(page, 'Start clock');
+  await wait(page, 20);
+  await tap(page, 'Pause clock');
+  await expectTotals(page, F1, '0:20');
+  const before = await page.getByTestId(/^total-/).allTextContents();
+  await page.clock.runFor(30_000);
+  await page.reload();
+  await expect(page.getByTestId(/^total-/)).toHaveText(before);
+});
+
+/** Does one step of a game script through the screen. */
+async function perform(page, step: string) {
+  const [verb, first, second] = step.split(' ');
+  const fromMenu = async (label) => {
+    await tap(page, /^(Players|\d+ sitting)$/);
+    await tap(page, new RegExp(`^${label} ${first} `));
+  };
+  const steps = {
+    start: () => tap(page, 'Start clock'),
+    pause: () => tap(page, 'Pause clock'),
+    wait: () => wait(page, Number(first)),
+    restart: () => page.reload(),
+    line: () =>
+      first === 'G2' ? pick(page, 30).then(() => putOn(page, 35)) : sendLine(page, first),
+    sub: () => pick(page, Number(first)).then(() => putOn(page, Number(second))),
+    on: () => tap(page, /^Open (forward|defence) spot$/).then(() => putOn(page, Number(first))),
+    off: () => pick(page, Number(first)).then(() => tap(page, 'Off nobody on')),
+    sit: () => fromMenu('Sit'),
+    back: () => fromMenu('Bring back'),
+    earlier: () => tap(page, 'Late tap').then(() => tap(page, `${first} seconds earlier`)),
+    undo: () => tap(page, /^Undo /),
+    end: () => endGame(page),
+    async clock() {
+      await page.getByTestId('set-clock').tap();
+      await field(page, 'Time left').fill(first.replace(':', ''));
+      await field(page, 'Time left').press('Enter');
+    },
+    async next() {
+      const isOver = (await gameClock(page).textContent()) === '0:00';
+      await tap(page, 'Next period');
+      if (!isOver) await tap(page, 'End the period here');
+    },
+  };
+  await steps[verb]();
+}
+
+test('a full game with every kind of step and a reload gives a colleague the right summary', async ({
+  page,
+  server,
+  sample,
+  newDevice,
+}) => {
+  const steps =
+    `start, wait 45, line F2, line D2, wait 30, line F4, wait 4, undo, line F3, wait 10, earlier 5, sub 8 10, wait 20,
+    pause, wait 60, sit 14, start, wait 40, restart, wait 20, line F1, wait 30, back 14, off 5, wait 15, on 3, wait 70, clock 15:30, wait 2000,
+    next, line G2, line D1, start, wait 50, pause, next, undo, start, wait 25, sub 35 19, wait 20, sub 19 35, line F3, wait 33, next,
+    start, wait 61, end`.split(/,\s+/);
+  await openBench(page, server.url, sample.coach);
+  for (const step of steps) await test.step(step, () => perform(page, step));
+  await expectUploaded(page);
+
+  const colleague = await newDevice();
+  await openTodaysGame(colleague, server.url, sample.assistant);
+  await tap(colleague, 'Ice time summary');
+  const totals = playScript({
+    periodsSec: [1200, 1200, 1200, 300],
+    players: Object.fromEntries(
+      SAMPLE_PLAYERS.map(({ fields }) => [fields.jersey, fields.position]),
+    ),
+    lines: Object.fromEntries(SAMPLE_PLAYERS.map(({ slot, fields }) => [slot, fields.jersey])),
+    steps,
+  });
+  expect([totals[30], totals[35]]).toEqual([
+    { toiSec: 1200, shifts: 1, avgShiftSec: 1200 },
+    { toiSec: 169, shifts: 3, avgShiftSec: 56 },
+  ]);
+  for (const [jersey, { toiSec, shifts, avgShiftSec }] of Object.entries(totals)) {
+    await expectSummaryRow(
+      colleague,
+      Number(jersey),
+      `${formatDuration(toiSec * 1000)}, ${countOf(shifts, 'shift')}, average ${formatDuration(avgShiftSec * 1000)}`,
+    );
+  }
+  await expectSummaryRow(colleague, 16, '0:00, 0 shifts, average –, Did not play');
+});
+
+test('an extra attacker is flagged, moves no target, and leaves with the next line', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openBench(page, server.url, sample.coach);
+  const targets = () =>
+    Promise.all(
+      [/^Send F3:/, /^Send D3:/, /^On ice: 2 /, 'Start clock'].map((name) =>
+        button(page, name).boundingBox(),
+      ),
+    );
+  const before = await targets();
+  await tap(page, 'Extra attacker');
+  await tap(page, 'Others');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Put on 16 / })
+    .tap();
+  await pick(page, 30);
+  await tap(page, 'Off nobody on');
+  await expect(text(page, '! 6 skaters, no goalie')).toBeVisible();
+  expect(await targets()).toEqual(before);
+  await expect(button(page, 'Undo 30 off')).toBeEnabled();
+  await sendLine(page, 'F2');
+  await expect(text(page, '! 5 skaters, no goalie')).toBeVisible();
+});
+
+test('the clock is nudged, typed and run out, and a bad reading is refused', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openBench(page, server.url, sample.coach);
+  await tap(page, 'Take 5 seconds off the clock');
+  await tap(page, 'Take 5 seconds off the clock');
+  await tap(page, 'Put 5 seconds back on the clock');
+  await expect(gameClock(page)).toHaveText('19:55');
+  await page.getByTestId('set-clock').tap();
+  await field(page, 'Time left').fill('25:00');
+  await tap(page, 'Set clock');
+  await expect(text(page, 'The 1st period is 20:00 long')).toBeVisible();
+  await field(page, 'Time left').fill('12.34');
+  await tap(page, 'Set clock');
+  await expect(gameClock(page)).toHaveText('12:34');
+  await tap(page, 'Next period');
+  await tap(page, 'Run out to 0:00');
+  await expectTotals(page, F1, '20:00');
+  await expect(text(page, '2nd period · paused')).toBeVisible();
+});
+
+test('after a long absence it offers to set the clock, and a wall clock set back loses nothing', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openBench(page, server.url, sample.coach);
+  await tap(page, 'Start clock');
+  await wait(page, 200);
+  await expect(text(page, 'The clock ran 3:20 while you were away')).toBeVisible();
+  await sendLine(page, 'F2');
+  await page.clock.setSystemTime((await page.evaluate(() => Date.now())) - 3_600_000);
+  await page.reload();
+  await expect(gameClock(page)).toHaveText('16:40');
+  await wait(page, 10);
+  await expectTotals(page, F2, '0:10');
+});
+
+test('leaving keeps the game going, and only looking starts nothing', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openBench(page, server.url, sample.coach);
+  await goBack(page);
+  await tap(page, 'Start game mode');
+  await tap(page, 'Start clock');
+  await goBack(page);
+  await expect(button(page, 'Return to game mode')).toBeVisible();
+  await goBack(page);
+  await wait(page, 30);
+  await tap(page, /Back to game$/);
+  await expect(gameClock(page)).toHaveText('19:30');
+  await expectUploaded(page);
+  expect(
+    await clientOf(server.url, sample.coach.token).get(`/games/${sample.todayGameId}/sessions`),
+  ).toHaveLength(1);
+});
+
+test('period lengths are set per game, and the next game starts from them', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openTodaysGame(page, server.url, sample.coach);
+  await tap(page, 'Change period lengths');
+  await field(page, 'P1 minutes').fill('12');
+  await field(page, 'P3 minutes').fill('fifteen');
+  await field(page, 'Overtimes').selectOption('2');
+  await field(page, 'OT minutes').fill('8');
+  await tap(page, 'Save lengths');
+  await expect(text(page, 'Enter minutes, such as 15')).toBeVisible();
+  await field(page, 'P3 minutes').fill(' 15 ');
+  await tap(page, 'Save lengths');
+  await tap(page, 'Start game mode');
+  await expect(gameClock(page)).toHaveText('12:00');
+  await goBack(page);
+  await goBack(page);
+  await tap(page, 'New game');
+  await expect(text(page, '12:00, 12:00, 15:00, OT 2 × 8:00')).toBeVisible();
+});
+
+test('a game without lines can’t start, and says how to attach them', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await clientOf(server.url, sample.coach.token).patch(`/games/${sample.todayGameId}`, {
+    lineConfigId: null,
+  });
+  await openSampleTeam(page, server.url, sample.coach);
+  await openTab(page, 'Schedule');
+  await tap(page, /vs Hawks/);
+  await expect(button(page, 'Start game mode')).toBeDisabled();
+  await expect(text(page, /^Game mode needs lines\. Attach/)).toBeVisible();
+});
+
+for (const [name, viewport, rootFontSize, linesFit] of [
+  ['a phone', PHONE, '100%', true],
+  [
+    'a phone with the room left by its notch and home bar',
+    { width: 390, height: 783 },
+    '100%',
+    true,
+  ],
+  ['a tablet', TABLET, '100%', true],
+  ['a small phone with large text', SMALL_PHONE, '130%', false],
+  ['a phone in landscape', { width: 844, height: 390 }, '100%', false],
+] as const) {
+  test(`the bench fits ${name}`, async ({ page, server, sample }) => {
+    await page.setViewportSize(viewport);
+    await openBench(page, server.url, sample.coach);
+    await page.evaluate((size) => (document.documentElement.style.fontSize = size), rootFontSize);
+    const lines = ['F1', 'F4', 'D3'].map((line) => page.getByTestId(`line-${line}`));
+    for (const part of [
+      gameClock(page),
+      page.getByTestId('on-ice'),
+      button(page, 'Start clock'),
+      ...(linesFit ? lines : []),
+    ]) {
+      await expect(part).toBeInViewport({ ratio: 0.99 });
+    }
+    for (const target of [...lines, button(page, 'Start clock')])
+      expect((await target.boundingBox())!.height).toBeGreaterThanOrEqual(56);
+    await page.clock.resume();
+    await expectAccessible(page);
+    await pick(page, 17);
+    await expectAccessible(page);
+  });
+}
