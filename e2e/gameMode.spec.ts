@@ -26,6 +26,7 @@ import {
   wait,
 } from './support/bench';
 import { PHONE, SMALL_PHONE, TABLET } from './support/browser';
+import { drag, slot } from './support/drag';
 import { expect, test } from './support/fixtures';
 
 const F1 = [9, 17, 21];
@@ -301,3 +302,23 @@ for (const [name, viewport, rootFontSize, linesFit] of [
     await expectAccessible(page);
   });
 }
+
+test('tonight’s lines change during the game, and the saved ones stay', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openBench(page, server.url, sample.coach);
+  await tap(page, 'More');
+  await tap(page, 'Tonight’s lines');
+  await page.clock.resume();
+  await drag(page, slot(page, 'F2C'), slot(page, 'F3C'));
+  await goBack(page);
+  await page.reload();
+  await expect(button(page, 'Send F2: 11 Larsen, 8 Haddad, 27 Russo')).toBeVisible();
+  await expectUploaded(page);
+  expect(
+    (await clientOf(server.url, sample.coach.token).get(`/line-configs/${sample.lineConfigId}`))
+      .slots,
+  ).toEqual(sample.slots);
+});

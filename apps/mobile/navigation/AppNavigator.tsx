@@ -12,6 +12,7 @@ import { RefusedChangesScreen } from '../screens/refused/RefusedChangesScreen';
 import { ImportRosterScreen } from '../screens/roster/ImportRosterScreen';
 import { GameModeScreen } from '../screens/game/GameModeScreen';
 import { SummaryScreen } from '../screens/game/SummaryScreen';
+import { TonightLinesScreen } from '../screens/game/TonightLinesScreen';
 import { GameDetailScreen } from '../screens/schedule/GameDetailScreen';
 import { TeamListScreen } from '../screens/teams/TeamListScreen';
 import { selectRunningGame } from '../stores/runningGame';
@@ -95,6 +96,7 @@ export function AppNavigator() {
           component={GameModeScreen}
           options={{ gestureEnabled: false }}
         />
+        <Stack.Screen name="TonightLines" component={TonightLinesScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -2,6 +2,7 @@ import type { DeviceRecording } from '@hlm/api-client';
 import {
   longestRested,
   observe,
+  patchSlots,
   playersWellUnder,
   record,
   replay,
@@ -12,6 +13,7 @@ import {
   type GameState,
   type LineKey,
   type Recording,
+  type SlotsPatch,
   type UndoableTap,
 } from '@hlm/shared';
 import { create } from 'zustand';
@@ -118,5 +120,10 @@ export function nudgeClock(byMs: number): void {
     ),
   );
 }
+
+export const changeTonightLines = (patch: SlotsPatch): void =>
+  changeRunningGame((recording, wallMs) =>
+    record(recording, { type: 'lines', slots: patchSlots(replay(recording).slots, patch) }, wallMs),
+  );
 
 export const dismissAbsence = (): void => useLiveGame.setState({ ranUnseenMs: 0 });

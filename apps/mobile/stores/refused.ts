@@ -56,12 +56,8 @@ export function restoreGame({ key, teamId, write }: RefusedWrite, game: GameInpu
   workspace().retryRefused(key);
 }
 
-/** The recordings that discarding this write would erase from the device. */
-export function recordingsLostWith(entry: RefusedWrite): DeviceRecording[] {
-  const { recordings } = useSync.getState();
-  return [entry, ...entry.dependants].flatMap(({ write }) =>
-    write.type === 'uploadRecording' ? (recordings[write.recordingKey] ?? []) : [],
-  );
-}
+/** The recording that discarding this write would erase from the device. */
+export const recordingLostWith = ({ write }: RefusedWrite): DeviceRecording | undefined =>
+  write.type === 'uploadRecording' ? useSync.getState().recordings[write.recordingKey] : undefined;
 
 export const discardRefused = ({ key }: RefusedWrite): void => workspace().discardRefused(key);

@@ -100,11 +100,12 @@ export class Workspace {
     void this.sender.send();
   }
 
+  /** A recording goes only when its own upload is discarded. One that was waiting is tried alone. */
   discardRefused(key: string): void {
-    const entry = this.queue.discard(key);
-    for (const { write } of entry ? [entry, ...entry.dependants] : []) {
-      if (write.type === 'uploadRecording') void this.recordings.remove(write.recordingKey);
-    }
+    const write = this.queue.discard(key)?.write;
+    if (write?.type === 'uploadRecording') void this.recordings.remove(write.recordingKey);
+    this.recordings.queueUnsent();
+    void this.sender.send();
   }
 
   beginRecording(teamId: string, game: Game, recording: Recording): void {

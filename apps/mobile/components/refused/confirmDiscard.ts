@@ -1,27 +1,24 @@
 import { countOf, recordedGameOf } from '@hlm/shared';
 import { askToConfirm } from '../../stores/feedback';
-import { discardRefused, recordingsLostWith, type RefusedWrite } from '../../stores/refused';
+import { discardRefused, recordingLostWith, type RefusedWrite } from '../../stores/refused';
+
+function consequenceOf(entry: RefusedWrite): string {
+  const lost = recordingLostWith(entry);
+  if (lost) {
+    const { shifts } = recordedGameOf(lost.recording, Date.now());
+    return `The ice time recorded on this device for the ${lost.game.opponent} game is erased: ${countOf(shifts.length, 'shift')}. `;
+  }
+  const waiting = entry.dependants.filter(({ write }) => write.type !== 'uploadRecording').length;
+  return waiting > 0 ? `It takes ${countOf(waiting, 'later change')} with it. ` : '';
+}
 
 export async function confirmDiscard(entry: RefusedWrite): Promise<void> {
-  const games = recordingsLostWith(entry).map(({ game, recording }) => {
-    const { shifts } = recordedGameOf(recording, Date.now());
-    return `The ice time recorded on this device for the ${game.opponent} game is erased: ${countOf(shifts.length, 'shift')}.`;
+  const confirmed = await askToConfirm({
+    title: recordingLostWith(entry) ? 'Discard a recorded game?' : 'Discard this change?',
+    message: `${consequenceOf(entry)}This can’t be undone.`,
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep',
+    destructive: true,
   });
-  const waiting = entry.dependants.length;
-  const message = [
-    ...games,
-    ...(waiting > 0 ? [`It takes ${countOf(waiting, 'later change')} with it.`] : []),
-    'This can’t be undone.',
-  ].join(' ');
-  const title = games.length > 0 ? 'Discard a recorded game?' : 'Discard this change?';
-  if (
-    await askToConfirm({
-      title,
-      message,
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep',
-      destructive: true,
-    })
-  )
-    discardRefused(entry);
+  if (confirmed) discardRefused(entry);
 }

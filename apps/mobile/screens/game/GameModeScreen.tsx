@@ -16,6 +16,12 @@ import { useSync } from '../../stores/sync';
 
 type Props = ScreenProps<'GameMode'>;
 
+function leaveBench() {
+  clearPick();
+  closeBenchSheet();
+  leaveGameMode();
+}
+
 function Bench({ game, navigation }: { game: Game; navigation: Props['navigation'] }) {
   const roster = useSeasonRecords('players', game.seasonId);
   const title = matchup(game);
@@ -28,14 +34,7 @@ function Bench({ game, navigation }: { game: Game; navigation: Props['navigation
     () => navigation.setOptions({ headerTitle: () => <BenchTitle title={title} /> }),
     [navigation, title],
   );
-  useEffect(() => {
-    const stopListening = navigation.addListener('beforeRemove', leaveGameMode);
-    return () => {
-      stopListening();
-      clearPick();
-      closeBenchSheet();
-    };
-  }, [navigation]);
+  useEffect(() => leaveBench, []);
   return (
     <BenchLayout roster={roster}>
       <BenchSheets game={game} roster={roster} />

@@ -1,6 +1,7 @@
 import { matchup } from '@hlm/shared';
 import { useMemo, useState } from 'react';
 import { Button } from '../../components/kit';
+import { GameLines } from '../../components/lines/GameLines';
 import { FormatRow } from '../../components/schedule/FormatRow';
 import { GameActions } from '../../components/schedule/GameActions';
 import { GameCard } from '../../components/schedule/GameCard';
@@ -46,6 +47,7 @@ export function GameDetailScreen({ route, navigation }: ScreenProps<'GameDetail'
         onChange={canChangeFormat ? (format) => changeGame(game, { format }) : undefined}
       />
       {!isRecordingHere && <RecordingList game={game} />}
+      {!isRecordingHere && <GameLines game={game} />}
       {isEditing && canEdit && (
         <GameSheet
           seasonId={game.seasonId}

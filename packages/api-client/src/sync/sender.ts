@@ -1,4 +1,4 @@
-import { changeSetSchema } from '@hlm/shared';
+import { changeSetSchema, Refusal } from '@hlm/shared';
 import { isFinal, isRefusal } from '../http';
 import type { ConfirmedCopy } from './confirmedCopy';
 import type { Recordings } from './recordings';
@@ -64,6 +64,9 @@ export class Sender {
         if (store.getState().connection !== 'online') store.setState({ connection: 'online' });
       }
     } catch (error) {
+      // A server that fails on one write can still tell what colleagues have changed.
+      const isReachable = error instanceof Refusal && error.status >= 500;
+      if (isReachable && !this.stopped) await this.refreshTeams().catch(() => undefined);
       this.wantsRefresh = true;
       store.setState({ connection: isRefusal(error, 401) ? 'signedOut' : 'offline' });
       this.sendIn(this.parts.retryDelayMs(this.failures++));

@@ -2,7 +2,7 @@ import { STORED } from '../storage/names';
 import { setAndOverlay, withWrite } from './overlay';
 import type { SyncContext } from './state';
 import {
-  dependantsOf,
+  partByNeed,
   withIdsReplaced,
   writeSchema,
   type Outbox,
@@ -54,9 +54,9 @@ export class WriteQueue {
 
   setAside(queued: QueuedWrite, reason: string): void {
     const later = this.outbox.queue.filter(({ key }) => key !== queued.key);
-    const dependants = dependantsOf(queued.write, later);
+    const { dependants, rest } = partByNeed(queued.write, later, this.context.newId);
     this.update({
-      queue: later.filter((other) => !dependants.includes(other)),
+      queue: rest,
       refused: [...this.outbox.refused, { ...queued, reason, dependants }],
     });
   }

@@ -93,14 +93,46 @@ function createdIds(write: Write): string[] {
   return 'body' in write && 'id' in write.body ? [write.body.id] : [];
 }
 
-export function dependantsOf(refused: Write, later: readonly QueuedWrite[]): QueuedWrite[] {
+/** New lines go ahead without the missing players, so that no game ever waits on a player. */
+function splitLines(
+  queued: QueuedWrite,
+  isMissing: (value: unknown) => boolean,
+  newKey: () => string,
+): QueuedWrite[] {
+  if (queued.write.type !== 'createLineConfig') return [queued];
+  const { slots = {}, ...fields } = queued.write.body;
+  if (isMissing(fields) || !isMissing(slots)) return [queued];
+  const slotsWhere = (missing: boolean) =>
+    Object.fromEntries(
+      Object.entries(slots).filter(([, playerId]) => isMissing(playerId) === missing),
+    );
+  return [
+    {
+      ...queued,
+      write: { type: 'createLineConfig', body: { ...fields, slots: slotsWhere(false) } },
+    },
+    {
+      ...queued,
+      key: newKey(),
+      write: { type: 'updateLineConfig', id: fields.id, body: { slots: slotsWhere(true) } },
+    },
+  ];
+}
+
+/** Parts the writes behind a refused one into those that need what it would create, and the rest. */
+export function partByNeed(refused: Write, later: readonly QueuedWrite[], newKey: () => string) {
   const missingIds = createdIds(refused);
-  return later.filter((queued) => {
-    const text = JSON.stringify(queued);
-    const depends = missingIds.some((missingId) => text.includes(missingId));
-    if (depends) missingIds.push(...createdIds(queued.write));
-    return depends;
-  });
+  const isMissing = (value: unknown) =>
+    missingIds.some((missingId) => JSON.stringify(value).includes(missingId));
+  const parts = { dependants: [] as QueuedWrite[], rest: [] as QueuedWrite[] };
+  for (const whole of later) {
+    for (const queued of splitLines(whole, isMissing, newKey)) {
+      const depends = isMissing(queued);
+      if (depends) missingIds.push(...createdIds(queued.write));
+      parts[depends ? 'dependants' : 'rest'].push(queued);
+    }
+  }
+  return parts;
 }
 
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;

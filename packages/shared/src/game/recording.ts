@@ -86,6 +86,10 @@ export function changeFormat(recording: Recording, format: GameFormat, wallMs: n
   return changed;
 }
 
+/** The same on every replay. With the serial last, a game's shifts lie together in an index. */
+export const shiftIdOf = (sessionId: string, serial: number): string =>
+  sessionId.slice(0, 28) + serial.toString(16).padStart(8, '0');
+
 /** The spec's session and shift records, as they stand at `wallMs`. */
 export function recordedGameOf(recording: Recording, wallMs: number): RecordedGame {
   const { id, gameId, deviceId, continues, opening } = recording;
@@ -106,8 +110,7 @@ export function recordedGameOf(recording: Recording, wallMs: number): RecordedGa
     bench: { format, slots, onIce, sitting },
     shifts: Object.entries(stints).flatMap(([playerId, latest]) =>
       oldestFirst(latest).map((stint) => ({
-        // The session's UUID with the serial as its first part: the same on every replay.
-        id: stint.serial.toString(16).padStart(8, '0') + id.slice(8),
+        id: shiftIdOf(id, stint.serial),
         sessionId: id,
         playerId,
         period: stint.period,

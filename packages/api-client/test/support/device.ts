@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { WebSocket } from 'ws';
+import { createStore } from 'zustand/vanilla';
+import { createHttp, EMPTY_SYNC_STATE, sessionsOfGame, Workspace } from '../../src';
+
+export async function until(isTrue: () => unknown) {
+  for (const deadline = Date.now() + 20_000; !(await isTrue()); await sleep(2)) {
+    if (Date.now() > deadline) throw new Error(`Timed out waiting for ${isTrue}`);
+  }
+}
+
+interface DeviceOptions {
+  /** The device's storage. Pass an earlier device's to restart it. */
+  items?: Map<string, string>;
+  /** By default only `workspace.refresh()` tries again, so that a test decides the order. */
+  retryMs?: number;
+  /** Runs before each save, which fails if it throws. */
+  beforeSave?: (key: string, value: string | null) => void;
+}
+
+/** The client that the app uses, on storage in memory. */
+export async function openDevice(url: string, { token, user }, options: DeviceOptions = {}) {
+  const { items = new Map(), retryMs = 60_000, beforeSave } = options;
+  const store = createStore(() => EMPTY_SYNC_STATE);
+  const sockets = new Set<WebSocket>();
+  let isKilled = false;
+
+  async function save(key, value) {
+    await nextTurn();
+    if (!isKilled) beforeSave?.(key, value);
+    if (isKilled) return;
+    if (value === null) items.delete(key);
+    else items.set(key, value);
+  }
+
+  const http = createHttp({ baseUrl: url, getToken: () => token, onTokenRefused() {} });
+  const workspace = await Workspace.open({
+    http: {
+      ...http,
+      request: (...call) =>
+        isKilled ? Promise.reject(new Error('Killed')) : http.request(...call),
+    },
+    storage: {
+      getAllKeys: async () => [...items.keys()],
+      getItem: async (key) => items.get(key) ?? null,
+      setItem: save,
+      removeItem: (key) => save(key, null),
+    },
+    store,
+    user,
+    newId: randomUUID,
+    WebSocket: class extends WebSocket {
+      constructor(address) {
+        super(address);
+        sockets.add(this);
+      }
+    } as never,
+    retryDelayMs: () => retryMs,
+  });
+
+  return {
+    workspace,
+    store,
+    items,
+    state: store.getState,
+    isKilled: () => isKilled,
+    sessionsOf: (gameId: string) => sessionsOfGame(store.getState(), gameId, user.id),
+    dropSockets: () => sockets.forEach((socket) => socket.terminate()),
+    /** Nothing more is saved or sent, though a request under way may still land. */
+    kill() {
+      isKilled = true;
+      void workspace.close();
+    },
+  };
+}
+
+export type Device = Awaited<ReturnType<typeof openDevice>>;
