@@ -216,12 +216,12 @@ test('leaving keeps the game going, and only looking starts nothing', async ({
   sample,
 }) => {
   await openBench(page, server.url, sample.coach);
-  await goBack(page);
+  await page.goBack();
   await tap(page, 'Start game mode');
   await tap(page, 'Start clock');
-  await goBack(page);
+  await page.goBack();
   await expect(button(page, 'Return to game mode')).toBeVisible();
-  await goBack(page);
+  await page.goBack();
   await wait(page, 30);
   await tap(page, /Back to game$/);
   await expect(gameClock(page)).toHaveText('19:30');
@@ -278,8 +278,9 @@ for (const [name, viewport, rootFontSize, linesFit] of [
     true,
   ],
   ['a tablet', TABLET, '100%', true],
+  ['a small phone', SMALL_PHONE, '100%', true],
   ['a small phone with large text', SMALL_PHONE, '130%', false],
-  ['a phone in landscape', { width: 844, height: 390 }, '100%', false],
+  ['a phone in landscape', { width: 844, height: 390 }, '100%', true],
 ] as const) {
   test(`the bench fits ${name}`, async ({ page, server, sample }) => {
     await page.setViewportSize(viewport);
