@@ -132,7 +132,9 @@ test('the copy follows the finger and lights its target, even when a notice shif
       .toEqual({ x: expect.closeTo(x, 0), y: expect.closeTo(y, 0) });
   };
   await hand.lift(slot(page, 'F1C'));
-  await expect(slot(page, 'F1C')).not.toContainText('Tremblay');
+  expect(await page.getByTestId('ghost').boundingBox()).toEqual(
+    await slot(page, 'F1C').boundingBox(),
+  );
   await expectOver('F4RW');
 
   const { y } = await centreOf(slot(page, 'G1'));

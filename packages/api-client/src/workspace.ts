@@ -42,6 +42,8 @@ const backOff = (failures: number) =>
 
 /** Lets a tap paint first, and a line and its pair share an upload. */
 const UPLOAD_DELAY_MS = 400;
+/** Lets a drop paint before the server's answer has to be stored. */
+const DROP_DELAY_MS = 100;
 
 /** One account's teams, queue and games on one device, kept in step with the server. */
 export class Workspace {
@@ -92,7 +94,8 @@ export class Workspace {
   /** Shows the edit at once and queues it, or throws the `Refusal` of the rule it breaks. */
   edit(teamId: string, edit: Edit): void {
     this.queue.add(teamId, withIdsReplaced(edit, this.replacedIds));
-    void this.sender.send();
+    if (edit.type === 'updateLineConfig') this.sender.sendIn(DROP_DELAY_MS);
+    else void this.sender.send();
   }
 
   retryRefused(key: string, fixed?: Edit): void {

@@ -6,6 +6,7 @@ import { useMay, useSeasonRecords } from '../../hooks/useTeam';
 import { askToConfirm, attempt } from '../../stores/feedback';
 import { attachLines, gamesUsing, giveOwnLines } from '../../stores/lines';
 import { Button, Card, formatMoment, Placeholder, SectionLabel, Text } from '../kit';
+import { WhileFocused } from '../shell/WhileFocused';
 import { AttachLinesSheet } from './AttachLinesSheet';
 import { listOfGames } from './labels';
 import { SlotGrid } from './SlotGrid';
@@ -44,75 +45,77 @@ export function GameLines({ game }: { game: Game }) {
   };
 
   return (
-    <View className="gap-2">
-      <SectionLabel label="Lines">
-        {config && mayEdit && (
-          <Button
-            kind="link"
-            label="Change"
-            spokenLabel="Change lines"
-            onPress={() => setIsChoosing(true)}
-          />
-        )}
-      </SectionLabel>
-      {config ? (
-        <Card className="gap-3 p-3">
-          <View className="gap-0.5">
-            <Text variant="name">{config.name}</Text>
-            <Text variant="detail">
-              {others.length > 0
-                ? `Shared with ${countOf(others.length, 'other game')}`
-                : 'Used by this game only'}
-            </Text>
-          </View>
-          <SlotGrid lineup={{ slots: config.slots, roster }} />
-          {mayEdit && (
-            <View className="flex-row flex-wrap gap-2">
-              {!isOwn && (
+    <WhileFocused>
+      <View className="gap-2">
+        <SectionLabel label="Lines">
+          {config && mayEdit && (
+            <Button
+              kind="link"
+              label="Change"
+              spokenLabel="Change lines"
+              onPress={() => setIsChoosing(true)}
+            />
+          )}
+        </SectionLabel>
+        {config ? (
+          <Card className="gap-3 p-3">
+            <View className="gap-0.5">
+              <Text variant="name">{config.name}</Text>
+              <Text variant="detail">
+                {others.length > 0
+                  ? `Shared with ${countOf(others.length, 'other game')}`
+                  : 'Used by this game only'}
+              </Text>
+            </View>
+            <SlotGrid lineup={{ slots: config.slots, roster }} />
+            {mayEdit && (
+              <View className="flex-row flex-wrap gap-2">
+                {!isOwn && (
+                  <Button
+                    kind="secondary"
+                    label="Customise for this game"
+                    onPress={() => makeOwn(config)}
+                    className="grow"
+                  />
+                )}
                 <Button
                   kind="secondary"
-                  label="Customise for this game"
-                  onPress={() => makeOwn(config)}
+                  label="Edit lines"
+                  onPress={() => edit(config)}
                   className="grow"
                 />
-              )}
-              <Button
-                kind="secondary"
-                label="Edit lines"
-                onPress={() => edit(config)}
-                className="grow"
-              />
-            </View>
-          )}
-        </Card>
-      ) : (
-        <Placeholder
-          icon="grid"
-          title="No lines attached"
-          message={`Game mode needs lines. ${mayEdit ? 'Attach saved ones, or build them for this game.' : 'A coach can attach them.'}`}
-        >
-          {mayEdit && (
-            <>
-              {configs.length > 0 && (
-                <Button label="Attach lines" onPress={() => setIsChoosing(true)} />
-              )}
-              <Button
-                kind={configs.length > 0 ? 'secondary' : 'primary'}
-                label="Build lines for this game"
-                onPress={() => makeOwn()}
-              />
-            </>
-          )}
-        </Placeholder>
-      )}
-      {isChoosing && mayEdit && (
-        <AttachLinesSheet
-          configs={configs}
-          attachedId={config?.id}
-          onPick={(id) => attempt(() => attachLines(game.id, id))}
-          onClose={() => setIsChoosing(false)}
-        />
-      )}
-    </View>
+              </View>
+            )}
+          </Card>
+        ) : (
+          <Placeholder
+            icon="grid"
+            title="No lines attached"
+            message={`Game mode needs lines. ${mayEdit ? 'Attach saved ones, or build them for this game.' : 'A coach can attach them.'}`}
+          >
+            {mayEdit && (
+              <>
+                {configs.length > 0 && (
+                  <Button label="Attach lines" onPress={() => setIsChoosing(true)} />
+                )}
+                <Button
+                  kind={configs.length > 0 ? 'secondary' : 'primary'}
+                  label="Build lines for this game"
+                  onPress={() => makeOwn()}
+                />
+              </>
+            )}
+          </Placeholder>
+        )}
+        {isChoosing && mayEdit && (
+          <AttachLinesSheet
+            configs={configs}
+            attachedId={config?.id}
+            onPick={(id) => attempt(() => attachLines(game.id, id))}
+            onClose={() => setIsChoosing(false)}
+          />
+        )}
+      </View>
+    </WhileFocused>
   );
 }

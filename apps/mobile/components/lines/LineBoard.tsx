@@ -1,20 +1,23 @@
 import {
   fillEmptySlots,
   SLOT_KEYS,
+  sortByJersey,
   unassignedPlayers,
   type SlotKey,
   type Slots,
   type SlotsPatch,
 } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useLatest } from '../../hooks/useLatest';
 import { useSeasonRecords } from '../../hooks/useTeam';
 import { showToast } from '../../stores/feedback';
 import { Drawer } from './board/Drawer';
 import { layOutBoard, type Size } from './board/layout';
 import { Rink } from './board/Rink';
+import { Spares } from './board/Spares';
 import { DragLayer } from './drag/DragLayer';
 import { liftedFrom, type Piece } from './drag/pieces';
 import { useDrag } from './drag/useDrag';
@@ -52,25 +55,44 @@ function SizedBoard(props: LineBoardProps & { size: Size }) {
   const board = useRef<View>(null);
   const { drag, carried } = useDrag({ board, scene, onDrop: change, onTap: open });
 
-  const fill = () => {
+  // A drag from the drawer must go on even if a colleague places that player, so the tile stays.
+  const held = roster.find(({ id }) => id === carried?.piece.id);
+  const inDrawer = held && !spares.includes(held) ? sortByJersey([...spares, held]) : spares;
+
+  const latestFill = useLatest(() => {
     const patch = fillEmptySlots(slots, roster);
     if (Object.keys(patch).length > 0) change(patch);
     else showToast('No unassigned player plays the empty positions');
-  };
+  });
+  const fill = useCallback(() => latestFill.current(), [latestFill]);
   const mayFill = !readOnly && spares.length > 0 && SLOT_KEYS.some((slot) => !slots[slot]);
 
-  const parts = { lineup, drag, carried, readOnly };
   return (
     <>
       <View ref={board} collapsable={false} className="flex-1">
-        <Rink {...parts} layout={layout.rink} litSlots={litSlots} />
+        <Rink
+          layout={layout.rink}
+          lineup={lineup}
+          drag={drag}
+          carried={carried}
+          litSlots={litSlots}
+          readOnly={readOnly}
+        />
         <Drawer
-          {...parts}
           layout={layout.drawer}
-          spares={spares}
+          count={inDrawer.length}
+          hasPlayers={roster.some(({ archived }) => !archived)}
           onFill={mayFill ? fill : undefined}
         />
-        {carried && <DragLayer drag={drag} carried={carried} scene={scene} />}
+        <Spares
+          layout={layout.drawer}
+          players={inDrawer}
+          roster={roster}
+          held={held}
+          drag={drag}
+          readOnly={readOnly}
+        />
+        <DragLayer drag={drag} carried={carried} scene={scene} />
       </View>
       {subject && (
         <BoardSheet

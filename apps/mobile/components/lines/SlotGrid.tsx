@@ -4,7 +4,7 @@ import { Touchable } from '../kit';
 import { LineHandle } from './board/LineHandle';
 import { spokenSlot, tileOf, type Lineup } from './board/lineup';
 import { SLOT_ROWS } from './board/rows';
-import { Tile } from './board/Tile';
+import { Ghost, Tile } from './board/Tile';
 
 interface SlotGridProps {
   lineup: Lineup;
@@ -19,7 +19,7 @@ export function SlotGrid({ lineup, onPick, from }: SlotGridProps) {
   const cell = (slot: SlotKey) => {
     const tile = tileOf(lineup, lineup.slots[slot]);
     const label = spokenSlot(slot, tile.player);
-    const face = <Tile {...tile} slot={slot} look={slot === from ? 'ghost' : undefined} />;
+    const face = slot === from ? <Ghost slot={slot} /> : <Tile {...tile} slot={slot} />;
     const classes = 'h-[52px] w-1/3 px-0.5';
     return onPick ? (
       <Touchable

@@ -16,7 +16,7 @@ export function useColleagueEdits(lineConfigId: string): SlotKey[] {
       watchRemoteEdits(lineConfigId, ({ slots, colleague }) => {
         if (!navigation.isFocused()) return;
         if (colleague) showToast(`Updated by ${colleague}`);
-        if (slots.length > 0) setLitSlots((lit) => [...lit, ...slots]);
+        if (slots.length > 0) setLitSlots((lit) => [...new Set([...lit, ...slots])]);
       }),
     [lineConfigId, navigation],
   );

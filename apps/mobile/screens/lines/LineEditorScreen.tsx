@@ -1,11 +1,12 @@
-import { countOf, EMPTY_SLOTS } from '@hlm/shared';
+import { EMPTY_SLOTS } from '@hlm/shared';
 import { useMemo } from 'react';
+import { View } from 'react-native';
 import { Button, Placeholder, Tag, Text } from '../../components/kit';
 import { LineBoard } from '../../components/lines/LineBoard';
 import { useColleagueEdits } from '../../components/lines/useColleagueEdits';
 import { useUndo } from '../../components/lines/useUndo';
 import { SaveTag } from '../../components/shell/SaveTag';
-import { Screen } from '../../components/shell/Screen';
+import { COLUMN, Screen } from '../../components/shell/Screen';
 import { useHeader } from '../../hooks/useHeader';
 import { useMay, useTeam } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
@@ -14,9 +15,18 @@ import { selectSaveStatus, useSync } from '../../stores/sync';
 
 const Autosave = () => <SaveTag status={useSync(selectSaveStatus)} />;
 
-function LineEditor({ id, onLeave }: { id: string; onLeave: () => void }) {
+function SharedNote({ id }: { id: string }) {
+  const count = useTeam(({ games }) => gamesUsing(games, id).length) ?? 0;
+  if (!useMay('edit') || count < 2) return null;
+  return (
+    <Text variant="detail" className="px-4 pt-1 text-center">
+      Changes apply to {count} games
+    </Text>
+  );
+}
+
+function Editor({ id, onLeave }: { id: string; onLeave: () => void }) {
   const config = useTeam(({ lineConfigs }) => lineConfigs.find((other) => other.id === id));
-  const gameCount = useTeam(({ games }) => gamesUsing(games, id).length) ?? 0;
   const mayEdit = useMay('edit');
   const litSlots = useColleagueEdits(id);
   const { change, undoButton } = useUndo(config?.slots ?? EMPTY_SLOTS, (slots) =>
@@ -39,7 +49,7 @@ function LineEditor({ id, onLeave }: { id: string; onLeave: () => void }) {
 
   if (!config)
     return (
-      <Screen>
+      <View className={COLUMN}>
         <Placeholder
           icon="grid"
           title="These lines have been deleted"
@@ -47,28 +57,26 @@ function LineEditor({ id, onLeave }: { id: string; onLeave: () => void }) {
         >
           <Button label="Go back" onPress={onLeave} />
         </Placeholder>
-      </Screen>
+      </View>
     );
   return (
-    <Screen scrolls={false}>
-      {mayEdit && gameCount > 1 && (
-        <Text variant="detail" className="px-4 pt-1 text-center">
-          Changes apply to {countOf(gameCount, 'game')}
-        </Text>
-      )}
-      <LineBoard
-        seasonId={config.seasonId}
-        slots={config.slots}
-        onChange={change}
-        readOnly={!mayEdit}
-        litSlots={litSlots}
-      />
-    </Screen>
+    <LineBoard
+      seasonId={config.seasonId}
+      slots={config.slots}
+      onChange={change}
+      readOnly={!mayEdit}
+      litSlots={litSlots}
+    />
   );
 }
 
 export function LineEditorScreen({ route, navigation }: ScreenProps<'LineEditor'>) {
-  const id = route.params?.lineConfigId;
-  // Keyed, so that one configuration's undo history never reaches another.
-  return <LineEditor key={id} id={id} onLeave={navigation.goBack} />;
+  const id = route.params.lineConfigId;
+  return (
+    <Screen scrolls={false}>
+      <SharedNote id={id} />
+      {/* Keyed, so that one configuration's undo history never reaches another. */}
+      <Editor key={id} id={id} onLeave={navigation.goBack} />
+    </Screen>
+  );
 }

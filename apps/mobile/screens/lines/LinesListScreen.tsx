@@ -6,6 +6,7 @@ import { listOfGames } from '../../components/lines/labels';
 import { LinesCard } from '../../components/lines/LinesCard';
 import { LinesFormSheet } from '../../components/lines/LinesFormSheet';
 import { Screen } from '../../components/shell/Screen';
+import { WhileFocused } from '../../components/shell/WhileFocused';
 import { useMay, useSeason, useSeasonRecords } from '../../hooks/useTeam';
 import { askToConfirm, attempt } from '../../stores/feedback';
 import { addLines, changeLines, duplicateLines, gamesUsing, removeLines } from '../../stores/lines';
@@ -48,34 +49,38 @@ export function LinesListScreen() {
   };
 
   return (
-    <Screen>
-      <ListTitle title="Lines">
-        {mayEdit && <IconButton filled icon="add" label="New lines" onPress={startNew} />}
-      </ListTitle>
-      {[...configs]
-        .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
-        .map((config) => (
-          <LinesCard
-            key={config.id}
-            config={config}
-            gameCount={gamesUsing(games, config.id).length}
-            onOpen={() => openEditor(config.id)}
-            onMenu={mayEdit ? () => setSheet({ type: 'menu', config }) : undefined}
-          />
-        ))}
-      {configs.length === 0 && (
-        <Placeholder
-          icon="grid"
-          title="No lines yet"
-          message={
-            mayEdit
-              ? 'Drag players onto the rink, and keep a set of lines for each game or practice.'
-              : 'Lines appear here once a coach has built them.'
-          }
-        >
-          {mayEdit && <Button label="Build your first lines" onPress={startNew} />}
-        </Placeholder>
-      )}
+    <>
+      <WhileFocused>
+        <Screen>
+          <ListTitle title="Lines">
+            {mayEdit && <IconButton filled icon="add" label="New lines" onPress={startNew} />}
+          </ListTitle>
+          {[...configs]
+            .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
+            .map((config) => (
+              <LinesCard
+                key={config.id}
+                config={config}
+                gameCount={gamesUsing(games, config.id).length}
+                onOpen={() => openEditor(config.id)}
+                onMenu={mayEdit ? () => setSheet({ type: 'menu', config }) : undefined}
+              />
+            ))}
+          {configs.length === 0 && (
+            <Placeholder
+              icon="grid"
+              title="No lines yet"
+              message={
+                mayEdit
+                  ? 'Drag players onto the rink, and keep a set of lines for each game or practice.'
+                  : 'Lines appear here once a coach has built them.'
+              }
+            >
+              {mayEdit && <Button label="Build your first lines" onPress={startNew} />}
+            </Placeholder>
+          )}
+        </Screen>
+      </WhileFocused>
       {sheet?.type === 'new' && seasonId && (
         <LinesFormSheet
           title="New lines"
@@ -118,6 +123,6 @@ export function LinesListScreen() {
           ]}
         />
       )}
-    </Screen>
+    </>
   );
 }

@@ -1,51 +1,43 @@
-import { lineTitle, type LineKey, type SlotKey } from '@hlm/shared';
+import { lineTitle, type SlotKey } from '@hlm/shared';
 import { Fragment, memo } from 'react';
 import { View } from 'react-native';
 import { Draggable, type PieceProps } from '../drag/Draggable';
+import { slotsOfLifted } from '../drag/pieces';
 import type { Carried, DragControls } from '../drag/useDrag';
 import type { Frame, RinkLayout } from './layout';
 import { LineHandle } from './LineHandle';
 import { spokenSlot, tileOf, type Lineup } from './lineup';
 import { RinkDrawing } from './RinkDrawing';
+import { Ghost, Tile, type TileProps } from './Tile';
 import { Viewport } from './Viewport';
-import { Tile, type TileProps } from './Tile';
 
 interface SlotProps extends PieceProps, TileProps {
   slot: SlotKey;
   frame: Frame;
-  isLit: boolean;
-  /** A drag began here, and must go on even if a colleague empties the slot. */
-  isHeld: boolean;
+  /** A drag that began here goes on even if a colleague empties the slot. */
+  isEmpty: boolean;
 }
 
-const Slot = memo(function Slot(props: SlotProps) {
-  const { slot, frame, player, name, look, isLit, isHeld, ...piece } = props;
+const Slot = memo(function Slot({ slot, frame, player, name, ...piece }: SlotProps) {
   return (
-    <View className="absolute" style={frame}>
-      <Draggable
-        {...piece}
-        kind="slot"
-        id={slot}
-        label={spokenSlot(slot, player)}
-        isEmpty={!player && !isHeld}
-      >
-        <Tile slot={slot} player={player} name={name} look={look} />
-      </Draggable>
-      {isLit && (
-        <View
-          testID={`lit-${slot}`}
-          pointerEvents="none"
-          className="absolute -inset-0.5 rounded-[10px] border-2 border-purple bg-purple/20"
-        />
-      )}
-    </View>
+    <Draggable {...piece} kind="slot" id={slot} label={spokenSlot(slot, player)} style={frame}>
+      <Tile slot={slot} player={player} name={name} />
+    </Draggable>
   );
 });
 
-const Handle = memo(function Handle({ line, ...piece }: PieceProps & { line: LineKey }) {
+type HandleProps = PieceProps & { row: RinkLayout['rows'][number] };
+
+const Handle = memo(function Handle({ row: { label, line, handle }, ...piece }: HandleProps) {
+  if (!line || piece.readOnly)
+    return (
+      <View className="absolute" style={handle}>
+        <LineHandle label={label} hasGrip={false} />
+      </View>
+    );
   return (
-    <Draggable {...piece} kind="line" id={line} label={`Move ${lineTitle(line)}`}>
-      <LineHandle label={line} hasGrip />
+    <Draggable {...piece} kind="line" id={line} label={`Move ${lineTitle(line)}`} style={handle}>
+      <LineHandle label={label} hasGrip />
     </Draggable>
   );
 });
@@ -62,9 +54,22 @@ interface RinkProps {
 export function Rink({ layout, lineup, drag, carried, litSlots, readOnly }: RinkProps) {
   const scrollAxis = layout.contentHeight > layout.viewport.height ? ('y' as const) : undefined;
   const piece = { drag, scrollAxis, readOnly };
-  const lifted = carried?.lifted;
-  const isLifted = (slot: SlotKey, line: LineKey | undefined) =>
-    lifted?.kind === 'line' ? lifted.id === line : lifted?.id === lineup.slots[slot];
+  const ghosts = carried ? slotsOfLifted(carried.lifted, lineup.slots) : [];
+
+  const drawSlot = (slot: SlotKey) => {
+    const tile = tileOf(lineup, lineup.slots[slot]);
+    const isEmpty = !tile.player && carried?.piece.id !== slot;
+    return (
+      <Slot
+        key={slot}
+        {...piece}
+        {...tile}
+        slot={slot}
+        frame={layout.slots[slot]}
+        isEmpty={isEmpty}
+      />
+    );
+  };
   return (
     <Viewport
       testID="rink"
@@ -75,28 +80,23 @@ export function Rink({ layout, lineup, drag, carried, litSlots, readOnly }: Rink
       overflows={!!scrollAxis}
     >
       <RinkDrawing layout={layout} />
-      {layout.rows.map(({ label, line, handle, slots }) => (
-        <Fragment key={label}>
-          <View className="absolute" style={handle}>
-            {line && !readOnly ? (
-              <Handle {...piece} line={line} />
-            ) : (
-              <LineHandle label={label} hasGrip={false} />
-            )}
-          </View>
-          {slots.map((slot) => (
-            <Slot
-              key={slot}
-              {...piece}
-              {...tileOf(lineup, lineup.slots[slot])}
-              slot={slot}
-              frame={layout.slots[slot]}
-              look={isLifted(slot, line) ? 'ghost' : undefined}
-              isHeld={carried?.piece.id === slot}
-              isLit={litSlots.includes(slot)}
-            />
-          ))}
+      {layout.rows.map((row) => (
+        <Fragment key={row.label}>
+          <Handle {...piece} row={row} />
+          {row.slots.map(drawSlot)}
         </Fragment>
+      ))}
+      {ghosts.map((slot) => (
+        <Ghost key={slot} slot={slot} frame={layout.slots[slot]} />
+      ))}
+      {litSlots.map((slot) => (
+        <View
+          key={slot}
+          testID={`lit-${slot}`}
+          pointerEvents="none"
+          className="absolute rounded-md border-2 border-purple bg-purple/20"
+          style={layout.slots[slot]}
+        />
       ))}
     </Viewport>
   );

@@ -1,6 +1,8 @@
 import { isOffPosition, slotMark, type Player, type SlotKey } from '@hlm/shared';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon, PositionChip, Text } from '../../kit';
+import type { Frame } from './layout';
 
 /** Tiles have a set size, which holds text up to this scale. Sheets list names at any size. */
 export const MAX_TEXT_SCALE = 1.3;
@@ -11,29 +13,49 @@ export interface TileProps {
   name?: string;
   /** Absent in the drawer. */
   slot?: SlotKey;
-  /** `ghost` stays behind while the `lifted` copy is dragged. */
-  look?: 'ghost' | 'lifted';
+  /** The copy that follows the finger. */
+  isLifted?: boolean;
 }
 
-function Vacancy({ slot, look }: TileProps) {
-  const border = look ? 'border-2 border-teal' : 'border border-muted';
+function SlotMark({ slot }: { slot: SlotKey }) {
+  return (
+    <Text variant="detail" className="font-semibold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      {slotMark(slot)}
+    </Text>
+  );
+}
+
+/** A swap seldom changes it. */
+const Chip = memo(PositionChip);
+
+const DASHED = 'items-center justify-center rounded-md border-dashed';
+
+/** Covers the tile that a player is leaving. With no frame, it fills its parent. */
+export function Ghost({ slot, frame }: { slot?: SlotKey; frame?: Frame }) {
   return (
     <View
-      className={`flex-1 items-center justify-center rounded-md border-dashed bg-page/70 ${border}`}
+      testID="ghost"
+      aria-hidden
+      pointerEvents="none"
+      className={`${DASHED} border-2 border-teal bg-page ${frame ? 'absolute' : 'flex-1'}`}
+      style={frame}
     >
-      <Text variant="detail" className="font-semibold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        {slot && slotMark(slot)}
-      </Text>
+      {slot && <SlotMark slot={slot} />}
     </View>
   );
 }
 
 /** A player, or an empty slot. It fills its parent. */
-export function Tile({ player, name, slot, look }: TileProps) {
-  if (!player || look === 'ghost') return <Vacancy slot={slot} look={look} />;
+export function Tile({ player, name, slot, isLifted }: TileProps) {
+  if (!player)
+    return (
+      <View className={`${DASHED} flex-1 border border-muted bg-page/70`}>
+        {slot && <SlotMark slot={slot} />}
+      </View>
+    );
   const isOff = slot && isOffPosition(player, slot);
   const resting = isOff ? 'border-2 border-amber px-[7px]' : 'border border-muted/40 px-2';
-  const border = look ? 'border-2 border-teal px-[7px]' : resting;
+  const border = isLifted ? 'border-2 border-teal px-[7px]' : resting;
   return (
     <View className={`flex-1 justify-center overflow-hidden rounded-md bg-input ${border}`}>
       <View className="flex-row items-center justify-between">
@@ -45,7 +67,7 @@ export function Tile({ player, name, slot, look }: TileProps) {
         >
           {player.jersey}
         </Text>
-        <PositionChip position={player.position} maxTextScale={MAX_TEXT_SCALE} />
+        <Chip position={player.position} maxTextScale={MAX_TEXT_SCALE} />
       </View>
       <View className="flex-row items-center">
         <Text

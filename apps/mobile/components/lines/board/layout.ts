@@ -1,4 +1,5 @@
 import type { SlotKey } from '@hlm/shared';
+import type { ViewStyle } from 'react-native';
 import { SLOT_ROWS, type SlotRow } from './rows';
 
 // The board is drawn from these frames and drops are tested against them, so the two always agree.
@@ -143,8 +144,21 @@ export function drawerTileFrame(drawer: DrawerLayout, index: number, count: numb
   };
 }
 
-export function drawerContentSize(drawer: DrawerLayout, count: number): Partial<Size> {
+/** Makes tiles flow into the places that `drawerTileFrame` gives them. */
+export function drawerContent(drawer: DrawerLayout, count: number): ViewStyle {
+  const { axis, rows, tile, viewport } = drawer;
+  const flow = {
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    gap: TILE_GAP,
+    paddingLeft: DRAWER_PADDING,
+  } as const;
+  if (axis === 'y' || !drawerOverflows(drawer, count))
+    return { ...flow, flexDirection: 'row', width: viewport.width, paddingBottom: TILE_GAP };
   const last = drawerTileFrame(drawer, count - 1, count);
-  if (drawer.axis === 'y') return { height: last.top + last.height + DRAWER_PADDING };
-  return { width: Math.max(drawer.viewport.width, last.left + last.width + DRAWER_PADDING) };
+  return {
+    ...flow,
+    width: last.left + last.width + DRAWER_PADDING,
+    height: rows * (tile.height + TILE_GAP),
+  };
 }

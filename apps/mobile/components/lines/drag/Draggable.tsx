@@ -1,8 +1,7 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Touchable } from '../../kit';
-import type { Axis } from '../board/layout';
+import type { Axis, Frame, Size } from '../board/layout';
 import { dragGesture } from './gesture';
 import type { Piece } from './pieces';
 import type { DragControls } from './useDrag';
@@ -14,12 +13,20 @@ export interface PieceProps {
   readOnly: boolean;
 }
 
-type DraggableProps = Piece &
-  PieceProps & { label: string; isEmpty?: boolean; children: ReactNode };
+interface ButtonProps {
+  label: string;
+  /** A frame places it. A size alone lets it flow. */
+  style: Frame | Size;
+  isEmpty?: boolean;
+  children: ReactNode;
+}
 
-/** A button that can also be dragged. It fills its parent. */
-export function Draggable(props: DraggableProps) {
-  const { kind, id, drag, scrollAxis, readOnly, label, isEmpty, children } = props;
+/** A browser needn't draw the tiles that are scrolled out of view. */
+const IN_FLOW = 'web:[content-visibility:auto]';
+
+/** A button that can also be dragged. */
+export function Draggable(props: Piece & PieceProps & ButtonProps) {
+  const { kind, id, drag, scrollAxis, readOnly, label, style, isEmpty, children } = props;
   const piece = useMemo(() => ({ kind, id }) as Piece, [kind, id]);
   const isMovable = !readOnly && !isEmpty;
   const gesture = useMemo(() => {
@@ -31,20 +38,18 @@ export function Draggable(props: DraggableProps) {
   useEffect(() => () => drag.abandon(id), [drag, id]);
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
-      <View collapsable={false} className="flex-1">
-        <Touchable
-          testID={`${kind}-${id}`}
-          aria-label={label}
-          disabled={readOnly && isEmpty}
-          onPress={() => drag.press(piece)}
-          className={`flex-1 ${isMovable ? 'web:cursor-grab' : ''}`}
-        >
-          {/* A touch stays with the button when its content is redrawn mid-drag. */}
-          <View pointerEvents="none" className="flex-1">
-            {children}
-          </View>
-        </Touchable>
-      </View>
+      <Touchable
+        testID={`${kind}-${id}`}
+        aria-label={label}
+        disabled={readOnly && isEmpty}
+        onPress={() => drag.press(piece)}
+        // The button keeps a touch when its content is redrawn mid-drag.
+        pointerEvents="box-only"
+        className={`${'top' in style ? 'absolute' : IN_FLOW} ${isMovable ? 'web:cursor-grab' : ''}`}
+        style={style}
+      >
+        {children}
+      </Touchable>
     </GestureDetector>
   );
 }

@@ -11,7 +11,7 @@ export function LiftedCopy({ lifted, lineup }: { lifted: Lifted; lineup: Lineup 
   return (
     <View className="flex-1 flex-row rounded-md bg-card" style={SHADOW}>
       {lifted.kind === 'player' ? (
-        <Tile {...tileOf(lineup, lifted.id)} look="lifted" />
+        <Tile {...tileOf(lineup, lifted.id)} isLifted />
       ) : (
         <>
           <View className="w-11">
@@ -20,7 +20,7 @@ export function LiftedCopy({ lifted, lineup }: { lifted: Lifted; lineup: Lineup 
           <View className="flex-1 flex-row gap-1.5">
             {LINE_SLOTS[lifted.id].map((slot) => (
               <View key={slot} className="flex-1">
-                <Tile {...tileOf(lineup, lineup.slots[slot])} slot={slot} look="lifted" />
+                <Tile {...tileOf(lineup, lineup.slots[slot])} slot={slot} isLifted />
               </View>
             ))}
           </View>

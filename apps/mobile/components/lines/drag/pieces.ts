@@ -1,4 +1,5 @@
 import {
+  LINE_SLOTS,
   placePlayer,
   siblingLines,
   SLOT_KEYS,
@@ -38,6 +39,12 @@ export function liftedFrom(piece: Piece, slots: Slots): Lifted | undefined {
   const id = piece.kind === 'slot' ? slots[piece.id] : piece.id;
   return id ? { kind: 'player', id } : undefined;
 }
+
+/** The slots that it leaves. */
+export const slotsOfLifted = (lifted: Lifted, slots: Slots): readonly SlotKey[] =>
+  lifted.kind === 'line'
+    ? LINE_SLOTS[lifted.id]
+    : SLOT_KEYS.filter((slot) => slots[slot] === lifted.id);
 
 const shifted = (frame: Frame, x: number, y: number): Frame => ({
   ...frame,
