@@ -1,5 +1,14 @@
 import { clientOf } from '../apps/api/test/support/client';
-import { button, expectAccessible, field, goBack, openSampleTeam, tap, text } from './support/app';
+import {
+  button,
+  expectAccessible,
+  field,
+  goBack,
+  openSampleTeam,
+  queueEmptied,
+  tap,
+  text,
+} from './support/app';
 import { drag, slot, spare } from './support/drag';
 import { expect, test } from './support/fixtures';
 import { expectChanges, openLines, PRACTICE, shownLines } from './support/lines';
@@ -119,4 +128,42 @@ test('lines are made, duplicated, renamed and deleted from the list', async ({
   await page.reload();
   await expect(button(page, /^Options for/)).toHaveCount(3);
   await expect(button(page, /^Game lines/)).toHaveCount(0);
+});
+
+test('a game gets lines of its own, and shared ones are edited only on purpose', async ({
+  page,
+  server,
+  sample,
+}) => {
+  const snapshot = () =>
+    clientOf(server.url, sample.coach.token).get(`/teams/${sample.teamId}/snapshot`);
+  await openSampleTeam(page, server.url, sample.coach, 'Schedule');
+  await tap(page, /Hawks/);
+  await expectAccessible(page);
+  await tap(page, 'Edit lines');
+  await expect(text(page, /also used by vs Bears .*at Lynx/)).toBeVisible();
+  await tap(page, 'Cancel');
+
+  await button(page, 'Customise for this game').evaluate((twice: HTMLElement) => {
+    twice.click();
+    twice.click();
+  });
+  await drag(page, slot(page, 'F1C'), slot(page, 'F2C'));
+  await goBack(page);
+  await expect(page.getByRole('img', { name: 'Line 2 centre: 17 Léo Tremblay' })).toBeVisible();
+  await expect(text(page, 'Used by this game only')).toBeVisible();
+  await expect(button(page, 'Customise for this game')).toHaveCount(0);
+  await queueEmptied(page);
+  const { games, lineConfigs } = await snapshot();
+  expect(lineConfigs).toHaveLength(3);
+  expect(lineConfigs.find(({ id }) => id === sample.lineConfigId).slots).toEqual(sample.slots);
+  expect(games.filter(({ lineConfigId }) => lineConfigId === sample.lineConfigId)).toHaveLength(2);
+
+  await tap(page, 'Change lines');
+  await tap(page, 'Detach lines');
+  await expect(text(page, 'No lines attached')).toBeVisible();
+  await tap(page, 'Attach lines');
+  await tap(page, PRACTICE);
+  await tap(page, 'Edit lines');
+  await expectChanges(page, {});
 });

@@ -92,7 +92,7 @@ function SizedBoard(props: LineBoardProps & { size: Size }) {
           drag={drag}
           readOnly={readOnly}
         />
-        <DragLayer drag={drag} carried={carried} scene={scene} />
+        {carried && <DragLayer drag={drag} carried={carried} scene={scene} />}
       </View>
       {subject && (
         <BoardSheet

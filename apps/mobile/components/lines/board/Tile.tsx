@@ -62,7 +62,7 @@ export function Tile({ player, name, slot, isLifted }: TileProps) {
         <Text
           variant="plain"
           tabular
-          className="text-18 font-bold leading-tight"
+          className="text-18 font-bold leading-[1.1]"
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
           {player.jersey}

@@ -47,12 +47,13 @@ export interface BoardLayout {
 export const TILE_GAP = 6;
 export const DRAWER_HEADING = 44;
 const TILE_HEIGHT = 52;
+const MAX_TILE_HEIGHT = 72;
 const HANDLE_WIDTH = 44;
 const ICE_MARGIN = 6;
 const ICE_END = 20;
 const ICE_SIDE = 12;
 const MAX_ICE_WIDTH = 600;
-const ROW_PITCH = { min: 60, max: 92 };
+const ROW_PITCH = { min: 60, max: 120 };
 const DRAWER_PADDING = 12;
 /** The part of the next tile that shows there are more. */
 const PEEK = 0.35;
@@ -78,7 +79,7 @@ function layOutRink(viewport: Frame): RinkLayout {
   // A wide rink has room to mirror the handles' margin, which centres the forwards.
   const side = iceWidth > 480 ? HANDLE_WIDTH : ICE_SIDE;
   const width = Math.floor((iceWidth - HANDLE_WIDTH - side - 2 * TILE_GAP) / 3);
-  const height = Math.max(TILE_HEIGHT, Math.round(pitch * 0.72));
+  const height = clamp(Math.round(pitch * 0.72), TILE_HEIGHT, MAX_TILE_HEIGHT);
   const slots = {} as RinkLayout['slots'];
   const rows = SLOT_ROWS.map((row, index) => {
     const span = row.slots.length * (width + TILE_GAP) - TILE_GAP;

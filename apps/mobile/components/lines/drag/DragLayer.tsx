@@ -1,4 +1,3 @@
-import { useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { MOVING_LAYER } from '../../../platform/dragGuard';
@@ -10,13 +9,14 @@ import { useEdgeScroll } from './useEdgeScroll';
 
 const MOVING = { position: 'absolute', left: 0, top: 0, ...MOVING_LAYER } as const;
 
-interface MoversProps {
+interface DragLayerProps {
   drag: DragControls;
   carried: Carried;
   scene: Scene;
 }
 
-function Movers({ drag, carried, scene }: MoversProps) {
+/** Lies over the board during a drag: the lifted copy, and the light on its target. */
+export function DragLayer({ drag, carried, scene }: DragLayerProps) {
   const { origin } = drag;
   const { holding, finger } = drag.hand;
   const { offset } = drag.rink;
@@ -52,7 +52,7 @@ function Movers({ drag, carried, scene }: MoversProps) {
 
   const { width, height } = zones[0]?.frame ?? size;
   return (
-    <>
+    <View aria-hidden pointerEvents="none" className="absolute inset-0">
       <View className="absolute overflow-hidden" style={viewport}>
         <Animated.View testID="target-light" style={[MOVING, { width, height }, onZone]}>
           <View className="absolute -inset-1 rounded-lg border-2 border-teal bg-teal/25" />
@@ -64,25 +64,6 @@ function Movers({ drag, carried, scene }: MoversProps) {
       <Animated.View testID="lifted" style={[MOVING, size, underFinger]}>
         <LiftedCopy lifted={lifted} lineup={scene.lineup} />
       </Animated.View>
-    </>
-  );
-}
-
-/** Lies over the board during a drag: the lifted copy, and the light on its target. */
-export function DragLayer({
-  drag,
-  carried,
-  scene,
-}: Omit<MoversProps, 'carried'> & { carried?: Carried }) {
-  const movers = useMemo(
-    () => carried && <Movers drag={drag} carried={carried} scene={scene} />,
-    [drag, carried, scene],
-  );
-  // Taking animated views down is slow, so a drop only hides them until it has been drawn.
-  const lingering = useDeferredValue(movers);
-  return (
-    <View aria-hidden pointerEvents="none" className={movers ? 'absolute inset-0' : 'hidden'}>
-      {movers ?? lingering}
     </View>
   );
 }
