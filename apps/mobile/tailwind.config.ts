@@ -6,5 +6,14 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module types
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  theme: { colors: palette, borderRadius: radii, spacing, fontSize: fontSizes },
+  theme: {
+    colors: palette,
+    borderRadius: radii,
+    spacing,
+    fontSize: fontSizes,
+    // React Native's own stack in a browser, for the few bare elements there.
+    fontFamily: {
+      sans: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
+    },
+  },
 } satisfies Config;

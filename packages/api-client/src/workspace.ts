@@ -40,10 +40,8 @@ export interface WorkspaceOptions {
 const backOff = (failures: number) =>
   Math.min(10_000, 500 * 2 ** failures) * (0.75 + Math.random() / 2);
 
-/** Lets a tap paint first, and a line and its pair share an upload. */
-const UPLOAD_DELAY_MS = 400;
-/** Lets a drop paint before the server's answer has to be stored. */
-const DROP_DELAY_MS = 100;
+/** Lets an edit paint before it is sent, and before the server's answer has to be stored. */
+const PAINT_FIRST_MS = 100;
 
 /** One account's teams, queue and games on one device, kept in step with the server. */
 export class Workspace {
@@ -94,8 +92,7 @@ export class Workspace {
   /** Shows the edit at once and queues it, or throws the `Refusal` of the rule it breaks. */
   edit(teamId: string, edit: Edit): void {
     this.queue.add(teamId, withIdsReplaced(edit, this.replacedIds));
-    if (edit.type === 'updateLineConfig') this.sender.sendIn(DROP_DELAY_MS);
-    else void this.sender.send();
+    this.sender.sendIn(PAINT_FIRST_MS);
   }
 
   retryRefused(key: string, fixed?: Edit): void {
@@ -113,12 +110,12 @@ export class Workspace {
 
   beginRecording(teamId: string, game: Game, recording: Recording): void {
     this.recordings.begin(teamId, game, recording);
-    this.sender.sendIn(UPLOAD_DELAY_MS);
+    this.sender.sendAfterLull();
   }
 
   saveRecording(key: string, recording: Recording): void {
     this.recordings.update(key, withIdsReplaced(recording, this.replacedIds));
-    this.sender.sendIn(UPLOAD_DELAY_MS);
+    this.sender.sendAfterLull();
   }
 
   leaveRecording(key: string): void {

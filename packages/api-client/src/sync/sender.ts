@@ -16,10 +16,15 @@ export interface SenderParts {
   onPlayersSkipped: (replacements: Record<string, string>) => void;
 }
 
+// Bench taps come in bursts, such as a line and then its pair. An upload between them would slow one.
+const LULL_MS = 1000;
+const LONGEST_WAIT_MS = 4000;
+
 /** Sends the queue in order, one request at a time, and retries an outage without end. */
 export class Sender {
   private running?: Promise<void>;
   private timer?: ReturnType<typeof setTimeout>;
+  private lullAwaitedSince?: number;
   private failures = 0;
   private wantsRefresh = false;
   private stopped = false;
@@ -32,14 +37,17 @@ export class Sender {
   /** Resolves when there is nothing left to do, or the attempt has failed. */
   send(): Promise<void> {
     clearTimeout(this.timer);
-    this.timer = undefined;
+    this.lullAwaitedSince = undefined;
     // Started a moment later, so that `running` is set before the run can clear it.
     this.running ??= Promise.resolve().then(() => this.run());
     return this.running;
   }
 
-  sendIn(delayMs: number): void {
-    if (!this.stopped) this.timer ??= setTimeout(() => void this.send(), delayMs);
+  /** Waits for a lull, unless a retry is already due. */
+  sendAfterLull(): void {
+    if (this.failures > 0) return;
+    this.lullAwaitedSince ??= Date.now();
+    if (Date.now() - this.lullAwaitedSince < LONGEST_WAIT_MS) this.sendIn(LULL_MS);
   }
 
   refresh(): Promise<void> {
@@ -50,6 +58,11 @@ export class Sender {
   stop(): void {
     this.stopped = true;
     clearTimeout(this.timer);
+  }
+
+  sendIn(delayMs: number): void {
+    clearTimeout(this.timer);
+    if (!this.stopped) this.timer = setTimeout(() => void this.send(), delayMs);
   }
 
   private async run(): Promise<void> {
