@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   fillEmptySlots,
   inSeason,
@@ -8,12 +7,10 @@ import {
   tradeLines,
 } from '@hlm/shared';
 import fc from 'fast-check';
-import { WebSocket } from 'ws';
-import { createStore } from 'zustand/vanilla';
 import { seedSampleTeam } from '../../../apps/api/src/demo/sampleTeam';
 import { clientOf } from '../../../apps/api/test/support/client';
 import { startStandIn } from '../../../apps/api/test/support/standIn';
-import { createHttp, EMPTY_SYNC_STATE, Workspace } from '../src';
+import { openDevice, until } from './support/device';
 
 let server, sample, api, devices;
 /** Each device's fault, by its token. */
@@ -22,31 +19,9 @@ const faults = new Map();
 const arrivals = new Set();
 const patches = new Map();
 
-async function until(isTrue) {
-  for (const deadline = Date.now() + 20_000; !isTrue();) {
-    if (Date.now() > deadline) throw new Error(`Timed out waiting for ${isTrue}`);
-    await new Promise((resolve) => setTimeout(resolve, 2));
-  }
-}
-
-async function openDevice({ email, password }) {
+async function openEditor({ email, password }) {
   const { token, user } = await clientOf(server.url).post('/auth/login', { email, password });
-  const items = new Map();
-  const store = createStore(() => EMPTY_SYNC_STATE);
-  const workspace = await Workspace.open({
-    http: createHttp({ baseUrl: server.url, getToken: () => token, onTokenRefused() {} }),
-    storage: {
-      getAllKeys: async () => [...items.keys()],
-      getItem: async (key) => items.get(key) ?? null,
-      setItem: async (key, value) => void items.set(key, value),
-      removeItem: async (key) => void items.delete(key),
-    },
-    store,
-    user,
-    newId: randomUUID,
-    WebSocket: WebSocket as never,
-    retryDelayMs: () => 60_000,
-  });
+  const { workspace, store } = await openDevice(server.url, { token, user });
   await workspace.refresh();
   const team = () => store.getState().teams[sample.teamId];
   const slots = () => team().lineConfigs.find(({ id }) => id === sample.lineConfigId)!.slots;
@@ -102,7 +77,7 @@ beforeAll(async () => {
     if (key && fault?.drop !== 'before') arrivals.add(key);
     return fault;
   });
-  devices = await Promise.all([sample.coach, sample.assistant, sample.coach].map(openDevice));
+  devices = await Promise.all([sample.coach, sample.assistant, sample.coach].map(openEditor));
 });
 
 afterAll(async () => {
