@@ -18,3 +18,26 @@
     display: flex;
   }
 }
+
+@layer components {
+  .box {
+    position: relative;
+    display: flex;
+    flex-direction: column;
+    flex-shrink: 0;
+    align-items: stretch;
+    min-width: 0;
+    min-height: 0;
+  }
+  /* A button keeps a touch when its content is redrawn under the finger. */
+  button.box * {
+    pointer-events: none;
+  }
+  .copy {
+    font-family: theme('fontFamily.sans');
+    line-height: normal;
+    white-space: pre-wrap;
+    overflow-wrap: break-word;
+    min-width: 0;
+  }
+}

@@ -4,6 +4,7 @@ import { join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import type { BuildStep } from './fingerprint';
+import { trimIconFont } from './iconFont';
 
 const APP_DIR = 'apps/mobile';
 const OUT_DIR = 'dist/web';
@@ -60,6 +61,7 @@ export const webStep: BuildStep = {
   async run() {
     await rm(OUT_DIR, { recursive: true, force: true });
     exportApp();
+    await trimIconFont(APP_DIR, OUT_DIR);
     const files = await addServiceWorker();
     await Promise.all(
       files

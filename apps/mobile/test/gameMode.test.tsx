@@ -56,7 +56,7 @@ test('a game is scheduled with the system’s date picker', async () => {
   if (Platform.OS === 'ios')
     fireEvent(screen.getByLabelText('Date and time'), 'valueChange', {}, chosen);
   else {
-    fireEvent.press(screen.getByHintText('Changes the date'));
+    await press(/^Change the date/);
     await act(async () =>
       jest.mocked(DateTimePickerAndroid.open).mock.calls[0][0].onValueChange!({} as never, chosen),
     );

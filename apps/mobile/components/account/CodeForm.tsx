@@ -1,10 +1,9 @@
 import { codeSignInInput } from '@hlm/shared';
-import { View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { enterAccount, requestCode, verifyCode } from '../../stores/account';
 import { showToast } from '../../stores/feedback';
-import { Button, ErrorText, TextField } from '../kit';
+import { Box, Button, ErrorText, TextField } from '../kit';
 import type { StepProps } from './signInSteps';
 import { StepHeading } from './StepHeading';
 
@@ -44,14 +43,14 @@ export function CodeForm({ step: { typed, purpose, delivery }, goTo }: StepProps
       />
       <ErrorText message={error} />
       <Button label="Continue" busy={isSubmitting} onPress={verify} />
-      <View className="flex-row flex-wrap justify-around">
+      <Box className="flex-row flex-wrap justify-around">
         <Button kind="link" label="Send a new code" busy={isBusy} onPress={() => run(resend)} />
         <Button
           kind="link"
           label="Change email"
           onPress={() => goTo({ name: 'codeRequest', typed, purpose })}
         />
-      </View>
+      </Box>
     </>
   );
 }

@@ -1,9 +1,8 @@
 import { passwordSignInInput, signUpInput } from '@hlm/shared';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { signInWithPassword, signUp } from '../../stores/account';
-import { Button, ErrorText } from '../kit';
+import { Box, Button, ErrorText } from '../kit';
 import { EmailField, NameField, PasswordField } from './fields';
 import type { CodePurpose, StepProps } from './signInSteps';
 
@@ -31,14 +30,14 @@ export function PasswordForm({ step, goTo }: StepProps<'password'>) {
       <EmailField control={control} onSubmitEditing={() => setFocus('password')} />
       <PasswordField control={control} isNew={isNew} onSubmitEditing={enter} />
       <ErrorText message={error} />
-      <View className="gap-2">
+      <Box className="gap-2">
         <Button label={isNew ? 'Create account' : 'Sign in'} busy={isSubmitting} onPress={enter} />
         <Button
           kind="secondary"
           label="Use an email code"
           onPress={() => askForCode(isNew ? 'signUp' : 'signIn')}
         />
-        <View className="flex-row flex-wrap justify-around">
+        <Box className="flex-row flex-wrap justify-around">
           <Button
             kind="link"
             label={isNew ? 'I already have an account' : 'Create an account'}
@@ -47,8 +46,8 @@ export function PasswordForm({ step, goTo }: StepProps<'password'>) {
           {!isNew && (
             <Button kind="link" label="Forgot password?" onPress={() => askForCode('reset')} />
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </>
   );
 }

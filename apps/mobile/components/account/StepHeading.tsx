@@ -1,13 +1,12 @@
-import { View } from 'react-native';
-import { Text } from '../kit';
+import { Box, Text } from '../kit';
 
 export function StepHeading({ title, message }: { title: string; message: string }) {
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       <Text variant="heading" role="heading" aria-level={2}>
         {title}
       </Text>
       <Text>{message}</Text>
-    </View>
+    </Box>
   );
 }

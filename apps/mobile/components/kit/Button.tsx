@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { palette } from '../../theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Touchable } from './primitives';
 
 const KINDS = {
   primary: { classes: 'min-h-12 bg-teal px-4', tone: 'page' },

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { FILLS, type Tone } from './tones';
-import { Touchable } from './Touchable';
+import { Box, Touchable } from './primitives';
 
 interface CardProps {
   children: ReactNode;
@@ -17,11 +16,11 @@ export function Card({ children, stripe, onPress, spokenLabel, className = '' }:
   const classes = `overflow-hidden rounded-lg border border-edge bg-card ${className}`;
   const content = (
     <>
-      {stripe && <View className={`absolute bottom-0 left-0 top-0 w-1 ${FILLS[stripe]}`} />}
+      {stripe && <Box className={`absolute bottom-0 left-0 top-0 w-1 ${FILLS[stripe]}`} />}
       {children}
     </>
   );
-  if (!onPress) return <View className={classes}>{content}</View>;
+  if (!onPress) return <Box className={classes}>{content}</Box>;
   return (
     <Touchable aria-label={spokenLabel} onPress={onPress} className={classes}>
       {content}

@@ -1,12 +1,11 @@
-import { View } from 'react-native';
 import type { SelectProps } from './selectProps';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Box, Touchable } from './primitives';
 
 /** A choice among a few, all in view. */
 export function Chips({ label, options, value, onChange, disabled }: SelectProps) {
   return (
-    <View
+    <Box
       role="radiogroup"
       aria-label={label}
       className={`flex-row gap-2 ${disabled ? 'opacity-60' : ''}`}
@@ -28,6 +27,6 @@ export function Chips({ label, options, value, onChange, disabled }: SelectProps
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }

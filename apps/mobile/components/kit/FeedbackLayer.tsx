@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useFeedback, type Toast } from '../../stores/feedback';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 const TAB_BAR_CLEARANCE = 88;
@@ -27,7 +28,7 @@ function ToastBar({ toast, atTop }: { toast: Toast; atTop?: boolean }) {
       className="absolute left-4 right-4 items-center"
       style={atTop ? { top: top + 8 } : { bottom: bottom + TAB_BAR_CLEARANCE }}
     >
-      <View
+      <Box
         role="status"
         className="min-h-11 max-w-full flex-row items-center gap-2 rounded-lg border border-muted bg-raised px-4"
       >
@@ -35,7 +36,7 @@ function ToastBar({ toast, atTop }: { toast: Toast; atTop?: boolean }) {
           {message}
         </Text>
         {action && <Button kind="link" label={action.label} onPress={act} />}
-      </View>
+      </Box>
     </View>
   );
 }
@@ -51,7 +52,7 @@ function QuestionDialog() {
           {title}
         </Text>
         {message ? <Text>{message}</Text> : null}
-        <View className="mt-1 flex-row gap-2">
+        <Box className="mt-1 flex-row gap-2">
           <Button
             kind="secondary"
             label={cancelLabel}
@@ -64,7 +65,7 @@ function QuestionDialog() {
             onPress={() => answer(true)}
             className="flex-1"
           />
-        </View>
+        </Box>
       </ScrollView>
     </Overlay>
   );

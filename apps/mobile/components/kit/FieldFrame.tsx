@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import type { FormControl } from '../../hooks/useSchemaForm';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -35,12 +35,12 @@ export function FieldFrame({
   children: ReactNode;
 }) {
   return (
-    <View className={`gap-1.5 ${className}`}>
+    <Box className={`gap-1.5 ${className}`}>
       <Text variant="plain" tone="soft" className="text-14 font-semibold">
         {label}
       </Text>
       {children}
       <ErrorText message={error} />
-    </View>
+    </Box>
   );
 }

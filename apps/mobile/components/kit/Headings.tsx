@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from './primitives';
 import { Tag } from './Tag';
 import { Text } from './Text';
 
 /** The large title of a top-level list. Its children are the actions at the right. */
 export function ListTitle({ title, children }: { title: string; children?: ReactNode }) {
   return (
-    <View className="min-h-11 flex-row items-center gap-2">
+    <Box className="min-h-11 flex-row items-center gap-2">
       <Text variant="title" role="heading" className="flex-1">
         {title}
       </Text>
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -25,13 +25,13 @@ export function SectionLabel({
   children?: ReactNode;
 }) {
   return (
-    <View className="min-h-6 flex-row items-center gap-2">
+    <Box className="min-h-6 flex-row items-center gap-2">
       <Text variant="label" role="heading" aria-level={2} className="shrink">
         {label}
       </Text>
       {count !== undefined && <Tag label={count} round />}
-      <View className="flex-1" />
+      <Box className="flex-1" />
       {children}
-    </View>
+    </Box>
   );
 }

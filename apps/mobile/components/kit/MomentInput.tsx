@@ -1,10 +1,9 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { View } from 'react-native';
 import { formatMoment } from './dates';
 import { INPUT_BOX } from './FieldFrame';
 import type { MomentInputProps } from './MomentField';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Box, Touchable } from './primitives';
 
 /** Android has one dialog for the date and another for the time. */
 export function MomentInput({ value, onChange }: MomentInputProps) {
@@ -15,11 +14,11 @@ export function MomentInput({ value, onChange }: MomentInputProps) {
       onValueChange: (_, date) => onChange(date.toISOString()),
     });
   return (
-    <View className="flex-row gap-2">
+    <Box className="flex-row gap-2">
       {(['date', 'time'] as const).map((mode) => (
         <Touchable
           key={mode}
-          accessibilityHint={`Changes the ${mode}`}
+          aria-label={`Change the ${mode}, ${formatMoment(value, mode)}`}
           onPress={() => choose(mode)}
           className={`${INPUT_BOX} flex-1 justify-center border-edge`}
         >
@@ -28,6 +27,6 @@ export function MomentInput({ value, onChange }: MomentInputProps) {
           </Text>
         </Touchable>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { palette } from '../../theme/tokens';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface PlaceholderProps {
@@ -24,7 +25,7 @@ export function Placeholder({ icon, title, message, children }: PlaceholderProps
       <Text tone="muted" className="text-center">
         {message}
       </Text>
-      {children ? <View className="mt-2 w-full max-w-[320px] gap-2">{children}</View> : null}
+      {children ? <Box className="mt-2 w-full max-w-[320px] gap-2">{children}</Box> : null}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import type { Position } from '@hlm/shared';
-import { View } from 'react-native';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { FILLS, type Tone } from './tones';
 
@@ -19,7 +19,7 @@ export function PositionChip({
   maxTextScale?: number;
 }) {
   return (
-    <View className={`rounded-sm px-1.5 py-[1px] ${FILLS[POSITION_TONES[position]]}`}>
+    <Box className={`rounded-sm px-1.5 py-[1px] ${FILLS[POSITION_TONES[position]]}`}>
       <Text
         variant="plain"
         tone="page"
@@ -28,16 +28,16 @@ export function PositionChip({
       >
         {position}
       </Text>
-    </View>
+    </Box>
   );
 }
 
 export function JerseyCircle({ jersey }: { jersey: number | undefined }) {
   return (
-    <View className="min-h-10 min-w-10 items-center justify-center rounded-full bg-raised">
+    <Box className="min-h-10 min-w-10 items-center justify-center rounded-full bg-raised">
       <Text variant="plain" tabular className="text-16 font-bold">
         {jersey ?? '–'}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Text } from './Text';
 import type { TextTone } from './tones';
-import { Touchable } from './Touchable';
+import { Box, Touchable } from './primitives';
 
 export interface RowProps {
   title: string;
@@ -39,32 +38,32 @@ export function Row({
   const content = (
     <>
       {leading}
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-1.5">
+      <Box className="flex-1 gap-0.5">
+        <Box className="flex-row items-center gap-1.5">
           <Text variant="name" tone={titleTone} className="min-w-0 shrink">
             {title}
           </Text>
           {tag}
-        </View>
+        </Box>
         {detail ? (
           <Text variant="detail" tone={detailTone}>
             {detail}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {trailing}
     </>
   );
   return (
-    <View className={`flex-row items-center bg-card ${divided ? 'border-t border-raised' : ''}`}>
+    <Box className={`flex-row items-center bg-card ${divided ? 'border-t border-raised' : ''}`}>
       {onPress ? (
         <Touchable aria-label={spokenLabel} onPress={onPress} className={classes}>
           {content}
         </Touchable>
       ) : (
-        <View className={classes}>{content}</View>
+        <Box className={classes}>{content}</Box>
       )}
-      {control && <View className="flex-row items-center pr-2">{control}</View>}
-    </View>
+      {control && <Box className="flex-row items-center pr-2">{control}</Box>}
+    </Box>
   );
 }

@@ -1,12 +1,12 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { palette } from '../../theme/tokens';
 import { INPUT_BOX } from './FieldFrame';
 import { Icon } from './Icon';
 import type { SelectProps } from './selectProps';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { Box, Touchable } from './primitives';
 
 /** On iOS the picker is a tall wheel, so it unfolds from a field when tapped. */
 export function Select({ label, options, value, onChange, disabled }: SelectProps) {
@@ -17,7 +17,7 @@ export function Select({ label, options, value, onChange, disabled }: SelectProp
     setIsOpen(!isOpen);
   };
   return (
-    <View>
+    <Box>
       <Touchable
         aria-label={label}
         aria-valuetext={chosen}
@@ -42,6 +42,6 @@ export function Select({ label, options, value, onChange, disabled }: SelectProp
           ))}
         </Picker>
       )}
-    </View>
+    </Box>
   );
 }

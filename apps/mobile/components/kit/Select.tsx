@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
-import { View } from 'react-native';
 import { palette } from '../../theme/tokens';
+import { Box } from './primitives';
 import type { SelectProps } from './selectProps';
 
 const LOOK = {
@@ -14,7 +14,7 @@ const LOOK = {
 /** The system's drop-down, on Android and in a browser. */
 export function Select({ label, options, value, onChange, disabled }: SelectProps) {
   return (
-    <View
+    <Box
       className={`overflow-hidden rounded-md border border-edge bg-input px-2 ${disabled ? 'opacity-60' : ''}`}
     >
       <Picker
@@ -31,6 +31,6 @@ export function Select({ label, options, value, onChange, disabled }: SelectProp
           <Picker.Item key={option.value} {...option} />
         ))}
       </Picker>
-    </View>
+    </Box>
   );
 }

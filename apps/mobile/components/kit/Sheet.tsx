@@ -1,10 +1,11 @@
 import { createContext, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { askToConfirm } from '../../stores/feedback';
 import { IconButton } from './Button';
 import { FeedbackLayer } from './FeedbackLayer';
 import { Overlay } from './Overlay';
+import { Box } from './primitives';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -34,13 +35,13 @@ export function Sheet({ title, onClose, isDirty, children, footer }: SheetProps)
   };
   return (
     <Overlay label={title} centred={centred} onClose={close} above={<FeedbackLayer atTop />}>
-      {!centred && <View className="mt-2 h-1 w-10 self-center rounded-full bg-edge" />}
-      <View className="flex-row items-center py-1 pl-4 pr-2">
+      {!centred && <Box className="mt-2 h-1 w-10 self-center rounded-full bg-edge" />}
+      <Box className="flex-row items-center py-1 pl-4 pr-2">
         <Text variant="heading" role="heading" className="flex-1" numberOfLines={2}>
           {title}
         </Text>
         <IconButton label="Close" icon="close" onPress={close} />
-      </View>
+      </Box>
       <ScrollView
         className="shrink grow-0"
         contentContainerClassName="gap-3 px-4 pb-4"
@@ -49,7 +50,7 @@ export function Sheet({ title, onClose, isDirty, children, footer }: SheetProps)
       >
         <SheetIsDirty value={!!isDirty}>{children}</SheetIsDirty>
       </ScrollView>
-      {footer ? <View className="gap-2 border-t border-raised px-4 py-3">{footer}</View> : null}
+      {footer ? <Box className="gap-2 border-t border-raised px-4 py-3">{footer}</Box> : null}
     </Overlay>
   );
 }

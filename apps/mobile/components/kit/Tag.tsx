@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Box } from './primitives';
 import { Text } from './Text';
 import { TINTS, type Tone } from './tones';
 
@@ -13,7 +13,7 @@ export function Tag({
   round?: boolean;
 }) {
   return (
-    <View className={`px-2 py-0.5 ${round ? 'rounded-full' : 'rounded-sm'} ${TINTS[tone]}`}>
+    <Box className={`px-2 py-0.5 ${round ? 'rounded-full' : 'rounded-sm'} ${TINTS[tone]}`}>
       <Text
         variant="plain"
         tone={tone === 'muted' ? 'soft' : tone}
@@ -22,6 +22,6 @@ export function Tag({
       >
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,4 +1,5 @@
-import { Text as NativeText, type TextProps } from 'react-native';
+import type { BareTextProps } from './primitiveProps';
+import { BareText } from './primitives';
 import { TEXT_TONES, type TextTone } from './tones';
 
 const VARIANTS = {
@@ -12,29 +13,14 @@ const VARIANTS = {
   plain: { classes: '', tone: 'white' },
 } as const;
 
-const TABULAR = { fontVariant: ['tabular-nums' as const] };
-
-export interface KitTextProps extends TextProps {
+export interface KitTextProps extends BareTextProps {
   variant?: keyof typeof VARIANTS;
   tone?: TextTone;
-  /** Digits of equal width, for times and columns. */
-  tabular?: boolean;
 }
 
-export function Text({
-  variant = 'body',
-  tone,
-  tabular,
-  className = '',
-  style,
-  ...rest
-}: KitTextProps) {
+export function Text({ variant = 'body', tone, className = '', ...rest }: KitTextProps) {
   const { classes, tone: usualTone } = VARIANTS[variant];
   return (
-    <NativeText
-      className={`${classes} ${TEXT_TONES[tone ?? usualTone]} ${className}`}
-      style={tabular ? [TABULAR, style] : style}
-      {...rest}
-    />
+    <BareText className={`${classes} ${TEXT_TONES[tone ?? usualTone]} ${className}`} {...rest} />
   );
 }

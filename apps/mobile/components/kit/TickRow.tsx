@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { Box, Touchable } from './primitives';
 
 interface TickRowProps {
   label: string;
@@ -30,11 +29,11 @@ export function TickRow({
       onPress={() => onChange(!ticked)}
       className={`min-h-11 flex-row items-center ${className}`}
     >
-      <View
+      <Box
         className={`h-6 w-6 items-center justify-center rounded-[6px] border-2 ${ticked ? 'border-teal bg-teal' : 'border-muted'}`}
       >
         {ticked && <Icon name="checkmark" size={18} colour="page" />}
-      </View>
+      </Box>
       {children}
     </Touchable>
   );

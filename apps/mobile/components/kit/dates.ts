@@ -19,6 +19,15 @@ const STYLES = {
   },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+type Style = keyof typeof STYLES;
+
+// Making a formatter is slow, and a list needs hundreds of dates. A coach may change zones, though.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
 /** The app's one date formatter, in the device's zone and language. */
-export const formatMoment = (moment: string, style: keyof typeof STYLES): string =>
-  new Date(moment).toLocaleString(undefined, STYLES[style]);
+export function formatMoment(moment: string, style: Style): string {
+  const key = style + new Date().getTimezoneOffset();
+  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(undefined, STYLES[style]);
+  formatters.set(key, formatter);
+  return formatter.format(new Date(moment));
+}

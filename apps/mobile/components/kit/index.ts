@@ -19,6 +19,6 @@ export { Text } from './Text';
 export { TextBox, TextField } from './TextField';
 export { TickRow } from './TickRow';
 export type { TextTone, Tone } from './tones';
-export { Touchable } from './Touchable';
+export { Box, Touchable } from './primitives';
 export { formatMoment } from './dates';
 export { MomentField } from './MomentField';

@@ -1,11 +1,10 @@
 import { countOf, freeLinesName, matchup, type Game, type LineConfig } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useMay, useSeasonRecords } from '../../hooks/useTeam';
 import { askToConfirm, attempt } from '../../stores/feedback';
 import { attachLines, gamesUsing, giveOwnLines } from '../../stores/lines';
-import { Button, Card, formatMoment, Placeholder, SectionLabel, Text } from '../kit';
+import { Box, Button, Card, formatMoment, Placeholder, SectionLabel, Text } from '../kit';
 import { WhileFocused } from '../shell/WhileFocused';
 import { AttachLinesSheet } from './AttachLinesSheet';
 import { listOfGames } from './labels';
@@ -46,7 +45,7 @@ export function GameLines({ game }: { game: Game }) {
 
   return (
     <WhileFocused>
-      <View className="gap-2">
+      <Box className="gap-2">
         <SectionLabel label="Lines">
           {config && mayEdit && (
             <Button
@@ -59,17 +58,17 @@ export function GameLines({ game }: { game: Game }) {
         </SectionLabel>
         {config ? (
           <Card className="gap-3 p-3">
-            <View className="gap-0.5">
+            <Box className="gap-0.5">
               <Text variant="name">{config.name}</Text>
               <Text variant="detail">
                 {others.length > 0
                   ? `Shared with ${countOf(others.length, 'other game')}`
                   : 'Used by this game only'}
               </Text>
-            </View>
+            </Box>
             <SlotGrid lineup={{ slots: config.slots, roster }} />
             {mayEdit && (
-              <View className="flex-row flex-wrap gap-2">
+              <Box className="flex-row flex-wrap gap-2">
                 {!isOwn && (
                   <Button
                     kind="secondary"
@@ -84,7 +83,7 @@ export function GameLines({ game }: { game: Game }) {
                   onPress={() => edit(config)}
                   className="grow"
                 />
-              </View>
+              </Box>
             )}
           </Card>
         ) : (
@@ -115,7 +114,7 @@ export function GameLines({ game }: { game: Game }) {
             onClose={() => setIsChoosing(false)}
           />
         )}
-      </View>
+      </Box>
     </WhileFocused>
   );
 }

@@ -1,6 +1,5 @@
 import { countOf, SLOT_KEYS, type LineConfig } from '@hlm/shared';
-import { View } from 'react-native';
-import { Card, formatMoment, IconButton, Tag, Text, Touchable } from '../kit';
+import { Box, Card, formatMoment, IconButton, Tag, Text, Touchable } from '../kit';
 import { KIND_LABELS, KIND_TONES } from './labels';
 
 interface LinesCardProps {
@@ -17,12 +16,12 @@ export function LinesCard({ config, gameCount, onOpen, onMenu }: LinesCardProps)
   return (
     <Card stripe={KIND_TONES[kind]} className="flex-row items-center pr-1">
       <Touchable onPress={onOpen} className="flex-1 gap-1 py-3 pl-4 pr-2">
-        <View className="flex-row items-center gap-2">
+        <Box className="flex-row items-center gap-2">
           <Text variant="heading" className="shrink">
             {name}
           </Text>
           <Tag label={KIND_LABELS[kind]} tone={KIND_TONES[kind]} />
-        </View>
+        </Box>
         <Text variant="detail" tone="soft">
           {gameCount > 0 ? `${filled} · Used by ${countOf(gameCount, 'game')}` : filled}
         </Text>

@@ -1,6 +1,6 @@
 import type { SlotKey } from '@hlm/shared';
 import { View } from 'react-native';
-import { Touchable } from '../kit';
+import { Box, Touchable } from '../kit';
 import { LineHandle } from './board/LineHandle';
 import { spokenSlot, tileOf, type Lineup } from './board/lineup';
 import { SLOT_ROWS } from './board/rows';
@@ -38,15 +38,15 @@ export function SlotGrid({ lineup, onPick, from }: SlotGridProps) {
     );
   };
   return (
-    <View className="gap-1">
+    <Box className="gap-1">
       {SLOT_ROWS.map(({ label, slots }) => (
-        <View key={label} className="flex-row">
-          <View className="w-7">
+        <Box key={label} className="flex-row">
+          <Box className="w-7">
             <LineHandle label={label} hasGrip={false} />
-          </View>
-          <View className="flex-1 flex-row">{slots.map(cell)}</View>
-        </View>
+          </Box>
+          <Box className="flex-1 flex-row">{slots.map(cell)}</Box>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

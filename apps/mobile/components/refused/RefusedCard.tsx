@@ -1,11 +1,10 @@
 import { may } from '@hlm/shared';
-import { View } from 'react-native';
 import { roleOf } from '../../hooks/useTeam';
 import { useAccount } from '../../stores/account';
 import { attempt } from '../../stores/feedback';
 import { remedyFor, retryRefused, type RefusedWrite, type Remedy } from '../../stores/refused';
 import { useSync } from '../../stores/sync';
-import { Button, Card, formatMoment, Text } from '../kit';
+import { Box, Button, Card, formatMoment, Text } from '../kit';
 import { confirmDiscard } from './confirmDiscard';
 import { describeWrite, namesIn } from './describeWrite';
 
@@ -35,7 +34,7 @@ export function RefusedCard({ entry, onFix }: RefusedCardProps) {
   });
   return (
     <Card stripe="red" className="gap-3 p-4">
-      <View className="gap-1">
+      <Box className="gap-1">
         <Text variant="name">{title}</Text>
         <Text variant="detail">
           {names.get(teamId) ?? 'A former team'} · {formatMoment(at, 'dateAndTime')}
@@ -47,16 +46,16 @@ export function RefusedCard({ entry, onFix }: RefusedCardProps) {
             {data ? 'makes you an editor' : 'invites you back'}.
           </Text>
         )}
-      </View>
+      </Box>
       {waiting.size > 0 && (
-        <View className="gap-1">
+        <Box className="gap-1">
           <Text variant="label">Waiting on this</Text>
           {[...waiting].map((description) => (
             <Text key={description}>{description}</Text>
           ))}
-        </View>
+        </Box>
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {remedy && (
           <Button
             {...action(remedy.type === 'restoreGame' ? 'Restore game' : 'Fix')}
@@ -67,7 +66,7 @@ export function RefusedCard({ entry, onFix }: RefusedCardProps) {
           <Button kind="secondary" {...action('Try again')} onPress={() => retryRefused(entry)} />
         )}
         <Button kind="danger" {...action('Discard')} onPress={() => confirmDiscard(entry)} />
-      </View>
+      </Box>
     </Card>
   );
 }

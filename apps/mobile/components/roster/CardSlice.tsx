@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../kit';
 
 export interface SlicePlace {
   isFirst: boolean;
@@ -16,8 +16,8 @@ export function CardSlice({ isFirst, isLast, children }: SlicePlace & { children
   const top = isFirst ? 'rounded-t-lg' : 'border-t-raised';
   const bottom = isLast ? 'rounded-b-lg border-b' : '';
   return (
-    <View className={`overflow-hidden border-x border-t border-edge bg-card ${top} ${bottom}`}>
+    <Box className={`overflow-hidden border-x border-t border-edge bg-card ${top} ${bottom}`}>
       {children}
-    </View>
+    </Box>
   );
 }

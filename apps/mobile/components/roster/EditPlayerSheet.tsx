@@ -6,11 +6,10 @@ import {
   type PlayerPatch,
 } from '@hlm/shared';
 import { useEffect, useState, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useMay, useTeam } from '../../hooks/useTeam';
 import { askToConfirm, attempt } from '../../stores/feedback';
 import { archivePlayer, changePlayer, removePlayer, restorePlayer } from '../../stores/roster';
-import { Button, ErrorText, Sheet, Text } from '../kit';
+import { Box, Button, ErrorText, Sheet, Text } from '../kit';
 import { ArchivedNote } from './ArchivedNote';
 import { typedValuesOf, usePlayerForm } from './playerForm';
 import { PlayerInputs } from './PlayerInputs';
@@ -63,7 +62,7 @@ export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetPr
   const footer = (
     <>
       <ErrorText message={live ? form.error : 'This player has been deleted.'} />
-      <View className="flex-row gap-2">
+      <Box className="flex-row gap-2">
         <Button
           kind={player.archived ? 'secondary' : 'primary'}
           label="Save"
@@ -74,7 +73,7 @@ export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetPr
         {player.archived && (
           <Button label="Restore" onPress={restore} disabled={disabled} className="flex-1" />
         )}
-      </View>
+      </Box>
     </>
   );
 
@@ -84,7 +83,7 @@ export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetPr
       {!mayEdit && <Text tone="muted">You have view-only access to this team.</Text>}
       {mayEdit && player.archived && <ArchivedNote player={player} />}
       <PlayerInputs form={form} onSubmit={player.archived ? restore : save} disabled={disabled} />
-      <View className="mt-1 flex-row gap-2">
+      <Box className="mt-1 flex-row gap-2">
         {!player.archived && (
           <Button
             kind="secondary"
@@ -104,7 +103,7 @@ export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetPr
           disabled={disabled}
           className="flex-1"
         />
-      </View>
+      </Box>
     </Sheet>
   );
 }

@@ -1,10 +1,9 @@
 import { numberAndName, type PlayerFields } from '@hlm/shared';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useMay, useSeason } from '../../hooks/useTeam';
 import { showToast } from '../../stores/feedback';
 import { addPlayer } from '../../stores/roster';
-import { Button, ErrorText, Sheet } from '../kit';
+import { Box, Button, ErrorText, Sheet } from '../kit';
 import { typedValuesOf, usePlayerForm } from './playerForm';
 import { PlayerInputs } from './PlayerInputs';
 
@@ -29,7 +28,7 @@ export function NewPlayerSheet({ onClose }: { onClose: () => void }) {
   const footer = (
     <>
       <ErrorText message={form.error} />
-      <View className="flex-row gap-2">
+      <Box className="flex-row gap-2">
         <Button
           kind="secondary"
           label="Save and add another"
@@ -38,7 +37,7 @@ export function NewPlayerSheet({ onClose }: { onClose: () => void }) {
           className="flex-[2]"
         />
         <Button label="Save" onPress={save} disabled={disabled} className="flex-1" />
-      </View>
+      </Box>
     </>
   );
   return (

@@ -1,14 +1,13 @@
 import type { Position } from '@hlm/shared';
-import { View } from 'react-native';
-import { ChoiceField, optionsOf, TextField } from '../kit';
+import { Box, ChoiceField, optionsOf, TextField } from '../kit';
 import type { PlayerForm } from './playerForm';
 import { StatsFields } from './StatsFields';
 
 const POSITION_OPTIONS = optionsOf<Position>({
-  C: 'Center',
+  C: 'Centre',
   LW: 'Left wing',
   RW: 'Right wing',
-  D: 'Defense',
+  D: 'Defence',
   G: 'Goalie',
 });
 const SIDE_OPTIONS = optionsOf({ L: 'Left', R: 'Right', '': 'Not set' });
@@ -33,7 +32,7 @@ export function PlayerInputs({ form, onSubmit, disabled, autoFocus }: PlayerInpu
   const field = { control: form.control, disabled };
   return (
     <>
-      <View className="flex-row gap-2">
+      <Box className="flex-row gap-2">
         <TextField
           {...field}
           {...NAME_INPUT}
@@ -49,8 +48,8 @@ export function PlayerInputs({ form, onSubmit, disabled, autoFocus }: PlayerInpu
           label="Last name"
           onSubmitEditing={() => form.setFocus('jersey')}
         />
-      </View>
-      <View className="flex-row gap-2">
+      </Box>
+      <Box className="flex-row gap-2">
         <TextField
           {...field}
           name="jersey"
@@ -68,7 +67,7 @@ export function PlayerInputs({ form, onSubmit, disabled, autoFocus }: PlayerInpu
           options={POSITION_OPTIONS}
           className="flex-1"
         />
-      </View>
+      </Box>
       <ChoiceField {...field} name="shoots" label="Shoots" options={SIDE_OPTIONS} chips />
       <StatsFields {...field} />
       <TextField {...field} name="notes" label="Notes" multiline />

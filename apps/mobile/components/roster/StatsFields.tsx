@@ -1,7 +1,7 @@
 import type { Stats } from '@hlm/shared';
 import { useController, useFormState, type FieldError } from 'react-hook-form';
-import { Platform, View } from 'react-native';
-import { ErrorText, FieldFrame, TextBox, type FieldProps } from '../kit';
+import { Platform } from 'react-native';
+import { Box, ErrorText, FieldFrame, TextBox, type FieldProps } from '../kit';
 
 const LABELS: Record<keyof Stats, string> = {
   GP: 'GP',
@@ -45,15 +45,15 @@ function StatField({ control, name, label, disabled }: FieldProps) {
 export function StatsFields({ control, disabled }: Pick<FieldProps, 'control' | 'disabled'>) {
   const errors = useFormState({ control }).errors.stats as Record<string, FieldError> | undefined;
   return (
-    <View className="gap-1.5">
-      <View className="flex-row gap-2">
+    <Box className="gap-1.5">
+      <Box className="flex-row gap-2">
         {Object.entries(LABELS).map(([name, label]) => (
           <StatField key={name} control={control} name={name} label={label} disabled={disabled} />
         ))}
-      </View>
+      </Box>
       {Object.keys(LABELS).map((name) => (
         <ErrorText key={name} message={errors?.[name]?.message} />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -12,7 +12,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useDragGuard } from '../../platform/dragGuard';
 import { attempt } from '../../stores/feedback';
 import { archivePlayer } from '../../stores/roster';
-import { Icon, Text } from '../kit';
+import { Box, Icon, Text } from '../kit';
 
 /** Far enough to uncover the whole label. */
 const ARCHIVE_FROM = 110;
@@ -23,12 +23,12 @@ function SlidingCopy({ offset, children }: { offset: SharedValue<number>; childr
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0 bg-amber">
-      <View className="absolute inset-0 flex-row items-center justify-end gap-2 pr-4">
+      <Box className="absolute inset-0 flex-row items-center justify-end gap-2 pr-4">
         <Icon name="archive" size={20} colour="page" />
         <Text variant="name" tone="page">
           Archive
         </Text>
-      </View>
+      </Box>
       <Animated.View style={slide}>{children}</Animated.View>
     </View>
   );

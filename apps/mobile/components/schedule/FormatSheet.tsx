@@ -7,10 +7,9 @@ import {
   type GameFormat,
 } from '@hlm/shared';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { Button, ChoiceField, ErrorText, Sheet, TextField } from '../kit';
+import { Box, Button, ChoiceField, ErrorText, Sheet, TextField } from '../kit';
 
 const range = (count: number) => Array.from({ length: count }, (_, index) => index);
 const countsUpTo = (most: number) =>
@@ -87,7 +86,7 @@ export function FormatSheet({ format, onSave, onClose }: FormatSheetProps) {
         label="Periods"
         options={countsUpTo(LIMITS.periods).slice(1)}
       />
-      <View className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap gap-3">
         {shown.map((index) => (
           <TextField
             key={index}
@@ -100,8 +99,8 @@ export function FormatSheet({ format, onSave, onClose }: FormatSheetProps) {
             className="grow basis-[28%]"
           />
         ))}
-      </View>
-      <View className="flex-row gap-3">
+      </Box>
+      <Box className="flex-row gap-3">
         <ChoiceField
           control={control}
           name="overtimes"
@@ -119,7 +118,7 @@ export function FormatSheet({ format, onSave, onClose }: FormatSheetProps) {
             className="flex-1"
           />
         )}
-      </View>
+      </Box>
       <ErrorText message={error} />
     </Sheet>
   );

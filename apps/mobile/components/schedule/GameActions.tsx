@@ -30,7 +30,7 @@ export function GameActions({ game }: { game: Game }) {
     const obstacle = !canEdit
       ? 'Only the owner and editors can run game mode.'
       : !lines
-        ? 'Game mode needs lines. Attach them under Lines, above.'
+        ? 'Attach lines above to start.'
         : !hasPlayers(lines) && 'These lines are empty. Open them and place your players.';
     return (
       <>

@@ -1,7 +1,6 @@
 import { matchup, resultOf, type Game } from '@hlm/shared';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { Card, formatMoment, Tag, Text } from '../kit';
+import { Box, Card, formatMoment, Tag, Text } from '../kit';
 import { describeVenue } from './venues';
 
 const OUTCOME_TONES = { W: 'green', L: 'red', T: 'amber' } as const;
@@ -35,16 +34,16 @@ export const GameCard = memo(function GameCard({
       onPress={onOpen && (() => onOpen(game.id))}
       className="flex-row items-center gap-3 py-3 pl-3 pr-4"
     >
-      <View className="min-w-11 items-center">
+      <Box className="min-w-11 items-center">
         <Text variant="label">{formatMoment(game.startsAt, 'weekday')}</Text>
         <Text variant="plain" tabular className="text-20 font-bold">
           {formatMoment(game.startsAt, 'dayOfMonth')}
         </Text>
-      </View>
-      <View className="flex-1 gap-0.5">
+      </Box>
+      <Box className="flex-1 gap-0.5">
         <Text variant="name">{matchup(game)}</Text>
         <Text variant="detail">{`${formatMoment(game.startsAt, onOpen ? 'time' : 'dateAndTime')} · ${describeVenue(game)}`}</Text>
-      </View>
+      </Box>
       <Standing game={game} />
     </Card>
   );

@@ -1,10 +1,9 @@
-import { View } from 'react-native';
 import type { FormControl } from '../../hooks/useSchemaForm';
-import { TextField } from '../kit';
+import { Box, TextField } from '../kit';
 
 export function ScoreFields({ control }: { control: FormControl }) {
   return (
-    <View className="flex-row gap-3">
+    <Box className="flex-row gap-3">
       <TextField
         control={control}
         name="scoreFor"
@@ -19,6 +18,6 @@ export function ScoreFields({ control }: { control: FormControl }) {
         inputMode="numeric"
         className="flex-1"
       />
-    </View>
+    </Box>
   );
 }

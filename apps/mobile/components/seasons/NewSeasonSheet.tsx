@@ -1,10 +1,9 @@
 import { suggestSeasonLabel, wouldBeLatest } from '@hlm/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { useRecords } from '../../hooks/useTeam';
 import { startSeason } from '../../stores/seasons';
-import { Button, ErrorText, Sheet, Text, TickRow } from '../kit';
+import { Box, Button, ErrorText, Sheet, Text, TickRow } from '../kit';
 import { SeasonLabelField, useSeasonForm } from './SeasonLabelField';
 
 interface NewSeasonSheetProps {
@@ -39,10 +38,10 @@ export function NewSeasonSheet({ side, onClose, onCreated }: NewSeasonSheetProps
     >
       <SeasonLabelField control={control} onSubmit={save} />
       <TickRow label={MAKE_CURRENT} ticked={isCurrent} onChange={setWantsCurrent} className="gap-3">
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text tone="white">{MAKE_CURRENT}</Text>
           <Text variant="detail">The team opens on it, for all staff</Text>
-        </View>
+        </Box>
       </TickRow>
       <ErrorText message={error} />
     </Sheet>

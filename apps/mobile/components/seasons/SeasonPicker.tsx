@@ -13,10 +13,10 @@ export function SeasonPicker({ onPress }: { onPress: () => void }) {
   const tone = season.isCurrent ? 'teal' : 'amber';
   return (
     <Touchable
+      style={{ maxWidth: width * SHARE_OF_HEADER }}
       aria-label={`Season ${season.label}${season.isCurrent ? '' : ', not the current one'}`}
       onPress={onPress}
       className="min-h-11 flex-row items-center gap-1 px-2"
-      style={{ maxWidth: width * SHARE_OF_HEADER }}
     >
       <Text
         variant="name"

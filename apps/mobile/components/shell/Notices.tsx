@@ -1,11 +1,10 @@
 import { countOf } from '@hlm/shared';
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { View } from 'react-native';
 import { stackTo } from '../../navigation/routes';
 import { openTeam } from '../../stores/openTeam';
 import { selectRunningGame } from '../../stores/runningGame';
 import { dismissUnreadable, OFFLINE_NOTICE, useSync } from '../../stores/sync';
-import { Icon, Text, Touchable, type IconName, type Tone } from '../kit';
+import { Box, Icon, Text, Touchable, type IconName, type Tone } from '../kit';
 import { TINTS } from '../kit/tones';
 
 interface NoticeProps {
@@ -32,9 +31,9 @@ function Notice({ tone, icon, message, action }: NoticeProps) {
   );
   if (!action)
     return (
-      <View role="status" className={classes}>
+      <Box role="status" className={classes}>
         {content}
-      </View>
+      </Box>
     );
   return (
     <Touchable onPress={action.onPress} className={`min-h-11 ${classes}`}>
@@ -71,7 +70,7 @@ export function Notices() {
   const isUnsaved = useSync(({ unsaved }) => unsaved.length > 0);
   const hasUnreadable = useSync(({ unreadable }) => unreadable.length > 0);
   return (
-    <View>
+    <Box>
       {screen !== 'TonightLines' && <RunningGameNotice />}
       {isOffline && <Notice tone="amber" icon="cloud-offline" message={OFFLINE_NOTICE} />}
       {isUnsaved && (
@@ -97,6 +96,6 @@ export function Notices() {
           action={{ label: 'Review', onPress: () => navigation.navigate('RefusedChanges') }}
         />
       )}
-    </View>
+    </Box>
   );
 }

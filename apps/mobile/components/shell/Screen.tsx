@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '../kit';
 import { Notices } from './Notices';
 
 /** The classes of a screen's column, for a list that scrolls by itself. */
@@ -38,9 +39,9 @@ export function Screen({ children, scrolls = true, footer }: ScreenProps) {
         children
       )}
       {footer ? (
-        <View className="border-t border-raised bg-card">
-          <View className="w-full max-w-[760px] gap-2 self-center px-4 py-3">{footer}</View>
-        </View>
+        <Box className="border-t border-raised bg-card">
+          <Box className="w-full max-w-[760px] gap-2 self-center px-4 py-3">{footer}</Box>
+        </Box>
       ) : null}
     </View>
   );

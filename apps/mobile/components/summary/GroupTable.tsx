@@ -8,7 +8,7 @@ import {
   type PlayerIceTime,
 } from '@hlm/shared';
 import { View, type DimensionValue } from 'react-native';
-import { Card, Tag, Text, Touchable } from '../kit';
+import { Box, Card, Tag, Text, Touchable } from '../kit';
 
 const COLUMNS = {
   total: 'w-[3.5rem] text-right',
@@ -38,16 +38,16 @@ function PlayerBar({ row, scaleMs, averageMs, divided, onPress }: PlayerBarProps
       onPress={onPress}
       className={`gap-2 px-3 py-3 ${divided ? 'border-t border-raised' : ''}`}
     >
-      <View className="flex-row items-center">
+      <Box className="flex-row items-center">
         <Text variant="plain" tabular className="w-[1.75rem] text-16 font-bold">
           {player?.jersey ?? '–'}
         </Text>
-        <View className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
+        <Box className="flex-1 flex-row flex-wrap items-center gap-x-1.5">
           <Text tone="white" className="shrink">
             {playerName(player)}
           </Text>
           {note && <Tag label={note} tone={percentUnder === null ? 'muted' : 'amber'} />}
-        </View>
+        </Box>
         <Text variant="plain" tabular className={`${COLUMNS.total} text-15 font-bold`}>
           {total}
         </Text>
@@ -57,8 +57,8 @@ function PlayerBar({ row, scaleMs, averageMs, divided, onPress }: PlayerBarProps
         <Text tabular className={COLUMNS.average}>
           {average}
         </Text>
-      </View>
-      <View className="h-2 rounded-full bg-raised">
+      </Box>
+      <Box className="h-2 rounded-full bg-raised">
         <View
           className={`h-2 rounded-full ${percentUnder === null ? 'bg-teal' : 'bg-amber'}`}
           style={{ width: percentOf(row.totalMs, scaleMs) }}
@@ -69,7 +69,7 @@ function PlayerBar({ row, scaleMs, averageMs, divided, onPress }: PlayerBarProps
             style={{ left: percentOf(averageMs, scaleMs) }}
           />
         )}
-      </View>
+      </Box>
     </Touchable>
   );
 }
@@ -86,8 +86,8 @@ export function GroupTable({
   const scaleMs = Math.max(...group.players.map(({ totalMs }) => totalMs));
   const heading = 'text-12 font-semibold uppercase';
   return (
-    <View className="gap-2">
-      <View className="mt-1 flex-row items-end pr-3">
+    <Box className="gap-2">
+      <Box className="mt-1 flex-row items-end pr-3">
         <Text variant="label" role="heading" aria-level={2} className="flex-1">
           {GROUP_NAMES[group.group]}
           {averageMs !== undefined && ` · avg ${formatDuration(averageMs)}`}
@@ -101,7 +101,7 @@ export function GroupTable({
         <Text variant="plain" tone="muted" className={`${COLUMNS.average} ${heading}`}>
           Avg
         </Text>
-      </View>
+      </Box>
       <Card>
         {group.players.map((row, index) => (
           <PlayerBar
@@ -114,6 +114,6 @@ export function GroupTable({
           />
         ))}
       </Card>
-    </View>
+    </Box>
   );
 }

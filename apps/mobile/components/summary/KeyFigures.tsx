@@ -1,6 +1,5 @@
 import { formatDuration, type IceTimeSummary } from '@hlm/shared';
-import { View } from 'react-native';
-import { Card, Text } from '../kit';
+import { Box, Card, Text } from '../kit';
 
 export function KeyFigures({ summary }: { summary: IceTimeSummary }) {
   const figures = {
@@ -9,7 +8,7 @@ export function KeyFigures({ summary }: { summary: IceTimeSummary }) {
     'Widest gap': summary.widestGapMs,
   };
   return (
-    <View className="flex-row gap-2">
+    <Box className="flex-row gap-2">
       {Object.entries(figures).map(([label, ms]) => (
         <Card key={label} className="flex-1 items-center justify-center px-1 py-3">
           <Text
@@ -30,6 +29,6 @@ export function KeyFigures({ summary }: { summary: IceTimeSummary }) {
           </Text>
         </Card>
       ))}
-    </View>
+    </Box>
   );
 }

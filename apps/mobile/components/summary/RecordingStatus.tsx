@@ -1,6 +1,5 @@
 import { formatClock, periodName, type Game, type SessionDetail } from '@hlm/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useStaffName } from '../../hooks/useGame';
 import { useMay } from '../../hooks/useTeam';
 import { attempt } from '../../stores/feedback';
@@ -8,7 +7,7 @@ import { selectOwnTaps, undoEndOfGame } from '../../stores/recordings';
 import { changeGame } from '../../stores/schedule';
 import { useSync } from '../../stores/sync';
 import { RecordingSaveTag } from '../bench/BenchHeader';
-import { Button, Card, Text } from '../kit';
+import { Box, Button, Card, Text } from '../kit';
 
 /** Whose recording this is, whether it counts, and what can be done about it. */
 export function RecordingStatus({
@@ -53,7 +52,7 @@ export function RecordingStatus({
   const others =
     recordingCount > 1 ? ` The game’s page lists all ${recordingCount} recordings.` : '';
   return (
-    <View className="flex-row items-center gap-2">
+    <Box className="flex-row items-center gap-2">
       <RecordingSaveTag gameId={game.id} />
       <Text variant="detail" className="flex-1">
         {(session.endedAt
@@ -63,6 +62,6 @@ export function RecordingStatus({
       {canUndoEnd && canEdit && (
         <Button kind="link" label="Undo end" spokenLabel="Undo end of game" onPress={undoEnd} />
       )}
-    </View>
+    </Box>
   );
 }

@@ -6,12 +6,11 @@ import {
   type SessionDetail,
   type TimedShift,
 } from '@hlm/shared';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { askToConfirm, attempt } from '../../stores/feedback';
 import { correctShift, removeShift } from '../../stores/recordings';
-import { Button, ChoiceField, ErrorText, Sheet, Text, TextField } from '../kit';
+import { Box, Button, ChoiceField, ErrorText, Sheet, Text, TextField } from '../kit';
 
 const schema = z.object({
   period: z.coerce.number(),
@@ -70,7 +69,7 @@ export function ShiftSheet({ session, playerId, shift, onClose }: ShiftSheetProp
       footer={<Button label="Save shift" onPress={save} />}
     >
       <ChoiceField control={control} name="period" label="Period" options={periods} />
-      <View className="flex-row gap-3">
+      <Box className="flex-row gap-3">
         <TextField
           control={control}
           name="startClockMs"
@@ -87,7 +86,7 @@ export function ShiftSheet({ session, playerId, shift, onClose }: ShiftSheetProp
           selectTextOnFocus
           className="flex-1"
         />
-      </View>
+      </Box>
       <Text variant="detail">As on the game clock, which counts down. Type 1234 for 12:34.</Text>
       <ErrorText message={error} />
       {shift && <Button kind="danger" label="Delete shift" onPress={() => remove(shift.id)} />}

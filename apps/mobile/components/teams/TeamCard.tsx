@@ -1,10 +1,9 @@
-import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { roleOf } from '../../hooks/useTeam';
 import { useAccount } from '../../stores/account';
 import { seasonShown } from '../../stores/openTeam';
 import { useSync } from '../../stores/sync';
-import { Card, Tag, Text } from '../kit';
+import { Box, Card, Tag, Text } from '../kit';
 import { LEVEL_LABELS, ROLE_TAGS } from './labels';
 
 export function TeamCard({ teamId, onPress }: { teamId: string; onPress: () => void }) {
@@ -22,10 +21,10 @@ export function TeamCard({ teamId, onPress }: { teamId: string; onPress: () => v
   if (!card) return null;
   return (
     <Card stripe={card.role.tone} onPress={onPress} className="flex-row items-center gap-3 p-4">
-      <View className="flex-1 gap-1">
+      <Box className="flex-1 gap-1">
         <Text variant="heading">{card.name}</Text>
         <Text variant="detail">{card.detail}</Text>
-      </View>
+      </Box>
       <Tag {...card.role} />
     </Card>
   );

@@ -1,13 +1,13 @@
 import { countOf } from '@hlm/shared';
 import { useEffect, useState } from 'react';
-import { Image, View } from 'react-native';
+import { Image } from 'react-native';
 import icon from '../../assets/icon.png';
 import { CodeForm } from '../../components/account/CodeForm';
 import { CodeRequestForm } from '../../components/account/CodeRequestForm';
 import { NewPasswordForm } from '../../components/account/NewPasswordForm';
 import { PasswordForm } from '../../components/account/PasswordForm';
 import type { SignInStep } from '../../components/account/signInSteps';
-import { Callout, Text } from '../../components/kit';
+import { Box, Callout, Text } from '../../components/kit';
 import { CentredPage } from '../../components/shell/CentredPage';
 import { clearAddress } from '../../navigation/addressBar';
 import { selectUnsentCount, useAccount } from '../../stores/account';
@@ -43,12 +43,12 @@ export function SignInScreen() {
   useEffect(clearAddress, []);
   return (
     <CentredPage>
-      <View className="items-center gap-2 pb-2">
+      <Box className="items-center gap-2 pb-2">
         <Image source={icon} aria-hidden style={ICON_SIZE} />
         <Text variant="plain" role="heading" className="text-center text-24 font-bold">
           Hockey Lineup Manager
         </Text>
-      </View>
+      </Box>
       {step.name === 'password' && (
         <>
           <WhySignedOut />

@@ -1,7 +1,6 @@
 import { EMPTY_SLOTS } from '@hlm/shared';
 import { useMemo } from 'react';
-import { View } from 'react-native';
-import { Button, Placeholder, Tag, Text } from '../../components/kit';
+import { Box, Button, Placeholder, Tag, Text } from '../../components/kit';
 import { LineBoard } from '../../components/lines/LineBoard';
 import { useColleagueEdits } from '../../components/lines/useColleagueEdits';
 import { useUndo } from '../../components/lines/useUndo';
@@ -49,7 +48,7 @@ function Editor({ id, onLeave }: { id: string; onLeave: () => void }) {
 
   if (!config)
     return (
-      <View className={COLUMN}>
+      <Box className={COLUMN}>
         <Placeholder
           icon="grid"
           title="These lines have been deleted"
@@ -57,7 +56,7 @@ function Editor({ id, onLeave }: { id: string; onLeave: () => void }) {
         >
           <Button label="Go back" onPress={onLeave} />
         </Placeholder>
-      </View>
+      </Box>
     );
   return (
     <LineBoard

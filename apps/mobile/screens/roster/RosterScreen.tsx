@@ -1,7 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Button, IconButton, ListTitle, Placeholder, SectionLabel } from '../../components/kit';
+import {
+  Box,
+  Button,
+  IconButton,
+  ListTitle,
+  Placeholder,
+  SectionLabel,
+} from '../../components/kit';
 import { PlayerSheet } from '../../components/roster/PlayerSheet';
 import { RosterList } from '../../components/roster/RosterList';
 import { Screen } from '../../components/shell/Screen';
@@ -20,16 +26,16 @@ export function RosterScreen() {
 
   const header =
     activeCount > 0 ? (
-      <View className="pb-1">
+      <Box className="pb-1">
         <ListTitle title="Roster">
           <IconButton filled icon="add" {...adding} />
         </ListTitle>
         <SectionLabel label="Players" count={activeCount}>
           <Button kind="link" label="Import from season" className="-mr-2 shrink" {...importing} />
         </SectionLabel>
-      </View>
+      </Box>
     ) : (
-      <View className="gap-3">
+      <Box className="gap-3">
         <ListTitle title="Roster" />
         <Placeholder
           icon="shirt"
@@ -43,7 +49,7 @@ export function RosterScreen() {
           <Button {...adding} />
           <Button kind="secondary" label="Import from previous season" {...importing} />
         </Placeholder>
-      </View>
+      </Box>
     );
 
   return (

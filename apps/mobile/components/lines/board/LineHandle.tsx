@@ -1,11 +1,10 @@
-import { View } from 'react-native';
-import { Icon, Text } from '../../kit';
+import { Box, Icon, Text } from '../../kit';
 import { MAX_TEXT_SCALE } from './Tile';
 
 /** A row's label. The grip shows that the whole line can be dragged by it. */
 export function LineHandle({ label, hasGrip }: { label: string; hasGrip: boolean }) {
   return (
-    <View className="flex-1 items-center justify-center">
+    <Box className="flex-1 items-center justify-center">
       <Text
         variant="detail"
         tone="soft"
@@ -15,6 +14,6 @@ export function LineHandle({ label, hasGrip }: { label: string; hasGrip: boolean
         {label}
       </Text>
       {hasGrip && <Icon name="reorder-two" size={16} colour="muted" />}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import { isOffPosition, slotMark, type Player, type SlotKey } from '@hlm/shared';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Icon, PositionChip, Text } from '../../kit';
+import { Box, Icon, PositionChip, Text } from '../../kit';
 import type { Frame } from './layout';
 
 /** Tiles have a set size, which holds text up to this scale. Sheets list names at any size. */
@@ -49,16 +49,16 @@ export function Ghost({ slot, frame }: { slot?: SlotKey; frame?: Frame }) {
 export function Tile({ player, name, slot, isLifted }: TileProps) {
   if (!player)
     return (
-      <View className={`${DASHED} flex-1 border border-muted bg-page/70`}>
+      <Box className={`${DASHED} flex-1 border border-muted bg-page/70`}>
         {slot && <SlotMark slot={slot} />}
-      </View>
+      </Box>
     );
   const isOff = slot && isOffPosition(player, slot);
   const resting = isOff ? 'border-2 border-amber px-[7px]' : 'border border-muted/40 px-2';
   const border = isLifted ? 'border-2 border-teal px-[7px]' : resting;
   return (
-    <View className={`flex-1 justify-center overflow-hidden rounded-md bg-input ${border}`}>
-      <View className="flex-row items-center justify-between">
+    <Box className={`flex-1 justify-center overflow-hidden rounded-md bg-input ${border}`}>
+      <Box className="flex-row items-center justify-between">
         <Text
           variant="plain"
           tabular
@@ -68,8 +68,8 @@ export function Tile({ player, name, slot, isLifted }: TileProps) {
           {player.jersey}
         </Text>
         <Chip position={player.position} maxTextScale={MAX_TEXT_SCALE} />
-      </View>
-      <View className="flex-row items-center">
+      </Box>
+      <Box className="flex-row items-center">
         <Text
           variant="detail"
           tone="soft"
@@ -80,7 +80,7 @@ export function Tile({ player, name, slot, isLifted }: TileProps) {
           {name}
         </Text>
         {isOff && <Icon name="warning" size={14} colour="amber" />}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

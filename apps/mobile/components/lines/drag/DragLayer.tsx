@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { MOVING_LAYER } from '../../../platform/dragGuard';
+import { Box } from '../../kit';
 import { contains, distance, SLOP, zoneAt } from './aim';
 import { LiftedCopy } from './LiftedCopy';
 import { targetsOf, type Scene } from './pieces';
@@ -55,11 +56,11 @@ export function DragLayer({ drag, carried, scene }: DragLayerProps) {
     <View aria-hidden pointerEvents="none" className="absolute inset-0">
       <View className="absolute overflow-hidden" style={viewport}>
         <Animated.View testID="target-light" style={[MOVING, { width, height }, onZone]}>
-          <View className="absolute -inset-1 rounded-lg border-2 border-teal bg-teal/25" />
+          <Box className="absolute -inset-1 rounded-lg border-2 border-teal bg-teal/25" />
         </Animated.View>
       </View>
       <Animated.View testID="drawer-light" style={[MOVING, scene.layout.drawer.frame, onDrawer]}>
-        <View className="flex-1 rounded-xl border-2 border-teal bg-teal/15" />
+        <Box className="flex-1 rounded-xl border-2 border-teal bg-teal/15" />
       </Animated.View>
       <Animated.View testID="lifted" style={[MOVING, size, underFinger]}>
         <LiftedCopy lifted={lifted} lineup={scene.lineup} />

@@ -43,8 +43,6 @@ export function Draggable(props: Piece & PieceProps & ButtonProps) {
         aria-label={label}
         disabled={readOnly && isEmpty}
         onPress={() => drag.press(piece)}
-        // The button keeps a touch when its content is redrawn mid-drag.
-        pointerEvents="box-only"
         className={`${'top' in style ? 'absolute' : IN_FLOW} ${isMovable ? 'web:cursor-grab' : ''}`}
         style={style}
       >

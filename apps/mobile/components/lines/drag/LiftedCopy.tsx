@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { LineHandle } from '../board/LineHandle';
 import { tileOf, type Lineup } from '../board/lineup';
 import { Tile } from '../board/Tile';
+import { Box } from '../../kit';
 import type { Lifted } from './pieces';
 
 const SHADOW = { boxShadow: '0 6px 16px rgba(0, 0, 0, 0.6)' };
@@ -14,16 +15,16 @@ export function LiftedCopy({ lifted, lineup }: { lifted: Lifted; lineup: Lineup 
         <Tile {...tileOf(lineup, lifted.id)} isLifted />
       ) : (
         <>
-          <View className="w-11">
+          <Box className="w-11">
             <LineHandle label={lifted.id} hasGrip />
-          </View>
-          <View className="flex-1 flex-row gap-1.5">
+          </Box>
+          <Box className="flex-1 flex-row gap-1.5">
             {LINE_SLOTS[lifted.id].map((slot) => (
-              <View key={slot} className="flex-1">
+              <Box key={slot} className="flex-1">
                 <Tile {...tileOf(lineup, lineup.slots[slot])} slot={slot} isLifted />
-              </View>
+              </Box>
             ))}
-          </View>
+          </Box>
         </>
       )}
     </View>

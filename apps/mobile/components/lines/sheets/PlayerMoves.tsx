@@ -1,7 +1,6 @@
 import { isOffPosition, placePlayer, slotOfPlayer, slotTitle, type SlotKey } from '@hlm/shared';
 import { use, useState } from 'react';
-import { View } from 'react-native';
-import { Button, SheetIsDirty, Tag, Text } from '../../kit';
+import { Box, Button, SheetIsDirty, Tag, Text } from '../../kit';
 import { tileOf } from '../board/lineup';
 import { SlotGrid } from '../SlotGrid';
 import type { EditingProps } from './BoardSheet';
@@ -25,12 +24,12 @@ export function PlayerMoves({
     else onClose();
   };
   return (
-    <View className="gap-2 border-b border-raised pb-4">
-      <View className="flex-row flex-wrap items-center gap-2">
+    <Box className="gap-2 border-b border-raised pb-4">
+      <Box className="flex-row flex-wrap items-center gap-2">
         <Text>{slot ? slotTitle(slot) : 'Unassigned'}</Text>
         {slot && isOffPosition(player, slot) && <Tag tone="amber" label="Off position" />}
-      </View>
-      <View className="flex-row flex-wrap gap-2">
+      </Box>
+      <Box className="flex-row flex-wrap gap-2">
         <Button
           kind="secondary"
           label={isChoosing ? 'Cancel move' : 'Move to…'}
@@ -45,8 +44,8 @@ export function PlayerMoves({
             className="grow"
           />
         )}
-      </View>
+      </Box>
       {isChoosing && <SlotGrid lineup={lineup} from={slot} onPick={moveTo} />}
-    </View>
+    </Box>
   );
 }

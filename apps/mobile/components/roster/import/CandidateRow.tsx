@@ -1,7 +1,6 @@
 import { numberAndName, playerName, type ImportChoices, type ImportRow } from '@hlm/shared';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { Icon, JerseyCircle, PositionChip, Row, TickRow } from '../../kit';
+import { Box, Icon, JerseyCircle, PositionChip, Row, TickRow } from '../../kit';
 import { CardSlice, type SlicePlace } from '../CardSlice';
 import { RestoreButton } from '../RestoreButton';
 import { describeRow } from './describeRow';
@@ -23,7 +22,7 @@ export const CandidateRow = memo(function CandidateRow({
   const { source, copy, ticked, problem, typedJersey } = row;
   const { text, tone } = describeRow(row);
   const player = (
-    <View className="flex-1">
+    <Box className="flex-1">
       <Row
         title={playerName(source)}
         titleTone={copy ? 'muted' : 'white'}
@@ -33,15 +32,15 @@ export const CandidateRow = memo(function CandidateRow({
         leading={<JerseyCircle jersey={row.jersey} />}
         control={copy?.archived && <RestoreButton player={copy} onNumberTaken={onEdit} />}
       />
-    </View>
+    </Box>
   );
   return (
     <CardSlice isFirst={isFirst} isLast={isLast}>
       {copy ? (
-        <View className="flex-row items-center pl-3">
+        <Box className="flex-row items-center pl-3">
           <Icon name={copy.archived ? 'archive-outline' : 'checkmark'} size={24} colour="muted" />
           {player}
-        </View>
+        </Box>
       ) : (
         <TickRow
           label={[numberAndName(source), source.position, text].filter(Boolean).join(', ')}

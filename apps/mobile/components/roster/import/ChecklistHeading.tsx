@@ -1,8 +1,7 @@
 import { countOf, inSeason, sortSeasons } from '@hlm/shared';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { useRecords } from '../../../hooks/useTeam';
-import { Button, Placeholder, SectionLabel, Select, Text } from '../../kit';
+import { Box, Button, Placeholder, SectionLabel, Select, Text } from '../../kit';
 import type { ImportDraft } from './useImportDraft';
 
 interface ChecklistHeadingProps {
@@ -28,7 +27,7 @@ export function ChecklistHeading({ draft, intoId, refusal }: ChecklistHeadingPro
   );
   const isAllImported = rows.every(({ copy }) => copy);
   return (
-    <View className="gap-1 pb-1">
+    <Box className="gap-1 pb-1">
       {refusal && <Text tone="amber">This import didn’t sync: {refusal}</Text>}
       {lostCount > 0 && (
         <Text tone="amber">
@@ -37,7 +36,7 @@ export function ChecklistHeading({ draft, intoId, refusal }: ChecklistHeadingPro
       )}
       <SectionLabel label="From season" />
       <Select label="From season" options={options} value={fromId} onChange={setFromId} />
-      <View className="mt-2">
+      <Box className="mt-2">
         {rows.length === 0 ? (
           <Placeholder
             icon="shirt"
@@ -46,7 +45,7 @@ export function ChecklistHeading({ draft, intoId, refusal }: ChecklistHeadingPro
           />
         ) : (
           <SectionLabel label="Players" count={`${tickedCount} chosen`}>
-            <View className="-mr-2 flex-row">
+            <Box className="-mr-2 flex-row">
               <Button
                 kind="link"
                 label="All"
@@ -59,10 +58,10 @@ export function ChecklistHeading({ draft, intoId, refusal }: ChecklistHeadingPro
                 onPress={() => tickAll(false)}
                 disabled={isAllImported}
               />
-            </View>
+            </Box>
           </SectionLabel>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

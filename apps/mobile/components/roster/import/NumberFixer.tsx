@@ -1,6 +1,5 @@
 import { playerName, type ImportRow } from '@hlm/shared';
-import { View } from 'react-native';
-import { Button, Text, TextBox } from '../../kit';
+import { Box, Button, Text, TextBox } from '../../kit';
 
 const BOX = { width: 64, textAlign: 'center' } as const;
 
@@ -8,7 +7,7 @@ const BOX = { width: 64, textAlign: 'center' } as const;
 export function NumberFixer({ row, onType }: { row: ImportRow; onType: (typed: string) => void }) {
   const { source, typedJersey = '', problem, suggestion } = row;
   return (
-    <View className="flex-row flex-wrap items-center gap-2 pb-3 pl-12 pr-3">
+    <Box className="flex-row flex-wrap items-center gap-2 pb-3 pl-12 pr-3">
       <Text variant="detail" tone="soft">
         New number
       </Text>
@@ -29,6 +28,6 @@ export function NumberFixer({ row, onType }: { row: ImportRow; onType: (typed: s
           onPress={() => onType(String(suggestion))}
         />
       )}
-    </View>
+    </Box>
   );
 }

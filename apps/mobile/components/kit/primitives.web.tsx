@@ -1,0 +1,50 @@
+// Bare elements draw several times faster than React Native's do in a browser. The classes `box`
+// and `copy`, in global.css, give them React Native's defaults.
+import type { TouchEvent } from 'react';
+import type { BareTextProps, BoxProps, TouchableProps } from './primitiveProps';
+
+export const Box = ({ className = '', testID, ...rest }: BoxProps) => (
+  <div data-testid={testID} className={`box ${className}`} {...rest} />
+);
+
+const CLAMPS = { 0: '', 1: 'max-w-full truncate', 2: 'line-clamp-2' };
+
+export function BareText(props: BareTextProps) {
+  const { className, numberOfLines = 0, tabular, fixedSize, role, testID, children } = props;
+  return (
+    <span
+      role={role}
+      aria-level={role === 'heading' ? (props['aria-level'] ?? 1) : undefined}
+      data-testid={testID}
+      style={fixedSize ? { fontSize: fixedSize, lineHeight: 1.05 } : undefined}
+      className={`copy ${tabular ? 'whitespace-nowrap tabular-nums' : CLAMPS[numberOfLines]} ${className}`}
+    >
+      {children}
+    </span>
+  );
+}
+
+function isLiftedInside({ changedTouches, currentTarget }: TouchEvent): boolean {
+  const { clientX = NaN, clientY = NaN } = changedTouches[0] ?? {};
+  const { left, right, top, bottom } = currentTarget.getBoundingClientRect();
+  return clientX >= left && clientX <= right && clientY >= top && clientY <= bottom;
+}
+
+export function Touchable({ className = '', onPress, eager, testID, ...rest }: TouchableProps) {
+  // A click comes a frame or two after the lift. The end of a touch that scrolled can't be cancelled.
+  const pressAtOnce = (event: TouchEvent) => {
+    if (rest.disabled || !event.cancelable || !isLiftedInside(event)) return;
+    event.preventDefault();
+    onPress();
+  };
+  return (
+    <button
+      type="button"
+      data-testid={testID}
+      onClick={() => onPress()}
+      onTouchEnd={eager ? pressAtOnce : undefined}
+      className={`box touch-manipulation select-none text-left enabled:active:opacity-70 ${className}`}
+      {...rest}
+    />
+  );
+}
