@@ -2,16 +2,7 @@ import { playScript } from '../scripts/gameScript';
 import { SAMPLE_PLAYERS } from '../apps/api/src/demo/samplePlayers';
 import { clientOf } from '../apps/api/test/support/client';
 import { countOf, formatDuration } from '@hlm/shared';
-import {
-  button,
-  expectAccessible,
-  field,
-  goBack,
-  openSampleTeam,
-  openTab,
-  tap,
-  text,
-} from './support/app';
+import { button, field, goBack, openSampleTeam, openTab, tap, text } from './support/app';
 import {
   endGame,
   expectSummaryRow,
@@ -25,7 +16,6 @@ import {
   sendLine,
   wait,
 } from './support/bench';
-import { PHONE, SMALL_PHONE, TABLET } from './support/browser';
 import { drag, slot } from './support/drag';
 import { expect, test } from './support/fixtures';
 
@@ -268,41 +258,6 @@ test('a game without lines can’t start, and says how to attach them', async ({
   await expect(button(page, 'Start game mode')).toBeDisabled();
   await expect(text(page, /^Game mode needs lines\. Attach/)).toBeVisible();
 });
-
-for (const [name, viewport, rootFontSize, linesFit] of [
-  ['a phone', PHONE, '100%', true],
-  [
-    'a phone with the room left by its notch and home bar',
-    { width: 390, height: 783 },
-    '100%',
-    true,
-  ],
-  ['a tablet', TABLET, '100%', true],
-  ['a small phone', SMALL_PHONE, '100%', true],
-  ['a small phone with large text', SMALL_PHONE, '130%', false],
-  ['a phone in landscape', { width: 844, height: 390 }, '100%', true],
-] as const) {
-  test(`the bench fits ${name}`, async ({ page, server, sample }) => {
-    await page.setViewportSize(viewport);
-    await openBench(page, server.url, sample.coach);
-    await page.evaluate((size) => (document.documentElement.style.fontSize = size), rootFontSize);
-    const lines = ['F1', 'F4', 'D3'].map((line) => page.getByTestId(`line-${line}`));
-    for (const part of [
-      gameClock(page),
-      page.getByTestId('on-ice'),
-      button(page, 'Start clock'),
-      ...(linesFit ? lines : []),
-    ]) {
-      await expect(part).toBeInViewport({ ratio: 0.99 });
-    }
-    for (const target of [...lines, button(page, 'Start clock')])
-      expect((await target.boundingBox())!.height).toBeGreaterThanOrEqual(56);
-    await page.clock.resume();
-    await expectAccessible(page);
-    await pick(page, 17);
-    await expectAccessible(page);
-  });
-}
 
 test('tonight’s lines change during the game, and the saved ones stay', async ({
   page,

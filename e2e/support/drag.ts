@@ -48,6 +48,7 @@ export async function pointerOn(page: Page, pointer: Pointer = 'touch') {
   }
 
   return {
+    press,
     moveTo: async (place: Place, steps?: number) => glide(await centreOf(place), steps),
     /** Holds a piece until it lifts. The page's clock must be running. */
     async lift(piece: Locator) {

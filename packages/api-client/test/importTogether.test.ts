@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { choicesOfPicks, inSeason, picksToImport, previewImport } from '@hlm/shared';
-import WebSocket from 'ws';
-import { createStore } from 'zustand/vanilla';
 import { seedSampleTeam } from '../../../apps/api/src/demo/sampleTeam';
 import { clientOf } from '../../../apps/api/test/support/client';
 import { startStandIn } from '../../../apps/api/test/support/standIn';
-import { createHttp, EMPTY_SYNC_STATE, Workspace } from '../src';
+import type { Workspace } from '../src';
+import { openDevice } from './support/device';
 
 let server, sample, api, seasons;
 const workspaces: Workspace[] = [];
@@ -23,23 +22,8 @@ afterEach(async () => {
   await server.close();
 });
 
-async function deviceOf({ token, user }, items = new Map()) {
-  const store = createStore(() => EMPTY_SYNC_STATE);
-  const workspace = await Workspace.open({
-    http: createHttp({ baseUrl: server.url, getToken: () => token, onTokenRefused() {} }),
-    storage: {
-      getAllKeys: async () => [...items.keys()],
-      getItem: async (key) => items.get(key) ?? null,
-      setItem: async (key, value) => void items.set(key, value),
-      removeItem: async (key) => void items.delete(key),
-    },
-    user,
-    store,
-    newId: randomUUID,
-    WebSocket: WebSocket as never,
-    // Only `sync` tries again, so each test decides the order.
-    retryDelayMs: () => 60_000,
-  });
+async function deviceOf(account, items = new Map()) {
+  const { workspace, store } = await openDevice(server.url, account, { items });
   workspaces.push(workspace);
   await workspace.refresh();
   workspace.watchTeam(sample.teamId);

@@ -57,5 +57,3 @@ export async function signUp(url: string, displayName = 'Coach', email = newEmai
   const { token, user } = await clientOf(url).post('/auth/signup', input);
   return { ...clientOf(url, token), id: user.id as string, email };
 }
-
-export type Coach = Awaited<ReturnType<typeof signUp>>;

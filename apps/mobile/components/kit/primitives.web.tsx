@@ -30,10 +30,15 @@ function isLiftedInside({ changedTouches, currentTarget }: TouchEvent): boolean 
   return clientX >= left && clientX <= right && clientY >= top && clientY <= bottom;
 }
 
+// A browser cancels the pointer of a touch that it takes for scrolling.
+let wasScrolled = false;
+addEventListener('pointerdown', () => (wasScrolled = false), true);
+addEventListener('pointercancel', () => (wasScrolled = true), true);
+
 export function Touchable({ className = '', onPress, eager, testID, ...rest }: TouchableProps) {
-  // A click comes a frame or two after the lift. The end of a touch that scrolled can't be cancelled.
+  // A click comes a frame or two after the lift.
   const pressAtOnce = (event: TouchEvent) => {
-    if (rest.disabled || !event.cancelable || !isLiftedInside(event)) return;
+    if (rest.disabled || wasScrolled || !event.cancelable || !isLiftedInside(event)) return;
     event.preventDefault();
     onPress();
   };

@@ -1,4 +1,4 @@
-import { formatClock, periodName, type Game, type GameSession, TeamData } from '@hlm/shared';
+import { describeReading, type Game, type GameSession, TeamData } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useShallow } from 'zustand/react/shallow';
 import { useStaffName } from '../../hooks/useGame';
@@ -20,7 +20,7 @@ function RecordingRow({
   const name = useStaffName(session.recordedBy);
   const isCounted = session.id === game.sessionId;
   const isLive = isCounted && session.endedAt === null;
-  const reading = `${formatClock(session.clockMs)} in the ${periodName(game.format, session.period)}`;
+  const reading = describeReading(game.format, session);
   return (
     <Row
       divided={divided}

@@ -1,9 +1,9 @@
 import {
   clockField,
+  describeReading,
   formatClock,
   furthestReading,
-  periodName,
-  periodNumbers,
+  periodOptions,
   type Game,
   type SessionDetail,
 } from '@hlm/shared';
@@ -44,12 +44,10 @@ function TakeoverForm({
     onClose();
     onStarted();
   });
-  const periods = periodNumbers(format)
-    .slice(reached.period - 1)
-    .map((period) => ({ value: String(period), label: periodName(format, period) }));
+  const periods = periodOptions(format).slice(reached.period - 1);
   return (
     <>
-      <Text>{`${name}’s recording reached ${formatClock(reached.clockMs)} in the ${periodName(format, reached.period)}. Enter what the rink’s clock shows. In that same period, the players on the ice get the time between.`}</Text>
+      <Text>{`${name}’s recording reached ${describeReading(format, reached)}. Enter what the rink’s clock shows. In that same period, the players on the ice get the time between.`}</Text>
       {problem && (
         <Text tone="amber">With no connection, this carries on from what the device last saw.</Text>
       )}

@@ -1,4 +1,4 @@
-import { formatClock, periodName, type Game, type SessionDetail } from '@hlm/shared';
+import { describeReading, type Game, type SessionDetail } from '@hlm/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useStaffName } from '../../hooks/useGame';
 import { useMay } from '../../hooks/useTeam';
@@ -48,7 +48,7 @@ export function RecordingStatus({
       </Card>
     );
   }
-  const reading = `${formatClock(session.clockMs)} in the ${periodName(session.bench.format, session.period)}`;
+  const reading = describeReading(session.bench.format, session);
   const others =
     recordingCount > 1 ? ` The game’s page lists all ${recordingCount} recordings.` : '';
   return (

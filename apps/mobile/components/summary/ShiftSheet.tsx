@@ -1,8 +1,7 @@
 import {
   clockField,
   formatClock,
-  periodName,
-  periodNumbers,
+  periodOptions,
   type SessionDetail,
   type TimedShift,
 } from '@hlm/shared';
@@ -57,10 +56,6 @@ export function ShiftSheet({ session, playerId, shift, onClose }: ShiftSheetProp
     });
     if (confirmed && (await attempt(() => removeShift(session, shiftId)))) onClose();
   };
-  const periods = periodNumbers(format).map((period) => ({
-    value: String(period),
-    label: periodName(format, period),
-  }));
   return (
     <Sheet
       title={shift ? 'Correct a shift' : 'Add a shift'}
@@ -68,7 +63,7 @@ export function ShiftSheet({ session, playerId, shift, onClose }: ShiftSheetProp
       isDirty={isDirty}
       footer={<Button label="Save shift" onPress={save} />}
     >
-      <ChoiceField control={control} name="period" label="Period" options={periods} />
+      <ChoiceField control={control} name="period" label="Period" options={periodOptions(format)} />
       <Box className="flex-row gap-3">
         <TextField
           control={control}

@@ -1,4 +1,4 @@
-import { teamPatch, type Team } from '@hlm/shared';
+import { changedFields, teamPatch, type Team } from '@hlm/shared';
 import { useState } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { changeTeam } from '../../stores/teams';
@@ -8,11 +8,8 @@ import { TeamFields } from './TeamFields';
 export function EditTeamSheet({ team, onClose }: { team: Team; onClose: () => void }) {
   const [opened] = useState({ name: team.name, level: team.level });
   const { control, submit, error, isDirty } = useSchemaForm(teamPatch, opened);
-  const save = submit(({ name, level }) => {
-    const patch = {
-      ...(name !== opened.name && { name }),
-      ...(level !== opened.level && { level }),
-    };
+  const save = submit((fields) => {
+    const patch = changedFields(opened, fields);
     if (Object.keys(patch).length > 0) changeTeam(team.id, patch);
     onClose();
   });

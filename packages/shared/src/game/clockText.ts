@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { gameFormatSchema, type GameFormat } from '../schemas/format';
+import type { ClockReading } from './stints';
 
 const minutesAndSeconds = (seconds: number) =>
   `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
@@ -48,6 +49,10 @@ export function periodName({ periodsSec }: GameFormat, period: number): string {
   return `${ordinal(period)} ${periodsSec.length === 2 ? 'half' : 'period'}`;
 }
 
+/** "12:34 in the 2nd period". */
+export const describeReading = (format: GameFormat, { period, clockMs }: ClockReading): string =>
+  `${formatClock(clockMs)} in the ${periodName(format, period)}`;
+
 /** "P2", "H1", "OT" or "OT2". */
 export function periodShortName({ periodsSec }: GameFormat, period: number): string {
   const overtime = period - periodsSec.length;
@@ -55,8 +60,12 @@ export function periodShortName({ periodsSec }: GameFormat, period: number): str
   return `${periodsSec.length === 2 ? 'H' : 'P'}${period}`;
 }
 
-export const periodNumbers = ({ periodsSec, overtimesSec }: GameFormat): number[] =>
-  [...periodsSec, ...overtimesSec].map((_, index) => index + 1);
+/** Each of a game's periods, as a picker's options. */
+export const periodOptions = (format: GameFormat) =>
+  [...format.periodsSec, ...format.overtimesSec].map((_, index) => ({
+    value: String(index + 1),
+    label: periodName(format, index + 1),
+  }));
 
 /** "3 × 20:00, OT 5:00" or "12:00, 12:00, 15:00, no OT". */
 export function describeFormat({ periodsSec, overtimesSec }: GameFormat): string {

@@ -1,21 +1,15 @@
 import type { z } from 'zod';
 import type { Player, playerFields, PlayerPatch } from '../schemas/player';
+import { changedFields } from '../writes/changes';
 
 export type PlayerFields = z.infer<typeof playerFields>;
-
-const differences = <T extends object>(before: T, after: Partial<T>): Partial<T> =>
-  Object.fromEntries(
-    Object.entries(after).filter(
-      ([key, value]) => value !== undefined && value !== before[key as keyof T],
-    ),
-  ) as Partial<T>;
 
 /** Only what was changed, stat by stat, so that saving never reverts a colleague's edit. */
 export function changedPlayerFields(before: Player, after: PlayerPatch): PlayerPatch {
   const { stats = {}, ...details } = after;
-  const changedStats = differences(before.stats, stats);
+  const changedStats = changedFields(before.stats, stats);
   return {
-    ...differences<PlayerPatch>(before, details),
+    ...changedFields(before, details),
     ...(Object.keys(changedStats).length > 0 && { stats: changedStats }),
   };
 }

@@ -36,6 +36,17 @@ export function patched<T extends object>(record: T, patch: NoInfer<Partial<T>> 
   return { ...record, ...Object.fromEntries(given) };
 }
 
+/** The fields that differ from `before`. Sending only these leaves a colleague's edits standing. */
+export const changedFields = <T extends object>(
+  before: NoInfer<{ [Name in keyof T]?: unknown }>,
+  fields: T,
+): Partial<T> =>
+  Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => value !== undefined && !dequal(value, before[name as keyof T]),
+    ),
+  ) as Partial<T>;
+
 export const idsOf = (records: readonly { id: string }[]): string[] => records.map(({ id }) => id);
 
 export const inSeason = <T extends { seasonId: string }>(

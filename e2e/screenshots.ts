@@ -1,0 +1,74 @@
+// Makes the README's pictures from the real app and its sample team.
+import { chromium } from '@playwright/test';
+import { seedSampleTeam } from '../apps/api/src/demo/sampleTeam';
+import { startStandIn } from '../apps/api/test/support/standIn';
+import { goBack, openSampleTeam, openTab, queueEmptied, tap, text } from './support/app';
+import { sendLine, wait } from './support/bench';
+import { LAUNCH_OPTIONS, PHONE, TOUCH_DEVICE } from './support/browser';
+import { centreOf, pointerOn, slot } from './support/drag';
+import { rosterApi } from './support/roster';
+
+const CHANGES = { F2: 48, D2: 9, F3: 37, D3: 14, F4: 26, D1: 30, F1: 11 };
+
+async function main() {
+  const [server, browser] = await Promise.all([startStandIn(), chromium.launch(LAUNCH_OPTIONS)]);
+  const sample = await seedSampleTeam(server.url);
+  const api = rosterApi(server, sample);
+  const page = await browser.newPage({ ...TOUCH_DEVICE, viewport: PHONE, deviceScaleFactor: 2 });
+  const shoot = async (name: string) => {
+    await page.waitForTimeout(500);
+    await page.screenshot({ path: `docs/screenshots/${name}.png` });
+  };
+  await page.clock.install();
+  await api.patch(`/line-configs/${sample.lineConfigId}`, {
+    slots: { F4C: null, F4RW: null, F3RW: sample.slots.D3L, G2: null },
+  });
+  await openSampleTeam(page, server.url, sample.coach, 'Lines');
+  await tap(page, /^Game lines/);
+  const hand = await pointerOn(page);
+  const target = await centreOf(slot(page, 'F2C'));
+  await hand.lift(slot(page, 'F1C'));
+  await hand.moveTo({ x: target.x + 28, y: target.y + 16 });
+  await shoot('lines');
+  await hand.interrupt();
+  await goBack(page);
+  await api.patch(`/line-configs/${sample.lineConfigId}`, { slots: sample.slots });
+
+  await openTab(page, 'Schedule');
+  await tap(page, /vs Bears/);
+  await tap(page, 'Ice time summary');
+  await shoot('summary');
+  await goBack(page);
+  await goBack(page);
+
+  await tap(page, /vs Hawks/);
+  await tap(page, 'Start game mode');
+  await tap(page, 'Start clock');
+  for (const [line, seconds] of [
+    ...Object.entries(CHANGES),
+    ...Object.entries(CHANGES),
+    ['F2', 44] as const,
+  ]) {
+    await wait(page, seconds);
+    await sendLine(page, line);
+  }
+  await wait(page, 22);
+  await text(page, 'Uploaded').waitFor();
+  await shoot('game-mode');
+  await tap(page, 'End game');
+  await tap(page, 'End and see summary');
+  await queueEmptied(page);
+
+  const firstYear = new Date().getFullYear() + (new Date().getMonth() < 5 ? 0 : 1);
+  const seasonId = await api.addSeason(`${firstYear}–${(firstYear + 1) % 100}`, {
+    isCurrent: true,
+  });
+  await api.addPlayer(seasonId, 5, 'Noor Aziz');
+  await page.goto(server.url);
+  await tap(page, /^Wolves U14/);
+  await tap(page, 'Import from season');
+  await shoot('import');
+  await Promise.all([browser.close(), server.close()]);
+}
+
+void main();
