@@ -25,7 +25,7 @@ export interface TouchableProps extends BoxProps {
   disabled?: boolean;
   /** A measured place or size, in points. */
   style?: Partial<Record<'top' | 'left' | 'width' | 'height' | 'maxWidth', number>>;
-  /** For the bench: acts as the finger lifts, even if it slid a little. A phone always does. */
+  /** For the bench: acts as the finger lifts, even if it slid sideways. A phone always does. */
   eager?: boolean;
   'aria-checked'?: boolean;
   'aria-expanded'?: boolean;

@@ -48,7 +48,7 @@ export function Touchable({ className = '', onPress, eager, testID, ...rest }: T
       data-testid={testID}
       onClick={() => onPress()}
       onTouchEnd={eager ? pressAtOnce : undefined}
-      className={`box touch-manipulation select-none text-left enabled:active:opacity-70 ${className}`}
+      className={`box ${eager ? 'touch-pan-y' : 'touch-manipulation'} select-none text-left enabled:active:opacity-70 ${className}`}
       {...rest}
     />
   );
