@@ -38,6 +38,8 @@ export const watchTeam = (teamId: string | undefined): void => opened?.watchTeam
 
 export const OFFLINE_NOTICE = 'Offline – changes will sync';
 
+export const SIGN_IN_LATER_NOTICE = 'Sign in after the game to sync';
+
 /** Where the latest edits are: on the server, on this device only, or in memory only. */
 export type SaveStatus = 'uploaded' | 'onDevice' | 'unsaved';
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { openRecording, record, STANDARD_FORMAT, undo } from '@hlm/shared';
 import { seedSampleTeam } from '../../../apps/api/src/demo/sampleTeam';
 import { clientOf } from '../../../apps/api/test/support/client';
@@ -194,6 +195,25 @@ test('a live game uploads only the shifts that changed, and an undo removes them
   expect((await sessions())[0].shifts.map(({ endClockMs }) => endClockMs)).toEqual(
     Array(6).fill(null),
   );
+});
+
+test('a tap is saved before it is sent, so a kill never leaves the server ahead', async () => {
+  let killsAtNextTap = false;
+  await launch({
+    beforeSave: (key) => killsAtNextTap && key.includes('/recording/') && device.kill(),
+    saveMs: 100,
+  });
+  const game = startGame();
+  game.tap(A_MINUTE_IN);
+  await sleep(300);
+  killsAtNextTap = true;
+  game.tap({ type: 'line', line: 'F2' });
+  await sync();
+
+  await launch({ items: device.items });
+  game.tap({ type: 'line', line: 'D2' });
+  await sync();
+  expect((await sessions())[0]).toMatchObject({ onIceForward: 1, onIceDefense: 2 });
 });
 
 test('going on with a game that a colleague has corrected keeps both recordings', async () => {

@@ -38,8 +38,8 @@ addEventListener('pointercancel', () => (wasScrolled = true), true);
 export function Touchable({ className = '', onPress, eager, testID, ...rest }: TouchableProps) {
   // A click comes a frame or two after the lift.
   const pressAtOnce = (event: TouchEvent) => {
-    if (rest.disabled || wasScrolled || !event.cancelable || !isLiftedInside(event)) return;
-    event.preventDefault();
+    if (rest.disabled || wasScrolled || !isLiftedInside(event)) return;
+    if (event.cancelable) event.preventDefault();
     onPress();
   };
   return (

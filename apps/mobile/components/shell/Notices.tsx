@@ -3,7 +3,12 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { stackTo } from '../../navigation/routes';
 import { openTeam } from '../../stores/openTeam';
 import { selectRunningGame } from '../../stores/runningGame';
-import { dismissUnreadable, OFFLINE_NOTICE, useSync } from '../../stores/sync';
+import {
+  dismissUnreadable,
+  OFFLINE_NOTICE,
+  SIGN_IN_LATER_NOTICE,
+  useSync,
+} from '../../stores/sync';
 import { Box, Icon, Text, Touchable, type IconName, type Tone } from '../kit';
 import { TINTS } from '../kit/tones';
 
@@ -66,12 +71,14 @@ export function Notices() {
   const navigation = useNavigation();
   const { name: screen } = useRoute();
   const isOffline = useSync(({ connection }) => connection === 'offline');
+  const isSignedOut = useSync(({ connection }) => connection === 'signedOut');
   const refusedCount = useSync(({ refused }) => refused.length);
   const isUnsaved = useSync(({ unsaved }) => unsaved.length > 0);
   const hasUnreadable = useSync(({ unreadable }) => unreadable.length > 0);
   return (
     <Box>
       {screen !== 'TonightLines' && <RunningGameNotice />}
+      {isSignedOut && <Notice tone="amber" icon="key" message={SIGN_IN_LATER_NOTICE} />}
       {isOffline && <Notice tone="amber" icon="cloud-offline" message={OFFLINE_NOTICE} />}
       {isUnsaved && (
         <Notice

@@ -77,6 +77,11 @@ export class Shelf {
     }
   }
 
+  /** Resolves once every save asked for so far has been made, or has failed. */
+  async saved(): Promise<void> {
+    await this.lastStep;
+  }
+
   /** Finishes the saves already asked for, and ignores any later ones. */
   async close(): Promise<void> {
     this.closed = true;

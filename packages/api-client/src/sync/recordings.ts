@@ -73,6 +73,8 @@ export class Recordings {
   async upload(key: string, catchUp: (answer: ChangeSet) => Promise<void>): Promise<void> {
     const sent = this.get(key);
     if (!sent) return;
+    // Sent unsaved, a kill would let a later tap reuse this version, and the server would ignore it.
+    await this.context.shelf.saved();
     const { shifts, id, ...session } = recordedGameOf(sent.recording, Date.now());
     const known = this.acknowledged.get(id);
     this.acknowledged.delete(id);

@@ -13,9 +13,6 @@ import {
 
 /** The writes that wait for the server, in order, and those it refused. */
 export class WriteQueue {
-  /** Resolves once every change so far has been offered to storage. */
-  saved: Promise<void> = Promise.resolve();
-
   constructor(private readonly context: SyncContext) {}
 
   /** Throws the server's `Refusal` at once if the write breaks a rule, and then changes nothing. */
@@ -99,6 +96,6 @@ export class WriteQueue {
   }
 
   private save(): void {
-    this.saved = this.context.shelf.write(STORED.outbox, this.outbox);
+    void this.context.shelf.write(STORED.outbox, this.outbox);
   }
 }

@@ -15,19 +15,21 @@ interface DeviceOptions {
   items?: Map<string, string>;
   /** By default only `workspace.refresh()` tries again, so that a test decides the order. */
   retryMs?: number;
+  /** How long each save takes. */
+  saveMs?: number;
   /** Runs before each save, which fails if it throws. */
   beforeSave?: (key: string, value: string | null) => void;
 }
 
 /** The client that the app uses, on storage in memory. */
 export async function openDevice(url: string, { token, user }, options: DeviceOptions = {}) {
-  const { items = new Map(), retryMs = 60_000, beforeSave } = options;
+  const { items = new Map(), retryMs = 60_000, saveMs, beforeSave } = options;
   const store = createStore(() => EMPTY_SYNC_STATE);
   const sockets = new Set<WebSocket>();
   let isKilled = false;
 
   async function save(key, value) {
-    await nextTurn();
+    await (saveMs ? sleep(saveMs) : nextTurn());
     if (!isKilled) beforeSave?.(key, value);
     if (isKilled) return;
     if (value === null) items.delete(key);
