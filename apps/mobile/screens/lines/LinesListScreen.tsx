@@ -1,15 +1,18 @@
-import { countOf, type LineConfig } from '@hlm/shared';
+import { changedFields, countOf, type LineConfig } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { FlatList } from 'react-native';
 import { ActionSheet, Button, IconButton, ListTitle, Placeholder } from '../../components/kit';
 import { listOfGames } from '../../components/lines/labels';
 import { LinesCard } from '../../components/lines/LinesCard';
 import { LinesFormSheet } from '../../components/lines/LinesFormSheet';
-import { Screen } from '../../components/shell/Screen';
+import { COLUMN, Screen } from '../../components/shell/Screen';
 import { WhileFocused } from '../../components/shell/WhileFocused';
 import { useMay, useSeason, useSeasonRecords } from '../../hooks/useTeam';
 import { askToConfirm, attempt } from '../../stores/feedback';
 import { addLines, changeLines, duplicateLines, gamesUsing, removeLines } from '../../stores/lines';
+
+const CARDS_IN_VIEW = 7;
 
 type OpenSheet = { type: 'new' } | { type: 'menu' | 'rename'; config: LineConfig };
 
@@ -26,11 +29,8 @@ export function LinesListScreen() {
   const startNew = () => setSheet({ type: 'new' });
   const openEditor = (lineConfigId: string) => navigation.navigate('LineEditor', { lineConfigId });
 
-  const rename = (config: LineConfig, { name, kind }: Pick<LineConfig, 'name' | 'kind'>) => {
-    const changes = {
-      ...(name !== config.name && { name }),
-      ...(kind !== config.kind && { kind }),
-    };
+  const rename = (config: LineConfig, fields: Pick<LineConfig, 'name' | 'kind'>) => {
+    const changes = changedFields(config, fields);
     if (Object.keys(changes).length > 0) changeLines(config.id, changes);
   };
 
@@ -51,34 +51,38 @@ export function LinesListScreen() {
   return (
     <>
       <WhileFocused>
-        <Screen>
-          <ListTitle title="Lines">
-            {mayEdit && <IconButton filled icon="add" label="New lines" onPress={startNew} />}
-          </ListTitle>
-          {[...configs]
-            .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))
-            .map((config) => (
+        <Screen scrolls={false}>
+          <FlatList
+            data={[...configs].sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))}
+            initialNumToRender={CARDS_IN_VIEW}
+            contentContainerClassName={`${COLUMN} gap-3`}
+            ListHeaderComponent={
+              <ListTitle title="Lines">
+                {mayEdit && <IconButton filled icon="add" label="New lines" onPress={startNew} />}
+              </ListTitle>
+            }
+            ListEmptyComponent={
+              <Placeholder
+                icon="grid"
+                title="No lines yet"
+                message={
+                  mayEdit
+                    ? 'Drag players onto the rink, and keep a set of lines for each game or practice.'
+                    : 'Lines appear here once a coach has built them.'
+                }
+              >
+                {mayEdit && <Button label="Build your first lines" onPress={startNew} />}
+              </Placeholder>
+            }
+            renderItem={({ item: config }) => (
               <LinesCard
-                key={config.id}
                 config={config}
                 gameCount={gamesUsing(games, config.id).length}
                 onOpen={() => openEditor(config.id)}
                 onMenu={mayEdit ? () => setSheet({ type: 'menu', config }) : undefined}
               />
-            ))}
-          {configs.length === 0 && (
-            <Placeholder
-              icon="grid"
-              title="No lines yet"
-              message={
-                mayEdit
-                  ? 'Drag players onto the rink, and keep a set of lines for each game or practice.'
-                  : 'Lines appear here once a coach has built them.'
-              }
-            >
-              {mayEdit && <Button label="Build your first lines" onPress={startNew} />}
-            </Placeholder>
-          )}
+            )}
+          />
         </Screen>
       </WhileFocused>
       {sheet?.type === 'new' && seasonId && (
