@@ -233,6 +233,22 @@ test('going on with a game that a colleague has corrected keeps both recordings'
   expect(team().games.find(({ id }) => id === sample.todayGameId)!.sessionId).toBe(continued.id);
 });
 
+test('a correction that arrives after the end was undone is set aside, and works once it has ended', async () => {
+  const game = startGame();
+  game.tap(A_MINUTE_IN, { type: 'end' });
+  await sync();
+  const [{ id }] = (await sessions())[0].shifts;
+  game.change(undo);
+  edit({ type: 'deleteShift', gameId: sample.todayGameId, sessionId: game.id, id });
+  await sync();
+  const [{ key, reason }] = device.state().refused;
+  expect(reason).toBe('This game is being recorded again. Correct it once it has ended.');
+  game.tap({ type: 'end' });
+  device.workspace.retryRefused(key);
+  await sync();
+  expect(device.sessionsOf(sample.todayGameId)[0].shifts).toHaveLength(5);
+});
+
 test('signing out clears the cache, and keeps the queue and unsent games for that account only', async () => {
   await device.workspace.loadShifts(sample.teamId, sample.finishedGameId);
   failMine({ drop: 'before' });

@@ -5,6 +5,10 @@ import { listRecordings, uploadSession } from '../services/sessions';
 import { removeShift, saveShift } from '../services/shifts';
 import type { TeamRouter } from './teamRouter';
 
+const shiftQuery = z.object({
+  correction: z.literal('true', { error: 'correction must be true, or left out' }).optional(),
+});
+
 export function sessionRoutes(team: TeamRouter): void {
   team.read('/games/:id/sessions', {
     summary: 'List a game’s recordings with their shifts',
@@ -27,14 +31,16 @@ export function sessionRoutes(team: TeamRouter): void {
     summary: 'Add or retime a shift',
     needs: 'edit',
     body: shiftInput,
+    query: shiftQuery,
     anchor: ({ body }) => ({ table: 'sessions', id: body.sessionId }),
-    run: (scope, { id, body }) => saveShift(scope, { id, ...body }),
+    run: (scope, { id, body, query }) => saveShift(scope, { id, ...body }, !!query.correction),
   });
 
   team.write('DELETE', '/shifts/:id', {
     summary: 'Delete a shift',
     needs: 'edit',
     anchor: 'shifts',
-    run: (scope, { id }) => removeShift(scope, id),
+    query: shiftQuery,
+    run: (scope, { id, query }) => removeShift(scope, id, !!query.correction),
   });
 }

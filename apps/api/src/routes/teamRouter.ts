@@ -80,7 +80,7 @@ export function teamRouter(api: Api, context: Context) {
     },
 
     /** Makes the team's next revision, and answers its change set. */
-    write<Body>(method: HTTPMethods, url: string, route: TeamRoute<Body, unknown, Outcome>) {
+    write<Body, Query>(method: HTTPMethods, url: string, route: TeamRoute<Body, Query, Outcome>) {
       const schema = { headers: writeHeaders, answer: changeSetSchema };
       add(method, url, route, schema, (access, run, request) =>
         writeToTeam(context, { ...access, ...writerOf(request) }, run),

@@ -5,9 +5,18 @@ import { gone, type TeamScope } from './teamAccess';
 import type { Outcome } from './teamWrites';
 
 /** On an ended session this is a correction, which no later upload may overwrite. */
-async function editShifts(scope: TeamScope, sessionId: string, edit: ShiftEdit): Promise<Outcome> {
+async function editShifts(
+  scope: TeamScope,
+  sessionId: string,
+  edit: ShiftEdit,
+  mustHaveEnded: boolean,
+): Promise<Outcome> {
   const session = await scope.find('sessions', sessionId);
   const corrected = session.endedAt !== null;
+  // The end was undone while the correction waited, and the recorder's next upload would erase it.
+  if (mustHaveEnded && !corrected) {
+    throw new Refusal(409, 'This game is being recorded again. Correct it once it has ended.');
+  }
   if (corrected && edit.saved?.some(({ endClockMs }) => endClockMs === null)) {
     throw new Refusal(422, 'A shift of a finished game needs an end time', 'endClockMs');
   }
@@ -23,14 +32,21 @@ async function editShifts(scope: TeamScope, sessionId: string, edit: ShiftEdit):
   };
 }
 
-export const saveShift = (scope: TeamScope, shift: Shift): Promise<Outcome> =>
-  editShifts(scope, shift.sessionId, { saved: [shift] });
+export const saveShift = (
+  scope: TeamScope,
+  shift: Shift,
+  mustHaveEnded: boolean,
+): Promise<Outcome> => editShifts(scope, shift.sessionId, { saved: [shift] }, mustHaveEnded);
 
-export async function removeShift(scope: TeamScope, id: string): Promise<Outcome> {
+export async function removeShift(
+  scope: TeamScope,
+  id: string,
+  mustHaveEnded: boolean,
+): Promise<Outcome> {
   const { sessionId } = await scope.db
     .selectFrom('shifts')
     .select('sessionId')
     .where('id', '=', id)
     .executeTakeFirstOrThrow(() => gone('shifts'));
-  return editShifts(scope, sessionId, { removedIds: [id] });
+  return editShifts(scope, sessionId, { removedIds: [id] }, mustHaveEnded);
 }

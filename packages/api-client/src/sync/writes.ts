@@ -72,14 +72,16 @@ const PATHS = {
   Player: '/players',
   LineConfig: '/line-configs',
   Game: '/games',
-  Shift: '/shifts',
 };
+
+const correctionUrl = (shiftId: string) => `/shifts/${shiftId}?correction=true`;
 
 export function requestOf(edit: Edit): AxiosRequestConfig {
   if (edit.type === 'importPlayers')
     return { method: 'POST', url: `/seasons/${edit.seasonId}/import`, data: edit.body };
   if (edit.type === 'putShift')
-    return { method: 'PUT', url: `/shifts/${edit.body.id}`, data: edit.body };
+    return { method: 'PUT', url: correctionUrl(edit.body.id), data: edit.body };
+  if (edit.type === 'deleteShift') return { method: 'DELETE', url: correctionUrl(edit.id) };
   const path = PATHS[edit.type.replace(/^[a-z]+/, '') as keyof typeof PATHS];
   if (!('id' in edit)) return { method: 'POST', url: path, data: edit.body };
   if ('body' in edit) return { method: 'PATCH', url: `${path}/${edit.id}`, data: edit.body };
