@@ -9,7 +9,9 @@ import {
   record,
   recordedGameOf,
   recordingSchema,
+  replay,
   sessionUpload,
+  shiftChanges,
   stateAt,
   sum,
   takeOver,
@@ -126,6 +128,29 @@ test('a restart changes nothing, shift ids included', () => {
       );
     }),
   );
+});
+
+test('the changes between two moments turn the earlier shifts into the later ones', () => {
+  const byId = (shifts) => Object.fromEntries(shifts.map((shift) => [shift.id, shift]));
+  fc.assert(
+    fc.property(stepsOf(anyAction), stepsOf(anyAction), fc.nat(60), (first, then, count) => {
+      const before = run(first);
+      const known = replay(before.recording);
+      const after = run(then.slice(0, count), before);
+      const { shifts, removedShiftIds } = shiftChanges(ids.id, replay(after.recording), known);
+      const kept = gameOf(before).shifts.filter(({ id }) => !removedShiftIds.includes(id));
+      expect(byId([...kept, ...shifts])).toEqual(byId(gameOf(after).shifts));
+    }),
+  );
+});
+
+test('a line change late in a game touches only its own six shifts', () => {
+  const send = (line) => [1000, { type: 'line', line }];
+  const rotation = Array.from({ length: 20 }, () => ['F2', 'F3', 'F1'].map(send)).flat();
+  const before = run([[0, { type: 'start' }], ...rotation]);
+  const after = run([send('F2')], before);
+  const changes = shiftChanges(ids.id, replay(after.recording), replay(before.recording));
+  expect([changes.shifts.length, changes.removedShiftIds]).toEqual([6, []]);
 });
 
 test('undo equals never having tapped', () => {

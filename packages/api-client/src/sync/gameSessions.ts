@@ -1,4 +1,4 @@
-import type { SessionDetail } from '@hlm/shared';
+import { replay, shiftChanges, type SessionDetail } from '@hlm/shared';
 import { sessionOfRecording } from './overlay';
 import { isUploaded, type SyncState } from './state';
 import type { Write } from './writes';
@@ -28,7 +28,8 @@ export function sessionsOfGame(
   for (const local of Object.values(recordings).filter(({ game }) => game.id === gameId)) {
     const fetched = byId.get(local.recording.id);
     if (!fetched || !isUploaded(local) || fetched.version <= local.version) {
-      byId.set(local.recording.id, sessionOfRecording(local, userId));
+      const { shifts } = shiftChanges(local.recording.id, replay(local.recording));
+      byId.set(local.recording.id, { ...sessionOfRecording(local, userId), shifts });
     }
   }
   return [...byId.values()].map((detail) =>

@@ -10,11 +10,9 @@ import {
 import type { Author, DeviceRecording, SyncContext, SyncState } from './state';
 import type { QueuedWrite, Write } from './writes';
 
-export const sessionOfRecording = (
-  { recording, version }: DeviceRecording,
-  userId: string,
-): rules.SessionDetail => ({
-  ...rules.recordedGameOf(recording, recording.seenAt - recording.setBackMs),
+/** The session that uploading this recording would make, without its shifts. */
+export const sessionOfRecording = ({ recording, version }: DeviceRecording, userId: string) => ({
+  ...rules.progressOf(recording, recording.seenAt - recording.setBackMs),
   version,
   recordedBy: userId,
   updatedAt: new Date(recording.seenAt).toISOString(),
@@ -27,7 +25,6 @@ function changesOfUpload(
 ): Changes {
   if (!local) return {};
   const known = data.sessions.find(({ id }) => id === local.recording.id);
-  // Outside game mode only the start and the end show, so other taps redraw nothing there.
   if (known && (known.endedAt !== null) === hasEnded(local.recording)) return {};
   return rules.recordSession(
     data,

@@ -1,15 +1,16 @@
 import {
   changeSetSchema,
   hasEnded,
-  recordedGameOf,
+  progressOf,
+  replay,
+  shiftChanges,
   wholeSeconds,
   type ChangeSet,
   type Game,
+  type GameState,
   type Recording,
   type SessionUpload,
-  type Shift,
 } from '@hlm/shared';
-import { dequal } from 'dequal/lite';
 import { isRefusal } from '../http';
 import { STORED } from '../storage/names';
 import { setAndOverlay } from './overlay';
@@ -23,8 +24,8 @@ const A_YEAR_SEC = 365 * 24 * 3600;
 
 /** The games recorded on this device, and their way to the server. */
 export class Recordings {
-  /** The shifts that the server is known to hold. Without them the next upload is whole. */
-  private readonly acknowledged = new Map<string, Map<string, Shift>>();
+  /** By key, the state whose shifts the server is known to hold. Without it an upload is whole. */
+  private readonly acknowledged = new Map<string, GameState>();
 
   constructor(
     private readonly context: SyncContext,
@@ -75,16 +76,14 @@ export class Recordings {
     if (!sent) return;
     // Sent unsaved, a kill would let a later tap reuse this version, and the server would ignore it.
     await this.context.shelf.saved();
-    const { shifts, id, ...session } = recordedGameOf(sent.recording, Date.now());
-    const known = this.acknowledged.get(id);
-    this.acknowledged.delete(id);
-    const current = new Map(shifts.map((shift) => [shift.id, shift]));
+    const { id, ...progress } = progressOf(sent.recording, Date.now());
+    const [current, known] = [replay(sent.recording), this.acknowledged.get(key)];
+    this.acknowledged.delete(key);
     const data: SessionUpload = {
-      ...session,
+      ...progress,
+      ...shiftChanges(id, current, known),
       version: sent.version,
       whole: !known,
-      shifts: shifts.filter((shift) => !dequal(shift, known?.get(shift.id))),
-      removedShiftIds: [...(known?.keys() ?? [])].filter((shiftId) => !current.has(shiftId)),
     };
     try {
       const answer = await this.context.http.request(changeSetSchema, {
@@ -93,7 +92,7 @@ export class Recordings {
         data,
       });
       await catchUp(answer);
-      this.acknowledged.set(id, current);
+      this.acknowledged.set(key, current);
       await this.change(key, (local) => ({ ...local, uploadedVersion: sent.version }));
       await this.evictFinished();
     } catch (error) {
@@ -155,9 +154,13 @@ export class Recordings {
   }
 
   private keep(local: DeviceRecording): Promise<void> {
-    setAndOverlay(this.context, {
-      recordings: { ...this.context.store.getState().recordings, [local.key]: local },
-    });
+    const { recordings } = this.context.store.getState();
+    const change = { recordings: { ...recordings, [local.key]: local } };
+    const before = recordings[local.key]?.recording;
+    // Outside game mode only a recording's start and end show, so other taps redraw nothing there.
+    if (before?.id === local.recording.id && hasEnded(before) === hasEnded(local.recording))
+      this.context.store.setState(change);
+    else setAndOverlay(this.context, change);
     return this.context.shelf.write(STORED.recording(local.key), local);
   }
 }

@@ -3,6 +3,7 @@ export { roomToMoveEarlierMs, USUAL_SPOTS } from './changesOnIce';
 export { hasNextPeriod } from './clockChanges';
 export * from './clockText';
 export { playersOnIce, type GameState } from './gameState';
+export * from './recordedGame';
 export * from './recording';
 export * from './recordingSchema';
 export { replay } from './replay';

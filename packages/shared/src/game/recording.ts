@@ -1,11 +1,9 @@
 import type { Slots } from '../lines/slots';
 import { Refusal } from '../refusal';
 import { periodLengthMs, type GameFormat } from '../schemas/format';
-import type { RecordedGame } from '../schemas/session';
 import { advance, type GameState } from './gameState';
 import type { BenchAction, Recording, Tap } from './recordingSchema';
 import { applyTap, replay } from './replay';
-import { oldestFirst } from './stints';
 
 export type RecordingIds = Pick<Recording, 'id' | 'gameId' | 'deviceId'>;
 
@@ -84,39 +82,4 @@ export function changeFormat(recording: Recording, format: GameFormat, wallMs: n
     }
   }
   return changed;
-}
-
-/** The same on every replay. With the serial last, a game's shifts lie together in an index. */
-export const shiftIdOf = (sessionId: string, serial: number): string =>
-  sessionId.slice(0, 28) + serial.toString(16).padStart(8, '0');
-
-/** The spec's session and shift records, as they stand at `wallMs`. */
-export function recordedGameOf(recording: Recording, wallMs: number): RecordedGame {
-  const { id, gameId, deviceId, continues, opening } = recording;
-  const { period, clockMs, running, endedAt, sent, stints, format, slots, onIce, sitting } =
-    stateAt(recording, wallMs);
-  return {
-    id,
-    gameId,
-    deviceId,
-    continues,
-    period,
-    clockMs,
-    running,
-    onIceForward: Number(sent.F.line[1]),
-    onIceDefense: Number(sent.D.line[1]),
-    startedAt: new Date(opening.at).toISOString(),
-    endedAt: endedAt === null ? null : new Date(endedAt).toISOString(),
-    bench: { format, slots, onIce, sitting },
-    shifts: Object.entries(stints).flatMap(([playerId, latest]) =>
-      oldestFirst(latest).map((stint) => ({
-        id: shiftIdOf(id, stint.serial),
-        sessionId: id,
-        playerId,
-        period: stint.period,
-        startClockMs: stint.startMs,
-        endClockMs: stint.endMs,
-      })),
-    ),
-  };
 }

@@ -52,8 +52,17 @@ export function cutAt(
   return { ...stint, endMs: Math.max(stint.endMs ?? clockMs, clockMs) };
 }
 
-export function oldestFirst(latest: Stint | undefined): Stint[] {
-  const stints: Stint[] = [];
-  for (let stint = latest; stint; stint = stint.previous) stints.push(stint);
-  return stints.reverse();
+/** Each chain's stints after the last one that both hold, oldest first. */
+export function sinceParting(one: Stint | undefined, other: Stint | undefined): [Stint[], Stint[]] {
+  const [ones, others]: [Stint[], Stint[]] = [[], []];
+  while (one !== other) {
+    if (one && one.serial >= (other?.serial ?? 0)) {
+      ones.push(one);
+      one = one.previous;
+    } else if (other) {
+      others.push(other);
+      other = other.previous;
+    }
+  }
+  return [ones.reverse(), others.reverse()];
 }
