@@ -3,6 +3,8 @@ import { useCallback, useRef, useState } from 'react';
 import { reasonOf } from '../stores/feedback';
 import { useSync } from '../stores/sync';
 
+const RETRY_MS = 5000;
+
 export interface Fetched<Value> {
   /** The latest value that loaded. It outlasts a later failure. */
   value?: Value;
@@ -12,7 +14,7 @@ export interface Fetched<Value> {
 
 /**
  * Something that only the server holds. It loads when the screen comes into view, when the
- * connection changes, and when `load` or `version` does.
+ * connection changes, when `load` or `version` does, and a while after a failure.
  */
 export function useFetched<Value>(load: () => Promise<Value>, version?: unknown): Fetched<Value> {
   const [state, setState] = useState<Omit<Fetched<Value>, 'reload'>>({});
@@ -28,5 +30,11 @@ export function useFetched<Value>(load: () => Promise<Value>, version?: unknown)
   }, [load]);
   // eslint-disable-next-line react-hooks/exhaustive-deps -- the last two are reasons to load again
   useFocusEffect(useCallback(() => void reload(), [reload, isOffline, version]));
+  useFocusEffect(
+    useCallback(() => {
+      const retry = state.error ? setTimeout(reload, RETRY_MS) : undefined;
+      return () => clearTimeout(retry);
+    }, [state, reload]),
+  );
   return { ...state, reload };
 }

@@ -1,12 +1,11 @@
 import type { Game, SessionDetail } from '@hlm/shared';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useAccount } from '../stores/account';
-import { reasonOf } from '../stores/feedback';
 import { loadShifts, sessionsOfGame } from '../stores/recordings';
 import { useSync } from '../stores/sync';
+import { useFetched } from './useFetched';
+import { useHasPainted } from './useHasPainted';
 import { useTeam } from './useTeam';
-
-const RETRY_MS = 5000;
 
 export const useGame = (gameId: string): Game | undefined =>
   useTeam(({ games }) => games.find(({ id }) => id === gameId));
@@ -30,7 +29,6 @@ export function useSessionDetails(gameId: string): { sessions: SessionDetail[]; 
   const fetchedSessions = useSync((state) => state.fetchedSessions);
   const recordings = useSync((state) => state.recordings);
   const queue = useSync((state) => state.queue);
-  const isOnline = useSync(({ connection }) => connection === 'online');
   const versions = useTeam(({ sessions }) =>
     sessions
       .filter((session) => session.gameId === gameId)
@@ -38,29 +36,20 @@ export function useSessionDetails(gameId: string): { sessions: SessionDetail[]; 
       .join(),
   );
   const isCached = gameId in fetchedSessions;
-  const [problem, setProblem] = useState<string>();
-
-  useEffect(() => {
-    let retry: ReturnType<typeof setTimeout>;
-    let isWanted = true;
-    const load = () =>
-      loadShifts(gameId).then(
-        () => setProblem(undefined),
-        (error: unknown) => {
-          setProblem(reasonOf(error));
-          if (isWanted) retry = setTimeout(load, RETRY_MS);
-        },
-      );
-    void load();
-    return () => {
-      isWanted = false;
-      clearTimeout(retry);
-    };
-  }, [gameId, versions, isOnline, isCached]);
+  const load = useCallback(() => loadShifts(gameId), [gameId]);
+  const { error: problem } = useFetched(load, `${versions} ${isCached}`);
 
   const sessions = useMemo(
     () => sessionsOfGame({ fetchedSessions, recordings, queue }, gameId, userId),
     [fetchedSessions, recordings, queue, gameId, userId],
   );
   return { sessions, problem };
+}
+
+/** Gets a played game's shifts ready for its summary, which says so itself if they can't be had. */
+export function useShiftsAhead(game: Game | undefined): void {
+  const playedId = useHasPainted() && game?.status === 'final' && game.id;
+  useEffect(() => {
+    if (playedId) loadShifts(playedId).catch(() => undefined);
+  }, [playedId]);
 }

@@ -9,7 +9,7 @@ import { GameGone } from '../../components/schedule/GameGone';
 import { GameSheet } from '../../components/schedule/GameSheet';
 import { RecordingList } from '../../components/schedule/RecordingList';
 import { Screen } from '../../components/shell/Screen';
-import { useGame } from '../../hooks/useGame';
+import { useGame, useShiftsAhead } from '../../hooks/useGame';
 import { useHeader } from '../../hooks/useHeader';
 import { useMay } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
@@ -36,6 +36,7 @@ export function GameDetailScreen({ route, navigation }: ScreenProps<'GameDetail'
     [isThere, canEdit],
   );
   useHeader(game ? matchup(game) : 'Game', edit);
+  useShiftsAhead(game);
   if (!game) return <GameGone />;
 
   const canChangeFormat = canEdit && game.status === 'scheduled' && !isRecordingHere;

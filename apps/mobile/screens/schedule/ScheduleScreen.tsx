@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { remapProps } from 'nativewind';
 import { useCallback, useMemo, useState } from 'react';
 import { SectionList } from 'react-native';
 import { Button, IconButton, ListTitle, Placeholder, SectionLabel } from '../../components/kit';
 import { scheduleSections } from '../../components/schedule/byMonth';
 import { GameCard } from '../../components/schedule/GameCard';
 import { GameSheet } from '../../components/schedule/GameSheet';
-import { Screen } from '../../components/shell/Screen';
+import { COLUMN, Screen } from '../../components/shell/Screen';
 import { useMay, useSeason, useSeasonRecords } from '../../hooks/useTeam';
+
+remapProps(SectionList, { contentContainerClassName: 'contentContainerStyle' });
 
 export function ScheduleScreen() {
   const navigation = useNavigation();
@@ -24,13 +27,7 @@ export function ScheduleScreen() {
     <Screen scrolls={false}>
       <SectionList
         sections={sections}
-        contentContainerStyle={{
-          width: '100%',
-          maxWidth: 760,
-          alignSelf: 'center',
-          padding: 16,
-          gap: 8,
-        }}
+        contentContainerClassName={`${COLUMN} gap-2`}
         stickySectionHeadersEnabled={false}
         ListHeaderComponent={
           <ListTitle title="Schedule">
