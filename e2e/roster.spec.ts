@@ -9,6 +9,7 @@ import {
   text,
 } from './support/app';
 import { SMALL_PHONE } from './support/browser';
+import { gesturesMounted } from './support/drag';
 import { expect, test } from './support/fixtures';
 import {
   addPlayerByHand,
@@ -142,6 +143,7 @@ test('rows still scroll by touch, and a short mouse swipe opens nothing', async 
 }) => {
   await openSampleTeam(page, server.url, sample.coach);
   const box = (await rosterRow(page, '2 Ida Berg').boundingBox())!;
+  await gesturesMounted(page);
   await page.mouse.move(box.x + 250, box.y + 20);
   await page.mouse.down();
   await page.mouse.move(box.x + 180, box.y + 20, { steps: 8 });

@@ -29,8 +29,11 @@
     min-width: 0;
     min-height: 0;
   }
+  button.box {
+    isolation: isolate;
+  }
   /* A button keeps a touch when its content is redrawn under the finger. */
-  button.box * {
+  .whole * {
     pointer-events: none;
   }
   .copy {
@@ -39,5 +42,13 @@
     white-space: pre-wrap;
     overflow-wrap: break-word;
     min-width: 0;
+  }
+  .glyph {
+    flex-shrink: 0;
+    width: 1em;
+    height: 1em;
+    font-family: ionicons;
+    line-height: 1;
+    user-select: none;
   }
 }

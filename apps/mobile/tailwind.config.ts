@@ -1,11 +1,28 @@
 import type { Config } from 'tailwindcss';
 import { fontSizes, palette, radii, spacing } from './theme/tokens';
 
+/** The app uses none of these, and their CSS variables on every element slow each redraw. */
+const LEFT_OUT = [
+  'backdropFilter',
+  'backgroundOpacity',
+  'borderOpacity',
+  'borderSpacing',
+  'boxShadow',
+  'contain',
+  'filter',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+  'textOpacity',
+  'transform',
+];
+
 export default {
   content: ['./App.tsx', './{components,navigation,screens}/**/*.{ts,tsx}'],
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset has no module types
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  corePlugins: Object.fromEntries(LEFT_OUT.map((name) => [name, false])),
   theme: {
     colors: palette,
     borderRadius: radii,

@@ -11,7 +11,7 @@ export const text = (page, content: string | RegExp) =>
 
 export const tap = (page, name: string | RegExp) => button(page, name).tap();
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).tap();
-export const goBack = (page: Page) => page.getByRole('link', { name: /back$/i }).tap();
+export const goBack = (page: Page) => tap(page, 'Back');
 
 export async function signIn(page: Page, { email, password }) {
   await field(page, 'Email').fill(email);

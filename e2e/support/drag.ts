@@ -23,9 +23,14 @@ export async function centreOf(place: Place): Promise<Point> {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+/** Gestures are mounted just after the first frame that shows their views. */
+export const gesturesMounted = (page: Page) =>
+  page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+
 /** One finger, or the mouse, sending the same input to the browser as the real thing. */
 export async function pointerOn(page: Page, pointer: Pointer = 'touch') {
   const devtools = await page.context().newCDPSession(page);
+  await gesturesMounted(page);
   let at: Point;
   const touch = (type, ...touchPoints: Point[]) =>
     devtools.send('Input.dispatchTouchEvent', { type, touchPoints });

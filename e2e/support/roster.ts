@@ -69,10 +69,11 @@ export async function addPlayerByHand(page: Page, firstName, lastName, jersey) {
 
 /** A real touch, from the right of `row`. */
 export async function swipe(page: Page, row, { dx = 0, dy = 0 }) {
+  await row.waitFor();
+  const finger = await pointerOn(page);
   await row.scrollIntoViewIfNeeded();
   const box = await row.boundingBox();
   const from = { x: box.x + box.width - 40, y: box.y + box.height / 2 };
-  const finger = await pointerOn(page);
   await finger.flick(from, { x: from.x + dx, y: from.y + dy });
   await finger.release();
 }

@@ -19,6 +19,7 @@ import { selectRunningGame } from '../stores/runningGame';
 import { useSync, watchTeam } from '../stores/sync';
 import { palette } from '../theme/tokens';
 import { linking, stackFromAddress } from './addressBar';
+import { drawHeader } from './bars';
 import { stackTo, type StackRoutes } from './routes';
 import { TeamTabs } from './TeamTabs';
 
@@ -40,9 +41,7 @@ const HEADER = {
   headerTintColor: palette.teal,
   headerTitleStyle: { color: palette.white, fontWeight: '700' },
   headerBackButtonDisplayMode: 'minimal',
-  // Read by the browser's header, where a long title would otherwise run under the buttons.
-  headerTitleContainerStyle: { flexShrink: 1 },
-  headerRightContainerStyle: { flexBasis: 'auto' },
+  header: drawHeader,
 } as const;
 
 const TAB_TITLE = { formatter: () => 'Hockey Lineup Manager' };

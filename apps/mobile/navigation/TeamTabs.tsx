@@ -11,6 +11,7 @@ import { RosterScreen } from '../screens/roster/RosterScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { StaffScreen } from '../screens/staff/StaffScreen';
 import { palette } from '../theme/tokens';
+import { drawTabBar } from './bars';
 import type { TabName, TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -33,6 +34,7 @@ export function TeamTabs() {
     <>
       <Tabs.Navigator
         backBehavior="none"
+        tabBar={drawTabBar}
         screenOptions={({ route }) => ({
           headerShown: false,
           tabBarInactiveTintColor: palette.muted,

@@ -23,6 +23,8 @@ export interface ButtonProps extends Pressing {
   busy?: boolean;
   /** For screen readers, where the label alone is not enough. */
   spokenLabel?: string;
+  /** For a button that doesn't scroll: it acts a frame sooner. */
+  eager?: boolean;
   className?: string;
 }
 
@@ -34,6 +36,7 @@ export function Button({
   disabled,
   busy,
   spokenLabel,
+  eager,
   className = '',
 }: ButtonProps) {
   const { classes, tone } = KINDS[kind];
@@ -41,6 +44,7 @@ export function Button({
     <Touchable
       aria-label={spokenLabel ?? label}
       disabled={disabled || busy}
+      eager={eager}
       onPress={() => onPress()}
       className={`flex-row items-center justify-center gap-2 rounded-md py-2 ${classes} ${disabled ? 'opacity-40' : ''} ${className}`}
     >

@@ -1,24 +1,15 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { palette, type Colour } from '../../theme/tokens';
+import type { IconName } from './primitiveProps';
+import { Glyph } from './primitives';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
-export function Icon({
-  name,
-  size = 22,
-  colour = 'teal',
-}: {
+interface IconProps {
   name: IconName;
   size?: number;
   colour?: Colour;
-}) {
-  return (
-    <Ionicons
-      name={name}
-      size={size}
-      color={palette[colour]}
-      aria-hidden
-      style={{ width: size, height: size, lineHeight: size }}
-    />
-  );
 }
+
+export const Icon = ({ name, size = 22, colour = 'teal' }: IconProps) => (
+  <Glyph name={name} size={size} color={palette[colour]} />
+);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from './primitives';
 
 interface OverlayProps {
   label: string;
@@ -26,18 +27,18 @@ export function Overlay({ label, centred, onClose, children, above }: OverlayPro
       aria-label={label}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View
+        <Box
           className={`flex-1 bg-black/70 ${centred ? 'items-center justify-center px-6 pb-4' : 'justify-end'}`}
           style={{ paddingTop: top + 16 }}
         >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
-          <View
+          <Box
             className={`shrink border-edge bg-card ${centred ? 'w-full max-w-[480px] rounded-xl border' : 'rounded-t-xl border-t'}`}
             style={{ paddingBottom: centred ? 0 : bottom }}
           >
             {children}
-          </View>
-        </View>
+          </Box>
+        </Box>
         {above}
       </KeyboardAvoidingView>
     </Modal>

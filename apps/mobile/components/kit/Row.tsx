@@ -15,6 +15,8 @@ export interface RowProps {
   trailing?: ReactNode;
   /** A control of its own at the end, outside the tappable area. */
   control?: ReactNode;
+  /** Lies over the tappable area, to take a gesture. */
+  grip?: ReactNode;
   onPress?: () => void;
   spokenLabel?: string;
   /** A line above, for every row of a card but the first. */
@@ -30,6 +32,7 @@ export function Row({
   leading,
   trailing,
   control,
+  grip,
   onPress,
   spokenLabel,
   divided,
@@ -57,8 +60,14 @@ export function Row({
   return (
     <Box className={`flex-row items-center bg-card ${divided ? 'border-t border-raised' : ''}`}>
       {onPress ? (
-        <Touchable aria-label={spokenLabel} onPress={onPress} className={classes}>
+        <Touchable
+          aria-label={spokenLabel}
+          onPress={onPress}
+          holdsGesture={!!grip}
+          className={classes}
+        >
           {content}
+          {grip}
         </Touchable>
       ) : (
         <Box className={classes}>{content}</Box>

@@ -1,14 +1,46 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 
-export interface BoxProps {
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Measure =
+  | 'top'
+  | 'left'
+  | 'width'
+  | 'height'
+  | 'maxWidth'
+  | `padding${'Top' | 'Right' | 'Bottom' | 'Left'}`;
+
+interface SharedProps {
   children?: ReactNode;
   className?: string;
   testID?: string;
-  role?: 'alert' | 'status' | 'heading' | 'radiogroup' | 'radio' | 'checkbox';
+  role?:
+    | 'alert'
+    | 'status'
+    | 'heading'
+    | 'img'
+    | 'radiogroup'
+    | 'radio'
+    | 'checkbox'
+    | 'tablist'
+    | 'tab';
   'aria-label'?: string;
 }
 
-export interface BareTextProps extends BoxProps {
+export interface BoxProps extends SharedProps {
+  /** A measured place or size, in points or as a share. */
+  style?: Partial<Record<Measure, number | `${number}%`>>;
+  'aria-hidden'?: boolean;
+}
+
+export interface GlyphProps {
+  name: IconName;
+  size: number;
+  color: string;
+}
+
+export interface BareTextProps extends SharedProps {
   numberOfLines?: 1 | 2;
   /** Digits of equal width, for times and columns. They are never shortened. */
   tabular?: boolean;
@@ -23,11 +55,12 @@ export interface BareTextProps extends BoxProps {
 export interface TouchableProps extends BoxProps {
   onPress: () => void;
   disabled?: boolean;
-  /** A measured place or size, in points. */
-  style?: Partial<Record<'top' | 'left' | 'width' | 'height' | 'maxWidth', number>>;
-  /** For the bench: acts as the finger lifts, even if it slid sideways. A phone always does. */
+  /** For what stays still: acts as the finger lifts, even if it slid sideways. A phone always does. */
   eager?: boolean;
+  /** Lets a touch reach a gesture within it. */
+  holdsGesture?: boolean;
   'aria-checked'?: boolean;
+  'aria-selected'?: boolean;
   'aria-expanded'?: boolean;
   'aria-valuetext'?: string;
 }

@@ -1,8 +1,18 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Pressable, Text, View, type TextStyle } from 'react-native';
-import type { BareTextProps, BoxProps, TouchableProps } from './primitiveProps';
+import type { BareTextProps, BoxProps, GlyphProps, TouchableProps } from './primitiveProps';
 
-/** A view that is styled by classes alone. Use `View` for refs, layout events and `style`. */
-export const Box = (props: BoxProps) => <View {...props} />;
+/** A view that is styled by classes. Use `View` for refs and layout events. */
+export const Box = (props: BoxProps) => <View accessible={props.role === 'img'} {...props} />;
+
+export const Glyph = ({ size, ...rest }: GlyphProps) => (
+  <Ionicons
+    aria-hidden
+    size={size}
+    style={{ width: size, height: size, lineHeight: size }}
+    {...rest}
+  />
+);
 
 export function BareText({ tabular, fixedSize, ...rest }: BareTextProps) {
   const style: TextStyle = {
@@ -13,12 +23,18 @@ export function BareText({ tabular, fixedSize, ...rest }: BareTextProps) {
 }
 
 /** Anything tappable: a button to screen readers, and dimmed while pressed. */
-export function Touchable({ className = '', onPress, eager, ...rest }: TouchableProps) {
+export function Touchable({
+  className = '',
+  onPress,
+  eager,
+  holdsGesture,
+  ...rest
+}: TouchableProps) {
   return (
     <Pressable
       role="button"
       // The button keeps a touch when its content is redrawn under the finger.
-      pointerEvents="box-only"
+      pointerEvents={holdsGesture ? 'auto' : 'box-only'}
       onPress={() => onPress()}
       className={`active:opacity-70 ${className}`}
       {...rest}

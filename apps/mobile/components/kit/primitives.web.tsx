@@ -1,10 +1,19 @@
-// Bare elements draw several times faster than React Native's do in a browser. The classes `box`
-// and `copy`, in global.css, give them React Native's defaults.
+// Bare elements draw several times faster than React Native's do in a browser. The classes `box`,
+// `copy` and `glyph`, in global.css, give them React Native's defaults.
+import Ionicons from '@expo/vector-icons/Ionicons';
 import type { TouchEvent } from 'react';
-import type { BareTextProps, BoxProps, TouchableProps } from './primitiveProps';
+import type { BareTextProps, BoxProps, GlyphProps, TouchableProps } from './primitiveProps';
 
 export const Box = ({ className = '', testID, ...rest }: BoxProps) => (
   <div data-testid={testID} className={`box ${className}`} {...rest} />
+);
+
+void Ionicons.loadFont();
+
+export const Glyph = ({ name, size, color }: GlyphProps) => (
+  <span aria-hidden className="glyph" style={{ fontSize: size, color }}>
+    {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+  </span>
 );
 
 const CLAMPS = { 0: '', 1: 'max-w-full truncate', 2: 'line-clamp-2' };
@@ -35,7 +44,14 @@ let wasScrolled = false;
 addEventListener('pointerdown', () => (wasScrolled = false), true);
 addEventListener('pointercancel', () => (wasScrolled = true), true);
 
-export function Touchable({ className = '', onPress, eager, testID, ...rest }: TouchableProps) {
+export function Touchable({
+  className = '',
+  onPress,
+  eager,
+  holdsGesture,
+  testID,
+  ...rest
+}: TouchableProps) {
   // A click comes a frame or two after the lift.
   const pressAtOnce = (event: TouchEvent) => {
     if (rest.disabled || wasScrolled || !isLiftedInside(event)) return;
@@ -48,7 +64,7 @@ export function Touchable({ className = '', onPress, eager, testID, ...rest }: T
       data-testid={testID}
       onClick={() => onPress()}
       onTouchEnd={eager ? pressAtOnce : undefined}
-      className={`box ${eager ? 'touch-pan-y' : 'touch-manipulation'} select-none text-left enabled:active:opacity-70 ${className}`}
+      className={`box ${eager ? 'touch-pan-y' : 'touch-manipulation'} ${holdsGesture ? '' : 'whole'} select-none text-left enabled:active:opacity-70 ${className}`}
       {...rest}
     />
   );

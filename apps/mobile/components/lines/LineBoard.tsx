@@ -12,6 +12,7 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useLatest } from '../../hooks/useLatest';
+import { useSize } from '../../hooks/useSize';
 import { useSeasonRecords } from '../../hooks/useTeam';
 import { showToast } from '../../stores/feedback';
 import { Drawer } from './board/Drawer';
@@ -109,20 +110,12 @@ function SizedBoard(props: LineBoardProps & { size: Size }) {
 
 /** The line editor: the rink, the drawer of unassigned players, and their sheets. It fills its parent. */
 export function LineBoard(props: LineBoardProps) {
-  const [size, setSize] = useState<Size>();
+  const { size, measured } = useSize();
   const navigation = useNavigation();
   // On iOS, the swipe that goes back would take every drag to the right.
   useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
   return (
-    <View
-      testID="line-board"
-      className="flex-1 overflow-hidden"
-      onLayout={({ nativeEvent }) => {
-        const { width, height } = nativeEvent.layout;
-        // A screen that another covers has no size in a browser.
-        if (width > 0 && height > 0) setSize({ width, height });
-      }}
-    >
+    <View testID="line-board" className="flex-1 overflow-hidden" {...measured}>
       {size && <SizedBoard {...props} size={size} />}
     </View>
   );

@@ -1,5 +1,4 @@
 import type { SlotKey } from '@hlm/shared';
-import { View } from 'react-native';
 import { Box, Touchable } from '../kit';
 import { LineHandle } from './board/LineHandle';
 import { spokenSlot, tileOf, type Lineup } from './board/lineup';
@@ -32,9 +31,9 @@ export function SlotGrid({ lineup, onPick, from }: SlotGridProps) {
         {face}
       </Touchable>
     ) : (
-      <View key={slot} accessible role="img" aria-label={label} className={classes}>
+      <Box key={slot} role="img" aria-label={label} className={classes}>
         {face}
-      </View>
+      </Box>
     );
   };
   return (

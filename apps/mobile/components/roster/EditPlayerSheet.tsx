@@ -37,7 +37,9 @@ export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetPr
   // An untouched form follows colleagues' edits. A save carries only what differs from it.
   const [shown, setShown] = useState(opened);
   if (!isDirty && live && live !== shown) setShown(live);
-  useEffect(() => reset(typedValuesOf(shown), { keepFieldsRef: true }), [shown, reset]);
+  useEffect(() => {
+    if (shown !== opened) reset(typedValuesOf(shown), { keepFieldsRef: true });
+  }, [shown, opened, reset]);
 
   const saveWith = (write: (changes: PlayerPatch) => void) =>
     form.submit((fields) => {

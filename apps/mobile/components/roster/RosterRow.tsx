@@ -1,5 +1,5 @@
 import { numberAndName, playerName, statsLine, type Player } from '@hlm/shared';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { JerseyCircle, PositionChip, Row } from '../kit';
 import { CardSlice, type SlicePlace } from './CardSlice';
 import { RestoreButton } from './RestoreButton';
@@ -18,8 +18,9 @@ export const RosterRow = memo(function RosterRow({
   ...place
 }: RosterRowProps) {
   const stats = statsLine(player);
-  const row = (
+  const drawRow = (grip?: ReactNode) => (
     <Row
+      grip={grip}
       title={playerName(player)}
       titleTone={player.archived ? 'muted' : 'white'}
       tag={<PositionChip position={player.position} />}
@@ -32,7 +33,11 @@ export const RosterRow = memo(function RosterRow({
   );
   return (
     <CardSlice {...place}>
-      {mayEdit && !player.archived ? <SwipeToArchive player={player}>{row}</SwipeToArchive> : row}
+      {mayEdit && !player.archived ? (
+        <SwipeToArchive player={player} drawRow={drawRow} />
+      ) : (
+        drawRow()
+      )}
     </CardSlice>
   );
 });

@@ -9,6 +9,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useDragGuard } from '../../platform/dragGuard';
 import { attempt } from '../../stores/feedback';
 import { archivePlayer } from '../../stores/roster';
@@ -34,13 +35,13 @@ function SlidingCopy({ offset, children }: { offset: SharedValue<number>; childr
   );
 }
 
-/**
- * A row that archives when it is pulled to the left and let go. The library's own swipeable
- * mounts six animated views a row, which a whole roster appearing at once can't afford.
- */
-export function SwipeToArchive({ player, children }: { player: Player; children: ReactNode }) {
-  const offset = useSharedValue(0);
-  const [isSwiping, setIsSwiping] = useState(false);
+interface GripProps {
+  player: Player;
+  offset: SharedValue<number>;
+  setIsSwiping: (isSwiping: boolean) => void;
+}
+
+function Grip({ player, offset, setIsSwiping }: GripProps) {
   const area = useRef<View>(null);
   const claimPointer = useDragGuard(area);
   const pan = useMemo(() => {
@@ -62,13 +63,33 @@ export function SwipeToArchive({ player, children }: { player: Player; children:
           withTiming(0, { duration: 160 }, (isBack) => isBack && scheduleOnRN(setIsSwiping, false)),
         );
       });
-  }, [claimPointer, offset, player]);
+  }, [claimPointer, offset, player, setIsSwiping]);
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <View ref={area} collapsable={false}>
-        {children}
-        {isSwiping && <SlidingCopy offset={offset}>{children}</SlidingCopy>}
-      </View>
+      <View ref={area} collapsable={false} className="absolute inset-0" />
     </GestureDetector>
+  );
+}
+
+interface SwipeToArchiveProps {
+  player: Player;
+  drawRow: (grip?: ReactNode) => ReactNode;
+}
+
+/**
+ * A row that archives when it is pulled to the left and let go. The library's own swipeable
+ * mounts six animated views a row, which a whole roster appearing at once can't afford.
+ */
+export function SwipeToArchive({ player, drawRow }: SwipeToArchiveProps) {
+  const offset = useSharedValue(0);
+  const [isSwiping, setIsSwiping] = useState(false);
+  const grip = useHasPainted() && (
+    <Grip player={player} offset={offset} setIsSwiping={setIsSwiping} />
+  );
+  return (
+    <>
+      {drawRow(grip)}
+      {isSwiping && <SlidingCopy offset={offset}>{drawRow()}</SlidingCopy>}
+    </>
   );
 }

@@ -25,7 +25,7 @@ export function GameActions({ game }: { game: Game }) {
     });
 
   if (isRecordingHere)
-    return <Button label="Return to game mode" icon="stopwatch" onPress={openBench} />;
+    return <Button eager label="Return to game mode" icon="stopwatch" onPress={openBench} />;
   if (game.status === 'scheduled') {
     const obstacle = !canEdit
       ? 'Only the owner and editors can run game mode.'
@@ -39,7 +39,7 @@ export function GameActions({ game }: { game: Game }) {
             {obstacle}
           </Text>
         )}
-        <Button label="Start game mode" icon="play" disabled={!!obstacle} onPress={start} />
+        <Button eager label="Start game mode" icon="play" disabled={!!obstacle} onPress={start} />
       </>
     );
   }
@@ -47,6 +47,7 @@ export function GameActions({ game }: { game: Game }) {
   return (
     <>
       <Button
+        eager
         label={isLive ? 'Ice time so far' : 'Ice time summary'}
         icon="stats-chart"
         onPress={() => navigation.navigate('Summary', { gameId: game.id })}

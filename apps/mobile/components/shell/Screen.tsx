@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '../kit';
 import { Notices } from './Notices';
@@ -21,7 +21,7 @@ export function Screen({ children, scrolls = true, footer }: ScreenProps) {
   const { left, right, bottom } = useSafeAreaInsets();
   const isAboveTabs = use(BottomTabBarHeightContext) !== undefined;
   return (
-    <View
+    <Box
       className="flex-1 bg-page"
       style={{ paddingLeft: left, paddingRight: right, paddingBottom: isAboveTabs ? 0 : bottom }}
     >
@@ -43,6 +43,6 @@ export function Screen({ children, scrolls = true, footer }: ScreenProps) {
           <Box className="w-full max-w-[760px] gap-2 self-center px-4 py-3">{footer}</Box>
         </Box>
       ) : null}
-    </View>
+    </Box>
   );
 }

@@ -7,7 +7,6 @@ import {
   type GroupIceTime,
   type PlayerIceTime,
 } from '@hlm/shared';
-import { View, type DimensionValue } from 'react-native';
 import { Box, Card, Tag, Text, Touchable } from '../kit';
 
 const COLUMNS = {
@@ -16,7 +15,7 @@ const COLUMNS = {
   average: 'w-[3rem] text-right',
 };
 
-const percentOf = (part: number, whole: number): DimensionValue =>
+const percentOf = (part: number, whole: number): `${number}%` =>
   `${whole > 0 ? (100 * part) / whole : 0}%`;
 
 interface PlayerBarProps {
@@ -59,12 +58,12 @@ function PlayerBar({ row, scaleMs, averageMs, divided, onPress }: PlayerBarProps
         </Text>
       </Box>
       <Box className="h-2 rounded-full bg-raised">
-        <View
+        <Box
           className={`h-2 rounded-full ${percentUnder === null ? 'bg-teal' : 'bg-amber'}`}
           style={{ width: percentOf(row.totalMs, scaleMs) }}
         />
         {averageMs !== undefined && (
-          <View
+          <Box
             className="absolute -top-1 h-4 w-0.5 bg-white"
             style={{ left: percentOf(averageMs, scaleMs) }}
           />

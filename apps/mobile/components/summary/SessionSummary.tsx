@@ -6,6 +6,7 @@ import {
   type SessionDetail,
 } from '@hlm/shared';
 import { useState } from 'react';
+import { useHasPainted } from '../../hooks/useHasPainted';
 import { useMay } from '../../hooks/useTeam';
 import { ActionSheet, Button } from '../kit';
 import { GroupTable } from './GroupTable';
@@ -25,13 +26,14 @@ export function SessionSummary({
   const [openId, setOpenId] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
   const rows = summary.groups.flatMap((group) => group.players);
+  const drawn = useHasPainted() ? summary.groups : summary.groups.slice(0, 1);
   const unlisted = sortByJersey(
     roster.filter(({ id, archived }) => !archived && !rows.some(({ playerId }) => playerId === id)),
   );
   return (
     <>
       <KeyFigures summary={summary} />
-      {summary.groups.map((group) => (
+      {drawn.map((group) => (
         <GroupTable key={group.group} group={group} onOpen={setOpenId} />
       ))}
       {canCorrect && unlisted.length > 0 && (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import {
   Box,
   Button,
@@ -13,15 +13,18 @@ import { RosterList } from '../../components/roster/RosterList';
 import { Screen } from '../../components/shell/Screen';
 import { useMay, useSeason, useSeasonRecords } from '../../hooks/useTeam';
 
-export function RosterScreen() {
+interface RosterProps {
+  onAdd: () => void;
+  onOpen: (playerId: string) => void;
+}
+
+const Roster = memo(function Roster({ onAdd, onOpen }: RosterProps) {
   const navigation = useNavigation();
   const season = useSeason();
   const players = useSeasonRecords('players');
   const mayEdit = useMay('edit');
-  const [openId, setOpenId] = useState<string>();
-  const [isAdding, setIsAdding] = useState(false);
   const activeCount = players.filter(({ archived }) => !archived).length;
-  const adding = { label: 'Add player', onPress: () => setIsAdding(true), disabled: !mayEdit };
+  const adding = { label: 'Add player', onPress: onAdd, disabled: !mayEdit };
   const importing = { onPress: () => navigation.navigate('ImportRoster'), disabled: !mayEdit };
 
   const header =
@@ -53,14 +56,23 @@ export function RosterScreen() {
     );
 
   return (
+    <RosterList
+      key={season?.id}
+      players={players}
+      mayEdit={mayEdit}
+      header={header}
+      onOpen={onOpen}
+    />
+  );
+});
+
+export function RosterScreen() {
+  const [openId, setOpenId] = useState<string>();
+  const [isAdding, setIsAdding] = useState(false);
+  const add = useCallback(() => setIsAdding(true), []);
+  return (
     <Screen scrolls={false}>
-      <RosterList
-        key={season?.id}
-        players={players}
-        mayEdit={mayEdit}
-        header={header}
-        onOpen={setOpenId}
-      />
+      <Roster onAdd={add} onOpen={setOpenId} />
       {isAdding && <PlayerSheet onClose={() => setIsAdding(false)} />}
       {openId && <PlayerSheet playerId={openId} onClose={() => setOpenId(undefined)} />}
     </Screen>

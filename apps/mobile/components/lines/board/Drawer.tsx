@@ -1,6 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
-import { Button, SectionLabel, Text } from '../../kit';
+import { Box, Button, SectionLabel, Text } from '../../kit';
 import { DRAWER_HEADING, type DrawerLayout } from './layout';
 
 interface DrawerProps {
@@ -15,8 +14,8 @@ interface DrawerProps {
 export const Drawer = memo(function Drawer({ layout, count, hasPlayers, onFill }: DrawerProps) {
   const edge = layout.axis === 'x' ? 'rounded-t-xl border-t' : 'border-l';
   return (
-    <View testID="drawer" className={`absolute border-edge bg-card ${edge}`} style={layout.frame}>
-      <View className="justify-center pl-3 pr-1" style={{ height: DRAWER_HEADING }}>
+    <Box testID="drawer" className={`absolute border-edge bg-card ${edge}`} style={layout.frame}>
+      <Box className="justify-center pl-3 pr-1" style={{ height: DRAWER_HEADING }}>
         <SectionLabel label="Unassigned" count={count}>
           {onFill && (
             <Button
@@ -27,12 +26,12 @@ export const Drawer = memo(function Drawer({ layout, count, hasPlayers, onFill }
             />
           )}
         </SectionLabel>
-      </View>
+      </Box>
       {count === 0 && (
         <Text variant="detail" className="px-3">
           {hasPlayers ? 'Everyone has a slot.' : 'No players yet. Add them on the Roster tab.'}
         </Text>
       )}
-    </View>
+    </Box>
   );
 });

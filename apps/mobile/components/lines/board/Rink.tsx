@@ -1,6 +1,7 @@
 import { lineTitle, type SlotKey } from '@hlm/shared';
 import { Fragment, memo } from 'react';
 import { View } from 'react-native';
+import { Box } from '../../kit';
 import { Draggable, type PieceProps } from '../drag/Draggable';
 import { slotsOfLifted } from '../drag/pieces';
 import type { Carried, DragControls } from '../drag/useDrag';
@@ -31,9 +32,9 @@ type HandleProps = PieceProps & { row: RinkLayout['rows'][number] };
 const Handle = memo(function Handle({ row: { label, line, handle }, ...piece }: HandleProps) {
   if (!line || piece.readOnly)
     return (
-      <View className="absolute" style={handle}>
+      <Box className="absolute" style={handle}>
         <LineHandle label={label} hasGrip={false} />
-      </View>
+      </Box>
     );
   return (
     <Draggable {...piece} kind="line" id={line} label={`Move ${lineTitle(line)}`} style={handle}>

@@ -1,6 +1,7 @@
 import { numberAndName, shortName, type Player } from '@hlm/shared';
 import { memo } from 'react';
 import { shallow } from 'zustand/shallow';
+import { useHasPainted } from '../../../hooks/useHasPainted';
 import { Draggable, type PieceProps } from '../drag/Draggable';
 import type { DragControls } from '../drag/useDrag';
 import {
@@ -41,6 +42,7 @@ const isSame = (
 
 /** The drawer's tiles. They flow, so that one leaving doesn't redraw all those after it. */
 export const Spares = memo(function Spares({ layout, players, held, ...spare }: SparesProps) {
+  const drawn = useHasPainted() ? players : players.slice(0, (layout.columns + 1) * layout.rows);
   const overflows = drawerOverflows(layout, players.length);
   return (
     <Viewport
@@ -51,7 +53,7 @@ export const Spares = memo(function Spares({ layout, players, held, ...spare }: 
       axis={layout.axis}
       overflows={overflows}
     >
-      {players.map((player) => (
+      {drawn.map((player) => (
         <Spare
           key={player.id}
           {...spare}

@@ -1,13 +1,11 @@
 import type { SlotKey } from '@hlm/shared';
 import type { ViewStyle } from 'react-native';
+import type { Size } from '../../../hooks/useSize';
 import { SLOT_ROWS, type SlotRow } from './rows';
 
 // The board is drawn from these frames and drops are tested against them, so the two always agree.
 
-export interface Size {
-  width: number;
-  height: number;
-}
+export type { Size };
 
 export interface Frame extends Size {
   left: number;

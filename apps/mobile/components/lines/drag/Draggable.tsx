@@ -1,6 +1,7 @@
 import { useEffect, useMemo, type ReactNode } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { Touchable } from '../../kit';
+import { useHasPainted } from '../../../hooks/useHasPainted';
+import { Box, Touchable } from '../../kit';
 import type { Axis, Frame, Size } from '../board/layout';
 import { dragGesture } from './gesture';
 import type { Piece } from './pieces';
@@ -24,30 +25,38 @@ interface ButtonProps {
 /** A browser needn't draw the tiles that are scrolled out of view. */
 const IN_FLOW = 'web:[content-visibility:auto]';
 
+/** Covers a piece and takes its drags. */
+function Grip({ piece, drag, scrollAxis }: Omit<PieceProps, 'readOnly'> & { piece: Piece }) {
+  const gesture = useMemo(
+    () => dragGesture(piece, drag.hand, scrollAxis),
+    [piece, drag, scrollAxis],
+  );
+  // A gesture that goes away never reports an end.
+  useEffect(() => () => drag.abandon(piece.id), [drag, piece]);
+  return (
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <Box className="absolute inset-0 web:cursor-grab" />
+    </GestureDetector>
+  );
+}
+
 /** A button that can also be dragged. */
 export function Draggable(props: Piece & PieceProps & ButtonProps) {
   const { kind, id, drag, scrollAxis, readOnly, label, style, isEmpty, children } = props;
   const piece = useMemo(() => ({ kind, id }) as Piece, [kind, id]);
-  const isMovable = !readOnly && !isEmpty;
-  const gesture = useMemo(() => {
-    const race = dragGesture(piece, drag.hand, scrollAxis);
-    for (const pan of race.toGestureArray()) pan.enabled(isMovable);
-    return race;
-  }, [piece, drag, scrollAxis, isMovable]);
-  // A gesture that goes away with its piece never reports an end.
-  useEffect(() => () => drag.abandon(id), [drag, id]);
+  const isMovable = useHasPainted() && !readOnly && !isEmpty;
   return (
-    <GestureDetector gesture={gesture} touchAction="manipulation">
-      <Touchable
-        testID={`${kind}-${id}`}
-        aria-label={label}
-        disabled={readOnly && isEmpty}
-        onPress={() => drag.press(piece)}
-        className={`${'top' in style ? 'absolute' : IN_FLOW} ${isMovable ? 'web:cursor-grab' : ''}`}
-        style={style}
-      >
-        {children}
-      </Touchable>
-    </GestureDetector>
+    <Touchable
+      holdsGesture
+      testID={`${kind}-${id}`}
+      aria-label={label}
+      disabled={readOnly && isEmpty}
+      onPress={() => drag.press(piece)}
+      className={'top' in style ? 'absolute' : IN_FLOW}
+      style={style}
+    >
+      {children}
+      {isMovable && <Grip piece={piece} drag={drag} scrollAxis={scrollAxis} />}
+    </Touchable>
   );
 }

@@ -37,7 +37,7 @@ function slideAcross(scrollAxis: Axis | undefined): PanGesture {
 /** A piece lifts when it is held, or as soon as it moves in a way that can't be a scroll. */
 export function dragGesture(piece: Piece, hand: Hand, scrollAxis: Axis | undefined) {
   const { holding, touchdown, finger, onLift, onRelease } = hand;
-  const { KEY, MOUSE } = PointerType;
+  const { MOUSE } = PointerType;
 
   const carry = (pan: PanGesture) =>
     pan
@@ -48,7 +48,7 @@ export function dragGesture(piece: Piece, hand: Hand, scrollAxis: Axis | undefin
       })
       .onStart(({ absoluteX, absoluteY, x, y, pointerType }) => {
         'worklet';
-        if (holding.get() || pointerType === KEY) return;
+        if (holding.get()) return;
         const now = { x: absoluteX, y: absoluteY };
         const mayScroll = !GESTURES_STOP_SCROLLING && pointerType !== MOUSE;
         if (mayScroll && runsAlong(scrollAxis, touchdown.get().at, now)) return;

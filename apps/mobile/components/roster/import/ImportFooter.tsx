@@ -35,6 +35,7 @@ export function ImportFooter({ draft, hasPicks, onShow, onImport }: ImportFooter
         </Text>
       )}
       <Button
+        eager
         label={
           hasPicks && tickedCount === 0
             ? 'Finish import'

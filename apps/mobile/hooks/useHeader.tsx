@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { createElement, useLayoutEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Box } from '../components/kit';
 
 /** Sets the native header. Give `right` a stable element, since a change redraws the navigator. */
 export function useHeader(title: string, right?: ReactNode): void {
   const navigation = useNavigation();
   useLayoutEffect(() => {
-    const headerRight = () => createElement(View, { style: RIGHT }, right);
+    const headerRight = () => <Box className="flex-row items-center gap-1 px-1">{right}</Box>;
     const options: NativeStackNavigationOptions = {
       title,
       headerRight: right ? headerRight : undefined,
@@ -15,5 +15,3 @@ export function useHeader(title: string, right?: ReactNode): void {
     navigation.setOptions(options);
   }, [navigation, title, right]);
 }
-
-const RIGHT = { flexDirection: 'row', alignItems: 'center', gap: 4, paddingHorizontal: 4 } as const;
