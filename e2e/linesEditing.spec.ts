@@ -1,6 +1,7 @@
 import { clientOf } from '../apps/api/test/support/client';
 import {
   button,
+  doubleTap,
   expectAccessible,
   field,
   goBack,
@@ -144,10 +145,7 @@ test('a game gets lines of its own, and shared ones are edited only on purpose',
   await expect(text(page, /also used by vs Bears .*at Lynx/)).toBeVisible();
   await tap(page, 'Cancel');
 
-  await button(page, 'Customise for this game').evaluate((twice: HTMLElement) => {
-    twice.click();
-    twice.click();
-  });
+  await doubleTap(page, 'Customise for this game');
   await drag(page, slot(page, 'F1C'), slot(page, 'F2C'));
   await goBack(page);
   await expect(page.getByRole('img', { name: 'Line 2 centre: 17 Léo Tremblay' })).toBeVisible();

@@ -10,6 +10,12 @@ export const text = (page, content: string | RegExp) =>
   page.getByText(content, { exact: true }).filter({ visible: true });
 
 export const tap = (page, name: string | RegExp) => button(page, name).tap();
+/** Both taps land before the page can redraw, as on a slow phone. */
+export const doubleTap = (page, name: string) =>
+  button(page, name).evaluate((element: HTMLElement) => {
+    element.click();
+    element.click();
+  });
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).tap();
 export const goBack = (page: Page) => tap(page, 'Back');
 

@@ -1,5 +1,6 @@
 import { Refusal } from '@hlm/shared';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useReducer, useRef } from 'react';
 import { useForm, type Control, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
 import { reasonOf } from '../stores/feedback';
@@ -33,18 +34,33 @@ export function useSchemaForm<Values extends FieldValues>(
     });
   const { isDirty, isSubmitting, errors } = formState;
 
-  const submit = (save: (values: Values) => unknown) =>
-    handleSubmit(async (values) => {
+  // A double tap saves once: the form is taken until the render after a save, which closes a sheet.
+  const isTaken = useRef(false);
+  const [tries, countTry] = useReducer((count: number) => count + 1, 0);
+  useEffect(() => {
+    isTaken.current = false;
+  }, [tries]);
+
+  function showError(error: unknown) {
+    const field =
+      error instanceof Refusal && error.field && error.field in defaultValues
+        ? error.field
+        : 'root';
+    setError(field, { message: reasonOf(error) }, { shouldFocus: true });
+  }
+
+  const submit = (save: (values: Values) => unknown) => async () => {
+    if (isTaken.current) return;
+    isTaken.current = true;
+    await handleSubmit(async (values) => {
       try {
         await save(values as Values);
       } catch (error) {
-        const field =
-          error instanceof Refusal && error.field && error.field in defaultValues
-            ? error.field
-            : 'root';
-        setError(field, { message: reasonOf(error) }, { shouldFocus: true });
+        showError(error);
       }
-    });
+    })();
+    countTry();
+  };
 
   return {
     control,

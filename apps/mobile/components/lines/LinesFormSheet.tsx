@@ -1,5 +1,4 @@
 import { lineConfigFields, type LineConfig } from '@hlm/shared';
-import { useRef } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { Button, ChoiceField, ErrorText, optionsOf, Sheet, TextField } from '../kit';
 import { KIND_LABELS } from './labels';
@@ -25,14 +24,10 @@ export function LinesFormSheet({
   onClose,
 }: LinesFormSheetProps) {
   const { control, submit, error, isDirty } = useSchemaForm(schema, initial);
-  const isSaved = useRef(false);
-  const save = () =>
-    submit((fields) => {
-      if (isSaved.current) return;
-      onSave(fields);
-      isSaved.current = true;
-      onClose();
-    })();
+  const save = submit((fields) => {
+    onSave(fields);
+    onClose();
+  });
   return (
     <Sheet
       title={title}
