@@ -25,7 +25,7 @@ export async function centreOf(place: Place): Promise<Point> {
 
 /** Gestures are mounted just after the first frame that shows their views. */
 export const gesturesMounted = (page: Page) =>
-  page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve, { timeout: 200 })));
 
 /** One finger, or the mouse, sending the same input to the browser as the real thing. */
 export async function pointerOn(page: Page, pointer: Pointer = 'touch') {

@@ -22,6 +22,7 @@ import { linking, stackFromAddress } from './addressBar';
 import { drawHeader } from './bars';
 import { stackTo, type StackRoutes } from './routes';
 import { TeamTabs } from './TeamTabs';
+import { TopScreenFirst } from './TopScreenFirst';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -77,7 +78,12 @@ export function AppNavigator() {
       onReady={leaveLostTeam}
       onStateChange={leaveLostTeam}
     >
-      <Stack.Navigator screenOptions={HEADER}>
+      <Stack.Navigator
+        screenOptions={HEADER}
+        screenLayout={({ navigation: screen, children }) => (
+          <TopScreenFirst isTop={screen.isFocused()}>{children}</TopScreenFirst>
+        )}
+      >
         <Stack.Screen
           name="TeamList"
           component={TeamListScreen}

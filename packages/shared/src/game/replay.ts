@@ -99,9 +99,12 @@ function openingState({ at, format, slots, handover }: Recording['opening']): Ga
 // Remembering the state after each tap leaves one step to compute for a new tap or an undo.
 const openings = new WeakMap<Recording['opening'], GameState>();
 const steps = new WeakMap<Tap, { before: GameState; after: GameState }>();
+const results = new WeakMap<Tap[], { opening: Recording['opening']; state: GameState }>();
 
 /** The game just after the recording's last tap. The same taps give the same object. */
 export function replay({ opening, taps }: Recording): GameState {
+  const known = results.get(taps);
+  if (known?.opening === opening) return known.state;
   let state = openings.get(opening) ?? openingState(opening);
   openings.set(opening, state);
   for (const tap of taps) {
@@ -112,5 +115,6 @@ export function replay({ opening, taps }: Recording): GameState {
     }
     state = step.after;
   }
+  results.set(taps, { opening, state });
   return state;
 }

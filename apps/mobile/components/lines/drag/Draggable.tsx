@@ -1,6 +1,5 @@
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useMemo, type ReactNode } from 'react';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useHasPainted } from '../../../hooks/useHasPainted';
 import { Box, Touchable } from '../../kit';
 import type { Axis, Frame, Size } from '../board/layout';
 import { dragGesture } from './gesture';
@@ -25,8 +24,10 @@ interface ButtonProps {
 /** A browser needn't draw the tiles that are scrolled out of view. */
 const IN_FLOW = 'web:[content-visibility:auto]';
 
+type GripProps = Omit<PieceProps, 'readOnly'> & { piece: Piece };
+
 /** Covers a piece and takes its drags. */
-function Grip({ piece, drag, scrollAxis }: Omit<PieceProps, 'readOnly'> & { piece: Piece }) {
+const Grip = memo(function Grip({ piece, drag, scrollAxis }: GripProps) {
   const gesture = useMemo(
     () => dragGesture(piece, drag.hand, scrollAxis),
     [piece, drag, scrollAxis],
@@ -38,13 +39,14 @@ function Grip({ piece, drag, scrollAxis }: Omit<PieceProps, 'readOnly'> & { piec
       <Box className="absolute inset-0 web:cursor-grab" />
     </GestureDetector>
   );
-}
+});
 
 /** A button that can also be dragged. */
 export function Draggable(props: Piece & PieceProps & ButtonProps) {
   const { kind, id, drag, scrollAxis, readOnly, label, style, isEmpty, children } = props;
   const piece = useMemo(() => ({ kind, id }) as Piece, [kind, id]);
-  const isMovable = useHasPainted() && !readOnly && !isEmpty;
+  // Gestures are slow to mount, so they come and go a frame after what they cover.
+  const isMovable = useDeferredValue(!readOnly && !isEmpty, false);
   return (
     <Touchable
       holdsGesture
