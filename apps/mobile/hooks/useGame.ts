@@ -1,7 +1,7 @@
 import type { Game, SessionDetail } from '@hlm/shared';
 import { useCallback, useEffect, useMemo } from 'react';
 import { useAccount } from '../stores/account';
-import { loadShifts, sessionsOfGame } from '../stores/recordings';
+import { loadShifts, sessionsOfGame } from '../stores/shifts';
 import { useSync } from '../stores/sync';
 import { useFetched } from './useFetched';
 import { useHasPainted } from './useHasPainted';

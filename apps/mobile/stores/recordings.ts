@@ -1,8 +1,7 @@
-import { isUploaded, sessionsOfGame, STORED, type SyncState } from '@hlm/api-client';
+import { isUploaded, STORED, type SyncState } from '@hlm/api-client';
 import {
   changeFormat,
   hasEnded,
-  mustBeSoundShifts,
   observe,
   openRecording,
   takeOver,
@@ -13,17 +12,14 @@ import {
   type GamePatch,
   type LineConfig,
   type SessionDetail,
-  type Shift,
 } from '@hlm/shared';
 import { newId } from '../platform/ids';
 import { deviceId } from './device';
 import { changeRunningGame, tapBench } from './liveGame';
-import { editTeam, openTeamData } from './openTeam';
+import { openTeamData } from './openTeam';
 import { selectRunningGame } from './runningGame';
 import { changeGame } from './schedule';
 import { useSync, workspace, type SaveStatus } from './sync';
-
-export { sessionsOfGame };
 
 export const hasPlayers = (lines: LineConfig | undefined): lines is LineConfig =>
   !!lines && Object.values(lines.slots).some(Boolean);
@@ -102,22 +98,3 @@ export function selectRecordingStatus(
   if (unsent.length === 0) return 'uploaded';
   return unsent.some(({ key }) => unsaved.includes(STORED.recording(key))) ? 'unsaved' : 'onDevice';
 }
-
-export const loadShifts = async (gameId: string): Promise<void> =>
-  workspace().loadShifts(openTeamData().team.id, gameId);
-
-export function correctShift(
-  session: SessionDetail,
-  fields: Omit<Shift, 'id' | 'sessionId'>,
-  id = newId(),
-): void {
-  const body = { ...fields, id, sessionId: session.id };
-  mustBeSoundShifts(
-    [...session.shifts.filter((other) => other.id !== id), body],
-    session.bench.format,
-  );
-  editTeam({ type: 'putShift', gameId: session.gameId, body });
-}
-
-export const removeShift = (session: SessionDetail, id: string): void =>
-  editTeam({ type: 'deleteShift', gameId: session.gameId, sessionId: session.id, id });

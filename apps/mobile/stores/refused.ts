@@ -46,6 +46,9 @@ export function remedyFor(
   }
 }
 
+export const useRefusedWrite = (key: string | undefined): RefusedWrite | undefined =>
+  useSync(({ refused }) => refused.find((entry) => entry.key === key));
+
 export const retryRefused = ({ key }: RefusedWrite): void => workspace().retryRefused(key);
 
 /** Puts the game on the schedule, with whatever was waiting for it queued behind. */

@@ -12,8 +12,6 @@ import { attempt, showToast } from './feedback';
 import { editTeam, openTeamData } from './openTeam';
 import { useSync, workspace } from './sync';
 
-export type { RefusedWrite };
-
 export const addPlayer = (seasonId: string, fields: PlayerFields): void =>
   editTeam({ type: 'createPlayer', body: { ...fields, id: newId(), seasonId } });
 
@@ -55,9 +53,6 @@ export function importRoster(seasonId: string, players: ImportPick[], refusedKey
   if (refusedKey) workspace().retryRefused(refusedKey, edit);
   else editTeam(edit);
 }
-
-export const useRefusedWrite = (key: string | undefined): RefusedWrite | undefined =>
-  useSync(({ refused }) => refused.find((entry) => entry.key === key));
 
 export function retryNewPlayer({ key, write }: RefusedWrite, fields: PlayerFields): void {
   if (write.type !== 'createPlayer') return;

@@ -24,10 +24,10 @@ export function mustFind<T extends { id: string }>(
   return record;
 }
 
+export const idInUse = (): Refusal => new Refusal(409, 'This id is already in use', 'id');
+
 export function mustBeNew(records: readonly { id: string }[], id: string): void {
-  if (records.some((record) => record.id === id)) {
-    throw new Refusal(409, 'This id is already in use', 'id');
-  }
+  if (records.some((record) => record.id === id)) throw idInUse();
 }
 
 export function mustFit(count: number, limit: number, what: string): void {

@@ -1,13 +1,11 @@
 import type { Kysely } from 'kysely';
-import { Refusal } from '@hlm/shared';
+import { idInUse } from '@hlm/shared';
 import type { Db, Tables } from './tables';
 
 type AnyRow = Record<string, unknown>;
 
 /** For queries that several tables share, which Kysely's types can't follow. */
 export const untyped = (db: Db) => db as unknown as Kysely<Record<string, AnyRow>>;
-
-export const idInUse = () => new Refusal(409, 'This id is already in use', 'id');
 
 /** Keeps a statement well under both engines' limits on parameters. */
 const ROWS_A_STATEMENT = 500;

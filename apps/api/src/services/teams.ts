@@ -1,5 +1,6 @@
 import {
   foundTeam,
+  idInUse,
   LIMITS,
   mustFind,
   mustFit,
@@ -9,7 +10,6 @@ import {
   type TeamInput,
 } from '@hlm/shared';
 import type { Db } from '../db/tables';
-import { idInUse } from '../db/upsert';
 import type { Context } from './context';
 import { scopeOf, type TeamScope } from './teamAccess';
 import { commitChanges, writeOnce, type Writer } from './teamWrites';

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { usePlayer } from '../../hooks/useTeam';
-import { useRefusedWrite } from '../../stores/roster';
+import { useRefusedWrite } from '../../stores/refused';
 import { EditPlayerSheet } from './EditPlayerSheet';
 import { NewPlayerSheet } from './NewPlayerSheet';
 import { RefusedPlayerSheet } from './RefusedPlayerSheet';

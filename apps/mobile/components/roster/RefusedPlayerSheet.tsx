@@ -1,7 +1,8 @@
 import { changedPlayerFields, patched, type PlayerPatch } from '@hlm/shared';
 import { useState } from 'react';
 import { useMay, usePlayer } from '../../hooks/useTeam';
-import { retryNewPlayer, retryPlayerChange, type RefusedWrite } from '../../stores/roster';
+import type { RefusedWrite } from '../../stores/refused';
+import { retryNewPlayer, retryPlayerChange } from '../../stores/roster';
 import { Button, ErrorText, Sheet, Text } from '../kit';
 import { usePlayerForm } from './playerForm';
 import { PlayerInputs } from './PlayerInputs';

@@ -1,13 +1,18 @@
-import type { SaveStatus } from '../../stores/sync';
+import { selectRecordingStatus } from '../../stores/recordings';
+import { selectSaveStatus, useSync, type SaveStatus } from '../../stores/sync';
 import { Tag } from '../kit';
 
-const LOOKS = {
-  uploaded: { label: 'Saved', tone: 'green' },
-  onDevice: { label: 'On device', tone: 'blue' },
-  unsaved: { label: 'Not saved', tone: 'red' },
-} as const;
-
-export function SaveTag({ status, uploadedLabel }: { status: SaveStatus; uploadedLabel?: string }) {
-  const { label, tone } = LOOKS[status];
-  return <Tag label={(status === 'uploaded' && uploadedLabel) || label} tone={tone} />;
+function SaveTag({ status, doneLabel }: { status: SaveStatus; doneLabel: string }) {
+  if (status === 'uploaded') return <Tag label={doneLabel} tone="green" />;
+  return status === 'onDevice' ? (
+    <Tag label="On device" tone="blue" />
+  ) : (
+    <Tag label="Not saved" tone="red" />
+  );
 }
+
+export const EditsSaveTag = () => <SaveTag doneLabel="Saved" status={useSync(selectSaveStatus)} />;
+
+export const RecordingSaveTag = ({ gameId }: { gameId: string }) => (
+  <SaveTag doneLabel="Uploaded" status={useSync((state) => selectRecordingStatus(state, gameId))} />
+);

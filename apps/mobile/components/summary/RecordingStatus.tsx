@@ -6,8 +6,8 @@ import { attempt } from '../../stores/feedback';
 import { selectOwnTaps, undoEndOfGame } from '../../stores/recordings';
 import { changeGame } from '../../stores/schedule';
 import { useSync } from '../../stores/sync';
-import { RecordingSaveTag } from '../bench/BenchHeader';
 import { Box, Button, Card, Text } from '../kit';
+import { RecordingSaveTag } from '../shell/SaveTag';
 
 /** Whose recording this is, whether it counts, and what can be done about it. */
 export function RecordingStatus({

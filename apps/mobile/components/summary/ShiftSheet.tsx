@@ -8,7 +8,7 @@ import {
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { askToConfirm, attempt } from '../../stores/feedback';
-import { correctShift, removeShift } from '../../stores/recordings';
+import { correctShift, removeShift } from '../../stores/shifts';
 import { Box, Button, ChoiceField, ErrorText, Sheet, Text, TextField } from '../kit';
 
 const schema = z.object({

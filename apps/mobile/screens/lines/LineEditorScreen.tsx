@@ -4,15 +4,12 @@ import { Box, Button, Placeholder, Tag, Text } from '../../components/kit';
 import { LineBoard } from '../../components/lines/LineBoard';
 import { useColleagueEdits } from '../../components/lines/useColleagueEdits';
 import { useUndo } from '../../components/lines/useUndo';
-import { SaveTag } from '../../components/shell/SaveTag';
+import { EditsSaveTag } from '../../components/shell/SaveTag';
 import { COLUMN, Screen } from '../../components/shell/Screen';
 import { useHeader } from '../../hooks/useHeader';
 import { useMay, useTeam } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
 import { changeLines, gamesUsing } from '../../stores/lines';
-import { selectSaveStatus, useSync } from '../../stores/sync';
-
-const Autosave = () => <SaveTag status={useSync(selectSaveStatus)} />;
 
 function SharedNote({ id }: { id: string }) {
   const count = useTeam(({ games }) => gamesUsing(games, id).length) ?? 0;
@@ -36,7 +33,7 @@ function Editor({ id, onLeave }: { id: string; onLeave: () => void }) {
     () =>
       mayEdit ? (
         <>
-          <Autosave />
+          <EditsSaveTag />
           {undoButton}
         </>
       ) : (

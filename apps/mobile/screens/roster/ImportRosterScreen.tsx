@@ -6,7 +6,7 @@ import { Screen } from '../../components/shell/Screen';
 import { useHeader } from '../../hooks/useHeader';
 import { useMay, useRecords, useSeason } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
-import { useRefusedWrite } from '../../stores/roster';
+import { useRefusedWrite } from '../../stores/refused';
 
 export function ImportRosterScreen({ navigation, route }: ScreenProps<'ImportRoster'>) {
   const entry = useRefusedWrite(route.params?.refusedKey);

@@ -1,4 +1,4 @@
-import { Refusal } from '../refusal';
+import { idInUse, Refusal } from '../refusal';
 import { NO_STATS, type ImportPick, type Player } from '../schemas/player';
 import { takenJerseys } from './jerseys';
 
@@ -31,7 +31,7 @@ export function planImport(
       plan.skipped[pick.id] = existingId;
       continue;
     }
-    if (byId.has(pick.id)) throw new Refusal(409, 'This id is already in use', 'id');
+    if (byId.has(pick.id)) throw idInUse();
     const copy: Player = {
       ...source,
       id: pick.id,
