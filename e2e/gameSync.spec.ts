@@ -63,7 +63,7 @@ test('acceptance check 10: a game completed offline, across a reload, reaches th
   const colleague = await newDevice();
   await openTodaysGame(colleague, server.url, sample.assistant);
   await tap(colleague, 'Ice time summary');
-  await expect(colleague.getByRole('heading', { name: 'Wolves U14 3–1 Hawks' })).toBeVisible();
+  await expect(colleague.getByRole('heading', { name: '3–1 vs Hawks' })).toBeVisible();
   await expectSummaryRow(colleague, 9, '1:00, 1 shift, average 1:00');
   await expectSummaryRow(colleague, 11, '0:30, 1 shift, average 0:30');
 });

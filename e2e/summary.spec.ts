@@ -152,3 +152,19 @@ test('offline, a summary never opened here says so, and shows once connected', a
   await context.setOffline(false);
   await expectSummaryRow(page, 30, '60:00, 3 shifts, average 20:00');
 });
+
+test('a played game that was opened online shows its summary with no signal', async ({
+  page,
+  context,
+  server,
+  sample,
+}) => {
+  await openSampleTeam(page, server.url, sample.coach, 'Schedule');
+  const fetching = page.waitForResponse(/\/sessions$/);
+  await tap(page, /vs Bears/);
+  await (await fetching).finished();
+  await context.setOffline(true);
+  await tap(page, 'Ice time summary');
+  await expect(page.getByRole('heading', { name: '4–2 vs Bears' })).toBeVisible();
+  await expectSummaryRow(page, 30, '60:00, 3 shifts, average 20:00');
+});

@@ -1,4 +1,4 @@
-import { gameHeading, summarise, summaryText } from '@hlm/shared';
+import { gameHeading, scoreAndMatchup, summarise, summaryText } from '@hlm/shared';
 import { useMemo } from 'react';
 import { Button, formatMoment, Loading, Placeholder, Text } from '../../components/kit';
 import { GameGone } from '../../components/schedule/GameGone';
@@ -20,11 +20,12 @@ export function SummaryScreen({ route: { params } }: ScreenProps<'Summary'>) {
   const session = wantedId ? sessions.find(({ id }) => id === wantedId) : sessions[0];
   const summary = useMemo(() => session && summarise(session, roster), [session, roster]);
 
-  const heading = game ? gameHeading(teamName, game) : 'Summary';
   const text =
-    game && summary && summaryText(`${heading}, ${formatMoment(game.startsAt, 'date')}`, summary);
+    game &&
+    summary &&
+    summaryText(`${gameHeading(teamName, game)}, ${formatMoment(game.startsAt, 'date')}`, summary);
   useHeader(
-    heading,
+    game ? scoreAndMatchup(game) : 'Summary',
     useMemo(() => text && <Button kind="link" label="Share" onPress={() => share(text)} />, [text]),
   );
 

@@ -11,6 +11,10 @@ export function resultOf({ scoreFor, scoreAgainst, status }: Game) {
   return { outcome, score: `${scoreFor}–${scoreAgainst}` } as const;
 }
 
+/** "4–2 vs Hawks", or "vs Hawks" with no result. */
+export const scoreAndMatchup = (game: Game): string =>
+  [resultOf(game)?.score, matchup(game)].filter(Boolean).join(' ');
+
 /** "Wolves 4–2 Hawks", or "Wolves vs Hawks" with no result. */
 export function gameHeading(teamName: string, game: Game): string {
   const result = resultOf(game);
