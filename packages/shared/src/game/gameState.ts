@@ -29,7 +29,7 @@ export const mapGroups = <T>(valueOf: (group: Group) => T): Record<Group, T> => 
   G: valueOf('G'),
 });
 
-export const clockMsAt = (state: GameState, at: number): number =>
+const clockMsAt = (state: GameState, at: number): number =>
   state.running ? Math.max(0, state.clockMs - Math.max(0, at - state.at)) : state.clockMs;
 
 /** The game at a later time with no tap between. The clock stops by itself at 0:00. */

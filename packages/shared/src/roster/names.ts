@@ -2,7 +2,7 @@ import type { Player } from '../schemas/player';
 
 type Named = Pick<Player, 'firstName' | 'lastName'>;
 
-export const REMOVED_PLAYER = 'Removed player';
+const REMOVED_PLAYER = 'Removed player';
 
 export const playerName = (player: Named | undefined): string =>
   player ? `${player.firstName} ${player.lastName}` : REMOVED_PLAYER;

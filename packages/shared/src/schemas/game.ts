@@ -11,7 +11,7 @@ import {
 } from './fields';
 import { gameFormatSchema } from './format';
 
-export const VENUES = ['home', 'away'] as const;
+const VENUES = ['home', 'away'] as const;
 
 export const gameSchema = z.object({
   id: z.string(),

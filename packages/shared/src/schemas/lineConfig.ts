@@ -19,7 +19,7 @@ export const lineConfigSchema = z.object({
 });
 export type LineConfig = z.infer<typeof lineConfigSchema>;
 
-export const slotsPatchSchema = z
+const slotsPatchSchema = z
   .partialRecord(z.enum(SLOT_KEYS), idField('A slot’s player').nullable(), {
     error: 'Slots are named F1LW to F4RW, D1L to D3R, G1 and G2',
   })

@@ -12,7 +12,7 @@ import {
 
 export const POSITIONS = ['C', 'LW', 'RW', 'D', 'G'] as const;
 export type Position = (typeof POSITIONS)[number];
-export const SIDES = ['L', 'R'] as const;
+const SIDES = ['L', 'R'] as const;
 
 const statsSchema = z.object({
   GP: z.int(),
