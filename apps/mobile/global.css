@@ -29,6 +29,7 @@
     min-width: 0;
     min-height: 0;
   }
+  /* Without this, each change of opacity lays the page out again. */
   button.box {
     isolation: isolate;
   }

@@ -31,7 +31,6 @@ interface SharedProps {
 export interface BoxProps extends SharedProps {
   /** A measured place or size, in points or as a share. */
   style?: Partial<Record<Measure, number | `${number}%`>>;
-  'aria-hidden'?: boolean;
 }
 
 export interface GlyphProps {

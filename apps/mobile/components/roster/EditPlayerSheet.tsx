@@ -5,7 +5,7 @@ import {
   type Player,
   type PlayerPatch,
 } from '@hlm/shared';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useMay, useTeam } from '../../hooks/useTeam';
 import { askToConfirm, attempt } from '../../stores/feedback';
 import { archivePlayer, changePlayer, removePlayer, restorePlayer } from '../../stores/roster';
@@ -37,9 +37,11 @@ export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetPr
   // An untouched form follows colleagues' edits. A save carries only what differs from it.
   const [shown, setShown] = useState(opened);
   if (!isDirty && live && live !== shown) setShown(live);
+  const filledFrom = useRef(opened);
   useEffect(() => {
-    if (shown !== opened) reset(typedValuesOf(shown), { keepFieldsRef: true });
-  }, [shown, opened, reset]);
+    if (shown !== filledFrom.current) reset(typedValuesOf(shown), { keepFieldsRef: true });
+    filledFrom.current = shown;
+  }, [shown, reset]);
 
   const saveWith = (write: (changes: PlayerPatch) => void) =>
     form.submit((fields) => {
