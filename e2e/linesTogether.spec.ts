@@ -121,6 +121,8 @@ test('the editor follows a change of role, and a deletion', async ({ page, serve
   await expect(page.getByTestId('lifted')).toHaveCount(0);
 
   await hand.flick(slot(page, 'F1LW'), slot(page, 'F1RW'));
+  // Let go at speed, it would be a fling, and the browser would spend the next tap stopping it.
+  await page.waitForTimeout(200);
   await hand.release();
   await expectChanges(page, {});
   await expect(slot(page, 'F3C')).toBeDisabled();

@@ -37,7 +37,9 @@ function Editor({ id, onLeave }: { id: string; onLeave: () => void }) {
           {undoButton}
         </>
       ) : (
-        <Tag tone="muted" label="View only" />
+        <Box className="px-2">
+          <Tag tone="muted" label="View only" />
+        </Box>
       ),
     [mayEdit, undoButton],
   );
