@@ -2,6 +2,7 @@ import { numberAndName, shortName, type Player } from '@hlm/shared';
 import { memo } from 'react';
 import { shallow } from 'zustand/shallow';
 import { useHasPainted } from '../../../hooks/useHasPainted';
+import { Box } from '../../kit';
 import { Draggable, type PieceProps } from '../drag/Draggable';
 import type { DragControls } from '../drag/useDrag';
 import {
@@ -20,7 +21,10 @@ const Spare = memo(function Spare({ player, roster, size, ...piece }: SpareProps
   const label = `Unassigned: ${numberAndName(player)}, ${player.position}`;
   return (
     <Draggable {...piece} kind="spare" id={player.id} label={label} style={size}>
-      <Tile player={player} name={shortName(player, roster)} />
+      {/* A browser needn't draw the faces that are scrolled out of view. */}
+      <Box className="flex-1 web:[content-visibility:auto]">
+        <Tile player={player} name={shortName(player, roster)} />
+      </Box>
     </Draggable>
   );
 });

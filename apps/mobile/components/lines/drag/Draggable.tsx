@@ -21,9 +21,6 @@ interface ButtonProps {
   children: ReactNode;
 }
 
-/** A browser needn't draw the tiles that are scrolled out of view. */
-const IN_FLOW = 'web:[content-visibility:auto]';
-
 type GripProps = Omit<PieceProps, 'readOnly'> & { piece: Piece };
 
 /** Covers a piece and takes its drags. */
@@ -54,7 +51,7 @@ export function Draggable(props: Piece & PieceProps & ButtonProps) {
       aria-label={label}
       disabled={readOnly && isEmpty}
       onPress={() => drag.press(piece)}
-      className={'top' in style ? 'absolute' : IN_FLOW}
+      className={'top' in style ? 'absolute' : ''}
       style={style}
     >
       {children}
