@@ -1,4 +1,4 @@
-// In a browser the navigator's own bars are a third of the cost of opening a screen.
+// In a browser the navigator's own bars are slow to mount, and each navigation redraws them.
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { NativeStackHeaderProps } from '@react-navigation/native-stack';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { Box, IconButton, Text, Touchable } from '../components/kit';
 // Without this, the tabs that are out of view are still drawn, and still take the keyboard's focus.
 enableScreens();
 
+/** With its border it is the 64 px that the navigator assumes, so no screen is drawn twice. */
 function Header({ back, options, route, navigation }: NativeStackHeaderProps) {
   const { top, left, right } = useSafeAreaInsets();
   const { title = route.name, headerTitle, headerRight } = options;
