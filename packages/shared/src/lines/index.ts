@@ -3,3 +3,4 @@ export * from './labels';
 export * from './moves';
 export * from './slots';
 export * from './undo';
+export * from './units';
