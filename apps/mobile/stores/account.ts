@@ -12,11 +12,11 @@ import {
 } from '@hlm/shared';
 import { create } from 'zustand';
 import { tokenVault } from '../platform/tokenVault';
-import { deviceShelf } from './device';
+import { deviceValues } from './device';
 import { clearOpenTeam } from './openTeam';
 import { retireToken, revokeRetiredTokens } from './retiredTokens';
 import { server, useToken } from './server';
-import { closeWorkspace, openWorkspace, refreshTeams, workspace } from './sync';
+import { closeSyncClient, openSyncClient, refreshTeams, syncClient } from './sync';
 
 const STORED_USER = 'user';
 
@@ -28,11 +28,11 @@ const endpoints = () => accountEndpoints(server());
 /** Opens the account that was signed in last, with no need of the network. */
 export async function restoreAccount(): Promise<void> {
   const [user, token] = await Promise.all([
-    deviceShelf.read(STORED_USER, userSchema),
+    deviceValues.read(STORED_USER, userSchema),
     tokenVault.read(),
   ]);
   useToken.setState({ token: (user && token) ?? undefined });
-  if (user) await openWorkspace(user);
+  if (user) await openSyncClient(user);
   useAccount.setState({ user });
 }
 
@@ -43,7 +43,7 @@ async function leaveAccount(forget: 'cache' | 'everything'): Promise<void> {
   useAccount.setState({ user: undefined });
   useToken.setState({ token: undefined });
   clearOpenTeam();
-  const steps = [closeWorkspace(forget), deviceShelf.remove(STORED_USER), tokenVault.clear()];
+  const steps = [closeSyncClient(forget), deviceValues.remove(STORED_USER), tokenVault.clear()];
   leaving = Promise.allSettled(steps);
   await Promise.all(steps);
 }
@@ -54,10 +54,10 @@ export async function enterAccount({ token, user }: SignIn): Promise<void> {
   if (before && before.id !== user.id) await leaveAccount('cache');
   await leaving;
   await tokenVault.write(token);
-  await deviceShelf.write(STORED_USER, user);
+  await deviceValues.write(STORED_USER, user);
   useToken.setState({ token });
-  if (before?.id === user.id) void workspace().resume();
-  else await openWorkspace(user);
+  if (before?.id === user.id) void syncClient().resume();
+  else await openSyncClient(user);
   useAccount.setState({ user });
   void revokeRetiredTokens();
 }
@@ -84,8 +84,8 @@ async function keepUser(account: Account): Promise<Account> {
   if (useAccount.getState().user?.id !== account.id) return account;
   const user = userSchema.parse(account);
   useAccount.setState({ user });
-  workspace().renameUser(user.displayName);
-  await deviceShelf.write(STORED_USER, user);
+  syncClient().renameUser(user.displayName);
+  await deviceValues.write(STORED_USER, user);
   return account;
 }
 

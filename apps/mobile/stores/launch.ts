@@ -10,7 +10,7 @@ import { openTeam, restoreOpenTeam } from './openTeam';
 import { showPushMessages } from './push';
 import { revokeRetiredTokens } from './retiredTokens';
 import { selectRunningGame } from './runningGame';
-import { closeWorkspace, refreshTeams, useSync } from './sync';
+import { closeSyncClient, refreshTeams, useSync } from './sync';
 import { noteLostTeams } from './teams';
 
 type LaunchState =
@@ -24,7 +24,7 @@ function stepAside(): void {
   releaseStorage?.();
   useLaunch.setState({ phase: 'openElsewhere' });
   useAccount.setState({ user: undefined });
-  void closeWorkspace();
+  void closeSyncClient();
 }
 
 /** Loads what the device holds. It also takes the app back from another browser tab. */
@@ -59,6 +59,6 @@ export function launch(): () => void {
     stopFollowing();
     stopNoting();
     releaseStorage?.();
-    void closeWorkspace();
+    void closeSyncClient();
   };
 }

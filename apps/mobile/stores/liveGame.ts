@@ -20,7 +20,7 @@ import { create } from 'zustand';
 import { hapticTick } from '../platform/haptics';
 import { onWake } from '../platform/wakeEvents';
 import { selectRunningGame } from './runningGame';
-import { useSync, workspace } from './sync';
+import { useSync, syncClient } from './sync';
 
 const SAVE_TIME_EVERY_MS = 5000;
 const LONG_ABSENCE_MS = 90_000;
@@ -66,7 +66,7 @@ function tick(): void {
   if (!followed || !seen) return;
   const hasStopped = !useLiveGame.getState().game?.running;
   if (hasStopped || seen.seenAt - followed.recording.seenAt >= SAVE_TIME_EVERY_MS)
-    workspace().saveRecording(followed.key, seen);
+    syncClient().saveRecording(followed.key, seen);
 }
 
 function follow(local: DeviceRecording | undefined): void {
@@ -95,7 +95,7 @@ export function changeRunningGame(
   change: (recording: Recording, wallMs: number) => Recording,
 ): void {
   if (!followed || !seen) return;
-  workspace().saveRecording(followed.key, change(seen, Date.now()));
+  syncClient().saveRecording(followed.key, change(seen, Date.now()));
 }
 
 export function tapBench(action: BenchAction): void {

@@ -2,8 +2,8 @@ import type { Edit } from '@hlm/api-client';
 import type { Season, TeamData } from '@hlm/shared';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { deviceShelf } from './device';
-import { useSync, workspace } from './sync';
+import { deviceValues } from './device';
+import { useSync, syncClient } from './sync';
 
 const STORED_CHOICE = 'open-team';
 const choiceSchema = z.object({ teamId: z.string().optional(), seasonId: z.string().optional() });
@@ -13,7 +13,7 @@ export const useOpenTeam = create<z.infer<typeof choiceSchema>>(() => ({}));
 
 function choose(teamId?: string, seasonId?: string): void {
   useOpenTeam.setState({ teamId, seasonId });
-  void deviceShelf.write(STORED_CHOICE, { teamId, seasonId });
+  void deviceValues.write(STORED_CHOICE, { teamId, seasonId });
 }
 
 export const openTeam = (teamId: string, seasonId?: string): void => choose(teamId, seasonId);
@@ -24,7 +24,7 @@ export const openSeason = (seasonId: string): void =>
 export const clearOpenTeam = (): void => choose();
 
 export async function restoreOpenTeam(): Promise<void> {
-  useOpenTeam.setState((await deviceShelf.read(STORED_CHOICE, choiceSchema)) ?? {}, true);
+  useOpenTeam.setState((await deviceValues.read(STORED_CHOICE, choiceSchema)) ?? {}, true);
 }
 
 export const seasonShown = (seasons: readonly Season[], chosenId?: string): Season | undefined =>
@@ -38,4 +38,4 @@ export function openTeamData(): TeamData {
 }
 
 /** Shows the edit at once and queues it, or throws the `Refusal` of the rule it breaks. */
-export const editTeam = (edit: Edit): void => workspace().edit(openTeamData().team.id, edit);
+export const editTeam = (edit: Edit): void => syncClient().edit(openTeamData().team.id, edit);

@@ -19,7 +19,7 @@ import { changeRunningGame, tapBench } from './liveGame';
 import { openTeamData } from './openTeam';
 import { selectRunningGame } from './runningGame';
 import { changeGame } from './schedule';
-import { useSync, workspace, type SaveStatus } from './sync';
+import { useSync, syncClient, type SaveStatus } from './sync';
 
 export const hasPlayers = (lines: LineConfig | undefined): lines is LineConfig =>
   !!lines && Object.values(lines.slots).some(Boolean);
@@ -38,7 +38,7 @@ export function startGameMode(game: Game): void {
   const lines = lineConfigs.find(({ id }) => id === game.lineConfigId);
   if (!hasPlayers(lines)) throw new Error('Attach lines with players in them first');
   if (isFreeToRecord(game))
-    workspace().beginRecording(
+    syncClient().beginRecording(
       team.id,
       game,
       openRecording(newIds(game), game.format, lines.slots, Date.now()),
@@ -48,7 +48,7 @@ export function startGameMode(game: Game): void {
 /** Takes over a live recording, or resumes an ended one. */
 export function continueRecording(game: Game, earlier: SessionDetail, rink: ClockReading): void {
   if (isFreeToRecord(game))
-    workspace().beginRecording(
+    syncClient().beginRecording(
       openTeamData().team.id,
       game,
       takeOver(newIds(game), earlier, rink, Date.now()),
@@ -57,7 +57,7 @@ export function continueRecording(game: Game, earlier: SessionDetail, rink: Cloc
 
 export function leaveGameMode(): void {
   const running = selectRunningGame(useSync.getState());
-  if (running) workspace().leaveRecording(running.key);
+  if (running) syncClient().leaveRecording(running.key);
 }
 
 /** A game that a colleague deleted is still recorded, but has no record left to change. */
@@ -84,7 +84,7 @@ export const selectOwnTaps = ({ recordings }: SyncState, session: SessionDetail)
 export function undoEndOfGame(session: SessionDetail): void {
   const local = selectOwnTaps(useSync.getState(), session);
   if (local && hasEnded(local.recording) && isFreeToRecord(local.game)) {
-    workspace().saveRecording(local.key, undo(observe(local.recording, Date.now())));
+    syncClient().saveRecording(local.key, undo(observe(local.recording, Date.now())));
   }
 }
 

@@ -1,7 +1,7 @@
 import type { DeviceRecording, QueuedWrite, RefusedWrite, SyncState, Write } from '@hlm/api-client';
 import { gameInput, idsOf, inSeason, type GameInput, type TeamData } from '@hlm/shared';
 import { seasonShown } from './openTeam';
-import { useSync, workspace } from './sync';
+import { useSync, syncClient } from './sync';
 
 export type { QueuedWrite, RefusedWrite, Write };
 
@@ -49,18 +49,18 @@ export function remedyFor(
 export const useRefusedWrite = (key: string | undefined): RefusedWrite | undefined =>
   useSync(({ refused }) => refused.find((entry) => entry.key === key));
 
-export const retryRefused = ({ key }: RefusedWrite): void => workspace().retryRefused(key);
+export const retryRefused = ({ key }: RefusedWrite): void => syncClient().retryRefused(key);
 
 /** Puts the game on the schedule, with whatever was waiting for it queued behind. */
 export function restoreGame({ key, teamId, write }: RefusedWrite, game: GameInput): void {
   const creation = { type: 'createGame', body: game } as const;
-  if (write.type === 'createGame') return workspace().retryRefused(key, creation);
-  workspace().edit(teamId, creation);
-  workspace().retryRefused(key);
+  if (write.type === 'createGame') return syncClient().retryRefused(key, creation);
+  syncClient().edit(teamId, creation);
+  syncClient().retryRefused(key);
 }
 
 /** The recording that discarding this write would erase from the device. */
 export const recordingLostWith = ({ write }: RefusedWrite): DeviceRecording | undefined =>
   write.type === 'uploadRecording' ? useSync.getState().recordings[write.recordingKey] : undefined;
 
-export const discardRefused = ({ key }: RefusedWrite): void => workspace().discardRefused(key);
+export const discardRefused = ({ key }: RefusedWrite): void => syncClient().discardRefused(key);

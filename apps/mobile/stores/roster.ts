@@ -10,7 +10,7 @@ import {
 import { newId } from '../platform/ids';
 import { attempt, showToast } from './feedback';
 import { editTeam, openTeamData } from './openTeam';
-import { useSync, workspace } from './sync';
+import { useSync, syncClient } from './sync';
 
 export const addPlayer = (seasonId: string, fields: PlayerFields): void =>
   editTeam({ type: 'createPlayer', body: { ...fields, id: newId(), seasonId } });
@@ -32,13 +32,13 @@ export function archivePlayer(player: Player, changes: PlayerPatch = {}): void {
   const { team, lineConfigs: linesBefore } = openTeamData();
   changePlayer(id, { ...changes, archived: true });
   const undo = () => {
-    workspace().edit(team.id, { type: 'updatePlayer', id, body: { archived: false } });
+    syncClient().edit(team.id, { type: 'updatePlayer', id, body: { archived: false } });
     for (const config of useSync.getState().teams[team.id]?.lineConfigs ?? []) {
       const before = linesBefore.find((other) => other.id === config.id);
       const slot = before && slotOfPlayer(before.slots, id);
       if (!slot || config.slots[slot]) continue;
       const body = { slots: { [slot]: id } };
-      workspace().edit(team.id, { type: 'updateLineConfig', id: config.id, body });
+      syncClient().edit(team.id, { type: 'updateLineConfig', id: config.id, body });
     }
   };
   showToast(`Archived ${numberAndName({ ...player, ...changes })}`, {
@@ -50,14 +50,14 @@ export function archivePlayer(player: Player, changes: PlayerPatch = {}): void {
 /** With `refusedKey`, this takes the place of a refused import, and its dependants follow it. */
 export function importRoster(seasonId: string, players: ImportPick[], refusedKey?: string): void {
   const edit = { type: 'importPlayers' as const, seasonId, body: { players } };
-  if (refusedKey) workspace().retryRefused(refusedKey, edit);
+  if (refusedKey) syncClient().retryRefused(refusedKey, edit);
   else editTeam(edit);
 }
 
 export function retryNewPlayer({ key, write }: RefusedWrite, fields: PlayerFields): void {
   if (write.type !== 'createPlayer') return;
-  workspace().retryRefused(key, { ...write, body: { ...write.body, ...fields } });
+  syncClient().retryRefused(key, { ...write, body: { ...write.body, ...fields } });
 }
 
 export const retryPlayerChange = (key: string, id: string, body: PlayerPatch): void =>
-  workspace().retryRefused(key, { type: 'updatePlayer', id, body });
+  syncClient().retryRefused(key, { type: 'updatePlayer', id, body });

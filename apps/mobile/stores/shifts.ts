@@ -2,12 +2,12 @@ import { sessionsOfGame } from '@hlm/api-client';
 import { mustBeSoundShifts, type SessionDetail, type Shift } from '@hlm/shared';
 import { newId } from '../platform/ids';
 import { editTeam, openTeamData } from './openTeam';
-import { workspace } from './sync';
+import { syncClient } from './sync';
 
 export { sessionsOfGame };
 
 export const loadShifts = async (gameId: string): Promise<void> =>
-  workspace().loadShifts(openTeamData().team.id, gameId);
+  syncClient().loadShifts(openTeamData().team.id, gameId);
 
 export function correctShift(
   session: SessionDetail,

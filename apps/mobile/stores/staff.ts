@@ -1,7 +1,7 @@
 import { staffEndpoints, Unreachable } from '@hlm/api-client';
 import type { ChangeSet, Invite, InviteRole, Membership, Role } from '@hlm/shared';
 import { server } from './server';
-import { refreshTeams, useSync, workspace } from './sync';
+import { refreshTeams, useSync, syncClient } from './sync';
 
 type Endpoints = ReturnType<typeof staffEndpoints>;
 
@@ -29,7 +29,7 @@ export async function changeOnServer(
   teamId: string | undefined,
   call: (endpoints: Endpoints) => Promise<ChangeSet>,
 ): Promise<ChangeSet> {
-  const asker = workspace();
+  const asker = syncClient();
   const changeSet = await ask(teamId, call);
   // The change is made by now, so a failure to fetch the rest is only a reason to try later.
   await asker.accept(changeSet).catch(() => void refreshTeams());

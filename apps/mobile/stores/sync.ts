@@ -1,4 +1,4 @@
-import { EMPTY_SYNC_STATE, STORED, Workspace, type SyncState } from '@hlm/api-client';
+import { EMPTY_SYNC_STATE, STORED, SyncClient, type SyncState } from '@hlm/api-client';
 import type { User } from '@hlm/shared';
 import { create } from 'zustand';
 import { deviceStorage } from '../platform/deviceStorage';
@@ -8,15 +8,15 @@ import { server } from './server';
 /** The signed-in account's teams, queue and games. */
 export const useSync = create<SyncState>(() => EMPTY_SYNC_STATE);
 
-let opened: Workspace | undefined;
+let opened: SyncClient | undefined;
 
-export function workspace(): Workspace {
+export function syncClient(): SyncClient {
   if (!opened) throw new Error('Sign in first');
   return opened;
 }
 
-export async function openWorkspace(user: User): Promise<void> {
-  opened = await Workspace.open({
+export async function openSyncClient(user: User): Promise<void> {
+  opened = await SyncClient.open({
     http: server(),
     storage: deviceStorage,
     store: useSync,
@@ -26,7 +26,7 @@ export async function openWorkspace(user: User): Promise<void> {
   });
 }
 
-export async function closeWorkspace(forget?: Parameters<Workspace['close']>[0]): Promise<void> {
+export async function closeSyncClient(forget?: Parameters<SyncClient['close']>[0]): Promise<void> {
   const closing = opened;
   opened = undefined;
   await closing?.close(forget);

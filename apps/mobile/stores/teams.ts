@@ -4,11 +4,11 @@ import { newId } from '../platform/ids';
 import { useAccount } from './account';
 import { editTeam, openTeam } from './openTeam';
 import { changeOnServer, removeMember } from './staff';
-import { useSync, workspace } from './sync';
+import { useSync, syncClient } from './sync';
 
 export function startTeam(fields: Omit<TeamInput, 'id' | 'seasonId'>): void {
   const id = newId();
-  workspace().edit(id, { type: 'createTeam', body: { ...fields, id, seasonId: newId() } });
+  syncClient().edit(id, { type: 'createTeam', body: { ...fields, id, seasonId: newId() } });
   openTeam(id);
 }
 

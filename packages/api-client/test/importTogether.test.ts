@@ -3,11 +3,11 @@ import { choicesOfPicks, inSeason, picksToImport, previewImport } from '@hlm/sha
 import { seedSampleTeam } from '../../../apps/api/src/demo/sampleTeam';
 import { clientOf } from '../../../apps/api/test/support/client';
 import { startStandIn } from '../../../apps/api/test/support/standIn';
-import type { Workspace } from '../src';
+import type { SyncClient } from '../src';
 import { openDevice } from './support/device';
 
 let server, sample, api, seasons;
-const workspaces: Workspace[] = [];
+const workspaces: SyncClient[] = [];
 
 beforeEach(async () => {
   server = await startStandIn();
@@ -18,19 +18,19 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
-  for (const workspace of workspaces.splice(0)) await workspace.close();
+  for (const syncClient of workspaces.splice(0)) await syncClient.close();
   await server.close();
 });
 
 async function deviceOf(account, items = new Map()) {
-  const { workspace, store } = await openDevice(server.url, account, { items });
-  workspaces.push(workspace);
-  await workspace.refresh();
-  workspace.watchTeam(sample.teamId);
+  const { syncClient, store } = await openDevice(server.url, account, { items });
+  workspaces.push(syncClient);
+  await syncClient.refresh();
+  syncClient.watchTeam(sample.teamId);
 
   const players = () => store.getState().teams[sample.teamId].players;
   const roster = () => inSeason(players(), seasons.intoId);
-  const edit = (write) => workspace.edit(sample.teamId, write);
+  const edit = (write) => syncClient.edit(sample.teamId, write);
   const importOf = (picks) => ({
     type: 'importPlayers' as const,
     seasonId: seasons.intoId,
@@ -38,12 +38,12 @@ async function deviceOf(account, items = new Map()) {
   });
   const wearing = (jersey) => roster().find((player) => player.jersey === jersey)!;
   return {
-    workspace,
+    syncClient,
     items,
     roster,
     wearing,
     edit,
-    sync: () => workspace.refresh(),
+    sync: () => syncClient.refresh(),
     refused: () => store.getState().refused,
     importNumbers(...jerseys) {
       const rows = previewImport(players(), seasons).filter(({ jersey }) =>
@@ -59,7 +59,7 @@ async function deviceOf(account, items = new Map()) {
       for (const { source, suggestion } of previewImport(players(), seasons, choices))
         choices[source.id].typedJersey = suggestion?.toString();
       const rows = previewImport(players(), seasons, choices);
-      workspace.retryRefused(key, importOf(picksToImport(rows, randomUUID, picks)));
+      syncClient.retryRefused(key, importOf(picksToImport(rows, randomUUID, picks)));
     },
     /** Edits that name an imported player: a note, and lines of the given name. */
     workWith(jersey, name) {
@@ -123,7 +123,7 @@ test('edits queued offline follow a colleague’s copies, after a lost answer an
   failFor(sample.assistant, { drop: 'after' }, ({ url }) => url.endsWith('/import'));
   await assistant.sync();
   expect(numbersOf(await savedRoster())).toEqual([9, 17]);
-  await assistant.workspace.close();
+  await assistant.syncClient.close();
   server.switchboard.clear();
   const restarted = await deviceOf(sample.assistant, assistant.items);
 

@@ -21,30 +21,30 @@ const patches = new Map();
 
 async function openEditor({ email, password }) {
   const { token, user } = await clientOf(server.url).post('/auth/login', { email, password });
-  const { workspace, store } = await openDevice(server.url, { token, user });
-  await workspace.refresh();
+  const { syncClient, store } = await openDevice(server.url, { token, user });
+  await syncClient.refresh();
   const team = () => store.getState().teams[sample.teamId];
   const slots = () => team().lineConfigs.find(({ id }) => id === sample.lineConfigId)!.slots;
   return {
-    workspace,
+    syncClient,
     store,
     slots,
     roster: () => inSeason(team().players, sample.seasonId),
     edit(patch) {
       const body = { slots: patch };
-      workspace.edit(sample.teamId, { type: 'updateLineConfig', id: sample.lineConfigId, body });
+      syncClient.edit(sample.teamId, { type: 'updateLineConfig', id: sample.lineConfigId, body });
       patches.set(store.getState().queue.at(-1)!.key, patch);
     },
     /** With `after`, its writes land but their answers are lost. */
     disconnect(drop = 'before') {
       faults.set(`Bearer ${token}`, { drop });
-      workspace.watchTeam(undefined);
+      syncClient.watchTeam(undefined);
     },
     async reconnect() {
-      await workspace.refresh();
+      await syncClient.refresh();
       faults.delete(`Bearer ${token}`);
-      workspace.watchTeam(sample.teamId);
-      await workspace.refresh();
+      syncClient.watchTeam(sample.teamId);
+      await syncClient.refresh();
     },
   };
 }
@@ -81,7 +81,7 @@ beforeAll(async () => {
 });
 
 afterAll(async () => {
-  for (const { workspace } of devices) await workspace.close();
+  for (const { syncClient } of devices) await syncClient.close();
   await server.close();
 });
 
@@ -151,7 +151,7 @@ async function play({ type, device: index, ...given }) {
   if (type === 'place') device.edit(placePlayer(slots, playerId, given.target));
   if (type === 'trade') device.edit(tradeLines(slots, given.one, given.other));
   if (type === 'fill') device.edit(fillEmptySlots(slots, device.roster()));
-  await device.workspace.refresh();
+  await device.syncClient.refresh();
 }
 
 test('three devices that edit at random end with the same lines, the last write winning per slot', () =>

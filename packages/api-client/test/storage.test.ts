@@ -48,7 +48,7 @@ test('a device store of format 1 opens whole', async () => {
   ]);
 
   const finished = data.games.find(({ opponent }) => opponent === 'Bears')!;
-  await device.workspace.loadShifts(data.team.id, finished.id);
+  await device.syncClient.loadShifts(data.team.id, finished.id);
   expect(
     device.sessionsOf(finished.id).map((session) => summarise(session, data.players).playedMs),
   ).toEqual([3_600_000, 3_600_000]);
@@ -63,7 +63,7 @@ test.each([
   const key = [...items.keys()].find((name) => name.endsWith('/outbox'))!;
   const damaged = damage(items.get(key));
   device = await openOffline(items.set(key, damaged));
-  await device.workspace.refresh();
+  await device.syncClient.refresh();
   expect(device.state().unreadable).toEqual(['outbox']);
   expect([...items].filter(([, text]) => text === damaged).map(([name]) => name)).toEqual([
     expect.stringMatching(/\/unreadable\/\d+\/outbox$/),
@@ -81,7 +81,7 @@ test('an unreadable value that can’t be copied aside is not overwritten', asyn
     if (name.includes('unreadable')) throw new Error('Disk full');
   };
   device = await openOffline(items.set(key, '{'), { beforeSave });
-  await device.workspace.refresh();
+  await device.syncClient.refresh();
   expect([items.get(key), device.state().unsaved]).toEqual(['{', ['outbox']]);
 });
 
@@ -107,7 +107,7 @@ test('after 300 games a device holds under 4 MB, no key holds 1 MB, and every su
     });
   }
   device = await openDevice(server.url, sample.coach);
-  await device.workspace.refresh();
+  await device.syncClient.refresh();
 
   const rotation = ['F2', 'D2', 'F3', 'F4', 'D3', 'F1', 'D1'] as const;
   let played = record(
@@ -119,16 +119,16 @@ test('after 300 games a device holds under 4 MB, no key holds 1 MB, and every su
     played = record(played, { type: 'line', line: rotation[change % 7] }, (change + 1) * 7000);
   for (const gameId of gameIds) {
     const recording = { ...played, id: randomUUID(), gameId };
-    device.workspace.beginRecording(
+    device.syncClient.beginRecording(
       teamId,
       device.state().teams[teamId].games.find(({ id }) => id === gameId)!,
       recording,
     );
-    device.workspace.saveRecording(recording.id, record(recording, { type: 'end' }, 1_200_000));
-    await device.workspace.refresh();
+    device.syncClient.saveRecording(recording.id, record(recording, { type: 'end' }, 1_200_000));
+    await device.syncClient.refresh();
   }
   for (const gameId of gameIds) {
-    await device.workspace.loadShifts(teamId, gameId);
+    await device.syncClient.loadShifts(teamId, gameId);
     expect(device.sessionsOf(gameId)[0].shifts).toHaveLength(402);
   }
   const sizes = [...device.items].map(([key, text]) => Buffer.byteLength(key + text));

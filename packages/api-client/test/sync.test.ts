@@ -12,7 +12,7 @@ let server, sample, api, device: Device;
 async function launch(options = {}) {
   device?.kill();
   device = await openDevice(server.url, sample.coach, options);
-  await device.workspace.refresh();
+  await device.syncClient.refresh();
 }
 
 beforeEach(async () => {
@@ -28,8 +28,8 @@ afterEach(async () => {
 });
 
 const team = () => device.state().teams[sample.teamId];
-const edit = (write) => device.workspace.edit(sample.teamId, write);
-const sync = () => device.workspace.refresh();
+const edit = (write) => device.syncClient.edit(sample.teamId, write);
+const sync = () => device.syncClient.refresh();
 const failMine = (fault) =>
   server.switchboard.set(({ headers }) =>
     headers.authorization?.endsWith(sample.coach.token) ? fault : undefined,
@@ -44,13 +44,13 @@ function startGame(gameId = sample.todayGameId) {
     sample.slots,
     Date.now(),
   );
-  device.workspace.beginRecording(
+  device.syncClient.beginRecording(
     sample.teamId,
     team().games.find(({ id }) => id === gameId)!,
     recording,
   );
   const change = (changed) =>
-    device.workspace.saveRecording(
+    device.syncClient.saveRecording(
       recording.id,
       changed(device.state().recordings[recording.id].recording),
     );
@@ -93,7 +93,7 @@ test.each([
 });
 
 test('a push changes the confirmed copy and leaves pending edits on top', async () => {
-  device.workspace.watchTeam(sample.teamId);
+  device.syncClient.watchTeam(sample.teamId);
   server.switchboard.set(({ method, headers }) =>
     method === 'PATCH' && headers['idempotency-key'] ? { refuse: 500 } : undefined,
   );
@@ -126,7 +126,7 @@ test('a refused number is set aside with its dependants, and holds up no game be
     dependants: [{ write: { type: 'updateLineConfig' } }],
   });
   expect((await sessions())[0].shifts).toHaveLength(7);
-  device.workspace.retryRefused(refused.key, player(51) as never);
+  device.syncClient.retryRefused(refused.key, player(51) as never);
   await sync();
   expect((await api.get(`/line-configs/${sample.lineConfigId}`)).slots.F4C).toBe(id);
 });
@@ -169,7 +169,7 @@ test('discarding a refused game keeps its recording, as a refusal of its own', a
   const game = startGame(gameId);
   game.tap(A_MINUTE_IN, { type: 'end' });
   await sync();
-  device.workspace.discardRefused(device.state().refused[0].key);
+  device.syncClient.discardRefused(device.state().refused[0].key);
   await sync();
   expect(device.state().refused).toMatchObject([{ write: { recordingKey: game.id } }]);
   expect(device.sessionsOf(gameId)[0].shifts).toHaveLength(6);
@@ -244,18 +244,18 @@ test('a correction that arrives after the end was undone is set aside, and works
   const [{ key, reason }] = device.state().refused;
   expect(reason).toBe('This game is being recorded again. Correct it once it has ended.');
   game.tap({ type: 'end' });
-  device.workspace.retryRefused(key);
+  device.syncClient.retryRefused(key);
   await sync();
   expect(device.sessionsOf(sample.todayGameId)[0].shifts).toHaveLength(5);
 });
 
 test('signing out clears the cache, and keeps the queue and unsent games for that account only', async () => {
-  await device.workspace.loadShifts(sample.teamId, sample.finishedGameId);
+  await device.syncClient.loadShifts(sample.teamId, sample.finishedGameId);
   failMine({ drop: 'before' });
   edit(noteOn(sample.slots.G1, 'unsent'));
   const game = startGame();
   game.tap(A_MINUTE_IN);
-  await device.workspace.close('cache');
+  await device.syncClient.close('cache');
   expect([...device.items.keys()].map((key) => key.split('/').slice(3).join('/')).sort()).toEqual([
     'outbox',
     `recording/${game.id}`,
@@ -275,7 +275,7 @@ test('a fetch under way at sign-out leaves nothing on the device', async () => {
   let closing;
   server.switchboard.set(
     ({ url }) =>
-      void (url.endsWith('/snapshot') && (closing = device.workspace.close('everything'))),
+      void (url.endsWith('/snapshot') && (closing = device.syncClient.close('everything'))),
   );
   await sync();
   await closing;

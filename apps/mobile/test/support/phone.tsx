@@ -1,4 +1,4 @@
-import { STORED, Shelf } from '@hlm/api-client';
+import { STORED, VersionedStorage } from '@hlm/api-client';
 import {
   applyChanges,
   createGame,
@@ -13,7 +13,7 @@ import { SAMPLE_PLAYERS } from '../../../api/src/demo/samplePlayers';
 import { App } from '../../App';
 import { newId } from '../../platform/ids';
 import { tokenVault } from '../../platform/tokenVault';
-import { deviceShelf } from '../../stores/device';
+import { deviceValues } from '../../stores/device';
 
 const now = new Date().toISOString();
 const user = {
@@ -78,8 +78,11 @@ export async function launchOnPhone(tab?: string) {
   const data = sampleTeam();
   await AsyncStorage.clear();
   await tokenVault.write('token');
-  await deviceShelf.write('user', user);
-  await new Shelf(AsyncStorage, `hlm/user/${user.id}/`).write(STORED.team(data.team.id), data);
+  await deviceValues.write('user', user);
+  await new VersionedStorage(AsyncStorage, `hlm/user/${user.id}/`).write(
+    STORED.team(data.team.id),
+    data,
+  );
   render(<App />);
   await press(/Wolves U14/);
   if (tab) fireEvent.press(await screen.findByLabelText(tab));

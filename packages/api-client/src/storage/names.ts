@@ -1,4 +1,4 @@
-/** Where each value lies on an account's shelf. A key per team and per game keeps each one small. */
+/** Where each value lies in an account's storage. A key per team and per game keeps each one small. */
 export const STORED = {
   outbox: 'outbox',
   shiftCacheIndex: 'shift-cache',

@@ -60,7 +60,7 @@ export class ConfirmedCopy {
     setAndOverlay(this.context, {
       confirmed: omit(this.context.store.getState().confirmed, teamId),
     });
-    await this.context.shelf.remove(STORED.team(teamId));
+    await this.context.storage.remove(STORED.team(teamId));
     await this.onTeamGone(teamId);
   }
 
@@ -92,6 +92,6 @@ export class ConfirmedCopy {
 
   private keep(data: TeamData): Promise<void> {
     this.show(data);
-    return this.context.shelf.write(STORED.team(data.team.id), data);
+    return this.context.storage.write(STORED.team(data.team.id), data);
   }
 }

@@ -75,7 +75,7 @@ export class Recordings {
     const sent = this.get(key);
     if (!sent) return;
     // Sent unsaved, a kill would let a later tap reuse this version, and the server would ignore it.
-    await this.context.shelf.saved();
+    await this.context.storage.saved();
     const { id, ...progress } = progressOf(sent.recording, Date.now());
     const [current, known] = [replay(sent.recording), this.acknowledged.get(key)];
     this.acknowledged.delete(key);
@@ -125,7 +125,7 @@ export class Recordings {
   remove(key: string): Promise<void> {
     this.acknowledged.delete(key);
     this.context.store.setState(({ recordings }) => ({ recordings: omit(recordings, key) }));
-    return this.context.shelf.remove(STORED.recording(key));
+    return this.context.storage.remove(STORED.recording(key));
   }
 
   private evictFinished(): Promise<void> {
@@ -161,6 +161,6 @@ export class Recordings {
     if (before?.id === local.recording.id && hasEnded(before) === hasEnded(local.recording))
       this.context.store.setState(change);
     else setAndOverlay(this.context, change);
-    return this.context.shelf.write(STORED.recording(local.key), local);
+    return this.context.storage.write(STORED.recording(local.key), local);
   }
 }

@@ -97,7 +97,7 @@ export class Sender {
   private async sendWrite(queued: QueuedWrite): Promise<void> {
     const { queue, confirmed, recordings, shiftCache, onPlayersSkipped } = this.parts;
     const { key, teamId, write } = queued;
-    await this.context.shelf.saved();
+    await this.context.storage.saved();
     if (this.stopped) return;
     try {
       if (write.type === 'uploadRecording') {

@@ -21,14 +21,14 @@ export class ShiftCache {
   constructor(private readonly context: SyncContext) {}
 
   async open(): Promise<void> {
-    this.index = (await this.context.shelf.read(STORED.shiftCacheIndex, indexSchema)) ?? [];
+    this.index = (await this.context.storage.read(STORED.shiftCacheIndex, indexSchema)) ?? [];
   }
 
   /** Shows what the device has, then fetches if the server has a newer version of any session. */
   async load(teamId: string, gameId: string): Promise<void> {
-    const { store, shelf } = this.context;
+    const { store, storage } = this.context;
     if (!store.getState().fetchedSessions[gameId]) {
-      this.show(gameId, (await shelf.read(STORED.shifts(gameId), detailsSchema)) ?? []);
+      this.show(gameId, (await storage.read(STORED.shifts(gameId), detailsSchema)) ?? []);
     }
     const { confirmed, fetchedSessions, recordings } = store.getState();
     const held = [
@@ -60,7 +60,7 @@ export class ShiftCache {
         ...this.index.filter((entry) => entry.gameId !== gameId),
       ];
       await this.keepOnly(newestFirst.filter((entry) => (total += entry.shifts) <= SHIFTS_KEPT));
-      await this.context.shelf.write(STORED.shifts(gameId), details);
+      await this.context.storage.write(STORED.shifts(gameId), details);
     } catch (error) {
       if (!isRefusal(error, 404)) throw error;
     }
@@ -83,15 +83,15 @@ export class ShiftCache {
   }
 
   private async keepOnly(index: Index): Promise<void> {
-    const { store, shelf } = this.context;
+    const { store, storage } = this.context;
     const dropped = this.index.filter(
       ({ gameId }) => !index.some((entry) => entry.gameId === gameId),
     );
     this.index = index;
     for (const { gameId } of dropped) {
       store.setState(({ fetchedSessions }) => ({ fetchedSessions: omit(fetchedSessions, gameId) }));
-      void shelf.remove(STORED.shifts(gameId));
+      void storage.remove(STORED.shifts(gameId));
     }
-    await shelf.write(STORED.shiftCacheIndex, index);
+    await storage.write(STORED.shiftCacheIndex, index);
   }
 }

@@ -2,7 +2,7 @@ import { gameSchema, recordingSchema, type SessionDetail, type TeamData } from '
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Http } from '../http';
-import type { Shelf, StorageHealth } from '../storage/shelf';
+import type { VersionedStorage, StorageHealth } from '../storage/versionedStorage';
 import type { Outbox } from './writes';
 
 export const deviceRecordingSchema = z.object({
@@ -48,10 +48,10 @@ export interface Author {
   displayName: string;
 }
 
-/** What the parts of one account's workspace share. */
+/** What the parts of one account's sync client share. */
 export interface SyncContext {
   store: StoreApi<SyncState>;
-  shelf: Shelf;
+  storage: VersionedStorage;
   http: Http;
   user: Author;
   newId: () => string;

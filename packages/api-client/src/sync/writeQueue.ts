@@ -96,6 +96,6 @@ export class WriteQueue {
   }
 
   private save(): void {
-    void this.context.shelf.write(STORED.outbox, this.outbox);
+    void this.context.storage.write(STORED.outbox, this.outbox);
   }
 }

@@ -21,9 +21,9 @@ const JERSEYS = 14;
 
 /** Does one random thing that a coach could do in the app. It may throw a rule's refusal. */
 export function act(device: Device, teamId: string, { below, chance, oneOf }: Dice) {
-  const { workspace } = device;
+  const { syncClient } = device;
   const data = device.state().teams[teamId];
-  const edit = (write) => workspace.edit(teamId, write);
+  const edit = (write) => syncClient.edit(teamId, write);
   const seasonId = oneOf(data.seasons).id;
   const [player, lines, game] = [oneOf(data.players), oneOf(data.lineConfigs), oneOf(data.games)];
   const recordings = Object.values(device.state().recordings);
@@ -93,7 +93,7 @@ export function act(device: Device, teamId: string, { below, chance, oneOf }: Di
       if (session)
         edit({ type: 'updateGame', id: session.gameId, body: { sessionId: session.id } });
     },
-    () => game && void workspace.loadShifts(teamId, game.id).catch(() => undefined),
+    () => game && void syncClient.loadShifts(teamId, game.id).catch(() => undefined),
     () => {
       const shift = counted?.endedAt && oneOf(counted.shifts);
       if (!shift) return;
@@ -105,22 +105,22 @@ export function act(device: Device, teamId: string, { below, chance, oneOf }: Di
     },
     () => {
       const refused = oneOf(device.state().refused);
-      if (refused) workspace.retryRefused(refused.key);
+      if (refused) syncClient.retryRefused(refused.key);
     },
   ];
 
   function startRecording() {
     const attached = data.lineConfigs.find(({ id }) => id === game?.lineConfigId);
     const ended = oneOf(recordings);
-    if (ended && chance(25)) workspace.saveRecording(ended.key, undo(ended.recording));
+    if (ended && chance(25)) syncClient.saveRecording(ended.key, undo(ended.recording));
     else if (counted)
-      workspace.beginRecording(
+      syncClient.beginRecording(
         teamId,
         game,
         takeOver(newIds(), counted, furthestReading(counted), Date.now()),
       );
     else if (attached)
-      workspace.beginRecording(
+      syncClient.beginRecording(
         teamId,
         game,
         openRecording(newIds(), game.format, attached.slots, Date.now()),
@@ -137,7 +137,7 @@ export function act(device: Device, teamId: string, { below, chance, oneOf }: Di
       { type: 'end' },
       { type: 'end' },
     ]);
-    workspace.saveRecording(
+    syncClient.saveRecording(
       key,
       action.type === 'undo' ? undo(recording) : record(recording, action, Date.now()),
     );

@@ -78,13 +78,13 @@ test.each(SEEDS)(
         { token, user: { id, displayName: 'Assistant' } },
         { items: devices[index]?.items, retryMs: 4, beforeSave },
       );
-      devices[index].workspace.watchTeam(team.id);
+      devices[index].syncClient.watchTeam(team.id);
     }
 
     try {
       for (const index of staff.keys()) await launch(index);
       await until(() => devices.every((device) => team.id in device.state().teams));
-      await Promise.all(devices.map((device) => device.workspace.refresh()));
+      await Promise.all(devices.map((device) => device.syncClient.refresh()));
       server.switchboard.set(({ headers }) => {
         if (isOffline[staff.findIndex(({ token }) => headers.authorization === `Bearer ${token}`)])
           return { drop: 'before' };
@@ -103,7 +103,7 @@ test.each(SEEDS)(
         if (dice.chance(6)) isOffline[index] = !isOffline[index];
         if (dice.chance(8)) device.dropSockets();
         if (dice.chance(4)) savesLeft[index] = dice.below(4);
-        if (dice.chance(30)) void device.workspace.resume();
+        if (dice.chance(30)) void device.syncClient.resume();
         await sleep(dice.below(6));
         if (dice.chance(3)) device.kill();
       }
@@ -113,7 +113,7 @@ test.each(SEEDS)(
       await until(async () => {
         for (const index of staff.keys()) {
           if (devices[index].isKilled()) await launch(index);
-          await devices[index].workspace.resume();
+          await devices[index].syncClient.resume();
         }
         const { revision } = await team.snapshot();
         const isSettled = ({ queue, confirmed }) =>

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { WebSocket } from 'ws';
 import { createStore } from 'zustand/vanilla';
-import { createHttp, EMPTY_SYNC_STATE, sessionsOfGame, Workspace } from '../../src';
+import { createHttp, EMPTY_SYNC_STATE, sessionsOfGame, SyncClient } from '../../src';
 
 export async function until(isTrue: () => unknown) {
   for (const deadline = Date.now() + 20_000; !(await isTrue()); await sleep(2)) {
@@ -13,7 +13,7 @@ export async function until(isTrue: () => unknown) {
 interface DeviceOptions {
   /** The device's storage. Pass an earlier device's to restart it. */
   items?: Map<string, string>;
-  /** By default only `workspace.refresh()` tries again, so that a test decides the order. */
+  /** By default only `syncClient.refresh()` tries again, so that a test decides the order. */
   retryMs?: number;
   /** How long each save takes. */
   saveMs?: number;
@@ -37,7 +37,7 @@ export async function openDevice(url: string, { token, user }, options: DeviceOp
   }
 
   const http = createHttp({ baseUrl: url, getToken: () => token, onTokenRefused() {} });
-  const workspace = await Workspace.open({
+  const syncClient = await SyncClient.open({
     http: {
       ...http,
       request: (...call) =>
@@ -62,7 +62,7 @@ export async function openDevice(url: string, { token, user }, options: DeviceOp
   });
 
   return {
-    workspace,
+    syncClient,
     store,
     items,
     state: store.getState,
@@ -72,7 +72,7 @@ export async function openDevice(url: string, { token, user }, options: DeviceOp
     /** Nothing more is saved or sent, though a request under way may still land. */
     kill() {
       isKilled = true;
-      void workspace.close();
+      void syncClient.close();
     },
   };
 }

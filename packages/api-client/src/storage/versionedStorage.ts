@@ -22,7 +22,7 @@ export interface StorageHealth {
 }
 
 /** Versioned values under one prefix, saved in order. No method but `names` ever rejects. */
-export class Shelf {
+export class VersionedStorage {
   private lastStep: Promise<unknown> = Promise.resolve();
   private readonly unsaved = new Map<string, string | null>();
   private readonly unreadable = new Set<string>();

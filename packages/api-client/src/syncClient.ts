@@ -9,7 +9,7 @@ import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Http } from './http';
 import { STORED } from './storage/names';
-import { Shelf, type KeyValueStorage } from './storage/shelf';
+import { VersionedStorage, type KeyValueStorage } from './storage/versionedStorage';
 import { ConfirmedCopy } from './sync/confirmedCopy';
 import { setAndOverlay } from './sync/overlay';
 import { Recordings } from './sync/recordings';
@@ -26,13 +26,13 @@ import { TeamSocket } from './sync/teamSocket';
 import { WriteQueue } from './sync/writeQueue';
 import { outboxSchema, withIdsReplaced, type Edit } from './sync/writes';
 
-export interface WorkspaceOptions {
+export interface SyncClientOptions {
   http: Http;
   storage: KeyValueStorage;
   user: Author;
   newId: () => string;
   WebSocket: typeof WebSocket;
-  /** The workspace fills this store while it is open, and empties it on closing. */
+  /** The client fills this store while it is open, and empties it on closing. */
   store: StoreApi<SyncState>;
   retryDelayMs?: (failures: number) => number;
 }
@@ -44,7 +44,7 @@ const backOff = (failures: number) =>
 const PAINT_FIRST_MS = 100;
 
 /** One account's teams, queue and games on one device, kept in step with the server. */
-export class Workspace {
+export class SyncClient {
   private readonly context: SyncContext;
   private readonly queue: WriteQueue;
   private readonly recordings: Recordings;
@@ -57,15 +57,17 @@ export class Workspace {
   private socket?: TeamSocket;
   private isClosed = false;
 
-  private constructor(private readonly options: WorkspaceOptions) {
-    const { http, storage, user, newId, store: sharedStore } = options;
+  private constructor(private readonly options: SyncClientOptions) {
+    const { http, user, newId, store: sharedStore } = options;
     // A request still in flight at closing must not write into the next account's state.
     const store = {
       ...sharedStore,
       setState: (change: never) => (this.isClosed ? undefined : sharedStore.setState(change)),
     } as StoreApi<SyncState>;
-    const shelf = new Shelf(storage, `hlm/user/${user.id}/`, (health) => store.setState(health));
-    this.context = { store, shelf, http, user, newId };
+    const storage = new VersionedStorage(options.storage, `hlm/user/${user.id}/`, (health) =>
+      store.setState(health),
+    );
+    this.context = { store, storage, http, user, newId };
     this.retryDelayMs = options.retryDelayMs ?? backOff;
     this.queue = new WriteQueue(this.context);
     this.recordings = new Recordings(this.context, this.queue);
@@ -82,11 +84,11 @@ export class Workspace {
   }
 
   /** Loads what the device holds before anything can write. It never waits for the network. */
-  static async open(options: WorkspaceOptions): Promise<Workspace> {
-    const workspace = new Workspace(options);
-    await workspace.load();
-    void workspace.refresh();
-    return workspace;
+  static async open(options: SyncClientOptions): Promise<SyncClient> {
+    const syncClient = new SyncClient(options);
+    await syncClient.load();
+    void syncClient.refresh();
+    return syncClient;
   }
 
   /** Shows the edit at once and queues it, or throws the `Refusal` of the rule it breaks. */
@@ -154,7 +156,7 @@ export class Workspace {
 
   /** Sends and fetches now: at launch, on return to the foreground, and when the network is back. */
   async refresh(): Promise<void> {
-    this.context.shelf.retryUnsaved();
+    this.context.storage.retryUnsaved();
     await this.sender.refresh();
     if (this.context.store.getState().connection === 'online') this.socket?.connect();
   }
@@ -167,31 +169,32 @@ export class Workspace {
 
   /** `cache` keeps the queue and unsent games for this account. `everything` keeps nothing. */
   async close(forget?: 'cache' | 'everything'): Promise<void> {
-    const { shelf, store } = this.context;
+    const { storage, store } = this.context;
     this.sender.stop();
     this.watchTeam(undefined);
     if (forget) {
       const teamIds = Object.keys(store.getState().confirmed);
       for (const teamId of teamIds) await this.confirmed.forget(teamId);
     }
-    if (forget === 'everything') for (const name of await shelf.names()) await shelf.remove(name);
+    if (forget === 'everything')
+      for (const name of await storage.names()) await storage.remove(name);
     store.setState(EMPTY_SYNC_STATE);
     this.isClosed = true;
-    await shelf.close();
+    await storage.close();
   }
 
   private async load(): Promise<void> {
-    const { shelf, store } = this.context;
+    const { storage, store } = this.context;
     store.setState(EMPTY_SYNC_STATE);
-    const names = await shelf.names();
+    const names = await storage.names();
     const readAll = async <Schema extends z.ZodType>(prefix: string, schema: Schema) => {
       const values = await Promise.all(
-        names.filter((name) => name.startsWith(prefix)).map((name) => shelf.read(name, schema)),
+        names.filter((name) => name.startsWith(prefix)).map((name) => storage.read(name, schema)),
       );
       return values.filter((value) => value !== undefined);
     };
     const [outbox, teams, recordings] = await Promise.all([
-      shelf.read(STORED.outbox, outboxSchema),
+      storage.read(STORED.outbox, outboxSchema),
       readAll(STORED.team(''), teamDataSchema),
       readAll(STORED.recording(''), deviceRecordingSchema),
       this.shiftCache.open(),
