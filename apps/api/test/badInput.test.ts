@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { refusalSchema, SOCKET_CLOSE } from '@hlm/shared';
+import { refusalSchema, SOCKET_CLOSE, teamDataSchema } from '@hlm/shared';
 import { exampleOf, EXAMPLES, fullTeam } from './support/routes';
 import { connect, follow } from './support/socket';
 import { PLAYER, refusal, uploadOf } from './support/team';
@@ -12,10 +12,13 @@ beforeEach(async () => void (team = await fullTeam(server.url)));
 
 const SEEDED = { seed: 20_260_131, numRuns: Number(process.env.FUZZ_RUNS ?? 40) };
 
+const ACCENTS = `a${'\u0301\u0316'.repeat(30_000)}`;
+
 const awkward = fc.constantFrom(
   ...[undefined, null, true, '', ' ', '\0', 'a\0b', '\ud800', 'x'.repeat(3000), '__proto__'],
   ...[-1, 0, 1.5, 100, 2 ** 31, 1e21, '1e9', [], {}, [null], [[]], { toString: 1 }],
   ...['0000-00-00', '2026-02-30T00:00:00Z', '9999-12-31T23:59:59-23:59'],
+  ...['2999-12-31T23:00:00-05:00', '1900-01-01T00:00:00+05:00', '\u200D', '\u3164', ACCENTS],
 );
 const anyValue = fc.oneof(awkward, awkward, fc.jsonValue({ maxDepth: 2 }), fc.uuid());
 
@@ -43,7 +46,7 @@ function expectNoFault({ status, body }) {
 }
 
 test.each([...Object.keys(EXAMPLES).filter((route) => /^P/.test(route)), 'POST /auth/code/verify'])(
-  'generated bodies give no 5xx, and a refused one changes nothing: %s',
+  'generated bodies give no 5xx, change nothing if refused, and stay readable if taken: %s',
   async (route) => {
     const verify = { email: 'a@example.com', code: '123456', displayName: 'A' };
     const example = () =>
@@ -59,10 +62,32 @@ test.each([...Object.keys(EXAMPLES).filter((route) => /^P/.test(route)), 'POST /
       const answer = await team.owner.send(method, path, bad);
       expectNoFault(answer);
       if (answer.status >= 400) expect(await team.staff.get(`/teams/${team.id}`)).toEqual(before);
+      else teamDataSchema.parse(await team.staff.get(`/teams/${team.id}/snapshot`));
     });
     await fc.assert(property, SEEDED);
   },
 );
+
+test('no field of any route normalises text that is far too long', async () => {
+  const normalize = jest.spyOn(String.prototype, 'normalize');
+  for (const route of Object.keys(EXAMPLES).filter((name) => /^P/.test(name))) {
+    const { method, path, body } = exampleOf(route, team);
+    for (const field of pathsIn(body).filter((keys) => keys.length > 0)) {
+      expectNoFault(await team.owner.send(method, path, replaced(body, field, ACCENTS)));
+    }
+  }
+  const lengths = normalize.mock.contexts.map((text) => text.length);
+  normalize.mockRestore();
+  expect(lengths).not.toEqual([]);
+  expect(lengths).not.toContain(ACCENTS.length);
+});
+
+test('a moment that its zone carries past the last year is refused', async () => {
+  const upload = uploadOf(team.gameId, { startedAt: '2999-12-31T23:00:00-05:00' });
+  expect(await team.owner.send('PUT', `/sessions/${randomUUID()}`, upload)).toMatchObject(
+    refusal(400, 'startedAt must be in the years 1900 to 2999', 'startedAt'),
+  );
+});
 
 test('bad ids in paths and queries get a 4xx on every route', async () => {
   for (const route of Object.keys(EXAMPLES)) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { optionalLine, requiredLine } from './fields';
+import { cleaned, optionalLine, requiredLine } from './fields';
 
 export const userSchema = z.object({
   id: z.string(),
@@ -37,25 +37,31 @@ export const codeSentSchema = z.object({ delivery: z.enum(['email', 'console']) 
 export type CodeSent = z.infer<typeof codeSentSchema>;
 
 const EMAIL_HINT = 'Enter an email address, such as coach@example.com';
-const email = z
-  .string({ error: 'Email is required' })
-  .trim()
-  .toLowerCase()
-  .normalize('NFC')
-  .max(LIMITS.emailLength, {
-    abort: true,
-    error: `Email can have at most ${LIMITS.emailLength} characters`,
-  })
-  .regex(/^[^\s@"<>(),;:\\[\]\p{C}]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u, EMAIL_HINT);
+const email = cleaned(
+  LIMITS.emailLength,
+  (typed) => typed.trim().toLowerCase().normalize('NFC'),
+  z
+    .string({ error: 'Email is required' })
+    .max(LIMITS.emailLength, {
+      abort: true,
+      error: `Email can have at most ${LIMITS.emailLength} characters`,
+    })
+    .regex(/^[^\s@"<>(),;:\\[\]\p{C}]+@[\p{L}\p{N}-]+(\.[\p{L}\p{N}-]+)+$/u, EMAIL_HINT),
+);
 
-const password = z
-  .string({ error: 'Password is required' })
-  .normalize('NFC')
-  .max(
+const passwordOf = (minLength: number, tooShort?: string) =>
+  cleaned(
     LIMITS.passwordMaxLength,
-    `Password can have at most ${LIMITS.passwordMaxLength} characters`,
+    (typed) => typed.normalize('NFC'),
+    z
+      .string({ error: 'Password is required' })
+      .min(minLength, tooShort)
+      .max(
+        LIMITS.passwordMaxLength,
+        `Password can have at most ${LIMITS.passwordMaxLength} characters`,
+      ),
   );
-const newPassword = password.min(
+const newPassword = passwordOf(
   LIMITS.passwordMinLength,
   `Password needs at least ${LIMITS.passwordMinLength} characters`,
 );
@@ -64,7 +70,7 @@ const displayName = requiredLine('Name', LIMITS.nameLength);
 export const signUpInput = z.object({ email, password: newPassword, displayName });
 export const passwordSignInInput = z.object({
   email,
-  password: password.min(1, 'Password is required'),
+  password: passwordOf(1, 'Password is required'),
 });
 export const codeRequestInput = z.object({ email });
 export const codeSignInInput = z.object({
@@ -81,7 +87,7 @@ export const accountPatch = z
     displayName,
     password: newPassword,
     /** Needed to replace a password, except just after a code sign-in. */
-    currentPassword: password,
+    currentPassword: passwordOf(0),
     pushToken: optionalLine('Push token', 500),
   })
   .partial();

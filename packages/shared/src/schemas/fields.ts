@@ -1,7 +1,24 @@
 import { z } from 'zod';
 
-const ifText = (clean: (text: string) => unknown) => (value: unknown) =>
-  typeof value === 'string' ? clean(value) : value;
+/** Room for stray spaces, and for letters that arrive apart from their accents. */
+const rawLimit = (maxLength: number) => 4 * maxLength + 100;
+
+/**
+ * Cleans typed text before `schema` checks it. Normalising takes quadratic time on a run of accents,
+ * so text that is far past `maxLength` goes to `schema` as it came, to be refused.
+ */
+export const cleaned = <T extends z.ZodType>(
+  maxLength: number,
+  clean: (text: string) => unknown,
+  schema: T,
+) =>
+  z.preprocess(
+    (value) =>
+      typeof value === 'string' && value.trim().length <= rawLimit(maxLength)
+        ? clean(value)
+        : value,
+    schema,
+  );
 
 /** Control characters other than tab and line breaks, and halves of surrogate pairs. */
 const UNSTORABLE = /[^\P{Cc}\t\n\r]|\p{Cs}/u;
@@ -14,26 +31,28 @@ const storableText = (label: string, maxLength: number) =>
     .max(maxLength, `${label} can have at most ${maxLength} characters`)
     .refine((text) => !UNSTORABLE.test(text), `${label} contains a character that can’t be saved`);
 
-const tidyLine = (text: string) =>
-  text
-    .normalize('NFC')
-    .replace(/[\s\u200B]+/g, ' ')
-    .trim();
+/** Anything but spaces, joiners, fillers and the blank Braille cell. */
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+const tidyParagraphs = (text: string) => (VISIBLE.test(text) ? text.normalize('NFC').trim() : '');
+
+const tidyLine = (text: string) => tidyParagraphs(text.replace(/[\s\u200B]+/g, ' '));
 
 export const requiredLine = (label: string, maxLength: number) =>
-  z.preprocess(ifText(tidyLine), storableText(label, maxLength).min(1, `${label} is required`));
+  cleaned(maxLength, tidyLine, storableText(label, maxLength).min(1, `${label} is required`));
 
 export const optionalLine = (label: string, maxLength: number) =>
-  z.preprocess(
-    ifText((text) => tidyLine(text) || null),
+  cleaned(maxLength, (text) => tidyLine(text) || null, storableText(label, maxLength).nullable());
+
+export const optionalParagraphs = (label: string, maxLength: number) =>
+  cleaned(
+    maxLength,
+    (text) => tidyParagraphs(text) || null,
     storableText(label, maxLength).nullable(),
   );
 
-export const optionalParagraphs = (label: string, maxLength: number) =>
-  z.preprocess(
-    ifText((text) => text.normalize('NFC').trim() || null),
-    storableText(label, maxLength).nullable(),
-  );
+/** No number or choice is longer. */
+const WORD_LENGTH = 20;
 
 /** Reads `#12`, ` 12 `, `07`, `+3` and `−3`. Blank is null; anything else stays text, to be refused. */
 function readTypedNumber(typed: string): number | string | null {
@@ -49,17 +68,15 @@ export function integerBetween(label: string, min: number, max: number) {
 
 /** A number as people type it. `blank` is what an empty field stands for. */
 export const typedNumber = <T extends z.ZodType>(schema: T, blank: number | null = null) =>
-  z.preprocess(
-    ifText((typed) => readTypedNumber(typed) ?? blank),
-    schema,
-  );
+  cleaned(WORD_LENGTH, (typed) => readTypedNumber(typed) ?? blank, schema);
 
 const choiceKey = (text: string) => text.toLowerCase().replace(/[\s_-]/g, '');
 
 /** One of `values`, whatever its case or spacing. */
 export const choice = <const T extends readonly string[]>(label: string, values: T) =>
-  z.preprocess(
-    ifText((typed) => values.find((value) => choiceKey(value) === choiceKey(typed)) ?? typed),
+  cleaned(
+    WORD_LENGTH,
+    (typed) => values.find((value) => choiceKey(value) === choiceKey(typed)) ?? typed,
     z.enum(values, { error: `${label} must be one of ${values.join(', ')}` }),
   );
 
@@ -76,8 +93,6 @@ export const moment = (label: string) =>
       abort: true,
       error: `${label} must be a date and time, such as 2026-01-31T19:30:00Z`,
     })
-    .refine((text) => /^(19|2\d)/.test(text), {
-      abort: true,
-      error: `${label} must be in the years 1900 to 2999`,
-    })
-    .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString()));
+    .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString()))
+    // Checked in UTC, as it is stored: a zone can carry a moment into the next year.
+    .refine((text) => /^(19|2\d)/.test(text), `${label} must be in the years 1900 to 2999`);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { choice, idField } from './fields';
+import { choice, cleaned, idField } from './fields';
 
 export const INVITE_ROLES = ['editor', 'viewer'] as const;
 export type InviteRole = (typeof INVITE_ROLES)[number];
@@ -21,13 +21,15 @@ export const inviteInput = z.object({
 });
 
 export const redeemInput = z.object({
-  code: z
-    .string({ error: 'Invite code is required' })
-    .overwrite((typed) =>
+  code: cleaned(
+    8,
+    (typed) =>
       typed
         .normalize('NFKC')
         .replace(/[\s\p{Pd}]/gu, '')
         .toUpperCase(),
-    )
-    .regex(/^[A-Z0-9]{8}$/, 'An invite code has 8 letters and digits'),
+    z
+      .string({ error: 'Invite code is required' })
+      .regex(/^[A-Z0-9]{8}$/, 'An invite code has 8 letters and digits'),
+  ),
 });
