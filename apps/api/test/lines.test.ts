@@ -60,3 +60,26 @@ test('deleting lines detaches them from their games, and recordings keep their c
   const [{ bench }] = await team.owner.get(`/games/${gameId}/sessions`);
   expect(bench).toMatchObject({ slots: { F1C: ana, F2C: leo }, onIce: { F: [null, ana, null] } });
 });
+
+describe('units', () => {
+  const units = async () => (await team.owner.get(path)).units;
+  beforeEach(() => team.owner.patch(path, { units: { PP1F1: ana, PP1D1: leo, PK1F1: ana } }));
+
+  test('a player may be in several, and moves within one', async () => {
+    await team.owner.patch(path, { units: { PP1F2: ana, PP1D1: null } });
+    expect(await units()).toEqual({ PP1F2: ana, PK1F1: ana });
+    await expectSlots({ F1C: ana, F2C: leo });
+  });
+
+  test('one player twice in a unit is refused', async () => {
+    const answer = await team.owner.send('PATCH', path, { units: { PK2F1: ana, PK2D1: ana } });
+    expect(answer.body).toMatchObject({ message: /only one spot/, field: 'units' });
+  });
+
+  test('archived and deleted players leave them', async () => {
+    await team.owner.patch(`/players/${ana}`, { archived: true });
+    expect(await units()).toEqual({ PP1D1: leo });
+    await team.owner.delete(`/players/${leo}`);
+    expect(await units()).toEqual({});
+  });
+});

@@ -31,9 +31,9 @@ export const removeLines = (id: string): void => editTeam({ type: 'deleteLineCon
 
 export function duplicateLines(id: string): void {
   const { lineConfigs } = openTeamData();
-  const { seasonId, name, kind, slots } = mustFind(lineConfigs, id, 'line configuration');
+  const { seasonId, name, kind, slots, units } = mustFind(lineConfigs, id, 'line configuration');
   const taken = inSeason(lineConfigs, seasonId).map((other) => other.name);
-  addLines({ seasonId, kind, slots, name: freeLinesName(name, ' copy', taken) });
+  addLines({ seasonId, kind, slots, units, name: freeLinesName(name, ' copy', taken) });
 }
 
 export const attachLines = (gameId: string, lineConfigId: string | null): void =>

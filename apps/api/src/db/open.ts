@@ -1,11 +1,12 @@
 import { Migrator } from 'kysely';
 import { format1 } from './migrations/format1';
+import { format2Lines } from './migrations/format2Lines';
 import { openPostgres } from './postgres';
 import { openSqlite } from './sqlite';
 import type { Storage } from './storage';
 
 /** They run in the order of their names. A released one never changes. */
-const MIGRATIONS = { '0001_format1': format1 };
+const MIGRATIONS = { '0001_format1': format1, '0002_format2Lines': format2Lines };
 
 export interface StoragePlace {
   dataDir: string;

@@ -2,15 +2,16 @@ import {
   createLineConfig,
   deleteLineConfig,
   idsOf,
+  spotsOf,
   updateLineConfig,
   type LineConfigInput,
   type LineConfigPatch,
-  type SlotsPatch,
+  type Spots,
 } from '@hlm/shared';
 import type { TeamScope } from './teamAccess';
 
-async function loadPlaced({ db, team, load }: TeamScope, slots: SlotsPatch = {}) {
-  const placedIds = Object.values(slots).filter((id) => id !== null);
+async function loadPlaced({ db, team, load }: TeamScope, spots: Spots) {
+  const placedIds = [...new Set(Object.values(spots).filter((id) => id !== null))];
   const players = await load('players', { id: placedIds });
   if (players.length === placedIds.length) return { players, deletedPlayerIds: [] };
   const deleted = await db
@@ -23,9 +24,9 @@ async function loadPlaced({ db, team, load }: TeamScope, slots: SlotsPatch = {})
 }
 
 export async function addLineConfig(scope: TeamScope, input: LineConfigInput) {
-  const { id, seasonId, slots } = input;
+  const { id, seasonId } = input;
   const data = {
-    ...(await loadPlaced(scope, slots)),
+    ...(await loadPlaced(scope, spotsOf(input))),
     seasons: await scope.load('seasons', { id: seasonId }),
     lineConfigs: await scope.load('lineConfigs', { seasonId }, { id }),
   };
@@ -34,7 +35,7 @@ export async function addLineConfig(scope: TeamScope, input: LineConfigInput) {
 
 export async function editLineConfig(scope: TeamScope, id: string, patch: LineConfigPatch) {
   const data = {
-    ...(await loadPlaced(scope, patch.slots)),
+    ...(await loadPlaced(scope, spotsOf(patch))),
     lineConfigs: await scope.load('lineConfigs', { id }),
   };
   return updateLineConfig(data, id, patch, scope.stamp);

@@ -1,12 +1,28 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { SLOT_KEYS } from '../lines/slots';
+import { SPOT_KEYS, SPOT_SETS, type Spots } from '../lines/spots';
+import { UNIT_SPOT_KEYS } from '../lines/units';
 import { choice, idField, requiredLine } from './fields';
 
 export const LINE_KINDS = ['game', 'practice'] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
 
-export const slotsSchema = z.record(z.enum(SLOT_KEYS), idField('A slot’s player').nullable());
+const holder = idField('A slot’s player').nullable();
+
+const placesNobodyTwice = (spots: Spots) =>
+  SPOT_SETS.every((set) => {
+    const placed = set.flatMap((spot) => spots[spot] ?? []);
+    return new Set(placed).size === placed.length;
+  });
+
+export const slotsSchema = z.record(z.enum(SLOT_KEYS), holder);
+
+export const unitsSchema = z
+  .partialRecord(z.enum(UNIT_SPOT_KEYS), holder, {
+    error: `Unit spots are named ${UNIT_SPOT_KEYS.join(', ')}`,
+  })
+  .refine(placesNobodyTwice, 'A player can fill only one spot in a unit');
 
 export const lineConfigSchema = z.object({
   id: z.string(),
@@ -14,29 +30,36 @@ export const lineConfigSchema = z.object({
   name: z.string(),
   kind: z.enum(LINE_KINDS),
   slots: slotsSchema,
+  units: unitsSchema.default({}),
+  /** Set on lines that were built or customised for one game. */
+  madeForGameId: z.string().nullable().default(null),
   updatedAt: z.string(),
   updatedBy: z.string(),
 });
 export type LineConfig = z.infer<typeof lineConfigSchema>;
 
 const slotsPatchSchema = z
-  .partialRecord(z.enum(SLOT_KEYS), idField('A slot’s player').nullable(), {
+  .partialRecord(z.enum(SLOT_KEYS), holder, {
     error: 'Slots are named F1LW to F4RW, D1L to D3R, G1 and G2',
   })
-  .refine((slots) => {
-    const placed = Object.values(slots).filter(Boolean);
-    return new Set(placed).size === placed.length;
-  }, 'A player can fill only one slot');
+  .refine(placesNobodyTwice, 'A player can fill only one slot');
 
 export const lineConfigFields = z.object({
   name: requiredLine('Name', LIMITS.nameLength),
   kind: choice('Type', LINE_KINDS),
   slots: slotsPatchSchema.optional(),
+  units: unitsSchema.optional(),
 });
 export const lineConfigInput = lineConfigFields.extend({
   id: idField('id'),
   seasonId: idField('seasonId'),
+  madeForGameId: idField('madeForGameId').optional(),
 });
-export const lineConfigPatch = lineConfigFields.partial();
+export const lineConfigPatch = lineConfigFields.partial().extend({
+  /** Who the writer saw in the slots and unit spots that the patch names. */
+  was: z
+    .partialRecord(z.enum(SPOT_KEYS), holder, { error: 'was must name slots or unit spots' })
+    .optional(),
+});
 export type LineConfigInput = z.infer<typeof lineConfigInput>;
 export type LineConfigPatch = z.infer<typeof lineConfigPatch>;

@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits';
-import { EMPTY_SLOTS, patchSlots, SLOT_KEYS, type SlotsPatch } from '../lines/slots';
+import { mergeSpots } from '../lines/merge';
+import { isSlot, lineupOf, SPOT_KEYS, spotsOf, type Spots } from '../lines/spots';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
 import type { LineConfig, LineConfigInput, LineConfigPatch } from '../schemas/lineConfig';
 import type { Changes, TeamData } from '../schemas/sync';
@@ -10,11 +11,11 @@ type Lines = Pick<TeamData, 'players' | 'lineConfigs'> & {
   deletedPlayerIds?: readonly string[];
 };
 
-/** A player who was archived or deleted while the edit waited leaves their slot empty. */
-function withoutDeparted(data: Lines, seasonId: string, patch: SlotsPatch): SlotsPatch {
+/** A player who was archived or deleted while the edit waited leaves their spot empty. */
+function withoutDeparted(data: Lines, seasonId: string, patch: Spots): Spots {
   const kept = { ...patch };
-  for (const slot of SLOT_KEYS) {
-    const playerId = patch[slot];
+  for (const spot of SPOT_KEYS) {
+    const playerId = patch[spot];
     if (!playerId) continue;
     const player = data.players.find(({ id }) => id === playerId);
     const belongs = player
@@ -23,10 +24,10 @@ function withoutDeparted(data: Lines, seasonId: string, patch: SlotsPatch): Slot
     if (!belongs)
       throw new Refusal(
         422,
-        `The player for ${slot} is not on this season’s roster`,
-        `slots.${slot}`,
+        `The player for ${spot} is not on this season’s roster`,
+        `${isSlot(spot) ? 'slots' : 'units'}.${spot}`,
       );
-    if (!player || player.archived) kept[slot] = null;
+    if (!player || player.archived) kept[spot] = null;
   }
   return kept;
 }
@@ -34,12 +35,13 @@ function withoutDeparted(data: Lines, seasonId: string, patch: SlotsPatch): Slot
 function saveLineConfig(
   data: Lines,
   before: Omit<LineConfig, 'updatedAt' | 'updatedBy'>,
-  patch: LineConfigPatch,
+  { slots, units, was, ...fields }: LineConfigPatch,
   stamp: Stamp,
 ): Changes {
-  const slots = patchSlots(before.slots, withoutDeparted(data, before.seasonId, patch.slots ?? {}));
+  const patch = withoutDeparted(data, before.seasonId, spotsOf({ slots, units }));
   const config = {
-    ...patched(before, { ...patch, slots }),
+    ...patched(before, fields),
+    ...lineupOf(mergeSpots(spotsOf(before), patch, was)),
     updatedAt: stamp.now,
     updatedBy: stamp.userId,
   };
@@ -52,13 +54,22 @@ export function createLineConfig(
   stamp: Stamp,
 ): Changes {
   mustFind(data.seasons, input.seasonId, 'season');
+  const { slots, units, madeForGameId = null, ...fields } = input;
+  // Two staff who give one game its own lines arrive at one id, and their edits then merge.
+  const twin = data.lineConfigs.find(({ id }) => id === input.id);
+  if (madeForGameId && twin?.madeForGameId === madeForGameId) return {};
   mustBeNew(data.lineConfigs, input.id);
   mustFit(
     inSeason(data.lineConfigs, input.seasonId).length + 1,
     LIMITS.lineConfigsPerSeason,
     'line configurations in a season',
   );
-  return saveLineConfig(data, { ...input, slots: EMPTY_SLOTS }, { slots: input.slots }, stamp);
+  return saveLineConfig(
+    data,
+    { ...fields, madeForGameId, ...lineupOf({}) },
+    { slots, units },
+    stamp,
+  );
 }
 
 export const updateLineConfig = (

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { slotOfPlayer } from '../lines/slots';
+import { spotsHeldBy, withoutPlayer } from '../lines/spots';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
 import { planImport } from '../roster/importPlan';
 import { jerseyTakenMessage, takenJerseys } from '../roster/jerseys';
@@ -38,11 +38,10 @@ const linesWithout = (
   stamp: Stamp,
 ): LineConfig[] =>
   lineConfigs.flatMap((config) => {
-    const slot = slotOfPlayer(config.slots, playerId);
-    if (!slot) return [];
+    if (spotsHeldBy(config, playerId).length === 0) return [];
     return {
       ...config,
-      slots: { ...config.slots, [slot]: null },
+      ...withoutPlayer(config, playerId),
       updatedAt: stamp.now,
       updatedBy: stamp.userId,
     };

@@ -1,0 +1,59 @@
+import { groupOfSpot, SPOT_SETS, type SpotKey, type Spots } from './spots';
+
+const playersIn = (spots: Spots, set: readonly SpotKey[]) =>
+  new Set(set.flatMap((spot) => spots[spot] ?? []));
+
+const isSamePosition = (one: SpotKey, other: SpotKey) =>
+  groupOfSpot(one) === groupOfSpot(other) && one.slice(2) === other.slice(2);
+const isSameGroup = (one: SpotKey, other: SpotKey) => groupOfSpot(one) === groupOfSpot(other);
+const isAnywhere = () => true;
+
+/** The patch wins every spot that it names, and whoever it places or takes off leaves their own. */
+function overwrite(set: readonly SpotKey[], held: Spots, patch: Spots, was: Spots): Spots {
+  const leaving = new Set([...playersIn(patch, set), ...playersIn(was, set)]);
+  const kept = (playerId?: string | null) => (playerId && !leaving.has(playerId) ? playerId : null);
+  return Object.fromEntries(
+    set.map((spot) => [spot, patch[spot] === undefined ? kept(held[spot]) : patch[spot]]),
+  );
+}
+
+/** Finds a spot for each player whom a colleague had put where the patch's writer didn't see them. */
+function mergeSet(set: readonly SpotKey[], held: Spots, patch: Spots, was: Spots): Spots {
+  const merged = overwrite(set, held, patch, was);
+  const [before, after, seen] = [playersIn(held, set), playersIn(merged, set), playersIn(was, set)];
+  const pushedFrom = new Set(
+    set.filter((spot) => held[spot] && !after.has(held[spot]) && !seen.has(held[spot])),
+  );
+
+  const isOpen = (spot: SpotKey) => !merged[spot];
+  const isEmptied = (spot: SpotKey) => isOpen(spot) && !!held[spot];
+  const isVacated = (spot: SpotKey) => isEmptied(spot) && patch[spot] === undefined;
+  /** The patch only moved this spot's player, whom a colleague has since replaced. */
+  const holdsReplaced = (spot: SpotKey) =>
+    !!merged[spot] && seen.has(merged[spot]) && !before.has(merged[spot]);
+
+  for (const isFree of [isVacated, isEmptied, holdsReplaced, isOpen]) {
+    const fits = [isSamePosition, isSameGroup, ...(isFree === isOpen ? [] : [isAnywhere])];
+    for (const suits of fits) {
+      for (const from of pushedFrom) {
+        const to = set.find((spot) => isFree(spot) && suits(from, spot));
+        if (!to) continue;
+        merged[to] = held[from];
+        pushedFrom.delete(from);
+      }
+    }
+  }
+  return merged;
+}
+
+/**
+ * Last write wins per spot. With `was`, who the writer saw in the spots that they changed, only
+ * those whom they took off are off.
+ */
+export const mergeSpots = (held: Spots, patch: Spots, was?: Spots): Spots =>
+  Object.assign(
+    {},
+    ...SPOT_SETS.map((set) =>
+      was ? mergeSet(set, held, patch, was) : overwrite(set, held, patch, {}),
+    ),
+  );
