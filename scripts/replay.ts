@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { isDeepStrictEqual } from 'node:util';
 import { z } from 'zod';
-import { gameScriptSchema, playScript } from './gameScript';
+import { playScript } from './gameScript/play';
+import { gameScriptSchema } from './gameScript/schema';
 
 function replayFile(file: string): void {
   // npm runs scripts from the project's root, wherever it was called.

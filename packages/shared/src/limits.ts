@@ -20,4 +20,6 @@ export const LIMITS = {
   gamesPerSeason: 500,
   sessionsPerGame: 50,
   shiftsPerSession: 5000,
+  entriesPerSession: 20_000,
+  tapsPerChange: 30,
 } as const;

@@ -1,15 +1,43 @@
-export * from './balance';
-export { roomToMoveEarlierMs, USUAL_SPOTS } from './changesOnIce';
-export { hasNextPeriod } from './clockChanges';
-export * from './clockText';
-export { playersOnIce, type GameState } from './gameState';
-export * from './recordedGame';
-export * from './recording';
-export * from './recordingSchema';
-export { replay } from './replay';
+export * from './actions/changes';
+export * from './actions/checks';
+export * from './actions/record';
+export * from './actions/undo';
+export {
+  canSkate,
+  headCount,
+  isAvailable,
+  playersOfLine,
+  runningPenalties,
+  strengthOf,
+} from './bench/availability';
+export type * from './bench/benchState';
+export {
+  groupOnIce,
+  playersIn,
+  playersOnIce,
+  SKATER_GROUPS,
+  skatersOnIce,
+  spotsAt,
+  USUAL_SPOTS,
+  type SkaterGroup,
+} from './bench/ice';
+export * from './bench/rotation';
+export type { Mark } from './clock/marks';
+export { dutiesOf, type Holder } from './clock/timeline';
+export * from './log/gameLog';
+export * from './log/liveBench';
+export type { Replay } from './log/replay';
+export * from './log/sessions';
+export * from './log/snapshots';
+export { NO_TIME, percentUnder, type PlayerTally, type Tally } from './played/fairShare';
+export * from './played/likelyMistakes';
+export * from './played/playedGame';
+export * from './played/slices';
+export * from './played/summary';
 export * from './shiftRules';
-export type { ClockReading } from './stints';
-export * from './summary';
-export * from './summaryText';
-export * from './takeover';
-export * from './results';
+export * from './spans';
+export * from './text/clockText';
+export * from './text/periodNames';
+export * from './text/results';
+export * from './text/summaryText';
+export * from './text/typedClock';

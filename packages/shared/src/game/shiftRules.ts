@@ -1,7 +1,7 @@
 import { LIMITS } from '../limits';
 import { mustFit, Refusal } from '../refusal';
 import { periodLengthMs, type GameFormat } from '../schemas/format';
-import type { Shift } from '../schemas/session';
+import type { Shift } from '../schemas/shift';
 
 function mustLieInPeriod(shift: Shift, format: GameFormat): void {
   const lengthMs = periodLengthMs(format, shift.period);

@@ -8,6 +8,13 @@ const lengthSec = z
   .max(LIMITS.periodMinutes * 60, LENGTH_RULE);
 const PERIODS_RULE = `A game has from 1 to ${LIMITS.periods} periods`;
 const OVERTIMES_RULE = `A game has from 0 to ${LIMITS.overtimes} overtimes`;
+const SHIFT_RULE = 'A shift lasts from 10 seconds to 10 minutes';
+
+export const ROTATIONS = ['position', 'even'] as const;
+export type Rotation = (typeof ROTATIONS)[number];
+
+export const skatersSchema = z.literal([5, 4, 3], { error: 'A side has 5, 4 or 3 skaters' });
+export type Skaters = z.infer<typeof skatersSchema>;
 
 export const gameFormatSchema = z.object(
   {
@@ -18,12 +25,22 @@ export const gameFormatSchema = z.object(
     overtimesSec: z
       .array(lengthSec, { error: OVERTIMES_RULE })
       .max(LIMITS.overtimes, OVERTIMES_RULE),
+    skaters: skatersSchema.optional(),
+    rotation: z.enum(ROTATIONS, { error: 'The rotation is position or even' }).optional(),
+    shiftSec: z.int({ error: SHIFT_RULE }).min(10, SHIFT_RULE).max(600, SHIFT_RULE).optional(),
   },
   { error: 'The format needs periodsSec and overtimesSec' },
 );
 export type GameFormat = z.infer<typeof gameFormatSchema>;
 
 export const STANDARD_FORMAT: GameFormat = { periodsSec: [1200, 1200, 1200], overtimesSec: [300] };
+
+/** A format's settings, with the usual value for each that it leaves out. */
+export const settingsOf = ({ skaters = 5, rotation = 'position', shiftSec = 60 }: GameFormat) => ({
+  skaters,
+  rotation,
+  shiftSec,
+});
 
 /** Periods count from 1, and overtimes follow on. A period that the game lacks has no length. */
 export const periodLengthMs = (format: GameFormat, period: number): number =>

@@ -1,11 +1,15 @@
 export * from './account';
+export * from './entry';
 export { idField } from './fields';
 export * from './format';
 export * from './game';
+export * from './gameTotals';
 export * from './invite';
 export * from './lineConfig';
 export * from './player';
 export * from './season';
 export * from './session';
+export { benchSchema, shiftInput, shiftSchema, type Bench, type OnIce, type Shift } from './shift';
 export * from './sync';
+export * from './tap';
 export * from './team';

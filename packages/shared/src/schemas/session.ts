@@ -1,25 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { GROUPS } from '../lines/slots';
 import { flag, idField, integerBetween, moment, requiredLine } from './fields';
-import { gameFormatSchema } from './format';
-import { slotsSchema } from './lineConfig';
-
-const period = integerBetween('Period', 1, LIMITS.periods + LIMITS.overtimes);
-const clockReading = (label: string) => integerBetween(label, 0, LIMITS.periodMinutes * 60_000);
-
-export const shiftSchema = z.object({
-  id: idField('id'),
-  sessionId: idField('sessionId'),
-  playerId: idField('playerId'),
-  period,
-  startClockMs: clockReading('startClockMs'),
-  endClockMs: clockReading('endClockMs').nullable(),
-});
-export type Shift = z.infer<typeof shiftSchema>;
-
-/** The body of `PUT /shifts/:id`. */
-export const shiftInput = shiftSchema.omit({ id: true });
+import { benchSchema, clockReading, period, shiftSchema } from './shift';
 
 /** Where a recording stands. */
 const progressSchema = z.object({
@@ -43,18 +25,6 @@ export const sessionSchema = progressSchema.extend({
   updatedAt: z.string(),
 });
 export type GameSession = z.infer<typeof sessionSchema>;
-
-const benchPlayerId = idField('A player on the bench');
-
-/** What another device needs, besides the shifts, to summarise a recording or take it over. */
-export const benchSchema = z.object({
-  format: gameFormatSchema,
-  slots: slotsSchema,
-  /** Each group's spots in order; null is an open spot. */
-  onIce: z.record(z.enum(GROUPS), z.array(benchPlayerId.nullable()).max(LIMITS.playersPerSeason)),
-  sitting: z.array(benchPlayerId).max(LIMITS.playersPerSeason),
-});
-export type Bench = z.infer<typeof benchSchema>;
 
 /** An entry of `GET /games/:id/sessions`. */
 export const sessionDetailSchema = sessionSchema.extend({

@@ -1,4 +1,4 @@
-import type { Game } from '../schemas/game';
+import type { Game } from '../../schemas/game';
 
 /** "vs Hawks" at home, "at Hawks" away. */
 export const matchup = ({ homeAway, opponent }: Game): string =>

@@ -1,0 +1,11 @@
+/** A list that grows without being copied, so that a tap costs the same late in a game as early. */
+export type Chain<T> = { latest: T; earlier: Chain<T> } | undefined;
+
+export const append = <T>(earlier: Chain<T>, latest: T): Chain<T> => ({ latest, earlier });
+
+/** Oldest first. */
+export function listOf<T>(chain: Chain<T>): T[] {
+  const items: T[] = [];
+  for (let link = chain; link; link = link.earlier) items.push(link.latest);
+  return items.reverse();
+}

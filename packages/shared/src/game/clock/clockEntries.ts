@@ -1,0 +1,87 @@
+import type { EntryOf } from '../../schemas/entry';
+import { periodLengthMs, settingsOf, type GameFormat } from '../../schemas/format';
+import { EMPTY_ICE } from '../bench/ice';
+import { fit } from './fit';
+import { lastOf, markOf, rewind, type Mark } from './marks';
+
+/** The period lengths that the game turned out to have, and those shown when an entry was made. */
+export interface Formats {
+  format: GameFormat;
+  formatThen: GameFormat;
+}
+
+/** A reading is the rink's, so it goes by the true length, unless that could never have shown it. */
+function playedAtReading({ format, formatThen }: Formats, period: number, clockMs: number): number {
+  const lengthMs = periodLengthMs(format, period);
+  return Math.max(
+    0,
+    (clockMs > lengthMs ? periodLengthMs(formatThen, period) : lengthMs) - clockMs,
+  );
+}
+
+/** Adds `now`, with the clock brought to `playedMs`. 0:00 stops it. */
+function match(marks: Mark[], now: Mark, playedMs: number, format: GameFormat, isFit: boolean) {
+  const running = now.running && playedMs < periodLengthMs(format, now.period);
+  marks.push(now);
+  if (isFit) fit(marks, playedMs);
+  rewind(marks, playedMs);
+  marks[marks.length - 1] = { ...now, playedMs, running, agreed: true };
+}
+
+export function matchRink(
+  marks: Mark[],
+  entry: EntryOf<'set' | 'fit' | 'nudge'>,
+  formats: Formats,
+): void {
+  const now = markOf(marks, entry);
+  const lengthMs = periodLengthMs(formats.format, now.period);
+  const playedMs =
+    entry.type === 'nudge'
+      ? Math.min(Math.max(Math.min(now.playedMs, lengthMs) - entry.byMs, 0), lengthMs)
+      : playedAtReading(formats, now.period, entry.clockMs);
+  match(marks, now, playedMs, formats.format, entry.type === 'fit');
+}
+
+export function closePeriod(marks: Mark[], entry: EntryOf<'next' | 'end'>, format: GameFormat) {
+  const now = { ...markOf(marks, entry), running: false };
+  const lengthMs = periodLengthMs(format, now.period);
+  if (entry.finish) match(marks, now, lengthMs, format, entry.finish === 'fit');
+  else marks.push(now);
+}
+
+export function beginNextPeriod(marks: Mark[], entry: Mark['entry']): void {
+  const { at, period } = markOf(marks, entry);
+  marks.push({ entry, at, period: period + 1, playedMs: 0, running: false, agreed: true });
+}
+
+/**
+ * Carries the clock from the last entry to where a takeover finds it. Those on the ice get a gap of
+ * up to one shift. Nobody knows who played a longer one, so nobody gets it.
+ */
+export function takeOver(marks: Mark[], entry: EntryOf<'claim'>, formats: Formats): void {
+  const { format } = formats;
+  const { rink } = entry;
+  if (!rink) return;
+  const hasBegun = marks.some(({ running, playedMs }) => running || playedMs > 0);
+  const skipTo = (playedMs: number) => {
+    const last = lastOf(marks);
+    const gapMs = playedMs - last.playedMs;
+    if (gapMs > (hasBegun ? settingsOf(format).shiftSec * 1000 : 0)) {
+      const { at, period } = last;
+      const taps = [{ type: 'ice' as const, onIce: EMPTY_ICE }];
+      marks.push({ entry, at, period, playedMs: last.playedMs, running: false, taps });
+    }
+    const now = { ...markOf(marks, entry), running: false };
+    // The first phone's clock may have run through whistles. A fit keeps every shift of it.
+    if (gapMs < 0) match(marks, { ...now, playedMs: last.playedMs }, playedMs, format, true);
+    else marks.push({ ...now, playedMs, agreed: true });
+  };
+
+  while (lastOf(marks).period < rink.period && periodLengthMs(format, lastOf(marks).period + 1)) {
+    skipTo(periodLengthMs(format, lastOf(marks).period));
+    beginNextPeriod(marks, entry);
+  }
+  if (lastOf(marks).period === rink.period)
+    skipTo(playedAtReading(formats, rink.period, rink.clockMs));
+  marks.push({ ...markOf(marks, entry), taps: [{ type: 'ice', onIce: rink.onIce }] });
+}

@@ -1,0 +1,35 @@
+import type { PlayedShift } from '../bench/benchState';
+import { isGoalie } from '../log/opening';
+import type { Replay } from '../log/replay';
+import { lengthOf, without, type Span } from '../spans';
+
+/** What is left of a shift outside the cuts. A later piece takes an id of its own. */
+export const cutShift = (shift: PlayedShift, cuts: readonly Span[]): PlayedShift[] =>
+  without(shift, cuts).map((piece, index) => ({
+    ...piece,
+    id: index
+      ? `${shift.id.slice(0, 19)}f${(index % 256).toString(16).padStart(2, '0')}${shift.id.slice(22)}`
+      : shift.id,
+  }));
+
+/** A corrected shift stands, and the player's other shifts give way where they overlap it. */
+export function withCorrections(recorded: PlayedShift[], replay: Replay): PlayedShift[] {
+  const { sessionId, corrections, bench } = replay;
+  return corrections.reduce((shifts, correction) => {
+    if (correction.type === 'deleteShift')
+      return shifts.filter(({ id }) => id !== correction.shiftId);
+    const { shift, keepsEnd } = correction;
+    const was = shifts.find(({ id }) => id === shift.id);
+    const isSame = was?.playerId === shift.playerId && was.period === shift.period;
+    const saved: PlayedShift = {
+      ...shift,
+      sessionId,
+      endClockMs: isSame && keepsEnd ? was.endClockMs : shift.endClockMs,
+      inNet: isSame ? was.inNet : isGoalie(bench.lineup, shift.playerId),
+    };
+    const others = shifts
+      .filter((other) => other !== was)
+      .flatMap((other) => (other.playerId === saved.playerId ? cutShift(other, [saved]) : other));
+    return lengthOf(saved) > 0 ? [...others, saved] : others;
+  }, recorded);
+}

@@ -1,0 +1,135 @@
+import { periodLengthMs, settingsOf, type GameFormat } from '../../schemas/format';
+import type { Shift } from '../../schemas/shift';
+import type { GameLineup } from '../../schemas/tap';
+import type { BenchState, Phase, PlayedShift } from '../bench/benchState';
+import { passTime } from '../bench/passTime';
+import { listOf } from '../chain';
+import type { Mark } from '../clock/marks';
+import type { GameLog } from '../log/gameLog';
+import { benchAt } from '../log/liveBench';
+import type { Replay } from '../log/replay';
+import { joinedReplays, leadingReplay } from '../log/sessions';
+import { inPlayingOrder, lengthOf, unionOf, without, type Span } from '../spans';
+import { cutShift, withCorrections } from './corrections';
+
+/** The part of a period that was played. One ended early stops short of 0:00. */
+export interface PlayedPeriod extends Span {
+  isFitted: boolean;
+}
+
+/** A game as it was played, or as far as it has got. */
+export interface PlayedGame {
+  /** The sessions that it is made of, the counted one first. */
+  sessionIds: string[];
+  isLive: boolean;
+  format: GameFormat;
+  lineup: GameLineup;
+  periods: PlayedPeriod[];
+  /** In playing order. */
+  shifts: PlayedShift[];
+  phases: Phase[];
+  /** Played, but by nobody whom the log knows of. */
+  unrecorded: Span[];
+}
+
+const shiftsOf = (replay: Replay, bench: BenchState): PlayedShift[] =>
+  withCorrections(
+    [...listOf(bench.closedShifts), ...bench.openShifts].filter((shift) => lengthOf(shift) > 0),
+    replay,
+  );
+
+const isFit = ({ entry, playedMs }: Mark) =>
+  entry.type === 'fit' || ('finish' in entry && entry.finish === 'fit' && playedMs > 0);
+
+/** A session that stopped short goes on to where another begins, if that is within one shift. */
+function benchUpTo(replay: Replay, others: readonly Span[]): BenchState {
+  const { bench, timeline } = replay;
+  const { format, period, clockMs } = bench;
+  const next = others.find((span) => span.period === period && span.endClockMs < clockMs);
+  const gapMs = clockMs - (next?.startClockMs ?? -Infinity);
+  if (timeline.endedAt !== null || gapMs > settingsOf(format).shiftSec * 1000) return bench;
+  return passTime(bench, period, periodLengthMs(format, period) - clockMs + gapMs);
+}
+
+/** Each session counts wherever those before it recorded nobody. */
+export function joinSessions(replays: readonly Replay[], now: number): PlayedGame | undefined {
+  const leading = leadingReplay(replays);
+  if (!leading) return undefined;
+  const current = benchAt(leading, now);
+  const currentShifts = shiftsOf(leading, current);
+  const [shifts, phases, sessionIds]: [PlayedShift[], Phase[], string[]] = [[], [], []];
+  for (const replay of replays) {
+    const bench = replay === leading ? current : benchUpTo(replay, unionOf(currentShifts));
+    const covered = unionOf(shifts);
+    const own = replay === leading ? currentShifts : shiftsOf(replay, bench);
+    const counted = own.flatMap((shift) => cutShift(shift, covered));
+    if (counted.length === 0 && sessionIds.length > 0) continue;
+    sessionIds.push(replay.sessionId);
+    shifts.push(...counted);
+    const recorded = unionOf(counted);
+    for (const phase of listOf(bench.phases))
+      phases.push(...without(phase, without(phase, recorded)));
+  }
+
+  const { format } = current;
+  const ranges = [...shifts, ...listOf(current.phases)];
+  const lastPeriod = ranges.reduce((last, { period }) => Math.max(last, period), current.period);
+  const fits = replays
+    .filter(({ sessionId }) => sessionIds.includes(sessionId))
+    .flatMap(({ timeline }) => timeline.marks.filter(isFit));
+  const periods = Array.from({ length: lastPeriod }, (_, index): PlayedPeriod => {
+    const period = index + 1;
+    const startClockMs = periodLengthMs(format, period);
+    const endClockMs = ranges
+      .filter((span) => span.period === period)
+      .reduce((lowestMs, span) => Math.min(lowestMs, span.endClockMs), startClockMs);
+    return { period, startClockMs, endClockMs, isFitted: fits.some((f) => f.period === period) };
+  });
+  const covered = unionOf(shifts);
+  const players = Object.assign({}, ...replays.map(({ bench }) => bench.lineup.players).reverse());
+  return {
+    sessionIds,
+    isLive: leading.timeline.endedAt === null,
+    format,
+    lineup: { ...current.lineup, players },
+    periods,
+    shifts: shifts.sort(inPlayingOrder),
+    phases: phases.sort(inPlayingOrder),
+    unrecorded: periods
+      .flatMap(({ isFitted: _, ...span }) => without(span, covered))
+      .filter((span) => lengthOf(span) >= 1000),
+  };
+}
+
+/** The game that a log comes to. `countedId` is the game's `sessionId`. */
+export const playedGameOf = (log: GameLog, countedId: string | null, now: number) =>
+  joinSessions(joinedReplays(log, countedId), now);
+
+/** One session's `Shift` records, as the spec has them. Those of players on the ice have no end. */
+export function shiftRecordsOf(replay: Replay): Shift[] {
+  const { bench, opening, timeline, sessionId } = replay;
+  const isUploadOnly = opening.type === 'snapshot' && timeline.marks.length === 1;
+  // Time must pass for the latest change to show as shifts.
+  const ahead =
+    isUploadOnly || timeline.endedAt !== null
+      ? bench
+      : passTime(bench, bench.period, bench.playedMs + 1000);
+  const isOpen = (shift: PlayedShift) =>
+    (isUploadOnly || timeline.endedAt === null) &&
+    ahead.openShifts.some(
+      ({ id, endClockMs }) => id === shift.id && endClockMs === shift.endClockMs,
+    );
+  return withCorrections([...listOf(ahead.closedShifts), ...ahead.openShifts], replay)
+    .sort(inPlayingOrder)
+    .map((shift) => {
+      const { id, playerId, period, startClockMs, endClockMs } = shift;
+      return {
+        id,
+        sessionId,
+        playerId,
+        period,
+        startClockMs,
+        endClockMs: isOpen(shift) ? null : endClockMs,
+      };
+    });
+}
