@@ -1,15 +1,16 @@
-import { readFileSync } from 'node:fs';
-import { resolve } from 'node:path';
-import { isDeepStrictEqual } from 'node:util';
+import { isDeepStrictEqual, parseArgs } from 'node:util';
 import { z } from 'zod';
 import { playScript } from './gameScript/play';
-import { gameScriptSchema } from './gameScript/schema';
+import { readScript } from './gameScript/read';
+
+const { values, positionals: files } = parseArgs({
+  options: { 'two-doors': { type: 'boolean' } },
+  allowPositionals: true,
+});
 
 function replayFile(file: string): void {
-  // npm runs scripts from the project's root, wherever it was called.
-  const bytes = readFileSync(resolve(process.env.INIT_CWD ?? '.', file));
-  const script = gameScriptSchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
-  const totals = playScript(script);
+  const script = readScript(file);
+  const totals = playScript(script, { twoDoors: values['two-doors'] });
   console.log(JSON.stringify(totals));
   const { expect = totals } = script;
   const differing = Object.keys({ ...expect, ...totals }).filter(
@@ -18,9 +19,8 @@ function replayFile(file: string): void {
   if (differing.length > 0) throw new Error(`The totals differ for ${differing.join(', ')}`);
 }
 
-const files = process.argv.slice(2);
 if (files.length === 0) {
-  console.error('Usage: npm run -s replay -- FILE...');
+  console.error('Usage: npm run -s replay -- [--two-doors] FILE...');
   process.exitCode = 2;
 }
 for (const file of files) {

@@ -14,6 +14,7 @@ import {
   UNIT_SPOTS,
   wholeSeconds,
   withEntries,
+  type Action,
   type GameLog,
   type GameLineup,
   type Replay,
@@ -58,28 +59,43 @@ export function totalsOfLog(log: GameLog, now: number): Totals {
   return Object.fromEntries(totals);
 }
 
-/** Plays a script through the bench screen's own code, on a fake clock. */
-export function playScript(script: GameScript): Totals {
+/** Which door a step is tapped at, when two devices share the bench. */
+function isForDefence(script: GameScript, [verb, first = '']: string[]): boolean {
+  if (verb === 'line' || verb === 'roll') return first.startsWith('d');
+  return ['on', 'off', 'sub'].includes(verb ?? '') && playerOf(script, first).group === 'D';
+}
+
+/**
+ * Plays a script through the bench screen's own code, on a fake clock. With `twoDoors`, a second
+ * device runs the defence, and the two hear nothing of each other until the end.
+ */
+export function playScript(script: GameScript, { twoDoors = false } = {}): Totals {
   let at = Date.UTC(2026, 0, 1);
-  const sign = () => ({ id: randomUUID(), userId: idOfJersey(100), deviceId: 'script', at });
+  const sign = (deviceId: string) => ({ id: randomUUID(), userId: idOfJersey(100), deviceId, at });
   const format = formatOf(script.periodsSec, script);
-  const opening = openingEntry({ format, lineup: lineupOf(script), absentIds: [] }, sign());
-  const { sessionId, deviceId } = opening;
-  let log = withEntries(EMPTY_LOG, [opening]);
+  const opening = openingEntry({ format, lineup: lineupOf(script), absentIds: [] }, sign('coach'));
+  const { sessionId } = opening;
+  const opened = withEntries(EMPTY_LOG, [opening]);
+  const logs = { coach: opened, assistant: opened };
+
+  function enter(deviceId: keyof typeof logs, action: Action | undefined): void {
+    const entry = action && entryFor(logs[deviceId], sessionId, action, sign(deviceId));
+    if (entry) logs[deviceId] = withEntries(logs[deviceId], [entry]);
+  }
 
   function take(words: string[]): void {
     if (words[0] === 'wait') at += secondsToMs(words[1]);
     else if (words[0] === 'restart') {
-      const saved = JSON.stringify(entriesOf(log));
-      log = withEntries(EMPTY_LOG, entrySchema.array().parse(JSON.parse(saved)));
+      const saved = JSON.stringify(entriesOf(logs.coach));
+      logs.coach = withEntries(EMPTY_LOG, entrySchema.array().parse(JSON.parse(saved)));
     } else {
-      const replay = log.sessions[sessionId]?.replay as Replay;
-      const action = actionOf(script, words, { replay, deviceId, at });
-      const entry = action && entryFor(log, sessionId, action, sign());
-      if (entry) log = withEntries(log, [entry]);
+      const deviceId = twoDoors && isForDefence(script, words) ? 'assistant' : 'coach';
+      const replay = logs[deviceId].sessions[sessionId]?.replay as Replay;
+      enter(deviceId, actionOf(script, words, { replay, deviceId, at }));
     }
   }
 
+  if (twoDoors) enter('assistant', { type: 'claim', duties: ['D'] });
   script.steps.forEach((step, index) => {
     try {
       take(step.trim().toLowerCase().split(/\s+/));
@@ -87,5 +103,5 @@ export function playScript(script: GameScript): Totals {
       throw new Error(`Step ${index + 1}, "${step}": ${(cause as Error).message}`, { cause });
     }
   });
-  return totalsOfLog(log, at);
+  return totalsOfLog(withEntries(logs.coach, entriesOf(logs.assistant)), at);
 }

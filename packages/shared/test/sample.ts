@@ -1,12 +1,4 @@
-import {
-  NO_STATS,
-  openRecording,
-  positionOfSlot,
-  record,
-  SLOT_KEYS,
-  STANDARD_FORMAT,
-  type Slots,
-} from '../src';
+import { NO_STATS, positionOfSlot, SLOT_KEYS, type Slots } from '../src';
 
 export const uuid = (serial) => `00000000-0000-4000-8000-${String(serial).padStart(12, '0')}`;
 
@@ -36,13 +28,3 @@ export const roster = SLOT_KEYS.map((slot, index) =>
 export const slots = Object.fromEntries(
   SLOT_KEYS.map((slot, index) => [slot, roster[index].id]),
 ) as Slots;
-
-export const T0 = Date.UTC(2026, 0, 1);
-export const ids = { id: uuid(800), gameId: uuid(801), deviceId: 'phone' };
-
-/** Plays `[seconds since the start, action]` pairs. */
-export const play = (taps, format = STANDARD_FORMAT) =>
-  taps.reduce(
-    (recording, [seconds, action]) => record(recording, action, T0 + seconds * 1000),
-    openRecording(ids, format, slots, T0),
-  );

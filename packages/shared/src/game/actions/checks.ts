@@ -3,9 +3,10 @@ import { mustFit, Refusal } from '../../refusal';
 import type { Action } from '../../schemas/entry';
 import { periodLengthMs, type GameFormat } from '../../schemas/format';
 import { onTheSecond } from '../clock/marks';
+import type { GameLog } from '../log/gameLog';
 import { benchAt } from '../log/liveBench';
 import type { Replay } from '../log/replay';
-import { joinSessions } from '../played/playedGame';
+import { playedGameOf } from '../played/playedGame';
 import { mustBeSoundShifts } from '../shiftRules';
 import type { ClockReading } from '../spans';
 import { formatClock } from '../text/clockText';
@@ -39,11 +40,12 @@ export function mustHaveBeenTapped(replay: Replay, reading: ClockReading, now: n
 }
 
 function mustBeSoundCorrection(
+  log: GameLog,
   replay: Replay,
   { shift }: Extract<Action, { type: 'saveShift' }>,
   now: number,
 ): void {
-  const { shifts = [], periods = [] } = joinSessions([replay], now) ?? {};
+  const { shifts = [], periods = [] } = playedGameOf(log, replay.sessionId, now) ?? {};
   const { format } = replay.timeline;
   const others = shifts.filter(
     ({ id, playerId }) => id !== shift.id && playerId === shift.playerId,
@@ -55,7 +57,7 @@ function mustBeSoundCorrection(
 }
 
 /** Throws the `Refusal` to show if what a coach entered can't be so. Any stored entry is readable. */
-export function mustBeSoundAction(replay: Replay, action: Action, now: number): void {
+export function mustBeSoundAction(log: GameLog, replay: Replay, action: Action, now: number): void {
   const { format } = replay.timeline;
   const { period } = replay.bench;
   mustFit(replay.standing.length + 1, LIMITS.entriesPerSession, 'taps in a game');
@@ -77,6 +79,6 @@ export function mustBeSoundAction(replay: Replay, action: Action, now: number): 
       return mustHaveBeenTapped(replay, { period: action.period, clockMs }, now);
     }
     case 'saveShift':
-      return mustBeSoundCorrection(replay, action, now);
+      return mustBeSoundCorrection(log, replay, action, now);
   }
 }

@@ -77,6 +77,6 @@ export function entryFor(
   const entry: Entry = { ...action, ...signature, sessionId, serial: 0 };
   if (isLiveEntry(entry) && session.replay.timeline.endedAt !== null) return undefined;
   if (changesNothing(session.replay, action, signature)) return undefined;
-  mustBeSoundAction(session.replay, action, signature.at);
+  mustBeSoundAction(log, session.replay, action, signature.at);
   return inItsPlace(entry, session);
 }

@@ -73,7 +73,7 @@ export function takeOver(marks: Mark[], entry: EntryOf<'claim'>, formats: Format
     }
     const now = { ...markOf(marks, entry), running: false };
     // The first phone's clock may have run through whistles. A fit keeps every shift of it.
-    if (gapMs < 0) match(marks, { ...now, playedMs: last.playedMs }, playedMs, format, true);
+    if (gapMs < 0) match(marks, { ...now, at: last.at }, playedMs, format, true);
     else marks.push({ ...now, playedMs, agreed: true });
   };
 

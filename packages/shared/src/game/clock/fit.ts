@@ -33,11 +33,12 @@ export function fit(marks: Mark[], playedMs: number): void {
   const since = marks.slice(first);
   const stretches = since.slice(1).map((to, index): Stretch => {
     const from = since[index] as Mark;
-    return { from, to, wallMs: to.at - from.at, playedMs: to.playedMs - from.playedMs };
+    const wallMs = to.at - from.at;
+    return { from, to, wallMs, playedMs: from.running ? wallMs : 0 };
   });
 
   const startMs = (since[0] as Mark).playedMs;
-  const missingMs = playedMs - now.playedMs;
+  const missingMs = playedMs - startMs - sum(stretches.map((stretch) => stretch.playedMs));
   const lengthsMs =
     missingMs >= 0
       ? grow(stretches, missingMs)

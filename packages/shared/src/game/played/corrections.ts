@@ -1,6 +1,8 @@
+import type { GameLineup } from '../../schemas/tap';
 import type { PlayedShift } from '../bench/benchState';
 import { isGoalie } from '../log/opening';
 import type { Replay } from '../log/replay';
+import { inLogOrder } from '../log/standing';
 import { lengthOf, without, type Span } from '../spans';
 
 /** What is left of a shift outside the cuts. A later piece takes an id of its own. */
@@ -13,19 +15,23 @@ export const cutShift = (shift: PlayedShift, cuts: readonly Span[]): PlayedShift
   }));
 
 /** A corrected shift stands, and the player's other shifts give way where they overlap it. */
-export function withCorrections(recorded: PlayedShift[], replay: Replay): PlayedShift[] {
-  const { sessionId, corrections, bench } = replay;
+export function withCorrections(
+  recorded: PlayedShift[],
+  replays: readonly Replay[],
+  lineup: GameLineup,
+): PlayedShift[] {
+  const corrections = replays.flatMap((replay) => replay.corrections).sort(inLogOrder);
   return corrections.reduce((shifts, correction) => {
     if (correction.type === 'deleteShift')
       return shifts.filter(({ id }) => id !== correction.shiftId);
-    const { shift, keepsEnd } = correction;
+    const { shift, keepsEnd, sessionId } = correction;
     const was = shifts.find(({ id }) => id === shift.id);
     const isSame = was?.playerId === shift.playerId && was.period === shift.period;
     const saved: PlayedShift = {
       ...shift,
       sessionId,
       endClockMs: isSame && keepsEnd ? was.endClockMs : shift.endClockMs,
-      inNet: isSame ? was.inNet : isGoalie(bench.lineup, shift.playerId),
+      inNet: isSame ? was.inNet : isGoalie(lineup, shift.playerId),
     };
     const others = shifts
       .filter((other) => other !== was)

@@ -31,10 +31,9 @@ export function accrue(before: Tally, deployment: Deployment, lengthMs: number):
   for (const playerId of goalieIds) {
     const own = tally[playerId] ?? NO_TIME;
     tally[playerId] = { ...own, netMs: own.netMs + lengthMs };
-    delete groups[playerId];
   }
   const counts = { F: { on: 0, available: 0 }, D: { on: 0, available: 0 } };
-  const members = Object.entries(groups);
+  const members = Object.entries(groups).filter(([playerId]) => !goalieIds.includes(playerId));
   for (const [playerId, group] of members) {
     counts[group].available += 1;
     if (skaterIds.includes(playerId)) counts[group].on += 1;

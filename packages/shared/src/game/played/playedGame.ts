@@ -32,11 +32,10 @@ export interface PlayedGame {
   unrecorded: Span[];
 }
 
-const shiftsOf = (replay: Replay, bench: BenchState): PlayedShift[] =>
-  withCorrections(
-    [...listOf(bench.closedShifts), ...bench.openShifts].filter((shift) => lengthOf(shift) > 0),
-    replay,
-  );
+const shiftsOf = (bench: BenchState): PlayedShift[] => [
+  ...listOf(bench.closedShifts),
+  ...bench.openShifts,
+];
 
 const isFit = ({ entry, playedMs }: Mark) =>
   entry.type === 'fit' || ('finish' in entry && entry.finish === 'fit' && playedMs > 0);
@@ -51,32 +50,51 @@ function benchUpTo(replay: Replay, others: readonly Span[]): BenchState {
   return passTime(bench, period, periodLengthMs(format, period) - clockMs + gapMs);
 }
 
+/** Adds another session's shifts. One that goes on across the join stays one shift. */
+function joinShifts(shifts: readonly PlayedShift[], added: readonly PlayedShift[]): PlayedShift[] {
+  const keyOf = ({ playerId, inNet, period }: PlayedShift, clockMs: number) =>
+    [playerId, inNet, period, clockMs].join();
+  const byStart = new Map(added.map((shift) => [keyOf(shift, shift.startClockMs), shift]));
+  const lengthened = shifts.map((shift) => {
+    const key = keyOf(shift, shift.endClockMs);
+    const { endClockMs } = byStart.get(key) ?? shift;
+    byStart.delete(key);
+    return { ...shift, endClockMs };
+  });
+  return [...lengthened, ...byStart.values()];
+}
+
 /** Each session counts wherever those before it recorded nobody. */
+function partsOf(replays: readonly Replay[], leading: Replay, current: BenchState) {
+  let shifts: PlayedShift[] = [];
+  const [phases, counted]: [Phase[], Replay[]] = [[], []];
+  for (const replay of replays) {
+    const bench = replay === leading ? current : benchUpTo(replay, unionOf(shiftsOf(current)));
+    const covered = unionOf(shifts);
+    const own = shiftsOf(bench)
+      .filter((shift) => lengthOf(shift) > 0)
+      .flatMap((shift) => cutShift(shift, covered));
+    if (own.length === 0 && counted.length > 0) continue;
+    counted.push(replay);
+    shifts = counted.length > 1 ? joinShifts(shifts, own) : own;
+    const recorded = unionOf(own);
+    phases.push(
+      ...listOf(bench.phases).flatMap((phase) => without(phase, without(phase, recorded))),
+    );
+  }
+  return { counted, phases, shifts: withCorrections(shifts, counted, current.lineup) };
+}
+
+/** The game that some sessions come to together, the counted one first. */
 export function joinSessions(replays: readonly Replay[], now: number): PlayedGame | undefined {
   const leading = leadingReplay(replays);
   if (!leading) return undefined;
   const current = benchAt(leading, now);
-  const currentShifts = shiftsOf(leading, current);
-  const [shifts, phases, sessionIds]: [PlayedShift[], Phase[], string[]] = [[], [], []];
-  for (const replay of replays) {
-    const bench = replay === leading ? current : benchUpTo(replay, unionOf(currentShifts));
-    const covered = unionOf(shifts);
-    const own = replay === leading ? currentShifts : shiftsOf(replay, bench);
-    const counted = own.flatMap((shift) => cutShift(shift, covered));
-    if (counted.length === 0 && sessionIds.length > 0) continue;
-    sessionIds.push(replay.sessionId);
-    shifts.push(...counted);
-    const recorded = unionOf(counted);
-    for (const phase of listOf(bench.phases))
-      phases.push(...without(phase, without(phase, recorded)));
-  }
-
+  const { counted, shifts, phases } = partsOf(replays, leading, current);
   const { format } = current;
   const ranges = [...shifts, ...listOf(current.phases)];
   const lastPeriod = ranges.reduce((last, { period }) => Math.max(last, period), current.period);
-  const fits = replays
-    .filter(({ sessionId }) => sessionIds.includes(sessionId))
-    .flatMap(({ timeline }) => timeline.marks.filter(isFit));
+  const fits = counted.flatMap(({ timeline }) => timeline.marks.filter(isFit));
   const periods = Array.from({ length: lastPeriod }, (_, index): PlayedPeriod => {
     const period = index + 1;
     const startClockMs = periodLengthMs(format, period);
@@ -88,7 +106,7 @@ export function joinSessions(replays: readonly Replay[], now: number): PlayedGam
   const covered = unionOf(shifts);
   const players = Object.assign({}, ...replays.map(({ bench }) => bench.lineup.players).reverse());
   return {
-    sessionIds,
+    sessionIds: counted.map(({ sessionId }) => sessionId),
     isLive: leading.timeline.endedAt === null,
     format,
     lineup: { ...current.lineup, players },
@@ -119,7 +137,7 @@ export function shiftRecordsOf(replay: Replay): Shift[] {
     ahead.openShifts.some(
       ({ id, endClockMs }) => id === shift.id && endClockMs === shift.endClockMs,
     );
-  return withCorrections([...listOf(ahead.closedShifts), ...ahead.openShifts], replay)
+  return withCorrections(shiftsOf(ahead), [replay], bench.lineup)
     .sort(inPlayingOrder)
     .map((shift) => {
       const { id, playerId, period, startClockMs, endClockMs } = shift;

@@ -1,0 +1,17 @@
+import { sum } from '@hlm/shared';
+import type { GameScript, Totals } from './schema';
+
+/** How close played totals come to the scripts' `truth`, over all of their skaters. */
+export function accuracyOf(played: readonly { script: GameScript; totals: Totals }[]) {
+  const skaters = played.flatMap(({ script, totals }) =>
+    Object.entries(script.truth ?? {})
+      .filter(([jersey]) => script.players[jersey] !== 'G')
+      .map(([jersey, truth]) => ({ truth, got: totals[jersey] ?? { toiSec: 0, shifts: 0 } })),
+  );
+  const errorSec = sum(skaters.map(({ truth, got }) => Math.abs(got.toiSec - truth.toiSec)));
+  const kept = sum(skaters.map(({ truth, got }) => Math.min(got.shifts, truth.shifts)));
+  return {
+    meanErrorSec: errorSec / skaters.length,
+    shiftsKept: kept / sum(skaters.map(({ truth }) => truth.shifts)),
+  };
+}
