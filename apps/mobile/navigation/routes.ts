@@ -19,6 +19,9 @@ export type StackRoutes = {
   TonightLines: { gameId: string };
   /** Without `sessionId`, the recording that counts. */
   Summary: { gameId: string; sessionId?: string };
+  /** Without `sessionId`, the recordings that count. Without `period`, the latest. */
+  Changes: { gameId: string; sessionId?: string; period?: string };
+  SeasonIceTime: undefined;
 };
 export type RouteName = keyof StackRoutes;
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<StackRoutes, Name>;
@@ -48,6 +51,8 @@ const PARENTS: Record<Place, Place | undefined> = {
   GameMode: 'GameDetail',
   TonightLines: 'GameMode',
   Summary: 'GameDetail',
+  Changes: 'GameDetail',
+  SeasonIceTime: 'Schedule',
 };
 
 export const isPlace = (name: string | null): name is Place =>

@@ -37,6 +37,7 @@ export * from './played/summary';
 export * from './shiftRules';
 export * from './spans';
 export * from './text/clockText';
+export * from './text/entryText';
 export * from './text/periodNames';
 export * from './text/results';
 export * from './text/summaryText';
