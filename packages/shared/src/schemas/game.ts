@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import {
   choice,
+  flag,
   idField,
   integerBetween,
   moment,
@@ -10,6 +11,7 @@ import {
   typedNumber,
 } from './fields';
 import { gameFormatSchema } from './format';
+import { gameTotalsSchema } from './gameTotals';
 
 const VENUES = ['home', 'away'] as const;
 
@@ -22,9 +24,13 @@ export const gameSchema = z.object({
   homeAway: z.enum(VENUES),
   lineConfigId: z.string().nullable(),
   format: gameFormatSchema,
-  /** The recording that counts. The status follows it. */
+  /** The session that counts. It, the status and the totals follow from the game's log. */
   sessionId: z.string().nullable(),
   status: z.enum(['scheduled', 'live', 'final']),
+  /** Null until the game is final. */
+  totals: gameTotalsSchema.nullable().default(null),
+  /** Players who are known beforehand to miss the game. */
+  absentIds: z.array(z.string()).default([]),
   scoreFor: z.int().nullable(),
   scoreAgainst: z.int().nullable(),
 });
@@ -42,6 +48,14 @@ export const gameFields = scoreFields.partial().extend({
   format: gameFormatSchema.optional(),
 });
 export const gameInput = gameFields.extend({ id: idField('id'), seasonId: idField('seasonId') });
-export const gamePatch = gameFields.extend({ sessionId: idField('sessionId') }).partial();
+export const gamePatch = gameFields
+  .extend({
+    sessionId: idField('sessionId'),
+    /** Only the players who changed, so that two coaches' marks merge. */
+    absent: z.record(idField('An absent player'), flag('absent'), {
+      error: 'absent maps players’ ids to true or false',
+    }),
+  })
+  .partial();
 export type GameInput = z.infer<typeof gameInput>;
 export type GamePatch = z.infer<typeof gamePatch>;

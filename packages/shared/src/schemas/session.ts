@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
+import { entrySchema } from './entry';
 import { flag, idField, integerBetween, moment, requiredLine } from './fields';
 import { benchSchema, clockReading, period, shiftSchema } from './shift';
 
-/** Where a recording stands. */
+/** Where a session stands. */
 const progressSchema = z.object({
   gameId: idField('gameId'),
   deviceId: z.string(),
@@ -21,8 +22,12 @@ const progressSchema = z.object({
 
 export const sessionSchema = progressSchema.extend({
   id: z.string(),
+  startedAt: z.string(),
+  endedAt: z.string().nullable(),
   recordedBy: z.string(),
   updatedAt: z.string(),
+  /** Of the entries that the server holds. It is empty in a copy from before there were logs. */
+  digest: z.string().default(''),
 });
 export type GameSession = z.infer<typeof sessionSchema>;
 
@@ -33,13 +38,22 @@ export const sessionDetailSchema = sessionSchema.extend({
 });
 export type SessionDetail = z.infer<typeof sessionDetailSchema>;
 
-/** All that a device's recording says about a game. */
-export type RecordedGame = Omit<SessionDetail, 'version' | 'recordedBy' | 'updatedAt'>;
+/** The answer of `GET /games/:id/log`. */
+export const gameLogSchema = z.object({ entries: z.array(entrySchema) });
+
+const ENTRY_LIMIT = `The limit is ${LIMITS.entriesPerSession} entries in a recording`;
+
+/** The body of `PUT /sessions/:id` from the app: any of the session's entries, in any order. */
+export const logUpload = z.object({
+  gameId: idField('gameId'),
+  entries: z.array(entrySchema).min(1, 'Send an entry').max(LIMITS.entriesPerSession, ENTRY_LIMIT),
+});
+export type LogUpload = z.infer<typeof logUpload>;
 
 const SHIFT_LIMIT = `The limit is ${LIMITS.shiftsPerSession} shifts in a game`;
 
-/** The body of `PUT /sessions/:id`. */
-export const sessionUpload = progressSchema.extend({
+/** The body of `PUT /sessions/:id` as plain shifts. */
+export const plainUpload = progressSchema.extend({
   deviceId: requiredLine('deviceId', 100),
   endedAt: progressSchema.shape.endedAt.default(null),
   continues: progressSchema.shape.continues.default(null),
@@ -57,4 +71,4 @@ export const sessionUpload = progressSchema.extend({
   /** `shifts` is the whole list, so any other stored shift is removed. */
   whole: flag('whole').default(false),
 });
-export type SessionUpload = z.infer<typeof sessionUpload>;
+export type PlainUpload = z.infer<typeof plainUpload>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { entrySchema } from './entry';
 import { gameSchema } from './game';
 import { lineConfigSchema } from './lineConfig';
 import { playerSchema } from './player';
@@ -16,7 +17,7 @@ const collectionsSchema = z.object({
 });
 export const COLLECTIONS = collectionsSchema.keyof().options;
 
-/** All of a team but its shifts and invites: the answer of `GET /teams/:id/snapshot`. */
+/** All of a team but its logs and invites: the answer of `GET /teams/:id/snapshot`. */
 export const teamDataSchema = collectionsSchema.extend({ revision: z.int(), team: teamSchema });
 export type TeamData = z.infer<typeof teamDataSchema>;
 
@@ -25,6 +26,8 @@ const changesSchema = z.object({
   removed: z.partialRecord(z.enum(COLLECTIONS), z.array(z.string())).optional(),
   /** After an import: each id that was not used, with the id of the player who was already there. */
   skipped: z.record(z.string(), z.string()).optional(),
+  /** After an upload: what the game's log gained. A big upload leaves `added` out. */
+  entries: z.object({ gameId: z.string(), added: z.array(entrySchema).optional() }).optional(),
 });
 export type Changes = z.infer<typeof changesSchema>;
 
@@ -39,8 +42,16 @@ export const changeSetSchema = changesSchema.extend({
 export type ChangeSet = z.infer<typeof changeSetSchema>;
 
 /** Sent once a socket's token is accepted, and then every `HEARTBEAT_MS`. */
-const heartbeatSchema = z.object({ type: z.literal('heartbeat'), revision: z.int() });
+const heartbeatSchema = z.object({
+  type: z.literal('heartbeat'),
+  revision: z.int(),
+  /** The server's time, in milliseconds since 1970. */
+  now: z.int(),
+});
 export const HEARTBEAT_MS = 15_000;
+
+/** Every answer carries the server's time in this header, in milliseconds since 1970. */
+export const SERVER_TIME_HEADER = 'server-time';
 
 export const socketHelloSchema = z.object({ token: z.string().max(200) });
 export const socketPushSchema = z.union([changeSetSchema, heartbeatSchema]);

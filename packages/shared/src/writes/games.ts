@@ -1,17 +1,10 @@
 import { LIMITS } from '../limits';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
 import type { Game, GameInput, GamePatch } from '../schemas/game';
-import type { GameSession } from '../schemas/session';
 import type { Changes, TeamData } from '../schemas/sync';
 import { idsOf, inSeason, patched } from './changes';
 
 type Schedule = Pick<TeamData, 'team' | 'lineConfigs' | 'games'>;
-
-export const countSession = (game: Game, session: GameSession): Game => ({
-  ...game,
-  sessionId: session.id,
-  status: session.endedAt ? 'final' : 'live',
-});
 
 function saveGame(data: Schedule, game: Game, { lineConfigId, format }: GamePatch): Changes {
   if (
@@ -40,24 +33,34 @@ export function createGame(data: Schedule & Pick<TeamData, 'seasons'>, input: Ga
     format: input.format ?? data.team.lastFormat,
     sessionId: null,
     status: 'scheduled',
+    totals: null,
+    absentIds: [],
     scoreFor: input.scoreFor ?? null,
     scoreAgainst: input.scoreAgainst ?? null,
   };
   return saveGame(data, game, input);
 }
 
+function withAbsences(absentIds: string[], absent: Record<string, boolean>): string[] {
+  const ids = [...new Set([...absentIds, ...Object.keys(absent)])].filter(
+    (playerId) => absent[playerId] ?? true,
+  );
+  mustFit(ids.length, LIMITS.playersPerSeason, 'absent players in a game');
+  return ids;
+}
+
+/** After a new `sessionId`, whoever holds the log brings the rest up to date with `gameFromLog`. */
 export function updateGame(
   data: Schedule & Pick<TeamData, 'sessions'>,
   id: string,
-  patch: GamePatch,
+  { absent, ...patch }: GamePatch,
 ): Changes {
   const game = patched(mustFind(data.games, id, 'game'), patch);
-  if (!patch.sessionId) return saveGame(data, game, patch);
-  const session = data.sessions.find(
-    (other) => other.id === patch.sessionId && other.gameId === id,
-  );
-  if (!session) throw new Refusal(422, 'That recording is not of this game', 'sessionId');
-  return saveGame(data, countSession(game, session), patch);
+  const isOfGame = data.sessions.some((own) => own.id === patch.sessionId && own.gameId === id);
+  if (patch.sessionId && !isOfGame)
+    throw new Refusal(422, 'That recording is not of this game', 'sessionId');
+  const absentIds = absent ? withAbsences(game.absentIds, absent) : game.absentIds;
+  return saveGame(data, { ...game, absentIds }, patch);
 }
 
 export function deleteGame(data: Pick<TeamData, 'games' | 'sessions'>, id: string): Changes {

@@ -1,24 +1,84 @@
-import { LIMITS } from '../limits';
-import { mustFind, mustFit, Refusal } from '../refusal';
-import type { GameSession } from '../schemas/session';
-import type { Changes, TeamData } from '../schemas/sync';
-import { countSession } from './games';
+import { dequal } from 'dequal/lite';
+import { dressedOf } from '../game/actions/record';
+import type { GameLog } from '../game/log/gameLog';
+import { gameStatusOf } from '../game/log/sessions';
+import type { Snapshot } from '../game/log/snapshots';
+import { playedGameOf } from '../game/played/playedGame';
+import { totalsOf } from '../game/played/summary';
+import type { Game } from '../schemas/game';
+import type { Player } from '../schemas/player';
+import type { SessionDetail } from '../schemas/session';
+import type { Dressed } from '../schemas/tap';
 
-/**
- * A game's first recording counts, until a new one continues it or an editor picks another.
- * Every other recording is kept, uncounted.
- */
-export function recordSession(
-  data: Pick<TeamData, 'games' | 'sessions'>,
-  session: GameSession,
-): Changes {
-  const game = mustFind(data.games, session.gameId, 'game');
-  const stored = data.sessions.find(({ id }) => id === session.id);
-  if (stored && stored.gameId !== game.id)
-    throw new Refusal(422, 'This recording is of another game', 'gameId');
-  const others = data.sessions.filter((other) => other.gameId === game.id && other !== stored);
-  mustFit(others.length + 1, LIMITS.sessionsPerGame, 'recordings of a game');
-  const takesOver = !stored && session.continues === game.sessionId;
-  const counts = game.sessionId === null || game.sessionId === session.id || takesOver;
-  return { changed: { sessions: [session], games: counts ? [countSession(game, session)] : [] } };
+/** The `sessionId`, `status` and `totals` that the log gives. If none differs, it is `game` itself. */
+export function gameFromLog(game: Game, log: GameLog): Game {
+  const { sessionId, status } = gameStatusOf(log, game.sessionId);
+  // The clock of a finished game stands, so any moment gives the same.
+  const played = status === 'final' ? playedGameOf(log, sessionId, 0) : undefined;
+  const current = { ...game, sessionId, status, totals: played ? totalsOf(played) : null };
+  return dequal(current, game) ? game : current;
+}
+
+/** What `withMergedPlayers` takes. */
+export const mergedIdsOf = (
+  players: readonly Pick<Player, 'id' | 'formerIds'>[],
+): GameLog['mergedIds'] =>
+  Object.fromEntries(players.flatMap(({ id, formerIds }) => formerIds.map((was) => [was, id])));
+
+type Roster = readonly Pick<Player, 'id' | 'jersey' | 'position'>[];
+
+/** Those of the roster whom plain shifts or their bench name. */
+export function dressedFor(
+  { bench, shifts }: Pick<Snapshot, 'bench' | 'shifts'>,
+  roster: Roster,
+): Dressed {
+  const namedIds = new Set([
+    ...shifts.map(({ playerId }) => playerId),
+    ...Object.values(bench.slots),
+    ...Object.values(bench.onIce).flat(),
+    ...bench.sitting,
+  ]);
+  return dressedOf(roster.filter(({ id }) => namedIds.has(id)));
+}
+
+/** Both ends of the id depend on the version, since a digest is made of the ends. */
+export function format1SnapshotId(sessionId: string, version: number): string {
+  const mixed = (hex: string) =>
+    ((parseInt(hex, 16) ^ Math.imul(version + 1, 0x9e3779b1)) >>> 0).toString(16).padStart(8, '0');
+  return mixed(sessionId.slice(0, 8)) + sessionId.slice(8, -8) + mixed(sessionId.slice(-8));
+}
+
+/** Format 1 took a moment that its zone carried out of these years. */
+const withinYears = (moment: string) =>
+  ['1900-01-01T00:00:00.000Z', moment, '2999-12-31T23:59:59.999Z'].sort()[1] as string;
+
+/** A format 1 session as its log's one entry. The server and a device each make it from their copy. */
+export function format1Snapshot(
+  session: Omit<SessionDetail, 'gameId' | 'digest'>,
+  roster: Roster,
+): Snapshot {
+  const { id, deviceId, version, period, clockMs, running, continues, bench } = session;
+  return {
+    type: 'snapshot',
+    id: format1SnapshotId(id, version),
+    sessionId: id,
+    userId: session.recordedBy,
+    deviceId,
+    at: Date.parse(session.updatedAt),
+    serial: 0,
+    version,
+    period,
+    clockMs,
+    running,
+    onIceForward: session.onIceForward,
+    onIceDefense: session.onIceDefense,
+    startedAt: withinYears(session.startedAt),
+    endedAt: session.endedAt && withinYears(session.endedAt),
+    continues,
+    bench,
+    players: dressedFor(session, roster),
+    shifts: session.shifts.map(({ sessionId: _, ...shift }) => shift),
+    removedShiftIds: [],
+    whole: true,
+  };
 }
