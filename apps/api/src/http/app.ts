@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { Refusal } from '@hlm/shared';
@@ -46,6 +47,7 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
   await describeRoutes(app);
   await serveWebApp(app, options.webDir);
   await app.register(async (api) => {
+    await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
     api.addHook('onRequest', async (_request, reply) => {
       reply.header('cache-control', 'no-store');
     });
