@@ -40,6 +40,9 @@ test('a format 1 database opens whole, with its sign-ins and idempotency keys', 
       expect(await coach.get(path)).toMatchObject(answer);
     }
     expect((await coach.send('POST', '/auth/login', SAMPLE_COACH)).status).toBe(200);
+    const [{ id: teamId }] = await coach.get('/teams');
+    for (const player of await coach.get(`/players?teamId=${teamId}`))
+      expect(player).toMatchObject({ callUp: false, formerIds: [] });
     const write = (key) => coach.patch(queued.path, queued.body, { 'idempotency-key': key });
     expect((await write(queued.key)).repeated).toBe(true);
     expect((await write('new')).changed.players).toMatchObject([queued.body]);

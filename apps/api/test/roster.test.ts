@@ -136,6 +136,7 @@ describe('import', () => {
     const roster = await rosterOf(next);
     expect(roster).toHaveLength(1);
     expect(answers.flatMap(({ body }) => Object.values(body.skipped))).toEqual([roster[0].id]);
+    expect(roster[0].formerIds).toEqual(answers.flatMap(({ body }) => Object.keys(body.skipped)));
     for (const [index, send] of sends.entries()) {
       const { skipped } = answers[index].body;
       expect((await send()).body).toMatchObject({ repeated: true, skipped });

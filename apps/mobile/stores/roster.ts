@@ -1,5 +1,6 @@
 import type { RefusedWrite } from '@hlm/api-client';
 import {
+  mustFind,
   numberAndName,
   slotOfPlayer,
   type ImportPick,
@@ -12,8 +13,11 @@ import { attempt, showToast } from './feedback';
 import { editTeam, openTeamData } from './openTeam';
 import { useSync, syncClient } from './sync';
 
-export const addPlayer = (seasonId: string, fields: PlayerFields): void =>
-  editTeam({ type: 'createPlayer', body: { ...fields, id: newId(), seasonId } });
+export function addPlayer(seasonId: string, fields: PlayerFields): Player {
+  const id = newId();
+  editTeam({ type: 'createPlayer', body: { ...fields, id, seasonId } });
+  return mustFind(openTeamData().players, id, 'player');
+}
 
 export function changePlayer(id: string, body: PlayerPatch): void {
   if (Object.keys(body).length > 0) editTeam({ type: 'updatePlayer', id, body });

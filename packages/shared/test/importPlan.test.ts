@@ -70,7 +70,7 @@ describe('after A went into B and into C', () => {
     ['the player was deleted from A', without(1)],
   ])('importing B into C doubles nobody when %s', (_, team) => {
     expect(changesOf(team, C, [22, 11])).toEqual({
-      changed: { players: [] },
+      changed: { players: [expect.objectContaining({ id: uuid(21), formerIds: [uuid(22)] })] },
       skipped: { [uuid(22)]: uuid(21) },
     });
   });

@@ -22,7 +22,9 @@ export const playerWith = (serial, fields = {}) => ({
   notes: null,
   stats: NO_STATS,
   archived: false,
+  callUp: false,
   sourcePlayerId: null,
+  formerIds: [],
   updatedAt: '2026-01-01T00:00:00.000Z',
   ...fields,
 });

@@ -10,6 +10,15 @@ export const untyped = (db: Db) => db as unknown as Kysely<Record<string, AnyRow
 /** Keeps a statement well under both engines' limits on parameters. */
 const ROWS_A_STATEMENT = 500;
 
+/** `pg` would send a list as one of PostgreSQL's own arrays. */
+const withListsAsJson = (row: AnyRow): AnyRow =>
+  Object.fromEntries(
+    Object.entries(row).map(([column, value]) => [
+      column,
+      Array.isArray(value) ? JSON.stringify(value) : value,
+    ]),
+  );
+
 /** Adds or replaces rows by id. An id that belongs to another `parent` refuses the whole write. */
 export async function upsert(
   db: Db,
@@ -23,7 +32,7 @@ export async function upsert(
     const batch = rows.slice(start, start + ROWS_A_STATEMENT);
     const { numInsertedOrUpdatedRows } = await untyped(db)
       .insertInto(table)
-      .values(batch)
+      .values(batch.map(withListsAsJson))
       .onConflict((conflict) =>
         conflict
           .column('id')

@@ -1,5 +1,5 @@
 import {
-  foundTeam,
+  newTeamData,
   idInUse,
   LIMITS,
   mustFind,
@@ -43,7 +43,7 @@ export const createTeam = (
     const founder = await lockCaller(db, writer.caller);
     await mustHaveRoomForTeam(db, writer.caller);
     const stamp = { userId: founder.id, now };
-    const { revision, team, memberships, seasons } = foundTeam(input, founder.displayName, stamp);
+    const { revision, team, memberships, seasons } = newTeamData(input, founder.displayName, stamp);
     const stored = await db
       .insertInto('teams')
       .values({ ...team, revision })

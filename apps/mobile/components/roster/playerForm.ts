@@ -1,7 +1,7 @@
 import { NO_STATS, playerFields, type PlayerPatch } from '@hlm/shared';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
-const schema = playerFields.omit({ archived: true });
+const schema = playerFields.omit({ archived: true, callUp: true });
 
 /** Every value is text, as the fields hold it, so that retyping a number is no change. */
 export const typedValuesOf = (player: PlayerPatch = {}) => ({

@@ -4,7 +4,7 @@ import {
   createGame,
   createLineConfig,
   createPlayer,
-  foundTeam,
+  newTeamData,
   playerInput,
 } from '@hlm/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -27,7 +27,7 @@ const user = {
 function sampleTeam() {
   const stamp = { userId: user.id, now };
   const [seasonId, lineConfigId] = [newId(), newId()];
-  let data = foundTeam(
+  let data = newTeamData(
     { id: newId(), name: 'Wolves U14', level: 'youth', seasonId, seasonLabel: '2025–26' },
     user.displayName,
     stamp,

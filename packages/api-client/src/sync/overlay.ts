@@ -87,7 +87,7 @@ export function withWrite(
   if (data)
     return { ...teams, [teamId]: applyChanges(data, changesOf(data, write, stamp, recordings)) };
   if (write.type !== 'createTeam') throw new Refusal(404, 'You are no longer on this team');
-  return { ...teams, [teamId]: rules.foundTeam(write.body, user.displayName, stamp) };
+  return { ...teams, [teamId]: rules.newTeamData(write.body, user.displayName, stamp) };
 }
 
 /** Changes the state, and lays the queue over the confirmed copy afresh. */

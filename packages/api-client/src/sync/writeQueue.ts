@@ -1,9 +1,9 @@
 import { STORED } from '../storage/names';
+import { splitOffDependants } from './dependants';
 import { setAndOverlay, withWrite } from './overlay';
 import type { SyncContext } from './state';
+import { idsCreatedBy, withNeededIds } from './writeIds';
 import {
-  partByNeed,
-  withIdsReplaced,
   writeSchema,
   type Outbox,
   type QueuedWrite,
@@ -13,12 +13,15 @@ import {
 
 /** The writes that wait for the server, in order, and those it refused. */
 export class WriteQueue {
+  /** The ids that writes turned out not to use. An open screen may still hold one. */
+  private readonly skipped: Record<string, string> = {};
+
   constructor(private readonly context: SyncContext) {}
 
   /** Throws the server's `Refusal` at once if the write breaks a rule, and then changes nothing. */
   add(teamId: string, write: Write): void {
     const { store, user } = this.context;
-    const queued = this.stamp(teamId, write);
+    const queued = this.redirect(this.stamp(teamId, write));
     store.setState({
       teams: withWrite(store.getState(), queued, user),
       queue: [...this.outbox.queue, queued],
@@ -44,14 +47,23 @@ export class WriteQueue {
   /** Drops a write that has landed. `skipped` redirects later ones to players who were already there. */
   settle({ key }: QueuedWrite, skipped: Record<string, string> = {}): void {
     const { queue, refused } = this.outbox;
-    this.update(
-      withIdsReplaced({ queue: queue.filter((other) => other.key !== key), refused }, skipped),
-    );
+    Object.assign(this.skipped, skipped);
+    this.update({
+      queue: queue.filter((other) => other.key !== key).map(this.redirect),
+      refused: refused.map((entry) => ({
+        ...this.redirect(entry),
+        dependants: entry.dependants.map(this.redirect),
+      })),
+    });
   }
 
   setAside(queued: QueuedWrite, reason: string): void {
     const later = this.outbox.queue.filter(({ key }) => key !== queued.key);
-    const { dependants, rest } = partByNeed(queued.write, later, this.context.newId);
+    const { dependants, rest } = splitOffDependants(
+      later,
+      idsCreatedBy(queued.write),
+      this.context.newId,
+    );
     this.update({
       queue: rest,
       refused: [...this.outbox.refused, { ...queued, reason, dependants }],
@@ -80,6 +92,11 @@ export class WriteQueue {
     const { queue, refused } = this.context.store.getState();
     return { queue, refused };
   }
+
+  private readonly redirect = <Queued extends QueuedWrite>(queued: Queued): Queued => ({
+    ...queued,
+    write: withNeededIds(queued.write, (id) => this.skipped[id] ?? id),
+  });
 
   private stamp(teamId: string, write: Write): QueuedWrite {
     return {

@@ -6,6 +6,8 @@ export interface ImportPlan {
   copies: Player[];
   /** The id of each pick that is already in the season, with the id of the player there. */
   skipped: Record<string, string>;
+  /** The players there, with the ids that were skipped for them. */
+  alreadyThere: Player[];
   /** Copies whose number is held by the roster or by an earlier pick. */
   clashes: Player[];
 }
@@ -21,7 +23,7 @@ export function planImport(
   const roster = players.filter((player) => player.seasonId === seasonId);
   const idByLineage = new Map(roster.map((player) => [player.lineageId, player.id]));
   const taken = takenJerseys(roster);
-  const plan: ImportPlan = { copies: [], skipped: {}, clashes: [] };
+  const plan: ImportPlan = { copies: [], alreadyThere: [], skipped: {}, clashes: [] };
 
   for (const pick of picks) {
     const source = byId.get(pick.sourcePlayerId);
@@ -40,7 +42,9 @@ export function planImport(
       notes: null,
       stats: NO_STATS,
       archived: false,
+      callUp: false,
       sourcePlayerId: source.id,
+      formerIds: [],
       updatedAt: now,
     };
     plan.copies.push(copy);
@@ -49,5 +53,15 @@ export function planImport(
     byId.set(copy.id, copy);
     idByLineage.set(copy.lineageId, copy.id);
   }
-  return plan;
+  const withSkippedIds = (player: Player): Player => {
+    const ids = Object.keys(plan.skipped).filter(
+      (id) => plan.skipped[id] === player.id && !byId.has(id) && !player.formerIds.includes(id),
+    );
+    return ids.length > 0 ? { ...player, formerIds: [...player.formerIds, ...ids] } : player;
+  };
+  return {
+    ...plan,
+    copies: plan.copies.map(withSkippedIds),
+    alreadyThere: roster.map(withSkippedIds).filter((player) => player !== byId.get(player.id)),
+  };
 }

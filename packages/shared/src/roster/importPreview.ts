@@ -41,7 +41,8 @@ function rowsOf(sources: Player[], roster: Player[], choices: ImportChoices): Im
     const copy = copies.get(source.lineageId);
     if (copy) return { source, copy, ticked: false, jersey: source.jersey };
     const namesake = unrelated.get(looseSpelling(playerName(source)));
-    const { ticked = !source.archived && !namesake, typedJersey } = choices[source.id] ?? {};
+    const { ticked = !source.archived && !source.callUp && !namesake, typedJersey } =
+      choices[source.id] ?? {};
     if (!ticked) return { source, namesake, ticked, jersey: source.jersey };
     return { source, namesake, ticked, typedJersey, ...numberOf(source, typedJersey) };
   });

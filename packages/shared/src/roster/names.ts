@@ -11,6 +11,14 @@ export const playerName = (player: Named | undefined): string =>
 export const numberAndName = (player: (Named & Pick<Player, 'jersey'>) | undefined): string =>
   player ? `${player.jersey} ${playerName(player)}` : REMOVED_PLAYER;
 
+/** A name typed in one field. One word alone is the last name, which the rink and the bench show. */
+export function splitCallUpName(name: string): Named {
+  const [firstName = '', ...rest] = name.split(' ');
+  return rest.length > 0
+    ? { firstName, lastName: rest.join(' ') }
+    : { firstName: 'Call-up', lastName: firstName };
+}
+
 /** "1 shift", "2 shifts". */
 export const countOf = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -35,9 +35,13 @@ export const playerSchema = z.object({
   notes: z.string().nullable(),
   stats: statsSchema,
   archived: z.boolean(),
+  /** Borrowed for a game or two, so not ticked in next season's import. */
+  callUp: z.boolean().default(false),
   sourcePlayerId: z.string().nullable(),
   /** Shared by all of one person's imported copies, so it outlives renames and deleted sources. */
   lineageId: z.string(),
+  /** Ids that were merged into this player, or that an import skipped for them. Games keep them. */
+  formerIds: z.array(z.string()).default([]),
   updatedAt: z.string(),
 });
 export type Player = z.infer<typeof playerSchema>;
@@ -70,6 +74,7 @@ export const playerFields = z.object({
     .partial()
     .optional(),
   archived: flag('archived').optional(),
+  callUp: flag('callUp').optional(),
 });
 export const playerInput = playerFields.extend({
   id: idField('id'),
@@ -78,6 +83,11 @@ export const playerInput = playerFields.extend({
 export const playerPatch = playerFields.partial();
 export type PlayerInput = z.infer<typeof playerInput>;
 export type PlayerPatch = z.infer<typeof playerPatch>;
+
+export const callUpFields = z.object({
+  jersey: jerseyField,
+  name: requiredLine('Name', LIMITS.nameLength),
+});
 
 export const importInput = z.object({
   players: z

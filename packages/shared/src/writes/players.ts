@@ -57,8 +57,10 @@ export function createPlayer(data: Rosters, input: PlayerInput, { now }: Stamp):
     notes: input.notes ?? null,
     stats: patched(NO_STATS, input.stats),
     archived: input.archived ?? false,
+    callUp: input.callUp ?? false,
     sourcePlayerId: null,
     lineageId: input.id,
+    formerIds: [],
     updatedAt: now,
   };
   mustHaveFreeJersey(data.players, player);
@@ -97,8 +99,13 @@ export function importPlayers(
   { now }: Stamp,
 ): Changes {
   mustFind(data.seasons, seasonId, 'season');
-  const { copies, skipped, clashes } = planImport(data.players, seasonId, input.players, now);
+  const { copies, alreadyThere, skipped, clashes } = planImport(
+    data.players,
+    seasonId,
+    input.players,
+    now,
+  );
   if (clashes[0]) throw jerseyTaken(clashes[0]);
   mustHaveRoom(data, seasonId, copies.length);
-  return { changed: { players: copies }, skipped };
+  return { changed: { players: [...copies, ...alreadyThere] }, skipped };
 }

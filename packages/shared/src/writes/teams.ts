@@ -3,8 +3,8 @@ import type { Changes, TeamData } from '../schemas/sync';
 import type { TeamInput, TeamPatch } from '../schemas/team';
 import { patched, type Stamp } from './changes';
 
-/** A new team before its first revision. The founder’s membership shares its id. */
-export function foundTeam(input: TeamInput, ownerName: string, { userId, now }: Stamp): TeamData {
+/** A new team before its first revision. The owner’s membership shares its id. */
+export function newTeamData(input: TeamInput, ownerName: string, { userId, now }: Stamp): TeamData {
   const { id: teamId, name, level, seasonId, seasonLabel } = input;
   return {
     revision: 0,

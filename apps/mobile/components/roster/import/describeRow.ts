@@ -16,5 +16,6 @@ export function describeRow(row: ImportRow): { text?: string; tone?: TextTone } 
     return { text: `Same name as number ${namesake.jersey} ${place}`, tone: 'blue' };
   }
   if (source.archived) return { text: 'Archived in that season' };
+  if (source.callUp) return { text: 'A call-up in that season' };
   return { text: source.shoots ? `Shoots ${source.shoots}` : undefined };
 }

@@ -1,0 +1,49 @@
+import { idsCreatedBy, idsNeededBy } from './writeIds';
+import type { QueuedWrite } from './writes';
+
+/** New lines go ahead without the missing players, so that no game ever waits on a player. */
+function splitOffPlacements(
+  queued: QueuedWrite,
+  missingIds: ReadonlySet<string>,
+  newKey: () => string,
+): QueuedWrite[] {
+  if (queued.write.type !== 'createLineConfig') return [queued];
+  const { slots = {}, units = {}, ...fields } = queued.write.body;
+  const isMissing = (id: string | null) => id !== null && missingIds.has(id);
+  if (isMissing(fields.seasonId) || !Object.values({ ...slots, ...units }).some(isMissing))
+    return [queued];
+  const placing = (missing: boolean) => {
+    const only = (spots: Record<string, string | null>) =>
+      Object.fromEntries(Object.entries(spots).filter(([, id]) => isMissing(id) === missing));
+    return { slots: only(slots), units: only(units) };
+  };
+  return [
+    { ...queued, write: { type: 'createLineConfig', body: { ...fields, ...placing(false) } } },
+    {
+      ...queued,
+      key: newKey(),
+      write: { type: 'updateLineConfig', id: fields.id, body: placing(true) },
+    },
+  ];
+}
+
+/** Divides `writes` into those that need a missing record, directly or not, and the rest. */
+export function splitOffDependants(
+  writes: readonly QueuedWrite[],
+  missing: readonly string[],
+  newKey: () => string,
+) {
+  const missingIds = new Set(missing);
+  const dependants: QueuedWrite[] = [];
+  const rest: QueuedWrite[] = [];
+  for (const whole of writes) {
+    for (const queued of splitOffPlacements(whole, missingIds, newKey)) {
+      const depends = [queued.teamId, ...idsNeededBy(queued.write)].some((id) =>
+        missingIds.has(id),
+      );
+      if (depends) for (const id of idsCreatedBy(queued.write)) missingIds.add(id);
+      (depends ? dependants : rest).push(queued);
+    }
+  }
+  return { dependants, rest };
+}

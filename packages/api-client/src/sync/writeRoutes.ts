@@ -1,0 +1,42 @@
+import type { AxiosRequestConfig } from 'axios';
+import type { Edit } from './writes';
+
+/** The request that sends a write. */
+export function requestOf(edit: Edit): AxiosRequestConfig {
+  switch (edit.type) {
+    case 'createTeam':
+      return { method: 'POST', url: '/teams', data: edit.body };
+    case 'updateTeam':
+      return { method: 'PATCH', url: `/teams/${edit.id}`, data: edit.body };
+    case 'createSeason':
+      return { method: 'POST', url: '/seasons', data: edit.body };
+    case 'updateSeason':
+      return { method: 'PATCH', url: `/seasons/${edit.id}`, data: edit.body };
+    case 'deleteSeason':
+      return { method: 'DELETE', url: `/seasons/${edit.id}` };
+    case 'importPlayers':
+      return { method: 'POST', url: `/seasons/${edit.seasonId}/import`, data: edit.body };
+    case 'createPlayer':
+      return { method: 'POST', url: '/players', data: edit.body };
+    case 'updatePlayer':
+      return { method: 'PATCH', url: `/players/${edit.id}`, data: edit.body };
+    case 'deletePlayer':
+      return { method: 'DELETE', url: `/players/${edit.id}` };
+    case 'createLineConfig':
+      return { method: 'POST', url: '/line-configs', data: edit.body };
+    case 'updateLineConfig':
+      return { method: 'PATCH', url: `/line-configs/${edit.id}`, data: edit.body };
+    case 'deleteLineConfig':
+      return { method: 'DELETE', url: `/line-configs/${edit.id}` };
+    case 'createGame':
+      return { method: 'POST', url: '/games', data: edit.body };
+    case 'updateGame':
+      return { method: 'PATCH', url: `/games/${edit.id}`, data: edit.body };
+    case 'deleteGame':
+      return { method: 'DELETE', url: `/games/${edit.id}` };
+    case 'putShift':
+      return { method: 'PUT', url: `/shifts/${edit.body.id}?correction=true`, data: edit.body };
+    case 'deleteShift':
+      return { method: 'DELETE', url: `/shifts/${edit.id}?correction=true` };
+  }
+}
