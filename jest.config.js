@@ -18,12 +18,12 @@ const phoneProject = (platform) => ({
       'babel-jest',
       {
         configFile: `${__dirname}/apps/mobile/babel.config.js`,
-        caller: { name: 'metro', bundler: 'metro', platform },
+        caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
       },
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|nativewind|react-error-boundary|standard-navigation))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|nativewind|its-fine|react-error-boundary|standard-navigation))',
   ],
 });
 
