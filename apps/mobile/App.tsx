@@ -2,8 +2,10 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { FeedbackLayer } from './components/kit/FeedbackLayer';
+import { ModalHost } from './components/kit/ModalHost';
+import { QuestionDialog } from './components/kit/QuestionDialog';
 import { CrashGuard } from './components/shell/CrashGuard';
+import { TouchWatcher } from './components/shell/TouchWatcher';
 import { AppGate } from './navigation/AppGate';
 import { launch } from './stores/launch';
 import { palette } from './theme/tokens';
@@ -14,10 +16,14 @@ export function App() {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
-        <CrashGuard>
-          <AppGate />
-          <FeedbackLayer />
-        </CrashGuard>
+        <TouchWatcher>
+          <CrashGuard>
+            <ModalHost>
+              <AppGate />
+              <QuestionDialog />
+            </ModalHost>
+          </CrashGuard>
+        </TouchWatcher>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

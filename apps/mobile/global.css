@@ -37,6 +37,10 @@
   .whole * {
     pointer-events: none;
   }
+  /* An area that a sideways slide doesn't scroll, such as the bench. */
+  .still {
+    touch-action: pan-y;
+  }
   .copy {
     font-family: theme('fontFamily.sans');
     line-height: normal;

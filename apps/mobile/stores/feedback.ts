@@ -19,11 +19,9 @@ export interface Question {
 interface FeedbackState {
   toast?: Toast;
   question?: Question & { answer: (confirmed: boolean) => void };
-  /** The mounted feedback layers. The last is on top, and shows the toast and the question. */
-  layers: string[];
 }
 
-export const useFeedback = create<FeedbackState>(() => ({ layers: [] }));
+export const useFeedback = create<FeedbackState>(() => ({}));
 
 export const showToast = (message: string, action?: Toast['action']): void =>
   useFeedback.setState({ toast: { message, action, until: Date.now() + (action ? 7000 : 3500) } });

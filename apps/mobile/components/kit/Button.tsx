@@ -15,6 +15,8 @@ interface Pressing {
   label: string;
   onPress: () => unknown;
   disabled?: boolean;
+  /** See `Touchable`. */
+  guardMs?: number;
 }
 
 export interface ButtonProps extends Pressing {
@@ -34,6 +36,7 @@ export function Button({
   kind = 'primary',
   icon,
   disabled,
+  guardMs,
   busy,
   spokenLabel,
   eager,
@@ -45,7 +48,8 @@ export function Button({
       aria-label={spokenLabel ?? label}
       disabled={disabled || busy}
       eager={eager}
-      onPress={() => onPress()}
+      guardMs={guardMs}
+      onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-md py-2 ${classes} ${disabled ? 'opacity-40' : ''} ${className}`}
     >
       {busy ? (
@@ -66,13 +70,15 @@ export function IconButton({
   icon,
   onPress,
   disabled,
+  guardMs,
   filled,
 }: Pressing & { icon: IconName; filled?: boolean }) {
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      guardMs={guardMs}
+      onPress={onPress}
       className={`h-11 w-11 items-center justify-center rounded-full ${filled ? 'bg-teal' : ''} ${disabled ? 'opacity-40' : ''}`}
     >
       <Icon name={icon} size={filled ? 26 : 22} colour={filled ? 'page' : 'teal'} />

@@ -2,13 +2,6 @@ import { useController } from 'react-hook-form';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { MomentInput } from './MomentInput';
 
-export interface MomentInputProps {
-  label: string;
-  /** ISO 8601. It is shown and chosen in the device's zone. */
-  value: string;
-  onChange: (value: string) => void;
-}
-
 export function MomentField({ control, name, label }: FieldProps) {
   const { field, fieldState } = useController({ control, name });
   return (

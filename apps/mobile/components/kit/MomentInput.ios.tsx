@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { palette } from '../../theme/tokens';
-import type { MomentInputProps } from './MomentField';
+import type { MomentInputProps } from './momentProps';
 
 export function MomentInput({ label, value, onChange }: MomentInputProps) {
   return (

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { formatMoment } from './dates';
 import { INPUT_BOX } from './FieldFrame';
-import type { MomentInputProps } from './MomentField';
+import type { MomentInputProps } from './momentProps';
 import { Text } from './Text';
 import { Box, Touchable } from './primitives';
 

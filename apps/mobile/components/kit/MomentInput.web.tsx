@@ -1,5 +1,5 @@
 import { INPUT_BOX } from './FieldFrame';
-import type { MomentInputProps } from './MomentField';
+import type { MomentInputProps } from './momentProps';
 
 const wallTimeOf = (date: Date) =>
   new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 16);

@@ -3,7 +3,6 @@ import { ScrollView } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { askToConfirm } from '../../stores/feedback';
 import { IconButton } from './Button';
-import { FeedbackLayer } from './FeedbackLayer';
 import { Overlay } from './Overlay';
 import { Box } from './primitives';
 import { Text } from './Text';
@@ -34,7 +33,7 @@ export function Sheet({ title, onClose, isDirty, children, footer }: SheetProps)
     if (!isDirty || (await askToConfirm(question))) onClose();
   };
   return (
-    <Overlay label={title} centred={centred} onClose={close} above={<FeedbackLayer atTop />}>
+    <Overlay label={title} centred={centred} onClose={close}>
       {!centred && <Box className="mt-2 h-1 w-10 self-center rounded-full bg-edge" />}
       <Box className="flex-row items-center py-1 pl-4 pr-2">
         <Text variant="heading" role="heading" className="flex-1" numberOfLines={2}>

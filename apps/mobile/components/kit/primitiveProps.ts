@@ -54,6 +54,8 @@ export interface BareTextProps extends SharedProps {
 export interface TouchableProps extends BoxProps {
   onPress: () => void;
   disabled?: boolean;
+  /** How long a second tap is ignored, if not the usual time. 0 is for a key that is tapped in runs. */
+  guardMs?: number;
   /** For what stays still: acts as the finger lifts, even if it slid sideways. A phone always does. */
   eager?: boolean;
   /** Lets a touch reach a gesture within it. */

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Pressable, Text, View, type TextStyle } from 'react-native';
+import { useGuardedPress } from '../../hooks/useGuardedPress';
 import type { BareTextProps, BoxProps, GlyphProps, TouchableProps } from './primitiveProps';
 
 /** A view that is styled by classes. Use `View` for refs and layout events. */
@@ -26,16 +27,18 @@ export function BareText({ tabular, fixedSize, ...rest }: BareTextProps) {
 export function Touchable({
   className = '',
   onPress,
+  guardMs,
   eager,
   holdsGesture,
   ...rest
 }: TouchableProps) {
+  const press = useGuardedPress(onPress, guardMs);
   return (
     <Pressable
       role="button"
       // The button keeps a touch when its content is redrawn under the finger.
       pointerEvents={holdsGesture ? 'auto' : 'box-only'}
-      onPress={() => onPress()}
+      onPress={press}
       className={`active:opacity-70 ${className}`}
       {...rest}
     />

@@ -2,6 +2,7 @@
 // `copy` and `glyph`, in global.css, give them React Native's defaults.
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { TouchEvent } from 'react';
+import { useGuardedPress } from '../../hooks/useGuardedPress';
 import type { BareTextProps, BoxProps, GlyphProps, TouchableProps } from './primitiveProps';
 
 export const Box = ({ className = '', testID, ...rest }: BoxProps) => (
@@ -47,24 +48,27 @@ addEventListener('pointercancel', () => (wasScrolled = true), true);
 export function Touchable({
   className = '',
   onPress,
+  guardMs,
   eager,
   holdsGesture,
   testID,
   ...rest
 }: TouchableProps) {
-  // A click comes a frame or two after the lift.
+  const press = useGuardedPress(onPress, guardMs);
+  // As on a phone, a thumb that slides still taps, if it is within a `still` area.
   const pressAtOnce = (event: TouchEvent) => {
-    if (rest.disabled || wasScrolled || !isLiftedInside(event)) return;
+    if (rest.disabled || wasScrolled || event.defaultPrevented) return;
+    if (!event.currentTarget.closest('.still') || !isLiftedInside(event)) return;
     if (event.cancelable) event.preventDefault();
-    onPress();
+    press();
   };
   return (
     <button
       type="button"
       data-testid={testID}
-      onClick={() => onPress()}
-      onTouchEnd={eager ? pressAtOnce : undefined}
-      className={`box ${eager ? 'touch-pan-y' : 'touch-manipulation'} ${holdsGesture ? '' : 'whole'} select-none text-left enabled:active:opacity-70 ${className}`}
+      onClick={press}
+      onTouchEnd={pressAtOnce}
+      className={`box ${eager ? 'still' : 'touch-manipulation'} ${holdsGesture ? '' : 'whole'} select-none text-left enabled:active:opacity-70 ${className}`}
       {...rest}
     />
   );

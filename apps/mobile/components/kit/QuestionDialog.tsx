@@ -1,0 +1,37 @@
+import { ScrollView } from 'react-native';
+import { useFeedback } from '../../stores/feedback';
+import { Button } from './Button';
+import { Overlay } from './Overlay';
+import { Box } from './primitives';
+import { Text } from './Text';
+
+/** Shows the question that `askToConfirm` is waiting on. */
+export function QuestionDialog() {
+  const question = useFeedback((state) => state.question);
+  if (!question) return null;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
+  return (
+    <Overlay label={title} centred onClose={() => answer(false)}>
+      <ScrollView className="grow-0" contentContainerClassName="gap-3 p-4">
+        <Text variant="heading" role="heading">
+          {title}
+        </Text>
+        {message ? <Text>{message}</Text> : null}
+        <Box className="mt-1 flex-row gap-2">
+          <Button
+            kind="secondary"
+            label={cancelLabel}
+            onPress={() => answer(false)}
+            className="flex-1"
+          />
+          <Button
+            kind={destructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => answer(true)}
+            className="flex-1"
+          />
+        </Box>
+      </ScrollView>
+    </Overlay>
+  );
+}
