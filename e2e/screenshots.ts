@@ -5,6 +5,7 @@ import { startStandIn } from '../apps/api/test/support/standIn';
 import { goBack, openSampleTeam, openTab, queueEmptied, tap, text } from './support/app';
 import { sendLine, wait } from './support/bench';
 import { LAUNCH_OPTIONS, PHONE, TOUCH_DEVICE } from './support/browser';
+import { tapDeliberately } from './support/phone';
 import { centreOf, pointerOn, slot } from './support/drag';
 import { rosterApi } from './support/roster';
 
@@ -15,6 +16,7 @@ async function main() {
   const sample = await seedSampleTeam(server.url);
   const api = rosterApi(server, sample);
   const page = await browser.newPage({ ...TOUCH_DEVICE, viewport: PHONE, deviceScaleFactor: 2 });
+  await tapDeliberately(page.context());
   const shoot = async (name: string) => {
     await page.waitForTimeout(500);
     await page.screenshot({ path: `docs/screenshots/${name}.png` });

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+import { tapInAHurry } from './phone';
 
 // Screens beneath the top one stay in the page, hidden, so these find only what is shown.
 export const button = (page, name: string | RegExp) =>
@@ -10,12 +11,16 @@ export const text = (page, content: string | RegExp) =>
   page.getByText(content, { exact: true }).filter({ visible: true });
 
 export const tap = (page, name: string | RegExp) => button(page, name).tap();
-/** Both taps land before the page can redraw, as on a slow phone. */
-export const doubleTap = (page, name: string) =>
-  button(page, name).evaluate((element: HTMLElement) => {
-    element.click();
-    element.click();
-  });
+/** Two real touches on one spot, the second landing on whatever the first put there. */
+export async function doubleTap(page: Page, target: string | RegExp | Locator, gapMs?: number) {
+  const control =
+    typeof target === 'string' || target instanceof RegExp ? button(page, target) : target;
+  await control.scrollIntoViewIfNeeded();
+  await expect(control).toBeEnabled();
+  const { x, y, width, height } = (await control.boundingBox())!;
+  const middle = { x: x + width / 2, y: y + height / 2 };
+  await tapInAHurry(page, [middle, middle], gapMs);
+}
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).tap();
 export const goBack = (page: Page) => tap(page, 'Back');
 

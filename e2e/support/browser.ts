@@ -1,6 +1,7 @@
 import { execSync } from 'node:child_process';
 
 export const SMALL_PHONE = { width: 360, height: 640 };
+export const SHORT_PHONE = { width: 375, height: 667 };
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
 

@@ -1,6 +1,7 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import { seedSampleTeam, type SampleTeam } from '../../apps/api/src/demo/sampleTeam';
 import { startStandIn, type StandIn } from '../../apps/api/test/support/standIn';
+import { applySafeAreas, tapDeliberately } from './phone';
 
 interface Fixtures {
   /** The real server, in memory, for this test alone. */
@@ -14,6 +15,14 @@ interface Fixtures {
 }
 
 export const test = base.extend<Fixtures>({
+  context: async ({ context }, use) => {
+    await tapDeliberately(context);
+    await use(context);
+  },
+  page: async ({ page }, use) => {
+    await applySafeAreas(page);
+    await use(page);
+  },
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   server: async ({}, use) => {
     const server = await startStandIn();
@@ -36,7 +45,10 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext(options);
       contexts.push(context);
       context.on('weberror', (thrown) => uncaughtErrors.push(String(thrown.error().stack)));
-      return context.newPage();
+      await tapDeliberately(context);
+      const page = await context.newPage();
+      await applySafeAreas(page);
+      return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
   },

@@ -1,0 +1,66 @@
+import type { BrowserContext, Page } from '@playwright/test';
+
+/** What the status bar, notch and home bar take from a screen of each size. */
+const SAFE_AREAS = {
+  '360x640': { top: 24 },
+  '375x667': { top: 20 },
+  '390x844': { top: 47, bottom: 34 },
+  '844x390': { left: 47, right: 47, bottom: 21 },
+  '412x915': { top: 24, bottom: 24 },
+  '1180x820': { top: 24, bottom: 20 },
+  '820x1180': { top: 24, bottom: 20 },
+};
+
+export const safeAreaOf = ({ width, height }) => ({
+  ...{ top: 0, right: 0, bottom: 0, left: 0 },
+  ...SAFE_AREAS[`${width}x${height}`],
+});
+
+/** Gives the page the safe areas of its size, now and whenever it is resized. */
+export async function applySafeAreas(page: Page) {
+  const devtools = await page.context().newCDPSession(page);
+  const apply = (size) =>
+    devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaOf(size) });
+  const resize = page.setViewportSize.bind(page);
+  page.setViewportSize = async (size) => {
+    await apply(size);
+    await resize(size);
+  };
+  await apply(page.viewportSize());
+}
+
+// A test taps faster than a person can, and the app would take that for double taps. So each touch
+// is stamped two seconds later than the last, as if its maker had looked first. Sleeping instead
+// would not do for a page whose clock is frozen.
+const PAUSE_BEFORE_EACH_TOUCH = `{
+  const realStamp = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp').get;
+  let pausedMs = 0;
+  for (const type of ['pointerdown', 'pointermove', 'pointerup', 'pointercancel'])
+    addEventListener(type, (event) => {
+      if (type === 'pointerdown' && !window.isHurried) pausedMs += 2000;
+      Object.defineProperty(event, 'timeStamp', { value: realStamp.call(event) + pausedMs });
+    }, true);
+}`;
+
+export const tapDeliberately = (context: BrowserContext) =>
+  context.addInitScript(PAUSE_BEFORE_EACH_TOUCH);
+
+/** Real touches at these points, each landing `gapMs` after the last lifted. */
+export async function tapInAHurry(page: Page, points: { x: number; y: number }[], gapMs = 150) {
+  const CONTACT_MS = 60;
+  const devtools = await page.context().newCDPSession(page);
+  // Each touch carries its own time, so that a busy machine can't part them.
+  let at = Date.now();
+  const touch = (type, touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: at / 1000 });
+  for (const point of points) {
+    await touch('touchStart', [point]);
+    at += CONTACT_MS;
+    await touch('touchEnd', []);
+    at += gapMs;
+    await page.evaluate('window.isHurried = true');
+    await new Promise((resolve) => setTimeout(resolve, at - Date.now()));
+  }
+  await page.evaluate('window.isHurried = false');
+  await devtools.detach();
+}
