@@ -18,6 +18,8 @@ export interface Question {
 
 interface FeedbackState {
   toast?: Toast;
+  /** Where the screen in view wants its toasts, if not at its foot. */
+  toastTop?: number;
   question?: Question & { answer: (confirmed: boolean) => void };
 }
 

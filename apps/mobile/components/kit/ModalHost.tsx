@@ -34,7 +34,7 @@ function OpenOverlays() {
           ))}
         </View>
       </KeyboardAvoidingView>
-      {toast && <ToastBar toast={toast} atTop />}
+      {toast && <ToastBar toast={toast} isOverSheet />}
     </Modal>
   );
 }

@@ -1,15 +1,16 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hideToast, type Toast } from '../../stores/feedback';
+import { hideToast, useFeedback, type Toast } from '../../stores/feedback';
 import { Button } from './Button';
 import { Box } from './primitives';
 import { Text } from './Text';
 
 const TAB_BAR_CLEARANCE = 88;
 
-export function ToastBar({ toast, atTop }: { toast: Toast; atTop?: boolean }) {
-  const { top, bottom } = useSafeAreaInsets();
+export function ToastBar({ toast, isOverSheet }: { toast: Toast; isOverSheet?: boolean }) {
+  const insets = useSafeAreaInsets();
+  const top = useFeedback(({ toastTop }) => (isOverSheet ? insets.top : toastTop));
   const { message, action } = toast;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -25,7 +26,7 @@ export function ToastBar({ toast, atTop }: { toast: Toast; atTop?: boolean }) {
     <View
       pointerEvents={action ? 'box-none' : 'none'}
       className="absolute left-4 right-4 items-center"
-      style={atTop ? { top: top + 8 } : { bottom: bottom + TAB_BAR_CLEARANCE }}
+      style={top === undefined ? { bottom: insets.bottom + TAB_BAR_CLEARANCE } : { top: top + 8 }}
     >
       <Box
         role="status"

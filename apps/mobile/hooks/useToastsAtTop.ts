@@ -1,0 +1,15 @@
+import { useHeaderHeight } from '@react-navigation/elements';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useFeedback } from '../stores/feedback';
+
+/** Shows toasts just under this screen's header, for a screen whose controls fill its foot. */
+export function useToastsAtTop(): void {
+  const isFocused = useIsFocused();
+  const toastTop = useHeaderHeight();
+  useEffect(() => {
+    if (!isFocused) return;
+    useFeedback.setState({ toastTop });
+    return () => useFeedback.setState({ toastTop: undefined });
+  }, [isFocused, toastTop]);
+}
