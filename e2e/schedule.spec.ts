@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { clientOf } from '../apps/api/test/support/client';
 import {
   button,
@@ -10,6 +11,19 @@ import {
   text,
 } from './support/app';
 import { expect, test } from './support/fixtures';
+import { apiAs } from './support/staff';
+
+const DAY_MS = 86_400_000;
+
+const addGame = (server, sample, opponent: string, daysAhead: number, fields = {}) =>
+  apiAs(server, sample.coach).post('/games', {
+    id: randomUUID(),
+    seasonId: sample.seasonId,
+    opponent,
+    homeAway: 'home',
+    startsAt: new Date(Date.now() + daysAhead * DAY_MS).toISOString(),
+    ...fields,
+  });
 
 test('a game at 11 pm on the last of the month is added, scored and deleted in that month', async ({
   page,
@@ -45,6 +59,8 @@ test('a game at 11 pm on the last of the month is added, scored and deleted in t
   await expectAccessible(page);
   await tap(page, 'Edit game or score');
   await field(page, 'Our goals').fill('0');
+  await tap(page, 'Save game');
+  await expect(text(page, 'Enter both teams’ goals, or neither')).toBeVisible();
   await field(page, 'Their goals').fill('02');
   await tap(page, 'Save game');
   await goBack(page);
@@ -95,4 +111,83 @@ test('a viewer can look at a game and its summary, and change nothing', async ({
   await tap(page, /^9 Ana Novak: /);
   await expect(text(page, '1st period')).toBeVisible();
   await expect(button(page, 'Add a shift')).toBeHidden();
+});
+
+test('“Up next” passes over a game that has a score, and half a score shows as such', async ({
+  page,
+  server,
+  sample,
+}) => {
+  for (let day = 1; day <= 5; day++) await addGame(server, sample, `Past ${day}`, -10 - day);
+  await addGame(server, sample, 'Half', -30, { scoreFor: 3 });
+  await addGame(server, sample, 'Otters', 1);
+  await apiAs(server, sample.coach).patch(`/games/${sample.todayGameId}`, {
+    scoreFor: 1,
+    scoreAgainst: 0,
+  });
+  await openSampleTeam(page, server.url, sample.coach, 'Schedule');
+  await expect(text(page, /^Up next/)).toBeVisible();
+  await expect(button(page, /(vs|at) \w/).first()).toContainText('vs Otters');
+  await expect(button(page, /vs Half/)).toContainText('3–?');
+});
+
+test('a new game is brought into view, wherever it falls in a long schedule', async ({
+  page,
+  server,
+  sample,
+}) => {
+  for (let week = 1; week <= 60; week++) await addGame(server, sample, `Week ${week}`, week * 7);
+  await openSampleTeam(page, server.url, sample.coach, 'Schedule');
+  for (const [opponent, daysAhead] of [
+    ['Last', 500],
+    ['First', -50],
+    ['Middle', 200],
+  ] as const) {
+    await tap(page, 'New game');
+    await field(page, 'Opponent').fill(opponent);
+    const startsAt = new Date(Date.now() + daysAhead * DAY_MS).toISOString().slice(0, 16);
+    await field(page, 'Date and time').fill(startsAt);
+    await tap(page, 'Save game');
+    await expect(button(page, new RegExp(`vs ${opponent}`))).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('a new game saves without the lines that a colleague deleted meanwhile', async ({
+  page,
+  server,
+  sample,
+}) => {
+  const api = apiAs(server, sample.assistant);
+  await openSampleTeam(page, server.url, sample.coach, 'Schedule');
+  await tap(page, 'New game');
+  await field(page, 'Opponent').fill('Otters');
+  const lines = page.getByRole('combobox', { name: 'Lines' });
+  await expect(lines).toHaveValue(sample.lineConfigId);
+  await api.delete(`/line-configs/${sample.lineConfigId}`);
+  await expect(lines).toHaveValue('');
+  await tap(page, 'Save game');
+  await expect
+    .poll(() => api.get(`/games?seasonId=${sample.seasonId}`))
+    .toContainEqual(expect.objectContaining({ opponent: 'Otters', lineConfigId: null }));
+});
+
+test('after a change of time zone, the list and the game’s page agree', async ({
+  server,
+  sample,
+  newDevice,
+}) => {
+  await addGame(server, sample, 'Otters', 0, { startsAt: '2040-02-01T04:00:00Z' });
+  const page = await newDevice({ timezoneId: '' });
+  const browser = await page.context().newCDPSession(page);
+  const flyTo = (timezoneId: string) =>
+    browser.send('Emulation.setTimezoneOverride', { timezoneId });
+  await flyTo('America/Toronto');
+  await openSampleTeam(page, server.url, sample.coach, 'Schedule');
+  await expect(button(page, /vs Otters/)).toContainText(/31.*11:00\sPM/);
+  await flyTo('Europe/Helsinki');
+  await tap(page, /vs Otters/);
+  await expect(text(page, /Feb 1, 6:00\sAM/)).toBeVisible();
+  await goBack(page);
+  await expect(button(page, /vs Otters/)).toContainText(/6:00\sAM/);
+  await expect(text(page, 'February 2040')).toBeVisible();
 });

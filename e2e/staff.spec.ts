@@ -203,3 +203,72 @@ test('a team joined just as the connection drops still appears', async ({
   await expect(text(page, 'You joined Wolves U14')).toBeVisible();
   await expect(button(page, /^Wolves U14.*Viewer$/)).toBeVisible();
 });
+
+test('two staff of one name are told apart when the team is handed over', async ({
+  page,
+  server,
+  sample,
+}) => {
+  const owner = apiAs(server, sample.coach);
+  const namesake = await signUp(server.url, 'alex morgan');
+  const { code } = await owner.post('/invites', { teamId: sample.teamId, role: 'editor' });
+  await namesake.post('/invites/redeem', { code });
+  await openSampleTeam(page, server.url, sample.coach, 'Staff');
+  await tap(page, 'Transfer ownership');
+  await expect(button(page, 'Alex Morgan (1)')).toContainText('Joined');
+  await tap(page, 'alex morgan (2)');
+  await expect(text(page, 'Make alex morgan (2) the owner?')).toBeVisible();
+  await tap(page, 'Transfer');
+  await expect
+    .poll(() => owner.get(`/teams/${sample.teamId}`))
+    .toMatchObject({ ownerId: namesake.id });
+});
+
+async function assistantsMembership(server, sample): Promise<string> {
+  const staff = await apiAs(server, sample.coach).get(`/memberships?teamId=${sample.teamId}`);
+  return `/memberships/${staff.find(({ role }) => role === 'editor').id}`;
+}
+
+test('a member who is removed while on the Teams screen sees the team go', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await page.clock.install();
+  await page.goto(server.url);
+  await signIn(page, sample.assistant);
+  await expect(button(page, /^Wolves U14/)).toBeVisible();
+  await apiAs(server, sample.coach).delete(await assistantsMembership(server, sample));
+  await page.clock.fastForward(5000);
+  await expect(text(page, LOST_TEAM)).toBeVisible();
+  await expect(button(page, /^Wolves U14/)).toHaveCount(0);
+});
+
+test('an editor who is made a viewer is told so, and keeps what they typed', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openSampleTeam(page, server.url, sample.assistant, 'Schedule');
+  await tap(page, 'New game');
+  await field(page, 'Opponent').fill('Otters');
+  await apiAs(server, sample.coach).patch(await assistantsMembership(server, sample), {
+    role: 'viewer',
+  });
+  await expect(text(page, /^The owner made you a viewer of Wolves U14/)).toBeVisible();
+  await expect(button(page, 'Save game')).toBeDisabled();
+  await expect(text(page, 'You now have view-only access to this team')).toBeVisible();
+  await expect(field(page, 'Opponent')).toHaveValue('Otters');
+});
+
+test('leaving a team warns of its game that is being tracked', async ({ page, server, sample }) => {
+  await openSampleTeam(page, server.url, sample.assistant, 'Schedule');
+  await tap(page, /vs Hawks/);
+  await tap(page, 'Start game mode');
+  await tap(page, /^Start clock/);
+  await page.goBack();
+  await goBack(page);
+  await openTab(page, 'Staff');
+  await tap(page, 'Leave team');
+  await expect(text(page, /^The Hawks game is still being tracked\. Leaving stops/)).toBeVisible();
+});

@@ -9,6 +9,7 @@ import { followRunningGame } from './liveGame';
 import { openTeam, restoreOpenTeam } from './openTeam';
 import { showPushMessages } from './push';
 import { revokeRetiredTokens } from './retiredTokens';
+import { announceLossOfEditing } from './roleChanges';
 import { selectRunningGame } from './runningGame';
 import { closeSyncClient, refreshTeams, useSync } from './sync';
 import { noteLostTeams } from './teams';
@@ -53,11 +54,13 @@ export function launch(): () => void {
   });
   const stopShowingPush = showPushMessages();
   const stopNoting = noteLostTeams();
+  const stopAnnouncing = announceLossOfEditing();
   return () => {
     stopListening();
     stopShowingPush();
     stopFollowing();
     stopNoting();
+    stopAnnouncing();
     releaseStorage?.();
     void closeSyncClient();
   };

@@ -1,3 +1,5 @@
+import { startOfToday, useToday } from '../../hooks/useToday';
+
 const STYLES = {
   /** "January 2026" */
   month: { month: 'long', year: 'numeric' },
@@ -21,13 +23,23 @@ const STYLES = {
 
 type Style = keyof typeof STYLES;
 
-// Making a formatter is slow, and a list needs hundreds of dates. A coach may change zones, though.
+export type FormatMoment = (moment: string, style: Style) => string;
+
+// Making a formatter is slow, and a list needs hundreds of dates. Each keeps the zone it was made in.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
-/** The app's one date formatter, in the device's zone and language. */
-export function formatMoment(moment: string, style: Style): string {
-  const key = style + new Date().getTimezoneOffset();
-  const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(undefined, STYLES[style]);
-  formatters.set(key, formatter);
-  return formatter.format(new Date(moment));
-}
+const formatterOn =
+  (today: number): FormatMoment =>
+  (moment, style) => {
+    const key = style + today;
+    const formatter = formatters.get(key) ?? new Intl.DateTimeFormat(undefined, STYLES[style]);
+    formatters.set(key, formatter);
+    return formatter.format(new Date(moment));
+  };
+
+/** Dates for the screen, in the device's language and zone. They are redrawn when the zone changes. */
+export const useFormatMoment = (): FormatMoment => formatterOn(useToday());
+
+/** The same, for text that an action makes. */
+export const formatMoment: FormatMoment = (moment, style) =>
+  formatterOn(startOfToday())(moment, style);

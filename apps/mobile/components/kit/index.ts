@@ -20,5 +20,5 @@ export { TextBox, TextField } from './TextField';
 export { TickRow } from './TickRow';
 export type { TextTone, Tone } from './tones';
 export { Box, Touchable } from './primitives';
-export { formatMoment } from './dates';
+export { formatMoment, useFormatMoment, type FormatMoment } from './dates';
 export { MomentField } from './MomentField';

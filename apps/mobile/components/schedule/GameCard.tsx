@@ -1,6 +1,6 @@
 import { matchup, resultOf, type Game } from '@hlm/shared';
 import { memo } from 'react';
-import { Box, Card, formatMoment, Tag, Text } from '../kit';
+import { Box, Card, Tag, Text, useFormatMoment } from '../kit';
 import { describeVenue } from './venues';
 
 const OUTCOME_TONES = { W: 'green', L: 'red', T: 'amber' } as const;
@@ -15,6 +15,9 @@ function Standing({ game }: { game: Game }) {
         tone={OUTCOME_TONES[result.outcome]}
       >{`${result.outcome} ${result.score}`}</Text>
     );
+  // The forms refuse half a score, but the API takes each side's goals alone.
+  if (game.status !== 'live' && (game.scoreFor ?? game.scoreAgainst) !== null)
+    return <Tag label={`${game.scoreFor ?? '?'}–${game.scoreAgainst ?? '?'}`} tone="amber" />;
   if (game.status === 'scheduled') return null;
   return game.status === 'live' ? <Tag label="Live" /> : <Tag label="Final" tone="muted" />;
 }
@@ -26,6 +29,7 @@ export const GameCard = memo(function GameCard({
   game: Game;
   onOpen?: (gameId: string) => void;
 }) {
+  const formatMoment = useFormatMoment();
   const stripe =
     game.status === 'live' ? 'teal' : game.status === 'final' || resultOf(game) ? 'muted' : 'blue';
   return (

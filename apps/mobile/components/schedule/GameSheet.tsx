@@ -1,8 +1,8 @@
-import { gameFields, matchup, type Game, type LineConfig } from '@hlm/shared';
-import { useState } from 'react';
+import { gameForm, matchup, type Game, type LineConfig } from '@hlm/shared';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useSeasonRecords } from '../../hooks/useTeam';
+import { useMay, useSeasonRecords } from '../../hooks/useTeam';
 import { askToConfirm, attempt } from '../../stores/feedback';
 import { openTeamData } from '../../stores/openTeam';
 import { addGame, changeGame, removeGame } from '../../stores/schedule';
@@ -30,18 +30,28 @@ interface GameSheetProps {
   /** Without one, the sheet adds a game. */
   game?: Game;
   onClose: () => void;
+  onAdded?: (gameId: string) => void;
   onDeleted?: () => void;
 }
 
-export function GameSheet({ seasonId, game, onClose, onDeleted }: GameSheetProps) {
+export function GameSheet({ seasonId, game, onClose, onAdded, onDeleted }: GameSheetProps) {
   const lineConfigs = useSeasonRecords('lineConfigs', seasonId);
+  const canEdit = useMay('edit');
   const [before] = useState(game);
   const [values] = useState(() => before ?? newGameValues(lineConfigs));
-  const { control, submit, error, isDirty, setValue } = useSchemaForm(gameFields, values);
+  const { control, submit, error, isDirty, setValue } = useSchemaForm(gameForm, values);
   const format = useWatch({ control, name: 'format' });
+  const linesId = useWatch({ control, name: 'lineConfigId' });
+  const areLinesGone = !before && !!linesId && !lineConfigs.some(({ id }) => id === linesId);
+  useEffect(() => {
+    if (areLinesGone) setValue('lineConfigId', null);
+  }, [areLinesGone, setValue]);
   const save = submit((fields) => {
     if (before) changeGame(before, fields);
-    else addGame({ ...fields, seasonId });
+    else {
+      const gameId = addGame({ ...fields, seasonId });
+      onAdded?.(gameId);
+    }
     onClose();
   });
   const remove = async (doomed: Game) => {
@@ -67,8 +77,8 @@ export function GameSheet({ seasonId, game, onClose, onDeleted }: GameSheetProps
       isDirty={isDirty}
       footer={
         <>
-          <ErrorText message={error} />
-          <Button label="Save game" onPress={save} />
+          <ErrorText message={canEdit ? error : 'You now have view-only access to this team'} />
+          <Button label="Save game" disabled={!canEdit} onPress={save} />
         </>
       }
     >
@@ -96,7 +106,12 @@ export function GameSheet({ seasonId, game, onClose, onDeleted }: GameSheetProps
       {game ? (
         <>
           <ScoreFields control={control} />
-          <Button kind="danger" label="Delete game" onPress={() => remove(game)} />
+          <Button
+            kind="danger"
+            label="Delete game"
+            disabled={!canEdit}
+            onPress={() => remove(game)}
+          />
         </>
       ) : (
         <>

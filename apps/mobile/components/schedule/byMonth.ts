@@ -1,32 +1,31 @@
-import type { Game } from '@hlm/shared';
-import { formatMoment } from '../kit';
+import { resultOf, type Game } from '@hlm/shared';
+import type { FormatMoment } from '../kit';
 
 /** With more games than this before it, the next game is repeated at the top. */
 const GAMES_IN_VIEW = 4;
 
-export interface ScheduleSection {
-  title: string;
-  data: Game[];
-}
+type ScheduleRow = { key: string } & ({ label: string; count: number } | { game: Game });
 
-/** Games in order, by month in the device's zone. */
-export function scheduleSections(games: readonly Game[], today: Date): ScheduleSection[] {
+/** Games in order, under the name of each month. A game's own row has its id as the key. */
+export function scheduleRows(
+  games: readonly Game[],
+  today: number,
+  formatMoment: FormatMoment,
+): ScheduleRow[] {
   const sorted = [...games].sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
-  const months = new Map<number, ScheduleSection>();
+  const months = new Map<string, Game[]>();
   for (const game of sorted) {
-    const start = new Date(game.startsAt);
-    const month = start.getFullYear() * 12 + start.getMonth();
-    const section = months.get(month) ?? { title: formatMoment(game.startsAt, 'month'), data: [] };
-    section.data.push(game);
-    months.set(month, section);
+    const month = formatMoment(game.startsAt, 'month');
+    months.set(month, [...(months.get(month) ?? []), game]);
   }
-  const midnight = new Date(today).setHours(0, 0, 0, 0);
+  const rows = [...months].flatMap(([label, inMonth]) => [
+    { key: label, label, count: inMonth.length },
+    ...inMonth.map((game) => ({ key: game.id, game })),
+  ]);
   const next = sorted.find(
-    (game) => game.status !== 'final' && Date.parse(game.startsAt) >= midnight,
+    (game) => game.status !== 'final' && !resultOf(game) && Date.parse(game.startsAt) >= today,
   );
-  const upNext =
-    next && sorted.indexOf(next) > GAMES_IN_VIEW
-      ? [{ title: `Up next · ${formatMoment(next.startsAt, 'month')}`, data: [next] }]
-      : [];
-  return [...upNext, ...months.values()];
+  if (!next || sorted.indexOf(next) <= GAMES_IN_VIEW) return rows;
+  const label = `Up next · ${formatMoment(next.startsAt, 'month')}`;
+  return [{ key: 'up next', label, count: 1 }, { key: 'next game', game: next }, ...rows];
 }

@@ -2,7 +2,7 @@ import type { Invite } from '@hlm/shared';
 import { useAction } from '../../hooks/useAction';
 import { share, showToast } from '../../stores/feedback';
 import { revokeInvite } from '../../stores/staff';
-import { Button, Card, formatMoment, Sheet, Text } from '../kit';
+import { Button, Card, Sheet, Text, useFormatMoment } from '../kit';
 import { ROLE_TAGS } from '../teams/labels';
 
 interface InviteSheetProps {
@@ -12,6 +12,7 @@ interface InviteSheetProps {
 }
 
 export function InviteSheet({ invite, teamName, onClose }: InviteSheetProps) {
+  const formatMoment = useFormatMoment();
   const { run, isBusy } = useAction();
   const terms = `It works once, until ${formatMoment(invite.expiresAt, 'dateAndTime')}.`;
   const message = `Join ${teamName} in Hockey Lineup Manager. Sign in, tap “Join with a code” and enter ${invite.code}. ${terms}`;

@@ -4,7 +4,7 @@ import { useFetched } from '../../hooks/useFetched';
 import { useRecords } from '../../hooks/useTeam';
 import { listOpenInvites } from '../../stores/staff';
 import { useSync } from '../../stores/sync';
-import { Button, Callout, formatMoment, Icon, Row, SectionLabel, Tag } from '../kit';
+import { Button, Callout, Icon, Row, SectionLabel, Tag, useFormatMoment } from '../kit';
 import { FetchedList } from '../shell/FetchedList';
 import { ROLE_TAGS } from '../teams/labels';
 import { InviteSheet } from './InviteSheet';
@@ -13,6 +13,7 @@ import { NewInviteSheet } from './NewInviteSheet';
 const LABEL = 'Open invites';
 
 function OpenInvites({ team }: { team: Team }) {
+  const formatMoment = useFormatMoment();
   const load = useCallback(() => listOpenInvites(team.id), [team.id]);
   // Invites are never pushed, but a new member means that one was used.
   const fetched = useFetched(load, useRecords('memberships').length);

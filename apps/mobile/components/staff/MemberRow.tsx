@@ -1,13 +1,13 @@
-import type { Membership } from '@hlm/shared';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { setRole } from '../../stores/staff';
-import { ActionSheet, Icon, Row, RowSpinner, Tag } from '../kit';
+import { ActionSheet, Icon, Row, RowSpinner, Tag, useFormatMoment } from '../kit';
 import { ROLE_POWERS, ROLE_TAGS } from '../teams/labels';
+import { joiningOf, type ShownMember } from './namesakes';
 import { confirmRemoval, confirmTransfer } from './staffQuestions';
 
 interface MemberRowProps {
-  member: Membership;
+  member: ShownMember;
   isYou: boolean;
   /** Tapping opens the owner's menu for this member. */
   isManaged: boolean;
@@ -17,13 +17,14 @@ interface MemberRowProps {
 export function MemberRow({ member, isYou, isManaged, divided }: MemberRowProps) {
   const [isOpen, setIsOpen] = useState(false);
   const { run, isBusy } = useAction();
+  const joining = joiningOf(member, useFormatMoment());
   const otherRole = member.role === 'editor' ? 'viewer' : 'editor';
   return (
     <>
       <Row
         divided={divided}
         title={isYou ? `${member.displayName} (you)` : member.displayName}
-        detail={ROLE_POWERS[member.role]}
+        detail={joining ?? ROLE_POWERS[member.role]}
         trailing={
           <>
             {isBusy ? <RowSpinner /> : <Tag {...ROLE_TAGS[member.role]} />}

@@ -2,20 +2,22 @@ import { may, type Membership, type Team } from '@hlm/shared';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
 import { showToast } from '../../stores/feedback';
-import { ActionRow, ActionSheet, Card, SectionLabel } from '../kit';
+import { ActionRow, ActionSheet, Card, SectionLabel, useFormatMoment } from '../kit';
 import { EditTeamSheet } from '../teams/EditTeamSheet';
 import { LEVEL_LABELS, ROLE_TAGS } from '../teams/labels';
+import { joiningOf, type ShownMember } from './namesakes';
 import { confirmLeaving, confirmTeamDeletion, confirmTransfer } from './staffQuestions';
 
 interface TeamActionsProps {
   team: Team;
   own: Membership;
-  others: Membership[];
+  others: ShownMember[];
 }
 
 export function TeamActions({ team, own, others }: TeamActionsProps) {
   const [sheet, setSheet] = useState<'edit' | 'transfer'>();
   const { run } = useAction();
+  const formatMoment = useFormatMoment();
   const mayEdit = may(own.role, 'edit');
   const mayManage = may(own.role, 'manage');
   const close = () => setSheet(undefined);
@@ -60,14 +62,14 @@ export function TeamActions({ team, own, others }: TeamActionsProps) {
           />
         )}
       </Card>
-      {sheet === 'edit' && mayEdit && <EditTeamSheet team={team} onClose={close} />}
+      {sheet === 'edit' && <EditTeamSheet team={team} onClose={close} />}
       {sheet === 'transfer' && mayManage && (
         <ActionSheet
           title="Choose the new owner"
           onClose={close}
           actions={others.map((member) => ({
             label: member.displayName,
-            detail: ROLE_TAGS[member.role].label,
+            detail: joiningOf(member, formatMoment) ?? ROLE_TAGS[member.role].label,
             icon: 'person',
             onPress: () => run(() => confirmTransfer(member)),
           }))}

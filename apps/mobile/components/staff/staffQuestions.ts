@@ -2,6 +2,7 @@ import type { Membership, Team } from '@hlm/shared';
 import { askToConfirm, showToast, type Question } from '../../stores/feedback';
 import { removeMember, setRole } from '../../stores/staff';
 import { deleteTeam, leaveTeam } from '../../stores/teams';
+import { paragraphs, trackingWarning } from '../account/leavingQuestions';
 
 async function confirmThen(question: Question, action: () => Promise<unknown>, done: string) {
   if (!(await askToConfirm({ destructive: true, ...question }))) return;
@@ -36,7 +37,10 @@ export const confirmLeaving = (team: Team, own: Membership) =>
   confirmThen(
     {
       title: `Leave ${team.name}?`,
-      message: 'You’ll need a new invite to come back.',
+      message: paragraphs(
+        trackingWarning('Leaving stops that, and the game is left unfinished.', team.id),
+        'You’ll need a new invite to come back.',
+      ),
       confirmLabel: 'Leave',
     },
     () => leaveTeam(own),
@@ -47,8 +51,10 @@ export const confirmTeamDeletion = (team: Team) =>
   confirmThen(
     {
       title: `Delete ${team.name}?`,
-      message:
+      message: paragraphs(
+        trackingWarning('Deleting the team stops that.', team.id),
         'Its rosters, lines, games and ice times are deleted for all its staff. This can’t be undone.',
+      ),
       confirmLabel: 'Delete',
     },
     () => deleteTeam(team.id),

@@ -3,13 +3,14 @@ import { confirmAccountDeletion, confirmSignOut } from '../../components/account
 import { NameSheet } from '../../components/account/NameSheet';
 import { NotificationsRow } from '../../components/account/NotificationsRow';
 import { PasswordSheet } from '../../components/account/PasswordSheet';
-import { ActionRow, Card, formatMoment, Icon, Row, SectionLabel } from '../../components/kit';
+import { ActionRow, Card, Icon, Row, SectionLabel, useFormatMoment } from '../../components/kit';
 import { FetchedList } from '../../components/shell/FetchedList';
 import { Screen } from '../../components/shell/Screen';
 import { useFetched } from '../../hooks/useFetched';
 import { loadAccount, useAccount } from '../../stores/account';
 
 export function SettingsScreen() {
+  const formatMoment = useFormatMoment();
   const user = useAccount((state) => state.user);
   const account = useFetched(loadAccount);
   const [sheet, setSheet] = useState<'name' | 'password'>();

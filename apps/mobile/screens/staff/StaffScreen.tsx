@@ -3,6 +3,7 @@ import { Card, ListTitle } from '../../components/kit';
 import { Screen } from '../../components/shell/Screen';
 import { Invites } from '../../components/staff/Invites';
 import { MemberRow } from '../../components/staff/MemberRow';
+import { numberNamesakes } from '../../components/staff/namesakes';
 import { TeamActions } from '../../components/staff/TeamActions';
 import { useMay, useRecords, useTeam } from '../../hooks/useTeam';
 import { useAccount } from '../../stores/account';
@@ -12,7 +13,7 @@ const byRoleThenName = (a: Membership, b: Membership) =>
 
 export function StaffScreen() {
   const team = useTeam((data) => data.team);
-  const members = [...useRecords('memberships')].sort(byRoleThenName);
+  const members = numberNamesakes(useRecords('memberships')).sort(byRoleThenName);
   const userId = useAccount(({ user }) => user?.id);
   const mayManage = useMay('manage');
   const own = members.find((member) => member.userId === userId);

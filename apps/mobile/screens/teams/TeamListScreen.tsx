@@ -9,6 +9,7 @@ import { NewTeamSheet } from '../../components/teams/NewTeamSheet';
 import { TeamCard } from '../../components/teams/TeamCard';
 import { useAction } from '../../hooks/useAction';
 import { useHeader } from '../../hooks/useHeader';
+import { useRefreshInView } from '../../hooks/useRefreshInView';
 import type { ScreenProps } from '../../navigation/routes';
 import { openTeam } from '../../stores/openTeam';
 import { refreshTeams, useSync } from '../../stores/sync';
@@ -54,6 +55,7 @@ function NoTeams({ onCreate }: { onCreate: () => void }) {
 
 export function TeamListScreen({ navigation }: ScreenProps<'TeamList'>) {
   useHeader('Lineup Manager', SETTINGS_BUTTON);
+  useRefreshInView();
   const teamIds = useSync(
     useShallow(({ teams }) =>
       Object.values(teams)

@@ -31,9 +31,20 @@ export const gameSchema = z.object({
 export type Game = z.infer<typeof gameSchema>;
 
 const score = typedNumber(integerBetween('Score', 0, LIMITS.score).nullable());
-export const scoreFields = z.object({ scoreFor: score, scoreAgainst: score });
+const goals = z.object({ scoreFor: score, scoreAgainst: score });
 
-export const gameFields = scoreFields.partial().extend({
+function mustBeWholeScore(
+  { scoreFor = null, scoreAgainst = null }: Partial<z.infer<typeof goals>>,
+  context: z.RefinementCtx,
+): void {
+  if ((scoreFor === null) === (scoreAgainst === null)) return;
+  const path = [scoreFor === null ? 'scoreFor' : 'scoreAgainst'];
+  context.addIssue({ code: 'custom', path, message: 'Enter both teams’ goals, or neither' });
+}
+
+export const scoreFields = goals.superRefine(mustBeWholeScore);
+
+const gameFields = goals.partial().extend({
   startsAt: moment('Start time'),
   opponent: requiredLine('Opponent', LIMITS.nameLength),
   location: optionalLine('Location', LIMITS.locationLength).optional(),
@@ -41,6 +52,7 @@ export const gameFields = scoreFields.partial().extend({
   lineConfigId: idField('lineConfigId').nullable().optional(),
   format: gameFormatSchema.optional(),
 });
+export const gameForm = gameFields.superRefine(mustBeWholeScore);
 export const gameInput = gameFields.extend({ id: idField('id'), seasonId: idField('seasonId') });
 export const gamePatch = gameFields.extend({ sessionId: idField('sessionId') }).partial();
 export type GameInput = z.infer<typeof gameInput>;
