@@ -43,7 +43,8 @@ export const SIGN_IN_LATER_NOTICE = 'Sign in after the game to sync';
 /** Where the latest edits are: on the server, on this device only, or in memory only. */
 export type SaveStatus = 'uploaded' | 'onDevice' | 'unsaved';
 
-export function selectSaveStatus({ queue, unsaved }: SyncState): SaveStatus {
+export function selectSaveStatus({ queue, refused, unsaved }: SyncState): SaveStatus {
+  if (refused.length > 0) return 'unsaved';
   if (queue.length === 0) return 'uploaded';
   return unsaved.includes(STORED.outbox) ? 'unsaved' : 'onDevice';
 }

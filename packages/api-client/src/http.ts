@@ -1,30 +1,19 @@
 import { Refusal, refusalSchema } from '@hlm/shared';
-import axios, { type AxiosRequestConfig } from 'axios';
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
-
-/** No answer came, or the answer was not our server's, such as a rink's Wi-Fi sign-in page. */
-export class Unreachable extends Error {
-  constructor(options?: ErrorOptions) {
-    super('Can’t reach the server. Try again when you have a connection.', options);
-  }
-}
-
-export const isRefusal = (error: unknown, status: number): error is Refusal =>
-  error instanceof Refusal && error.status === status;
-
-/** A refusal that sending again would not change. */
-export const isFinal = (error: unknown): error is Refusal =>
-  error instanceof Refusal && error.status < 500 && ![401, 408, 429].includes(error.status);
+import { AppOutdated, Unreachable } from './errors';
 
 export interface HttpOptions {
   baseUrl: string;
   getToken: () => string | undefined;
   /** The server no longer accepts the current token. */
   onTokenRefused: () => void;
+  /** How long a request may go without a byte moving. */
+  stallMs?: number;
 }
 
 export interface Http extends HttpOptions {
-  /** Resolves to the checked answer, or throws `Refusal` or `Unreachable`. */
+  /** Resolves to the checked answer, or throws `Refusal`, `Unreachable` or `AppOutdated`. */
   request<Answer extends z.ZodType>(
     answer: Answer,
     config: AxiosRequestConfig,
@@ -34,24 +23,48 @@ export interface Http extends HttpOptions {
 const bearer = (token: string | undefined) => token && `Bearer ${token}`;
 
 export function createHttp(options: HttpOptions): Http {
-  const client = axios.create({ baseURL: options.baseUrl, timeout: 20_000, validateStatus: null });
+  const client = axios.create({ baseURL: options.baseUrl, validateStatus: null });
   client.interceptors.request.use((config) => {
     // `rewrite: false` lets sign-in calls opt out with a header of `false`.
     config.headers.setAuthorization(bearer(options.getToken()) ?? false, false);
     return config;
   });
 
-  async function request<Answer extends z.ZodType>(answer: Answer, config: AxiosRequestConfig) {
-    const response = await client.request(config).catch((cause: unknown) => {
-      throw new Unreachable({ cause });
-    });
-    const parseOurs = <Schema extends z.ZodType>(schema: Schema) => {
-      const { success, data, error } = schema.safeParse(response.data);
-      if (!success) throw new Unreachable({ cause: error });
-      return data;
+  /** A slow transfer may take as long as it needs. Only one that has stalled is given up. */
+  async function transfer(config: AxiosRequestConfig) {
+    const controller = new AbortController();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let isOver = false;
+    const expectProgress = () => {
+      clearTimeout(timer);
+      if (!isOver) timer = setTimeout(() => controller.abort(), options.stallMs ?? 20_000);
     };
-    if (response.status < 300) return parseOurs(answer);
-    const { message, field } = parseOurs(refusalSchema);
+    expectProgress();
+    try {
+      return await client.request<unknown>({
+        ...config,
+        signal: controller.signal,
+        onUploadProgress: expectProgress,
+        onDownloadProgress: expectProgress,
+      });
+    } catch (cause) {
+      throw isAxiosError(cause) ? new Unreachable({ cause }) : cause;
+    } finally {
+      isOver = true;
+      clearTimeout(timer);
+    }
+  }
+
+  async function request<Answer extends z.ZodType>(answer: Answer, config: AxiosRequestConfig) {
+    const response = await transfer(config);
+    if (response.status < 300 && typeof response.data === 'object') {
+      const { success, data, error } = answer.safeParse(response.data);
+      if (!success) throw new AppOutdated({ cause: error });
+      return data;
+    }
+    const refusal = refusalSchema.safeParse(response.data);
+    if (!refusal.success) throw new Unreachable({ cause: refusal.error });
+    const { message, field } = refusal.data;
     const sentToken = response.config.headers.Authorization;
     if (response.status === 401 && sentToken && sentToken === bearer(options.getToken()))
       options.onTokenRefused();

@@ -1,6 +1,7 @@
 export { accountEndpoints } from './endpoints/account';
 export { staffEndpoints } from './endpoints/staff';
-export { createHttp, isRefusal, Unreachable, type Http } from './http';
+export { isRefusal, Unreachable } from './errors';
+export { createHttp, type Http } from './http';
 export { STORED } from './storage/names';
 export { VersionedStorage, type KeyValueStorage } from './storage/versionedStorage';
 export { sessionsOfGame } from './sync/gameSessions';

@@ -1,30 +1,28 @@
-import {
-  teamDataSchema,
-  type ChangeSet,
-  type Game,
-  type Recording,
-  type SocketPush,
-} from '@hlm/shared';
-import type { z } from 'zod';
+import { type ChangeSet, type Game, type Recording, type SocketPush } from '@hlm/shared';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Http } from './http';
+import { cachesYieldingTo } from './storage/eviction';
 import { STORED } from './storage/names';
+import { loadTeams } from './storage/storedTeams';
 import { VersionedStorage, type KeyValueStorage } from './storage/versionedStorage';
 import { ConfirmedCopy } from './sync/confirmedCopy';
 import { setAndOverlay } from './sync/overlay';
 import { Recordings } from './sync/recordings';
+import { RetryLoop } from './sync/retryLoop';
 import { Sender } from './sync/sender';
 import { ShiftCache } from './sync/shiftCache';
 import {
   deviceRecordingSchema,
   EMPTY_SYNC_STATE,
+  isUploaded,
   type Author,
   type SyncContext,
   type SyncState,
 } from './sync/state';
 import { TeamSocket } from './sync/teamSocket';
 import { WriteQueue } from './sync/writeQueue';
-import { outboxSchema, withIdsReplaced, type Edit } from './sync/writes';
+import { withIdsReplaced } from './sync/recordingIds';
+import { outboxSchema, type Edit } from './sync/writes';
 
 export interface SyncClientOptions {
   http: Http;
@@ -50,11 +48,12 @@ export class SyncClient {
   private readonly recordings: Recordings;
   private readonly shiftCache: ShiftCache;
   private readonly confirmed: ConfirmedCopy;
-  private readonly sender: Sender;
-  private readonly retryDelayMs: (failures: number) => number;
+  private readonly sending: RetryLoop;
+  private readonly fetching: RetryLoop;
   /** Players whom an import turned out not to create. An open screen may still hold their ids. */
   private readonly replacedIds: Record<string, string> = {};
   private socket?: TeamSocket;
+  private isClosing = false;
   private isClosed = false;
 
   private constructor(private readonly options: SyncClientOptions) {
@@ -64,23 +63,32 @@ export class SyncClient {
       ...sharedStore,
       setState: (change: never) => (this.isClosed ? undefined : sharedStore.setState(change)),
     } as StoreApi<SyncState>;
-    const storage = new VersionedStorage(options.storage, `hlm/user/${user.id}/`, (health) =>
-      store.setState(health),
-    );
-    this.context = { store, storage, http, user, newId };
-    this.retryDelayMs = options.retryDelayMs ?? backOff;
+    const storage = new VersionedStorage(options.storage, `hlm/user/${user.id}/`, {
+      onHealthChange: (health) => store.setState(health),
+      yieldingTo: (name, stored) => cachesYieldingTo(name, stored, this.teamIdsInUse()),
+    });
+    const retryDelayMs = options.retryDelayMs ?? backOff;
+    const isClosed = () => this.isClosing;
+    const onBehind = () => void this.fetching.run();
+    this.context = { store, storage, http, user, newId, retryDelayMs, isClosed };
     this.queue = new WriteQueue(this.context);
     this.recordings = new Recordings(this.context, this.queue);
     this.shiftCache = new ShiftCache(this.context);
-    this.confirmed = new ConfirmedCopy(this.context, (teamId) => this.forgetGamesOf(teamId));
-    this.sender = new Sender(this.context, {
+    this.confirmed = new ConfirmedCopy(this.context, {
+      onTeamGone: (teamId) => this.forgetGamesOf(teamId),
+      onBehind,
+    });
+    const sender = new Sender(this.context, {
       queue: this.queue,
       confirmed: this.confirmed,
       recordings: this.recordings,
       shiftCache: this.shiftCache,
-      retryDelayMs: this.retryDelayMs,
       onPlayersSkipped: (replacements) => Object.assign(this.replacedIds, replacements),
     });
+    // Only a fetch ends an outage, since colleagues may have written meanwhile.
+    const fetchIfOffline = () => store.getState().connection === 'offline' && onBehind();
+    this.sending = new RetryLoop(this.context, () => sender.sendQueue().finally(fetchIfOffline));
+    this.fetching = new RetryLoop(this.context, () => this.confirmed.refresh());
   }
 
   /** Loads what the device holds before anything can write. It never waits for the network. */
@@ -93,13 +101,13 @@ export class SyncClient {
 
   /** Shows the edit at once and queues it, or throws the `Refusal` of the rule it breaks. */
   edit(teamId: string, edit: Edit): void {
-    this.queue.add(teamId, withIdsReplaced(edit, this.replacedIds));
-    this.sender.sendIn(PAINT_FIRST_MS);
+    this.queue.add(teamId, edit);
+    this.sending.runIn(PAINT_FIRST_MS);
   }
 
   retryRefused(key: string, fixed?: Edit): void {
     this.queue.retry(key, fixed);
-    void this.sender.send();
+    void this.sending.run();
   }
 
   /** A recording goes only when its own upload is discarded. One that was waiting is tried alone. */
@@ -107,17 +115,17 @@ export class SyncClient {
     const write = this.queue.discard(key)?.write;
     if (write?.type === 'uploadRecording') void this.recordings.remove(write.recordingKey);
     this.recordings.queueUnsent();
-    void this.sender.send();
+    void this.sending.run();
   }
 
   beginRecording(teamId: string, game: Game, recording: Recording): void {
     this.recordings.begin(teamId, game, recording);
-    this.sender.sendAfterLull();
+    this.sending.runAfterLull();
   }
 
   saveRecording(key: string, recording: Recording): void {
     this.recordings.update(key, withIdsReplaced(recording, this.replacedIds));
-    this.sender.sendAfterLull();
+    this.sending.runAfterLull();
   }
 
   leaveRecording(key: string): void {
@@ -144,20 +152,21 @@ export class SyncClient {
     if (this.socket?.options.teamId === teamId) return;
     this.socket?.close();
     this.socket = undefined;
-    if (!teamId || this.isClosed) return;
+    if (!teamId || this.isClosing) return;
     this.socket = new TeamSocket({
       ...this.options,
       teamId,
-      retryDelayMs: this.retryDelayMs,
+      retryDelayMs: this.context.retryDelayMs,
       onPush: (push) => void this.receive(teamId, push),
-      onLost: () => void this.sender.refresh(),
+      onLost: () => void this.fetching.run(),
     });
   }
 
   /** Sends and fetches now: at launch, on return to the foreground, and when the network is back. */
   async refresh(): Promise<void> {
     this.context.storage.retryUnsaved();
-    await this.sender.refresh();
+    await this.sending.run();
+    await this.fetching.run();
     if (this.context.store.getState().connection === 'online') this.socket?.connect();
   }
 
@@ -170,7 +179,9 @@ export class SyncClient {
   /** `cache` keeps the queue and unsent games for this account. `everything` keeps nothing. */
   async close(forget?: 'cache' | 'everything'): Promise<void> {
     const { storage, store } = this.context;
-    this.sender.stop();
+    this.isClosing = true;
+    this.sending.stop();
+    this.fetching.stop();
     this.watchTeam(undefined);
     if (forget) {
       const teamIds = Object.keys(store.getState().confirmed);
@@ -186,23 +197,19 @@ export class SyncClient {
   private async load(): Promise<void> {
     const { storage, store } = this.context;
     store.setState(EMPTY_SYNC_STATE);
-    const names = await storage.names();
-    const readAll = async <Schema extends z.ZodType>(prefix: string, schema: Schema) => {
-      const values = await Promise.all(
-        names.filter((name) => name.startsWith(prefix)).map((name) => storage.read(name, schema)),
-      );
-      return values.filter((value) => value !== undefined);
-    };
-    const [outbox, teams, recordings] = await Promise.all([
+    const names = (await storage.names()).filter((name) => name.startsWith(STORED.recording('')));
+    const [outbox, confirmed, recordings] = await Promise.all([
       storage.read(STORED.outbox, outboxSchema),
-      readAll(STORED.team(''), teamDataSchema),
-      readAll(STORED.recording(''), deviceRecordingSchema),
+      loadTeams(storage),
+      Promise.all(names.map((name) => storage.read(name, deviceRecordingSchema))),
       this.shiftCache.open(),
     ]);
     setAndOverlay(this.context, {
       ...outbox,
-      confirmed: Object.fromEntries(teams.map((data) => [data.team.id, data])),
-      recordings: Object.fromEntries(recordings.map((local) => [local.key, local])),
+      confirmed,
+      recordings: Object.fromEntries(
+        recordings.flatMap((local) => (local ? [[local.key, local]] : [])),
+      ),
     });
     this.recordings.queueUnsent();
   }
@@ -213,7 +220,15 @@ export class SyncClient {
       'type' in push
         ? push.revision === confirmed[teamId]?.revision
         : await this.confirmed.apply(push);
-    if (!isInStep || connection === 'offline') await this.sender.refresh();
+    if (connection === 'offline') await this.refresh();
+    else if (!isInStep) await this.fetching.run();
+  }
+
+  private teamIdsInUse(): string[] {
+    const { queue, recordings } = this.context.store.getState();
+    const unsent = Object.values(recordings).filter((local) => !isUploaded(local));
+    const watched = this.socket ? [this.socket.options] : [];
+    return [...queue, ...unsent, ...watched].map(({ teamId }) => teamId);
   }
 
   private async forgetGamesOf(teamId: string): Promise<void> {

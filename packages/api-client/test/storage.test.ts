@@ -10,7 +10,7 @@ import { openDevice, type Device } from './support/device';
 let server, device: Device;
 beforeEach(async () => (server = await startStandIn()));
 afterEach(async () => {
-  device.kill();
+  device?.kill();
   await server.close();
 });
 
@@ -57,7 +57,6 @@ test('a device store of format 1 opens whole', async () => {
 test.each([
   ['cut short', (text) => text.slice(0, 200)],
   ['of another shape', () => '{"format":1,"value":{"queue":7}}'],
-  ['from a later release', (text) => text.replace('"format":1', '"format":2')],
 ])('a value %s is set aside and reported, and the rest opens', async (_, damage) => {
   const items = formatOne();
   const key = [...items.keys()].find((name) => name.endsWith('/outbox'))!;
@@ -72,6 +71,27 @@ test.each([
     'uploadRecording',
     'uploadRecording',
   ]);
+});
+
+test('a value from a later release asks for an update, and nothing is touched', async () => {
+  const items = formatOne();
+  const key = [...items.keys()].find((name) => name.endsWith('/outbox'))!;
+  const before = new Map(items.set(key, items.get(key)!.replace('"format":1', '"format":99')));
+  await expect(openOffline(items)).rejects.toThrow('Update the app');
+  expect(items).toEqual(before);
+});
+
+test('a read that fails is tried again, and one that keeps failing moves nothing', async () => {
+  const items = formatOne();
+  let failuresLeft = Infinity;
+  const beforeRead = (key) => {
+    if (key.endsWith('/outbox') && failuresLeft-- > 0) throw new Error('I/O error');
+  };
+  await expect(openOffline(items, { beforeRead })).rejects.toThrow('I/O error');
+  expect(items).toEqual(formatOne());
+  failuresLeft = 2;
+  device = await openOffline(items, { beforeRead });
+  expect(device.state()).toMatchObject({ unreadable: [], refused: [{}] });
 });
 
 test('an unreadable value that can’t be copied aside is not overwritten', async () => {

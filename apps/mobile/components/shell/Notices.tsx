@@ -72,6 +72,7 @@ export function Notices() {
   const { name: screen } = useRoute();
   const isOffline = useSync(({ connection }) => connection === 'offline');
   const isSignedOut = useSync(({ connection }) => connection === 'signedOut');
+  const problem = useSync((state) => state.problem);
   const refusedCount = useSync(({ refused }) => refused.length);
   const isUnsaved = useSync(({ unsaved }) => unsaved.length > 0);
   const hasUnreadable = useSync(({ unreadable }) => unreadable.length > 0);
@@ -80,6 +81,7 @@ export function Notices() {
       {screen !== 'TonightLines' && <RunningGameNotice />}
       {isSignedOut && <Notice tone="amber" icon="key" message={SIGN_IN_LATER_NOTICE} />}
       {isOffline && <Notice tone="amber" icon="cloud-offline" message={OFFLINE_NOTICE} />}
+      {problem && !isOffline && <Notice tone="red" icon="warning" message={problem} />}
       {isUnsaved && (
         <Notice
           tone="red"

@@ -3,6 +3,7 @@ export const STORED = {
   outbox: 'outbox',
   shiftCacheIndex: 'shift-cache',
   team: (teamId: string) => `team/${teamId}`,
+  oldSeasons: (teamId: string) => `old-seasons/${teamId}`,
   recording: (key: string) => `recording/${key}`,
   shifts: (gameId: string) => `shifts/${gameId}`,
 };

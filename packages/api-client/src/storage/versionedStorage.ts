@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { AppOutdated } from '../errors';
 
 /** The part of AsyncStorage that the client needs. */
 export interface KeyValueStorage {
@@ -8,71 +9,102 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-/** The version of everything a device stores. Raising it takes a migration in `read`. */
+/** The version of everything a device stores. Raising it takes a migration. */
 export const DEVICE_FORMAT = 1;
 
+/** Browsers give an app about 5 MB and Android 6. Caches leave the rest free for unsent data. */
+const CACHE_CEILING_CHARS = 3_500_000;
+const READ_RETRY_DELAYS_MS = [20, 100, 400];
 const UNREADABLE = 'unreadable/';
-const envelopeSchema = z.object({ format: z.literal(DEVICE_FORMAT), value: z.unknown() });
+const envelopeSchema = z.object({ format: z.int(), value: z.unknown() });
 
 export interface StorageHealth {
   /** Values whose latest save failed. They live on in memory, and the save is tried again. */
   unsaved: string[];
-  /** Values that could not be read, and were set aside. */
+  /** Values that were damaged, and were set aside. */
   unreadable: string[];
 }
 
-/** Versioned values under one prefix, saved in order. No method but `names` ever rejects. */
+export interface StorageOptions {
+  onHealthChange?: (health: StorageHealth) => void;
+  /** Of the stored names, the caches that make room for `name`, the first to go first. */
+  yieldingTo?: (name: string, stored: string[]) => string[];
+}
+
+/** A removal has no text. */
+interface Save {
+  text: string | null;
+  isCache?: boolean;
+}
+
+const envelop = (value: unknown) => JSON.stringify({ format: DEVICE_FORMAT, value });
+
+/** Versioned values under one prefix, saved in order. A save never rejects. */
 export class VersionedStorage {
   private lastStep: Promise<unknown> = Promise.resolve();
-  private readonly unsaved = new Map<string, string | null>();
+  private readonly failed = new Map<string, Save>();
+  private readonly sizes = new Map<string, number>();
   private readonly unreadable = new Set<string>();
-  private readonly awaitingSetAside = new Set<string>();
+  private readonly damagedTexts = new Map<string, string>();
   private closed = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly prefix: string,
-    private readonly onHealthChange: (health: StorageHealth) => void = () => undefined,
+    private readonly options: StorageOptions = {},
   ) {}
 
   async names(): Promise<string[]> {
     await this.lastStep;
-    const keys = await this.storage.getAllKeys();
-    return keys
-      .filter((key) => key.startsWith(this.prefix))
-      .map((key) => key.slice(this.prefix.length));
+    return this.storedNames();
   }
 
+  /** Rejects, and leaves the value where it is, if the device won't give it or it is too new. */
   async read<Schema extends z.ZodType>(
     name: string,
     schema: Schema,
   ): Promise<z.output<Schema> | undefined> {
     await this.lastStep;
+    const text = await withRetries(() => this.storage.getItem(this.prefix + name));
+    if (text === null) return undefined;
+    this.sizes.set(name, text.length);
     try {
-      const text = await this.storage.getItem(this.prefix + name);
-      return text === null ? undefined : schema.parse(envelopeSchema.parse(JSON.parse(text)).value);
-    } catch {
+      const { format, value } = envelopeSchema.parse(JSON.parse(text));
+      if (format > DEVICE_FORMAT) throw new AppOutdated();
+      return schema.parse(value);
+    } catch (error) {
+      if (error instanceof AppOutdated) throw error;
       this.unreadable.add(name);
-      this.awaitingSetAside.add(name);
+      this.damagedTexts.set(name, text);
       this.reportHealth();
       await this.remove(name);
       return undefined;
     }
   }
 
+  /** For what the server can send again, so that failing to read it stops nothing. */
+  readCache<Schema extends z.ZodType>(name: string, schema: Schema) {
+    return this.read(name, schema).catch(() => undefined);
+  }
+
   write(name: string, value: unknown): Promise<void> {
-    return this.put(name, JSON.stringify({ format: DEVICE_FORMAT, value }));
+    return this.put(name, { text: envelop(value) });
+  }
+
+  /** Saves the value if there is room, and warns nobody if there isn't. */
+  writeCache(name: string, value: unknown): Promise<void> {
+    return this.put(name, { text: envelop(value), isCache: true });
   }
 
   remove(name: string): Promise<void> {
-    return this.put(name, null);
+    return this.put(name, { text: null });
   }
 
   retryUnsaved(): void {
-    for (const name of this.unsaved.keys()) {
+    for (const name of this.failed.keys()) {
       void this.inOrder(async () => {
-        const text = this.unsaved.get(name);
-        if (text !== undefined) await this.store(name, text);
+        const save = this.failed.get(name);
+        if (save) await this.save(name, save);
       });
     }
   }
@@ -88,34 +120,84 @@ export class VersionedStorage {
     await this.lastStep;
   }
 
-  private put(name: string, text: string | null): Promise<void> {
-    return this.inOrder(() => this.store(name, text));
+  private async storedNames(): Promise<string[]> {
+    const keys = await withRetries(() => this.storage.getAllKeys());
+    return keys
+      .filter((key) => key.startsWith(this.prefix))
+      .map((key) => key.slice(this.prefix.length));
+  }
+
+  private put(name: string, save: Save): Promise<void> {
+    return this.inOrder(() => this.save(name, save));
   }
 
   private async inOrder(step: () => Promise<void>): Promise<void> {
     if (!this.closed) await (this.lastStep = this.lastStep.then(step));
   }
 
-  private async store(name: string, text: string | null): Promise<void> {
+  private async save(name: string, save: Save): Promise<void> {
+    const wasUnsaved = this.unsaved().includes(name);
+    const isSaved =
+      (await this.attempt(name, save)) ||
+      (await this.attemptWithRoom(name, save).catch(() => false));
+    if (isSaved) this.failed.delete(name);
+    else this.failed.set(name, save);
+    if (wasUnsaved !== this.unsaved().includes(name)) this.reportHealth();
+  }
+
+  /** Tries once more as things are, since not every failure is a full disk, and then evicts. */
+  private async attemptWithRoom(name: string, save: Save): Promise<boolean> {
+    if (await this.attempt(name, save)) return true;
+    if (save.text === null) return false;
+    for (const cache of this.options.yieldingTo?.(name, await this.storedNames()) ?? []) {
+      await this.attempt(cache, { text: null });
+      if (await this.attempt(name, save)) return true;
+    }
+    return false;
+  }
+
+  private async attempt(name: string, { text, isCache }: Save): Promise<boolean> {
+    const size = text?.length ?? 0;
+    if (isCache && this.sizeWithout(name) + size > CACHE_CEILING_CHARS) return false;
     const key = this.prefix + name;
     try {
-      if (this.awaitingSetAside.has(name)) await this.setAside(name);
+      await this.setAsideIfDamaged(name);
       await (text === null ? this.storage.removeItem(key) : this.storage.setItem(key, text));
-      if (this.unsaved.delete(name)) this.reportHealth();
+      if (text === null) this.sizes.delete(name);
+      else this.sizes.set(name, size);
+      return true;
     } catch {
-      this.unsaved.set(name, text);
-      this.reportHealth();
+      return false;
     }
   }
 
-  private async setAside(name: string): Promise<void> {
-    const text = await this.storage.getItem(this.prefix + name);
-    if (text !== null)
-      await this.storage.setItem(`${this.prefix}${UNREADABLE}${Date.now()}/${name}`, text);
-    this.awaitingSetAside.delete(name);
+  private sizeWithout(name: string): number {
+    return [...this.sizes].reduce((total, [other, size]) => total + (other === name ? 0 : size), 0);
+  }
+
+  private async setAsideIfDamaged(name: string): Promise<void> {
+    const text = this.damagedTexts.get(name);
+    if (text === undefined) return;
+    await this.storage.setItem(`${this.prefix}${UNREADABLE}${Date.now()}/${name}`, text);
+    this.damagedTexts.delete(name);
+  }
+
+  private unsaved(): string[] {
+    return [...this.failed].filter(([, { isCache }]) => !isCache).map(([name]) => name);
   }
 
   private reportHealth(): void {
-    this.onHealthChange({ unsaved: [...this.unsaved.keys()], unreadable: [...this.unreadable] });
+    this.options.onHealthChange?.({ unsaved: this.unsaved(), unreadable: [...this.unreadable] });
   }
+}
+
+async function withRetries<Value>(read: () => Promise<Value>): Promise<Value> {
+  for (const delayMs of READ_RETRY_DELAYS_MS) {
+    try {
+      return await read();
+    } catch {
+      await new Promise((resolve) => setTimeout(resolve, delayMs));
+    }
+  }
+  return read();
 }

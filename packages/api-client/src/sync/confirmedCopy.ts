@@ -2,14 +2,17 @@ import {
   applyChanges,
   COLLECTIONS,
   listedTeamSchema,
+  Refusal,
   teamDataSchema,
   type ChangeSet,
   type TeamData,
 } from '@hlm/shared';
-import { isRefusal } from '../http';
-import { STORED } from '../storage/names';
-import { setAndOverlay } from './overlay';
+import { isRefusal } from '../errors';
+import { removeTeam, saveTeam } from '../storage/storedTeams';
+import { setAndOverlay, withWrite } from './overlay';
+import { tryEach } from './retryLoop';
 import { omit, type SyncContext } from './state';
+import type { QueuedWrite } from './writes';
 
 /** A live game's progress arrives with every tap, and is not worth rewriting the whole team for. */
 const isLiveProgress = (before: TeamData, after: TeamData, { changed }: ChangeSet) =>
@@ -18,11 +21,22 @@ const isLiveProgress = (before: TeamData, after: TeamData, { changed }: ChangeSe
   before.sessions.length === after.sessions.length &&
   COLLECTIONS.every((name) => name === 'sessions' || before[name] === after[name]);
 
+interface Landed {
+  queued: QueuedWrite;
+  answer: ChangeSet;
+}
+
 /** The server's word on each team. Nothing else changes it, and it changes nothing else. */
 export class ConfirmedCopy {
+  /** For each fetch under way, the answers that came since it began. Its snapshot may lack them. */
+  private readonly fetches = new Set<Landed[]>();
+
   constructor(
     private readonly context: SyncContext,
-    private readonly onTeamGone: (teamId: string) => Promise<void>,
+    private readonly listeners: {
+      onTeamGone: (teamId: string) => Promise<void>;
+      onBehind: () => void;
+    },
   ) {}
 
   /** False if the change set doesn't follow on from the copy, which then needs fetching. */
@@ -39,44 +53,78 @@ export class ConfirmedCopy {
     return true;
   }
 
-  /** Brings the copy up to a write's answer. */
+  /** Makes the copy show a queued write that has landed, without waiting for a snapshot. */
+  async takeAnswer(queued: QueuedWrite, answer: ChangeSet): Promise<void> {
+    for (const answers of this.fetches) answers.push({ queued, answer });
+    if (await this.apply(answer)) return;
+    this.listeners.onBehind();
+    const data = this.withLanded(this.get(queued.teamId), queued, answer);
+    if (data) await this.keep(data);
+  }
+
+  /** Brings the copy up to the answer of a call that was not queued. */
   async catchUp(changeSet: ChangeSet): Promise<void> {
     if (!(await this.apply(changeSet))) await this.fetch(changeSet.teamId);
   }
 
   /** Fetches every team that has changed, so that each one opens later with no signal. */
   async refresh(): Promise<void> {
-    const knownIds = Object.keys(this.context.store.getState().confirmed);
-    const listed = await this.context.http.request(listedTeamSchema.array(), { url: '/teams' });
+    const { store, http } = this.context;
+    const knownIds = Object.keys(store.getState().confirmed);
+    const listed = await http.request(listedTeamSchema.array(), { url: '/teams' });
+    if (store.getState().connection === 'offline') store.setState({ connection: 'connecting' });
     for (const teamId of knownIds) {
       if (!listed.some(({ id }) => id === teamId)) await this.forget(teamId);
     }
-    for (const { id, revision } of listed) {
+    await tryEach(listed, async ({ id, revision }) => {
       if (this.get(id)?.revision !== revision) await this.fetch(id);
-    }
+    });
+    if (store.getState().connection === 'connecting') store.setState({ connection: 'online' });
   }
 
   async forget(teamId: string): Promise<void> {
     setAndOverlay(this.context, {
       confirmed: omit(this.context.store.getState().confirmed, teamId),
     });
-    await this.context.storage.remove(STORED.team(teamId));
-    await this.onTeamGone(teamId);
+    await removeTeam(this.context.storage, teamId);
+    await this.listeners.onTeamGone(teamId);
   }
 
-  private async fetch(teamId: string): Promise<void> {
+  async fetch(teamId: string): Promise<void> {
     const before = this.get(teamId);
+    const answers: Landed[] = [];
+    this.fetches.add(answers);
     try {
-      const data = await this.context.http.request(teamDataSchema, {
+      let data = await this.context.http.request(teamDataSchema, {
         url: `/teams/${teamId}/snapshot`,
       });
       const current = this.get(teamId);
-      // A lower revision is the truth after a restored backup, unless a push overtook the fetch.
-      const isOvertaken = current !== before && data.revision <= (current?.revision ?? Infinity);
-      if (!isOvertaken) await this.keep(data);
+      // A lower revision is the truth on a replaced server, unless a push overtook the fetch.
+      const hasMoved = current?.revision !== before?.revision;
+      if (hasMoved && data.revision <= (current?.revision ?? Infinity)) return;
+      for (const { queued, answer } of answers) {
+        if (answer.teamId === teamId && answer.revision > data.revision)
+          data = this.withLanded(data, queued, answer) ?? data;
+      }
+      await this.keep(data);
     } catch (error) {
       if (!isRefusal(error, 404)) throw error;
       await this.forget(teamId);
+    } finally {
+      this.fetches.delete(answers);
+    }
+  }
+
+  /** The revision stays as it was, so the copy still counts as behind. */
+  private withLanded(data: TeamData | undefined, queued: QueuedWrite, answer: ChangeSet) {
+    if (data && !answer.repeated) return applyChanges(data, answer);
+    const { store, user } = this.context;
+    const teams = data ? { [queued.teamId]: data } : {};
+    try {
+      return withWrite({ ...store.getState(), teams }, queued, user)[queued.teamId];
+    } catch (error) {
+      if (error instanceof Refusal) return data;
+      throw error;
     }
   }
 
@@ -92,6 +140,8 @@ export class ConfirmedCopy {
 
   private keep(data: TeamData): Promise<void> {
     this.show(data);
-    return this.context.storage.write(STORED.team(data.team.id), data);
+    const { storage, store } = this.context;
+    const seasonIds = Object.values(store.getState().recordings).map(({ game }) => game.seasonId);
+    return saveTeam(storage, data, seasonIds);
   }
 }

@@ -11,7 +11,7 @@ import {
   type Recording,
   type SessionUpload,
 } from '@hlm/shared';
-import { isRefusal } from '../http';
+import { isRefusal } from '../errors';
 import { STORED } from '../storage/names';
 import { setAndOverlay } from './overlay';
 import { isUploaded, omit, type DeviceRecording, type SyncContext } from './state';

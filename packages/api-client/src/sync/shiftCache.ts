@@ -1,6 +1,6 @@
 import { sessionDetailSchema, type SessionDetail } from '@hlm/shared';
 import { z } from 'zod';
-import { isRefusal } from '../http';
+import { isRefusal } from '../errors';
 import { STORED } from '../storage/names';
 import { omit, type SyncContext } from './state';
 
@@ -21,14 +21,14 @@ export class ShiftCache {
   constructor(private readonly context: SyncContext) {}
 
   async open(): Promise<void> {
-    this.index = (await this.context.storage.read(STORED.shiftCacheIndex, indexSchema)) ?? [];
+    this.index = (await this.context.storage.readCache(STORED.shiftCacheIndex, indexSchema)) ?? [];
   }
 
   /** Shows what the device has, then fetches if the server has a newer version of any session. */
   async load(teamId: string, gameId: string): Promise<void> {
     const { store, storage } = this.context;
     if (!store.getState().fetchedSessions[gameId]) {
-      this.show(gameId, (await storage.read(STORED.shifts(gameId), detailsSchema)) ?? []);
+      this.show(gameId, (await storage.readCache(STORED.shifts(gameId), detailsSchema)) ?? []);
     }
     const { confirmed, fetchedSessions, recordings } = store.getState();
     const held = [
@@ -60,7 +60,7 @@ export class ShiftCache {
         ...this.index.filter((entry) => entry.gameId !== gameId),
       ];
       await this.keepOnly(newestFirst.filter((entry) => (total += entry.shifts) <= SHIFTS_KEPT));
-      await this.context.storage.write(STORED.shifts(gameId), details);
+      await this.context.storage.writeCache(STORED.shifts(gameId), details);
     } catch (error) {
       if (!isRefusal(error, 404)) throw error;
     }

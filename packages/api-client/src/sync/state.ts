@@ -29,6 +29,8 @@ export interface SyncState extends Outbox, StorageHealth {
   /** Recordings with their shifts, by game, as the server last told them. */
   fetchedSessions: Record<string, SessionDetail[]>;
   connection: 'connecting' | 'online' | 'offline' | 'signedOut';
+  /** Why something won't sync although the server can be reached, in words for the coach. */
+  problem?: string;
 }
 
 export const EMPTY_SYNC_STATE: SyncState = {
@@ -41,6 +43,7 @@ export const EMPTY_SYNC_STATE: SyncState = {
   unsaved: [],
   unreadable: [],
   connection: 'connecting',
+  problem: undefined,
 };
 
 export interface Author {
@@ -55,6 +58,8 @@ export interface SyncContext {
   http: Http;
   user: Author;
   newId: () => string;
+  retryDelayMs: (failures: number) => number;
+  isClosed: () => boolean;
 }
 
 export function omit<T>(record: Record<string, T>, key: string): Record<string, T> {

@@ -39,7 +39,8 @@ export class TeamSocket {
     socket.onopen = () => socket.send(JSON.stringify({ token: http.getToken() }));
     socket.onmessage = ({ data }) => {
       const push = parsePush(data);
-      if (!push) return this.lose();
+      // A later release's push. If it changed the team, the next heartbeat's revision tells.
+      if (!push) return;
       this.failures = 0;
       this.expectHeartbeat();
       onPush(push);

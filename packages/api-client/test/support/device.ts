@@ -19,11 +19,22 @@ interface DeviceOptions {
   saveMs?: number;
   /** Runs before each save, which fails if it throws. */
   beforeSave?: (key: string, value: string | null) => void;
+  /** Runs before each read, which fails if it throws. */
+  beforeRead?: (key: string) => void;
+  /** Runs before each request, which fails if it throws. */
+  beforeRequest?: (config) => void;
 }
 
 /** The client that the app uses, on storage in memory. */
 export async function openDevice(url: string, { token, user }, options: DeviceOptions = {}) {
-  const { items = new Map(), retryMs = 60_000, saveMs, beforeSave } = options;
+  const {
+    items = new Map(),
+    retryMs = 60_000,
+    saveMs,
+    beforeSave,
+    beforeRead,
+    beforeRequest,
+  } = options;
   const store = createStore(() => EMPTY_SYNC_STATE);
   const sockets = new Set<WebSocket>();
   let isKilled = false;
@@ -40,12 +51,15 @@ export async function openDevice(url: string, { token, user }, options: DeviceOp
   const syncClient = await SyncClient.open({
     http: {
       ...http,
-      request: (...call) =>
-        isKilled ? Promise.reject(new Error('Killed')) : http.request(...call),
+      async request(answer, config) {
+        if (isKilled) throw new Error('Killed');
+        beforeRequest?.(config);
+        return http.request(answer, config);
+      },
     },
     storage: {
       getAllKeys: async () => [...items.keys()],
-      getItem: async (key) => items.get(key) ?? null,
+      getItem: async (key) => (beforeRead?.(key), items.get(key) ?? null),
       setItem: save,
       removeItem: (key) => save(key, null),
     },

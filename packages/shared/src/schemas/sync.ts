@@ -20,9 +20,13 @@ export const COLLECTIONS = collectionsSchema.keyof().options;
 export const teamDataSchema = collectionsSchema.extend({ revision: z.int(), team: teamSchema });
 export type TeamData = z.infer<typeof teamDataSchema>;
 
+const idsByCollection = Object.fromEntries(
+  COLLECTIONS.map((name) => [name, z.array(z.string())]),
+) as Record<(typeof COLLECTIONS)[number], z.ZodArray<z.ZodString>>;
+
 const changesSchema = z.object({
   changed: collectionsSchema.extend({ team: teamSchema }).partial().optional(),
-  removed: z.partialRecord(z.enum(COLLECTIONS), z.array(z.string())).optional(),
+  removed: z.object(idsByCollection).partial().optional(),
   /** After an import: each id that was not used, with the id of the player who was already there. */
   skipped: z.record(z.string(), z.string()).optional(),
 });
