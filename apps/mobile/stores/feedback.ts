@@ -18,12 +18,12 @@ export interface Question {
 
 interface FeedbackState {
   toast?: Toast;
+  /** Where the screen in view wants its toasts, if not at its foot. */
+  toastTop?: number;
   question?: Question & { answer: (confirmed: boolean) => void };
-  /** The mounted feedback layers. The last is on top, and shows the toast and the question. */
-  layers: string[];
 }
 
-export const useFeedback = create<FeedbackState>(() => ({ layers: [] }));
+export const useFeedback = create<FeedbackState>(() => ({}));
 
 export const showToast = (message: string, action?: Toast['action']): void =>
   useFeedback.setState({ toast: { message, action, until: Date.now() + (action ? 7000 : 3500) } });
