@@ -232,6 +232,14 @@ test('a tap late in a game takes one step: nothing before it is worked out again
   expect(phone.play([1100, line('F1')]).replay.bench.moves.earlier).toBe(before.moves);
 });
 
+test('an undo late in a game works out only the last few taps again', () => {
+  const phone = new Phone().open().play([0, start]);
+  for (let turn = 1; turn < 200; turn++) phone.play([turn * 5, line(`F${(turn % 4) + 1}`)]);
+  const before = phone.replay.checkpoints;
+  phone.play([1100, (replay, now) => undoOf(replay, entryToUndo(replay, 'phone', now))]);
+  expect(phone.replay.checkpoints.at(-2)).toBe(before.at(-2));
+});
+
 describe('Next, with 4 to 13 forwards and 2 to 7 defence', () => {
   // The lines hold 12 forwards and 6 defence. One more is dressed, but has no slot.
   const bench = fc.record({

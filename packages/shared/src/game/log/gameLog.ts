@@ -62,7 +62,7 @@ function sessionWith(log: GameLog, sessionId: string, given: Entry[]): SessionLo
     replay:
       before.replay && isAppended && canExtend(added)
         ? extendReplay(before.replay, readThrough(added, log.mergedIds))
-        : replaySession(readThrough(entries, log.mergedIds)),
+        : replaySession(readThrough(entries, log.mergedIds), before.replay),
   };
 }
 

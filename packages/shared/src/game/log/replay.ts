@@ -1,7 +1,6 @@
 import type { Entry, EntryOf } from '../../schemas/entry';
 import type { Tap } from '../../schemas/tap';
-import type { BenchState } from '../bench/benchState';
-import { applyMark } from '../bench/replayBench';
+import { replayBench, type BenchReplay } from '../bench/replayBench';
 import { extendTimeline, isLiveEntry, type Timeline } from '../clock/timeline';
 import { openingBench, type Opening } from './opening';
 import { combinedSnapshot } from './snapshots';
@@ -10,13 +9,11 @@ import { standingEntries } from './standing';
 export type Correction = EntryOf<'saveShift' | 'deleteShift'>;
 
 /** What a session's entries come to, up to the last of them. */
-export interface Replay {
+export interface Replay extends BenchReplay {
   sessionId: string;
   opening: Opening;
   standing: Entry[];
   timeline: Timeline;
-  firstBench: BenchState;
-  bench: BenchState;
   corrections: Correction[];
   /** False while it holds only preparations, and once every tap is undone. */
   hasBegun: boolean;
@@ -36,14 +33,9 @@ const REACHES_BACK: Entry['type'][] = ['open', 'snapshot', 'format', 'undo', 're
 export const canExtend = (entries: readonly Entry[]): boolean =>
   entries.every(({ type }) => !REACHES_BACK.includes(type));
 
-/** Carries on with later standing entries. Unless they move a mark, the bench takes one step for each. */
+/** Carries on with later standing entries. */
 export function extendReplay(before: Replay, entries: readonly Entry[]): Replay {
   const timeline = extendTimeline(before.timeline, entries);
-  const known = before.timeline.marks;
-  const isAppended = known.every((mark, index) => mark === timeline.marks[index]);
-  const bench = isAppended
-    ? timeline.marks.slice(known.length).reduce(applyMark, before.bench)
-    : timeline.marks.reduce(applyMark, before.firstBench);
   let { discard, hasBegun, corrections } = before;
   for (const entry of entries) {
     if (entry.type === 'discard') discard = entry;
@@ -53,11 +45,22 @@ export function extendReplay(before: Replay, entries: readonly Entry[]): Replay 
     else if (beginsGame(entry)) [discard, hasBegun] = [undefined, true];
   }
   const standing = [...before.standing, ...entries];
-  return { ...before, standing, timeline, bench, corrections, hasBegun, discard };
+  return {
+    ...before,
+    ...replayBench(before, timeline.marks),
+    standing,
+    timeline,
+    corrections,
+    hasBegun,
+    discard,
+  };
 }
 
-/** From a session's entries in log order. There is nothing to replay until its opening arrives. */
-export function replaySession(entries: readonly Entry[]): Replay | undefined {
+/**
+ * From a session's entries in log order. There is nothing to replay until its opening arrives.
+ * An `earlier` replay of the session only saves work.
+ */
+export function replaySession(entries: readonly Entry[], earlier?: Replay): Replay | undefined {
   const opening = entries.find((entry) => entry.type === 'open') ?? combinedSnapshot(entries);
   if (!opening) return undefined;
   const standing = standingEntries(entries);
@@ -79,13 +82,13 @@ export function replaySession(entries: readonly Entry[]): Replay | undefined {
     endedAt: isPlain && opening.endedAt ? Date.parse(opening.endedAt) : null,
     uncounted: [],
   };
+  const canReuse = earlier?.opening === opening && earlier.timeline.format === format;
   const opened: Replay = {
+    ...(canReuse ? earlier : { marks: [], bench, checkpoints: [bench] }),
     sessionId,
     opening,
     standing: [],
     timeline,
-    firstBench: bench,
-    bench,
     corrections: [],
     hasBegun: isPlain,
     discard: undefined,
