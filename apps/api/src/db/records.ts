@@ -83,6 +83,13 @@ export async function storeChanges(
       .onConflict((conflict) => conflict.doNothing())
       .execute();
   }
+  if (removed?.games?.length) {
+    await db
+      .insertInto('deletedGames')
+      .values(removed.games.map((id) => ({ teamId, id })))
+      .onConflict((conflict) => conflict.column('id').doUpdateSet({ teamId }))
+      .execute();
+  }
   if (changed?.team) {
     const { id, ...fields } = changed.team;
     await db.updateTable('teams').set(fields).where('id', '=', id).execute();
@@ -93,6 +100,6 @@ export async function storeChanges(
       teamId,
       sortKey: revision * SORT_KEYS_A_REVISION + index,
     }));
-    await upsert(db, collection, 'teamId', COLUMNS[collection], rows);
+    await upsert(db, collection, COLUMNS[collection], rows);
   }
 }

@@ -10,6 +10,11 @@ export const untyped = (db: Db) => db as unknown as Kysely<Record<string, AnyRow
 /** Keeps a statement well under both engines' limits on parameters. */
 const ROWS_A_STATEMENT = 500;
 
+export const batchesOf = <T>(rows: readonly T[]): T[][] =>
+  Array.from({ length: Math.ceil(rows.length / ROWS_A_STATEMENT) }, (_, index) =>
+    rows.slice(index * ROWS_A_STATEMENT, (index + 1) * ROWS_A_STATEMENT),
+  );
+
 /** `pg` would send a list as one of PostgreSQL's own arrays. */
 const withListsAsJson = (row: AnyRow): AnyRow =>
   Object.fromEntries(
@@ -19,17 +24,15 @@ const withListsAsJson = (row: AnyRow): AnyRow =>
     ]),
   );
 
-/** Adds or replaces rows by id. An id that belongs to another `parent` refuses the whole write. */
+/** Adds or replaces rows by id. An id that belongs to another team refuses the whole write. */
 export async function upsert(
   db: Db,
   table: keyof Tables,
-  parent: 'teamId' | 'sessionId',
   columns: readonly string[],
   rows: readonly AnyRow[],
 ): Promise<void> {
-  const replaced = columns.filter((column) => column !== 'id' && column !== parent);
-  for (let start = 0; start < rows.length; start += ROWS_A_STATEMENT) {
-    const batch = rows.slice(start, start + ROWS_A_STATEMENT);
+  const replaced = columns.filter((column) => column !== 'id' && column !== 'teamId');
+  for (const batch of batchesOf(rows)) {
     const { numInsertedOrUpdatedRows } = await untyped(db)
       .insertInto(table)
       .values(batch.map(withListsAsJson))
@@ -39,7 +42,7 @@ export async function upsert(
           .doUpdateSet(({ ref }) =>
             Object.fromEntries(replaced.map((column) => [column, ref(`excluded.${column}`)])),
           )
-          .whereRef(`${table}.${parent}`, '=', `excluded.${parent}`),
+          .whereRef(`${table}.teamId`, '=', 'excluded.teamId'),
       )
       .executeTakeFirstOrThrow();
     if (Number(numInsertedOrUpdatedRows) < batch.length) throw idInUse();

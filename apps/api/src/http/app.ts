@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { Refusal } from '@hlm/shared';
+import { Refusal, SERVER_TIME_HEADER } from '@hlm/shared';
 import { registerRoutes } from '../routes';
 import type { Context } from '../services/context';
 import { requireToken } from './authentication';
@@ -50,6 +50,9 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
     await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
     api.addHook('onRequest', async (_request, reply) => {
       reply.header('cache-control', 'no-store');
+    });
+    api.addHook('onSend', async (_request, reply) => {
+      reply.header(SERVER_TIME_HEADER, Date.parse(context.now()));
     });
     requireToken(api, context);
     registerRoutes(api.withTypeProvider(), context);

@@ -1,5 +1,5 @@
 import type { FastifyInstance, FastifySchemaCompiler } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { LIMITS, mustFit, Refusal } from '@hlm/shared';
 
 export const BODY_BYTES = 128 * 1024;
@@ -27,11 +27,19 @@ const describeIssue: z.core.$ZodErrorMap = (issue) => {
   return `${field} ${issue.input === undefined ? 'is required' : 'is not valid'}`;
 };
 
+/** A body that has several forms is read as the last whose fields it has, so that errors name a field. */
+function formOf(schema: z.ZodType, input: unknown): z.ZodType {
+  if (!(schema instanceof z.ZodUnion)) return schema;
+  const forms = schema.options as readonly [z.ZodObject, ...z.ZodObject[]];
+  const isGiven = (field: string) => field in Object(input);
+  return forms.filter(({ shape }) => Object.keys(shape).every(isGiven)).at(-1) ?? forms[0];
+}
+
 const validate: FastifySchemaCompiler<z.ZodType> =
   ({ schema }) =>
   (input: unknown) => {
     mustHaveShortLists(input);
-    const { data, error } = schema.safeParse(input, { error: describeIssue });
+    const { data, error } = formOf(schema, input).safeParse(input, { error: describeIssue });
     const issue = error?.issues[0];
     if (!issue) return { value: data };
     return { error: new Refusal(400, issue.message, issue.path.join('.') || undefined) };

@@ -1,7 +1,14 @@
 import { z } from 'zod';
-import { sessionDetailSchema, sessionUpload, shiftInput } from '@hlm/shared';
+import {
+  gameLogSchema,
+  logUpload,
+  plainUpload,
+  sessionDetailSchema,
+  shiftInput,
+} from '@hlm/shared';
 import { UPLOAD_BYTES } from '../http/input';
-import { listRecordings, uploadSession } from '../services/sessions';
+import { uploadShifts } from '../services/plainUploads';
+import { listSessions, readLog, uploadEntries } from '../services/sessions';
 import { removeShift, saveShift } from '../services/shifts';
 import type { TeamRouter } from './teamRouter';
 
@@ -15,16 +22,25 @@ export function sessionRoutes(team: TeamRouter): void {
     needs: 'read',
     anchor: 'games',
     answer: z.array(sessionDetailSchema),
-    run: (scope, { id }) => listRecordings(scope, id),
+    run: (scope, { id }) => listSessions(scope, id),
+  });
+
+  team.read('/games/:id/log', {
+    summary: 'Read all the entries of a game’s log',
+    needs: 'read',
+    anchor: 'gameLogs',
+    answer: gameLogSchema,
+    run: (scope, { id }) => readLog(scope, id),
   });
 
   team.write('PUT', '/sessions/:id', {
-    summary: 'Upload a recording, whole or as what changed',
+    summary: 'Upload a recording, as entries of its log or as plain shifts',
     needs: 'edit',
-    body: sessionUpload,
+    body: z.union([plainUpload, logUpload]),
     bodyLimit: UPLOAD_BYTES,
-    anchor: ({ body }) => ({ table: 'games', id: body.gameId }),
-    run: (scope, { id, body }) => uploadSession(scope, id, body),
+    anchor: ({ body }) => ({ table: 'entries' in body ? 'gameLogs' : 'games', id: body.gameId }),
+    run: (scope, { id, body }) =>
+      'entries' in body ? uploadEntries(scope, id, body) : uploadShifts(scope, id, body),
   });
 
   team.write('PUT', '/shifts/:id', {

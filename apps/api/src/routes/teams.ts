@@ -44,7 +44,7 @@ export function teamRoutes(team: TeamRouter): void {
   });
 
   team.read('/teams/:id/snapshot', {
-    summary: 'Read all of a team but its shifts and invites',
+    summary: 'Read all of a team but its logs and invites',
     needs: 'read',
     anchor: 'teams',
     answer: teamDataSchema,

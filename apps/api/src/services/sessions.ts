@@ -1,82 +1,65 @@
 import {
-  EMPTY_SLOTS,
-  LINE_SLOTS,
-  mustFind,
-  recordSession,
+  entriesOf,
   Refusal,
-  type Bench,
-  type Game,
-  type LineKey,
+  type Entry,
+  type LogUpload,
   type SessionDetail,
-  type SessionUpload,
+  type SessionLog,
 } from '@hlm/shared';
-import { loadShifts } from '../db/shifts';
-import { loadUploadState, storeUploadState } from '../db/uploads';
-import { planShiftEdit } from './shiftEdits';
+import { addToLog, hasOthersPlayer, loadGame, readThroughRoster, sessionToWrite } from './gameLogs';
+import { sessionDetailOf } from './sessionRecords';
 import type { TeamScope } from './teamAccess';
 import type { Outcome } from './teamWrites';
 
-export async function listRecordings({ db, load }: TeamScope, gameId: string) {
-  const recordings: SessionDetail[] = [];
-  for (const session of await load('sessions', { gameId })) {
-    const { bench } = await loadUploadState(db, session.id);
-    recordings.push({ ...session, bench, shifts: await loadShifts(db, session.id) });
-  }
-  return recordings;
+export async function listSessions(scope: TeamScope, gameId: string): Promise<SessionDetail[]> {
+  const { game, sessions, log } = await loadGame(scope, gameId);
+  const read = await readThroughRoster(scope, game, log);
+  return sessions.flatMap((own) => sessionDetailOf(own, read.sessions[own.id] as SessionLog));
 }
 
-async function benchFromLines(scope: TeamScope, game: Game, upload: SessionUpload): Promise<Bench> {
-  const [lines] = await scope.load('lineConfigs', { id: game.lineConfigId });
-  const slots = lines?.slots ?? EMPTY_SLOTS;
-  const playersOf = (line: string) => LINE_SLOTS[line as LineKey].map((slot) => slots[slot]);
-  const onIce = {
-    F: playersOf(`F${upload.onIceForward}`),
-    D: playersOf(`D${upload.onIceDefense}`),
-    G: playersOf('G1'),
-  };
-  return { format: game.format, slots, onIce, sitting: [] };
+export async function readLog(scope: TeamScope, gameId: string) {
+  const { log } = await loadGame(scope, gameId);
+  return { entries: entriesOf(log) };
 }
 
-export async function uploadSession(
+/** An entry never changes, so the first to arrive with an id stands. */
+function notYetHeld(given: readonly Entry[], held: readonly Entry[]): Entry[] {
+  const byId = new Map([...given].reverse().map((entry) => [entry.id, entry]));
+  for (const { id } of held) byId.delete(id);
+  return given.filter((entry) => byId.get(entry.id) === entry);
+}
+
+/** A second beginning would hide what the first one holds. */
+function mustBeginOnce(added: readonly Entry[], held: readonly Entry[]): void {
+  const isBeginning = ({ type }: Entry) => type === 'open' || type === 'snapshot';
+  if (!added.some(isBeginning)) return;
+  const beginnings = [...held, ...added].filter(isBeginning);
+  if (beginnings.length > 1 && beginnings.some(({ type }) => type === 'open'))
+    throw new Refusal(409, 'This recording has been opened already', 'entries');
+}
+
+const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+
+/** Every id in what an entry says, which takes in its players wherever they are. */
+function idsNamedBy({ id: _, sessionId: __, userId: ___, deviceId: ____, ...action }: Entry) {
+  return JSON.stringify(action).match(UUID) ?? [];
+}
+
+/** Stores the entries that the server lacks. What they mean is left to the engine. */
+export async function uploadEntries(
   scope: TeamScope,
   id: string,
-  upload: SessionUpload,
+  { gameId, entries }: LogUpload,
 ): Promise<Outcome> {
-  const { db, load, stamp } = scope;
-  const { bench: givenBench, shifts, removedShiftIds, whole, ...progress } = upload;
-  if (shifts.some(({ sessionId = id }) => sessionId !== id)) {
-    throw new Refusal(422, 'A shift belongs to another recording', 'shifts');
-  }
-  const data = {
-    games: await load('games', { id: upload.gameId }),
-    sessions: await load('sessions', { gameId: upload.gameId }, { id }),
-  };
-  const stored = data.sessions.find((session) => session.id === id);
-  const changes = recordSession(data, {
-    ...progress,
-    id,
-    recordedBy: stored?.recordedBy ?? stamp.userId,
-    updatedAt: stamp.now,
-  });
-
-  const state = stored && (await loadUploadState(db, id));
-  if (state && upload.version <= state.uploadedVersion) return { changed: { sessions: [stored] } };
-  if (state?.corrected) {
-    throw new Refusal(409, 'This recording was corrected after the game', 'version');
-  }
-
-  const game = mustFind(data.games, upload.gameId, 'game');
-  const bench = givenBench ?? state?.bench ?? (await benchFromLines(scope, game, upload));
-  const storeShifts = await planShiftEdit(scope, id, bench.format, {
-    saved: shifts.map((shift) => ({ ...shift, sessionId: id })),
-    removedIds: removedShiftIds,
-    whole,
-  });
-  return {
-    ...changes,
-    async storeDetail() {
-      await storeUploadState(db, id, { bench, uploadedVersion: upload.version, corrected: false });
-      await storeShifts();
-    },
-  };
+  if (entries.some(({ sessionId }) => sessionId !== id))
+    throw new Refusal(422, 'An entry belongs to another recording', 'entries');
+  const stored = await loadGame(scope, gameId);
+  const record = await sessionToWrite(scope, stored, id);
+  const held = stored.log.sessions[id]?.entries ?? [];
+  const added = notYetHeld(entries, held);
+  if (record && added.length === 0) return { changed: { sessions: [record] } };
+  mustBeginOnce(added, held);
+  if (await hasOthersPlayer(scope, added.flatMap(idsNamedBy)))
+    throw new Refusal(422, 'An entry’s player is not on this team', 'entries');
+  return addToLog(scope, stored, id, added);
 }

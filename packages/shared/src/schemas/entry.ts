@@ -20,7 +20,7 @@ const stampSchema = z.object({
   id: idField('id'),
   sessionId: idField('sessionId'),
   userId: idField('userId'),
-  deviceId: z.string().min(1).max(100),
+  deviceId: z.string().regex(/^[^\p{Cc}\p{Cs}]{1,100}$/u, 'deviceId must be 1 to 100 characters'),
   /** Milliseconds since 1970, by the server's clock as far as the device knows it. */
   at: integerBetween('at', Date.UTC(1900, 0), Date.UTC(3000, 0) - 1),
   /** Orders entries of one millisecond. */

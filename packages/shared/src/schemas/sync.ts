@@ -46,12 +46,7 @@ export const changeSetSchema = changesSchema.extend({
 export type ChangeSet = z.infer<typeof changeSetSchema>;
 
 /** Sent once a socket's token is accepted, and then every `HEARTBEAT_MS`. */
-const heartbeatSchema = z.object({
-  type: z.literal('heartbeat'),
-  revision: z.int(),
-  /** The server's time, in milliseconds since 1970. */
-  now: z.int(),
-});
+const heartbeatSchema = z.object({ type: z.literal('heartbeat'), revision: z.int() });
 export const HEARTBEAT_MS = 15_000;
 
 /** Every answer carries the server's time in this header, in milliseconds since 1970. */

@@ -1,0 +1,73 @@
+import { expressionBuilder } from 'kysely';
+import { idInUse, idsOf, shiftRecordsOf, type Replay } from '@hlm/shared';
+import type { Db, Tables } from './tables';
+import { batchesOf } from './upsert';
+
+/*
+ * `DELETE /shifts/:id` names no session. A shift that taps made has an id that begins as its
+ * session's does. The ids that clients chose are listed in a table.
+ */
+
+const PREFIX_LENGTH = 8;
+
+function chosenIdsOf(replay: Replay | undefined): Set<string> {
+  if (!replay || (replay.opening.type === 'open' && replay.corrections.length === 0))
+    return new Set();
+  const prefix = replay.sessionId.slice(0, PREFIX_LENGTH);
+  const ids = idsOf(shiftRecordsOf(replay));
+  return new Set(replay.opening.type === 'open' ? ids.filter((id) => !id.startsWith(prefix)) : ids);
+}
+
+export async function storeShiftIds(
+  db: Db,
+  sessionId: string,
+  before: Replay | undefined,
+  after: Replay | undefined,
+): Promise<void> {
+  const [had, has] = [chosenIdsOf(before), chosenIdsOf(after)];
+  for (const ids of batchesOf([...had].filter((id) => !has.has(id)))) {
+    await db
+      .deleteFrom('shiftIds')
+      .where('sessionId', '=', sessionId)
+      .where('id', 'in', ids)
+      .execute();
+  }
+  for (const ids of batchesOf([...has].filter((id) => !had.has(id)))) {
+    await db
+      .insertInto('shiftIds')
+      .values(ids.map((id) => ({ sessionId, id })))
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
+export async function mustBeOwnShiftIds(db: Db, sessionId: string, shiftIds: readonly string[]) {
+  for (const ids of batchesOf(shiftIds)) {
+    const taken = await db
+      .selectFrom('shiftIds')
+      .select('id')
+      .where('id', 'in', ids)
+      .where('sessionId', '!=', sessionId)
+      .executeTakeFirst();
+    if (taken) throw idInUse();
+  }
+}
+
+/** The sessions of a user's teams that may hold the shift. */
+export const sessionsNearShift = (shiftId: string, userId: string) =>
+  expressionBuilder<Tables>()
+    .selectFrom('memberships')
+    .innerJoin('teams', 'teams.id', 'memberships.teamId')
+    .innerJoin('sessions', 'sessions.teamId', 'teams.id')
+    .where('memberships.userId', '=', userId)
+    .where('teams.deletedAt', 'is', null)
+    .where(({ or, eb, selectFrom }) =>
+      or([
+        eb(
+          'sessions.id',
+          'in',
+          selectFrom('shiftIds').select('sessionId').where('id', '=', shiftId),
+        ),
+        eb('sessions.id', 'like', `${shiftId.slice(0, PREFIX_LENGTH)}%`),
+      ]),
+    );
