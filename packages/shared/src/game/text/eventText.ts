@@ -1,0 +1,37 @@
+import type { Entry } from '../../schemas/entry';
+import type { Dressed } from '../../schemas/tap';
+import { countOf } from '../../roster/names';
+import type { LikelyMistake } from '../played/likelyMistakes';
+import type { PeriodEvent } from '../played/periodEvents';
+import { lengthOf } from '../spans';
+import { formatDuration } from './clockText';
+import { describeTaps, jerseysOf } from './entryText';
+
+function describeClockEntry(entry: Entry): string {
+  if (entry.type === 'set') return 'Clock set';
+  if (entry.type === 'fit') return 'Clock fitted to the rink’s';
+  if (entry.type === 'nudge')
+    return `${Math.abs(entry.byMs) / 1000} s ${entry.byMs > 0 ? 'put back on' : 'taken off'} the clock`;
+  return entry.type === 'next' && entry.finish === 'fit' ? 'Period fitted to the horn' : 'Period ended';
+}
+
+function describeMistake(mistake: LikelyMistake, players: Dressed, sentIds: readonly string[] = []) {
+  const length = formatDuration(lengthOf(mistake));
+  if (mistake.kind === 'unrecorded') return `Nobody recorded for ${length}`;
+  if (mistake.kind === 'headCount')
+    return `${countOf(mistake.skaters, 'skater')} for ${length}. Right?`;
+  const playerIds = mistake.shifts.map(({ playerId }) => playerId);
+  const areAllSent = sentIds.length > 0 && sentIds.every((id) => playerIds.includes(id));
+  return `${areAllSent ? '' : `${jerseysOf(playerIds, players)} on `}for ${length}. Missed one?`;
+}
+
+/** What happened, and what looks wrong about it. */
+export function describeEvent(event: PeriodEvent, players: Dressed): { text?: string; doubt?: string } {
+  if (event.kind === 'clock') return { text: describeClockEntry(event.entry) };
+  if (event.kind === 'mistake') return { doubt: describeMistake(event.mistake, players) };
+  const { change, mistake } = event;
+  return {
+    text: describeTaps(change.taps, players),
+    doubt: mistake && describeMistake(mistake, players, change.incoming),
+  };
+}
