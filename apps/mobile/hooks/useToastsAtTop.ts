@@ -4,9 +4,9 @@ import { useEffect } from 'react';
 import { useFeedback } from '../stores/feedback';
 
 /** Shows toasts just under this screen's header, for a screen whose controls fill its foot. */
-export function useToastsAtTop(): void {
+export function useToastsAtTop(ownHeaderHeight = 0): void {
   const isFocused = useIsFocused();
-  const toastTop = useHeaderHeight();
+  const toastTop = useHeaderHeight() + ownHeaderHeight;
   useEffect(() => {
     if (!isFocused) return;
     useFeedback.setState({ toastTop });

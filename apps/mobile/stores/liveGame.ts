@@ -1,129 +1,113 @@
-import type { DeviceRecording } from '@hlm/api-client';
 import {
-  longestRested,
-  observe,
-  patchSlots,
-  playersWellUnder,
-  record,
-  replay,
-  stateAt,
-  tapToUndo,
-  undo,
-  type BenchAction,
-  type GameState,
-  type LineKey,
-  type Recording,
-  type SlotsPatch,
-  type UndoableTap,
+  benchAt,
+  benchTally,
+  clockAt,
+  entryToUndo,
+  settingsOf,
+  shiftTimerMs,
+  SKATER_GROUPS,
+  unitKindFor,
+  type BenchState,
+  type Clock,
+  type Entry,
+  type Group,
+  type Tally,
 } from '@hlm/shared';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 import { hapticTick } from '../platform/haptics';
 import { onWake } from '../platform/wakeEvents';
-import { selectRunningGame } from './runningGame';
-import { useSync, syncClient } from './sync';
+import {
+  benchSessionOf,
+  selectBenchSources,
+  type BenchSession,
+  type BenchSources,
+} from './benchSession';
+import { resetBenchView, showUnits } from './benchView';
+import { deviceId } from './device';
+import { gameNow } from './gameLog';
+import { useSync } from './sync';
 
-const SAVE_TIME_EVERY_MS = 5000;
 const LONG_ABSENCE_MS = 90_000;
 
-export interface LiveGame {
-  game: GameState;
-  undoable: UndoableTap | undefined;
-  nextLines: (LineKey | undefined)[];
-  wellUnder: string[];
-  /** How much clock ran while the app was last away for long, until the coach deals with it. */
+/** A bench's session, read at one moment. */
+export interface LiveGame extends BenchSession {
+  at: number;
+  bench: BenchState;
+  clock: Clock;
+  tally: Tally;
+  undoable: Entry | undefined;
+  /** How much clock ran while the app was last away for long, until the next entry. */
   ranUnseenMs: number;
 }
 
-/** The running game as of its latest tap or second. It keeps its last value after the game ends. */
-export const useLiveGame = create<Partial<LiveGame>>(() => ({}));
+/** The game on the bench, as of its latest entry or second. It keeps its last value afterwards. */
+export const useLiveGame = create<{ live?: LiveGame }>(() => ({}));
 
-let followed: DeviceRecording | undefined;
-/** The followed recording with the latest time seen, which is saved only every few seconds. */
-let seen: Recording | undefined;
-let timer: ReturnType<typeof setTimeout> | undefined;
+export const isLongShift = (bench: BenchState, group: Group): boolean =>
+  shiftTimerMs(bench, group) >= settingsOf(bench.format).shiftSec * 1000;
 
-function publish(): void {
-  clearTimeout(timer);
-  if (!seen) return;
-  const wallMs = Date.now();
-  const before = stateAt(seen, seen.seenAt - seen.setBackMs);
-  seen = observe(seen, wallMs);
-  const game = stateAt(seen, wallMs);
-  const wasAway = before.running && game.at - before.at >= LONG_ABSENCE_MS;
-  useLiveGame.setState({
-    game,
-    undoable: tapToUndo(seen),
-    nextLines: [longestRested(game, 'F'), longestRested(game, 'D')],
-    wellUnder: playersWellUnder(game),
-    ...(wasAway && { ranUnseenMs: before.clockMs - game.clockMs }),
-  });
-  // Timers only say when to redraw. The reading always comes from the wall clock.
-  if (game.running) timer = setTimeout(tick, game.clockMs % 1000 || 1000);
-}
-
-function tick(): void {
-  publish();
-  if (!followed || !seen) return;
-  const hasStopped = !useLiveGame.getState().game?.running;
-  if (hasStopped || seen.seenAt - followed.recording.seenAt >= SAVE_TIME_EVERY_MS)
-    syncClient().saveRecording(followed.key, seen);
-}
-
-function follow(local: DeviceRecording | undefined): void {
-  const before = followed;
-  followed = local;
-  if (local?.recording === before?.recording) return;
-  const isSameGame = local?.key === before?.key;
-  if (!isSameGame) useLiveGame.setState({ ranUnseenMs: 0 });
-  const { seenAt = 0, setBackMs = 0 } = (isSameGame && seen) || {};
-  seen =
-    local &&
-    (seenAt > local.recording.seenAt ? { ...local.recording, seenAt, setBackMs } : local.recording);
-  if (!local || !before || replay(local.recording) !== replay(before.recording)) publish();
-}
-
-/** Keeps `useLiveGame` ticking on every screen, and returns the function that stops it. */
-export function followRunningGame(): () => void {
-  const stops = [useSync.subscribe((state) => follow(selectRunningGame(state))), onWake(tick)];
-  return () => {
-    stops.forEach((stop) => stop());
-    follow(undefined);
+function readSession(session: BenchSession, before: LiveGame | undefined): LiveGame {
+  const { log, game, replay } = session;
+  const at = gameNow();
+  const [bench, clock] = [benchAt(replay, at), clockAt(replay, at)];
+  const isUnchanged = before?.replay === replay;
+  const seenAt = Math.max(before?.at ?? 0, replay.standing.at(-1)?.at ?? 0);
+  const ranMs = clockAt(replay, seenAt).clockMs - clock.clockMs;
+  return {
+    ...session,
+    at,
+    bench,
+    clock,
+    tally: benchTally(log, game.sessionId, replay, bench, at),
+    undoable: entryToUndo(replay, deviceId(), at),
+    ranUnseenMs: ranMs >= LONG_ABSENCE_MS ? ranMs : isUnchanged ? before.ranUnseenMs : 0,
   };
 }
 
-export function changeRunningGame(
-  change: (recording: Recording, wallMs: number) => Recording,
-): void {
-  if (!followed || !seen) return;
-  syncClient().saveRecording(followed.key, change(seen, Date.now()));
+/** The units come up when the strength calls for them, and a shift's end is felt. */
+function announce(live: LiveGame, before: LiveGame | undefined): void {
+  const unitKind = unitKindFor(live.bench);
+  if (unitKind !== (before && unitKindFor(before.bench))) showUnits(unitKind);
+  if (before?.replay !== live.replay) return;
+  const isDue = (group: 'F' | 'D') =>
+    live.duties.includes(group) &&
+    isLongShift(live.bench, group) &&
+    !isLongShift(before.bench, group);
+  if (SKATER_GROUPS.some(isDue)) hapticTick();
 }
 
-export function tapBench(action: BenchAction): void {
-  hapticTick();
-  if (action.type === 'clock' || action.type === 'next') dismissAbsence();
-  changeRunningGame((recording, wallMs) => record(recording, action, wallMs));
+/** Keeps `useLiveGame` on a game, and returns the function that stops it. */
+export function followGame(gameId: string): () => void {
+  const openedAt = gameNow();
+  let sources: BenchSources | undefined;
+  let live: LiveGame | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function publish(session: BenchSession | undefined = live): void {
+    clearTimeout(timer);
+    if (!session) return;
+    const before = live;
+    live = readSession(session, before);
+    announce(live, before);
+    useLiveGame.setState({ live });
+    // Timers only say when to redraw. The reading always comes from the time of day.
+    const { running, clockMs, overrunMs } = live.clock;
+    if (running) timer = setTimeout(() => publish(), clockMs % 1000 || 1000 - (overrunMs % 1000));
+  }
+
+  function follow(): void {
+    const latest = selectBenchSources(useSync.getState(), gameId);
+    if (!latest || shallow(latest, sources)) return;
+    sources = latest;
+    publish(benchSessionOf(latest, openedAt));
+  }
+
+  follow();
+  const stops = [useSync.subscribe(follow), onWake(() => publish())];
+  return () => {
+    clearTimeout(timer);
+    stops.forEach((stop) => stop());
+    resetBenchView();
+  };
 }
-
-export function undoBenchTap(): void {
-  hapticTick();
-  changeRunningGame((recording, wallMs) => undo(observe(recording, wallMs)));
-}
-
-/** From the exact reading, not the whole second on show. */
-export function nudgeClock(byMs: number): void {
-  hapticTick();
-  changeRunningGame((recording, wallMs) =>
-    record(
-      recording,
-      { type: 'clock', clockMs: stateAt(recording, wallMs).clockMs + byMs },
-      wallMs,
-    ),
-  );
-}
-
-export const changeTonightLines = (patch: SlotsPatch): void =>
-  changeRunningGame((recording, wallMs) =>
-    record(recording, { type: 'lines', slots: patchSlots(replay(recording).slots, patch) }, wallMs),
-  );
-
-export const dismissAbsence = (): void => useLiveGame.setState({ ranUnseenMs: 0 });

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Row';
@@ -16,12 +17,15 @@ interface ActionSheetProps {
   /** False entries are left out, so that a condition can stand in the list. */
   actions: (SheetAction | false | undefined)[];
   onClose: () => void;
+  /** Stands above the actions. */
+  children?: ReactNode;
 }
 
 /** A menu. It closes before the chosen action runs. */
-export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
+export function ActionSheet({ title, actions, onClose, children }: ActionSheetProps) {
   return (
     <Sheet title={title} onClose={onClose}>
+      {children}
       <Card>
         {actions
           .filter((action) => !!action)

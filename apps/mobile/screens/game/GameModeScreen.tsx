@@ -1,58 +1,40 @@
-import { matchup, type Game } from '@hlm/shared';
-import { useEffect, useLayoutEffect, useMemo } from 'react';
-import { BenchActions, BenchTitle } from '../../components/bench/BenchHeader';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useLayoutEffect } from 'react';
+import { useLive } from '../../components/bench/benchContext';
 import { BenchLayout } from '../../components/bench/BenchLayout';
-import { closeBenchSheet } from '../../components/bench/benchSheet';
-import { BenchSheets } from '../../components/bench/BenchSheets';
-import { useRecordedGame } from '../../hooks/useGame';
-import { useHeader } from '../../hooks/useHeader';
-import { useSeasonRecords } from '../../hooks/useTeam';
+import { GameGone } from '../../components/schedule/GameGone';
+import { useStayOnScreen } from '../../hooks/useStayOnScreen';
+import { useSeasonRecords, useTeam } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStayAwake } from '../../platform/stayAwake';
-import { clearPick } from '../../stores/benchPick';
-import { leaveGameMode } from '../../stores/recordings';
-import { useIsRecording } from '../../stores/runningGame';
+import { selectBenchSources } from '../../stores/benchSession';
+import { useLogLoading } from '../../stores/gameLog';
+import { followGame, useLiveGame } from '../../stores/liveGame';
 import { useSync } from '../../stores/sync';
 
 type Props = ScreenProps<'GameMode'>;
 
-function leaveBench() {
-  clearPick();
-  closeBenchSheet();
-  leaveGameMode();
-}
-
-function Bench({ game, navigation }: { game: Game; navigation: Props['navigation'] }) {
-  const roster = useSeasonRecords('players', game.seasonId);
-  const title = matchup(game);
-  useStayAwake();
-  useHeader(
-    title,
-    useMemo(() => <BenchActions gameId={game.id} />, [game.id]),
-  );
-  useLayoutEffect(
-    () => navigation.setOptions({ headerTitle: () => <BenchTitle title={title} /> }),
-    [navigation, title],
-  );
-  useEffect(() => leaveBench, []);
-  return (
-    <BenchLayout roster={roster}>
-      <BenchSheets game={game} roster={roster} />
-    </BenchLayout>
-  );
-}
-
-export function GameModeScreen({ route, navigation }: Props) {
+function Bench({ route, navigation }: Props) {
   const { gameId } = route.params;
-  const game = useRecordedGame(gameId);
-  const isRecording = useIsRecording(gameId);
-  const wasRecordedHere = useSync(({ recordings }) =>
-    Object.values(recordings).some((local) => local.game.id === gameId),
-  );
+  const seasonId = useLive(({ game }) => game.seasonId);
+  const roster = useSeasonRecords('players', seasonId);
+  const hasEnded = useLive(({ replay }) => replay.timeline.endedAt !== null);
+  const isRecording = useLive(({ replay, duties }) => replay.hasBegun && duties.length > 0);
+  const isFocused = useIsFocused();
+  useStayAwake();
+  useStayOnScreen('Use the arrow at the top to leave game mode', isRecording);
   useEffect(() => {
-    if (isRecording || !navigation.isFocused()) return;
-    if (wasRecordedHere) navigation.replace('Summary', { gameId });
-    else navigation.goBack();
-  }, [isRecording, wasRecordedHere, navigation, gameId]);
-  return game && isRecording ? <Bench game={game} navigation={navigation} /> : null;
+    if (hasEnded && isFocused) navigation.replace('Summary', { gameId });
+  }, [hasEnded, isFocused, navigation, gameId]);
+  return <BenchLayout gameId={gameId} roster={roster} />;
+}
+
+export function GameModeScreen(props: Props) {
+  const { gameId } = props.route.params;
+  useLogLoading(useTeam(({ team }) => team.id) ?? '', gameId);
+  useLayoutEffect(() => followGame(gameId), [gameId]);
+  const isShown = useLiveGame(({ live }) => live?.game.id === gameId);
+  const exists = useSync((state) => selectBenchSources(state, gameId) !== undefined);
+  if (!exists) return <GameGone />;
+  return isShown ? <Bench {...props} /> : null;
 }

@@ -1,36 +1,43 @@
-import type { Game } from '@hlm/shared';
-import { useEffect } from 'react';
+import { formatClock, periodName } from '@hlm/shared';
 import { useLive } from '../../components/bench/benchContext';
 import { Text } from '../../components/kit';
 import { LineBoard } from '../../components/lines/LineBoard';
 import { useUndo } from '../../components/lines/useUndo';
 import { Screen } from '../../components/shell/Screen';
-import { useRecordedGame } from '../../hooks/useGame';
 import { useHeader } from '../../hooks/useHeader';
 import type { ScreenProps } from '../../navigation/routes';
-import { changeTonightLines } from '../../stores/liveGame';
-import { useIsRecording } from '../../stores/runningGame';
+import { tapBench } from '../../stores/gameMode';
+import { useLiveGame } from '../../stores/liveGame';
 
-function TonightLines({ game }: { game: Game }) {
-  const slots = useLive((live) => live.game.slots);
-  const { change, undoButton } = useUndo(slots, changeTonightLines);
+function ClockLine() {
+  const reading = useLive(
+    ({ clock, bench }) =>
+      `${formatClock(clock.clockMs)} · ${periodName(bench.format, clock.period)}`,
+  );
+  return (
+    <Text variant="detail" tabular testID="tonight-clock" className="px-4 pt-1 text-center">
+      {`${reading} · For this game only`}
+    </Text>
+  );
+}
+
+function TonightLines() {
+  const seasonId = useLive(({ game }) => game.seasonId);
+  const slots = useLive(({ bench }) => bench.lineup.slots);
+  const { change, undoButton } = useUndo(slots, (patch) =>
+    tapBench([{ type: 'lineup', slots: patch }]),
+  );
   useHeader('Tonight’s lines', undoButton);
   return (
     <Screen scrolls={false}>
-      <Text variant="detail" className="px-4 pt-1 text-center">
-        For this game only, from the next time a line is sent
-      </Text>
-      <LineBoard seasonId={game.seasonId} slots={slots} onChange={change} />
+      <ClockLine />
+      <LineBoard seasonId={seasonId} slots={slots} onChange={change} />
     </Screen>
   );
 }
 
-/** The line editor on the running game's own copy of the lines. */
-export function TonightLinesScreen({ route, navigation }: ScreenProps<'TonightLines'>) {
-  const game = useRecordedGame(route.params.gameId);
-  const isRecording = useIsRecording(route.params.gameId);
-  useEffect(() => {
-    if (!isRecording) navigation.goBack();
-  }, [isRecording, navigation]);
-  return game && isRecording ? <TonightLines game={game} /> : null;
+/** The line editor on the game's own copy of the lines. The bench beneath it follows the game. */
+export function TonightLinesScreen({ route }: ScreenProps<'TonightLines'>) {
+  const isShown = useLiveGame(({ live }) => live?.game.id === route.params.gameId);
+  return isShown ? <TonightLines /> : null;
 }

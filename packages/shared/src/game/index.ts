@@ -1,6 +1,7 @@
 export * from './actions/changes';
 export * from './actions/checks';
 export * from './actions/record';
+export * from './actions/rinkClock';
 export * from './actions/undo';
 export {
   canSkate,
@@ -11,6 +12,7 @@ export {
   strengthOf,
 } from './bench/availability';
 export type * from './bench/benchState';
+export * from './bench/choices';
 export {
   groupOnIce,
   playersIn,
@@ -24,6 +26,7 @@ export {
 export * from './bench/rotation';
 export type { Mark } from './clock/marks';
 export { dutiesOf, type Holder } from './clock/timeline';
+export * from './log/draft';
 export * from './log/gameLog';
 export * from './log/liveBench';
 export type { Replay } from './log/replay';
