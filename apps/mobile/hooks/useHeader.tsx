@@ -3,7 +3,7 @@ import type { NativeStackNavigationOptions } from '@react-navigation/native-stac
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Box } from '../components/kit';
 
-/** Sets the native header. Give `right` a stable element, since a change redraws the navigator. */
+/** Sets the native header. A change of `right` redraws the navigator. */
 export function useHeader(title: string, right?: ReactNode): void {
   const navigation = useNavigation();
   useLayoutEffect(() => {

@@ -7,7 +7,6 @@ import {
   type Season,
   type TeamData,
 } from '@hlm/shared';
-import { useMemo } from 'react';
 import { useAccount } from '../stores/account';
 import { seasonShown, useOpenTeam } from '../stores/openTeam';
 import { useSync } from '../stores/sync';
@@ -40,7 +39,7 @@ export function useSeasonRecords<Name extends 'players' | 'lineConfigs' | 'games
   const records: { seasonId: string }[] = useRecords(name);
   const shownId = useSeason()?.id;
   const id = seasonId ?? shownId ?? '';
-  return useMemo(() => inSeason(records, id) as TeamData[Name], [records, id]);
+  return inSeason(records, id) as TeamData[Name];
 }
 
 export const usePlayer = (playerId: string | null | undefined): Player | undefined =>

@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTeam } from '../hooks/useTeam';
 import { LineEditorScreen } from '../screens/lines/LineEditorScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
@@ -22,7 +22,6 @@ import { linking, stackFromAddress } from './addressBar';
 import { drawHeader } from './bars';
 import { stackTo, type StackRoutes } from './routes';
 import { TeamTabs } from './TeamTabs';
-import { TopScreenFirst } from './TopScreenFirst';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -61,12 +60,12 @@ export function AppNavigator() {
   const isOnServer = useSync(({ confirmed }) => teamId !== undefined && teamId in confirmed);
   useEffect(() => watchTeam(isOnServer ? teamId : undefined), [teamId, isOnServer]);
 
-  const leaveLostTeam = useCallback(() => {
+  const leaveLostTeam = () => {
     if (teamId || !navigation.isReady()) return;
     if (navigation.getRootState()?.routes.some(({ name }) => name === 'TeamHome'))
       navigation.resetRoot(stackTo('TeamList'));
-  }, [navigation, teamId]);
-  useEffect(leaveLostTeam, [leaveLostTeam]);
+  };
+  useEffect(leaveLostTeam, [navigation, teamId]);
 
   return (
     <NavigationContainer
@@ -78,12 +77,7 @@ export function AppNavigator() {
       onReady={leaveLostTeam}
       onStateChange={leaveLostTeam}
     >
-      <Stack.Navigator
-        screenOptions={HEADER}
-        screenLayout={({ navigation: screen, children }) => (
-          <TopScreenFirst isTop={screen.isFocused()}>{children}</TopScreenFirst>
-        )}
-      >
+      <Stack.Navigator screenOptions={HEADER}>
         <Stack.Screen
           name="TeamList"
           component={TeamListScreen}

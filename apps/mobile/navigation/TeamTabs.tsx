@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/kit';
 import { SeasonPicker } from '../components/seasons/SeasonPicker';
@@ -28,7 +28,7 @@ const TAB_BAR_HEIGHT = 56;
 export function TeamTabs() {
   const { bottom } = useSafeAreaInsets();
   const [isPickingSeason, setIsPickingSeason] = useState(false);
-  const picker = useMemo(() => <SeasonPicker onPress={() => setIsPickingSeason(true)} />, []);
+  const picker = <SeasonPicker onPress={() => setIsPickingSeason(true)} />;
   useHeader(useTeam(({ team }) => team.name) ?? '', picker);
   return (
     <>
