@@ -7,7 +7,14 @@ const { result } = concurrently(
     {
       name: 'api',
       command: 'tsx watch --clear-screen=false apps/api/src/main.ts',
-      env: { HOST: process.env.HOST ?? '0.0.0.0', PORT: '4000' },
+      env: {
+        HOST: process.env.HOST ?? '0.0.0.0',
+        PORT: '4000',
+        // This server is open to the network, so it keeps clear of real data and real mail.
+        DATA_DIR: 'dev-data',
+        DATABASE_URL: '',
+        SMTP_URL: '',
+      },
     },
     {
       name: 'app',

@@ -15,6 +15,7 @@ export interface RunningServer {
   url: string;
   app: FastifyInstance;
   context: Context;
+  isDatabaseNew: boolean;
   /** Finishes the requests under way, then closes the sockets and the database. */
   close(): Promise<void>;
 }
@@ -46,13 +47,14 @@ export async function startServer(
   replacements: Partial<Omit<Context, 'storage'>> = {},
 ): Promise<RunningServer> {
   const { smtpUrl, mailFrom, host, port } = settings;
+  const storage = await openStorage(settings);
   const context: Context = {
     mailer: smtpUrl ? smtpMailer(smtpUrl, mailFrom) : consoleMailer,
     passwords: replacements.passwords ?? argon2Passwords(),
     rates: RATES,
     now: () => new Date().toISOString(),
     ...replacements,
-    storage: await openStorage(settings),
+    storage,
   };
   try {
     const app = await buildApp(context, { webDir: WEB_DIR, ...settings });
@@ -65,6 +67,7 @@ export async function startServer(
       url: urlOf(app.server.address() as AddressInfo),
       app,
       context,
+      isDatabaseNew: storage.isNew,
       async close() {
         clearInterval(timer);
         await closeApp(app);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -8,7 +9,7 @@ import { signUp } from './support/client';
 import { fullTeam } from './support/routes';
 import { follow } from './support/socket';
 import { startStandIn } from './support/standIn';
-import { newTeam } from './support/team';
+import { newTeam, refusal } from './support/team';
 import { testServer } from './support/testServer';
 
 const server = testServer();
@@ -75,6 +76,44 @@ test('deleting an account removes the person, and the teams they own with all th
   const traces = [owner.id, owner.email, 'Quentin', owned.id, owned.playerId, deletedEarlier.id];
   for (const trace of traces) expect(stored).not.toContain(trace);
   await server.signUp('Quentin', owner.email);
+});
+
+test('only an account that was deleted is said to be', async () => {
+  const [leaver, stayer] = [await server.signUp(), await server.signUp()];
+  await leaver.delete('/account');
+  const fateOf = async (id) => (await server.anonymous.get(`/accounts/${id}/deleted`)).deleted;
+  expect(await Promise.all([leaver.id, stayer.id, randomUUID()].map(fateOf))).toEqual([
+    true,
+    false,
+    false,
+  ]);
+});
+
+test('deleting an account takes no team that the coach did not agree to', async () => {
+  const handed = await newTeam(await server.signUp());
+  const coach = await handed.addStaff();
+  const named = await newTeam(coach);
+  await handed.owner.patch(`/memberships/${coach.membershipId}`, { role: 'owner' });
+
+  for (const agreed of ['', named.id]) {
+    expect(await coach.send('DELETE', `/account?ownedTeamIds=${agreed}`)).toMatchObject(
+      refusal(409, 'You now own Wolves U14 too, so nothing was deleted'),
+    );
+  }
+  expect(await coach.get('/teams')).toHaveLength(2);
+  await coach.delete(`/account?ownedTeamIds=${named.id},${handed.id}`);
+  expect(await handed.owner.get('/teams')).toEqual([]);
+});
+
+test('a former owner’s open invites end with their account', async () => {
+  const team = await newTeam(await server.signUp());
+  const heir = await team.addStaff();
+  const { code } = await team.invite();
+  await team.owner.patch(`/memberships/${heir.membershipId}`, { role: 'owner' });
+  await team.owner.delete('/account');
+  expect((await (await server.signUp()).send('POST', '/invites/redeem', { code })).status).toBe(
+    410,
+  );
 });
 
 test('a deleted team is gone at once, and its data after 30 days', async () => {

@@ -2,7 +2,9 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { SOCKET_CLOSE } from '@hlm/shared';
 import { IN_MEMORY } from '../src/db/sqlite';
+import { RATES } from '../src/rates';
 import { startServer } from '../src/server';
+import { smtpTransport } from '../src/services/mail';
 import { readSettings } from '../src/settings';
 import { MINUTE_MS } from '../src/time';
 import { clientOf, newEmail, PASSWORD } from './support/client';
@@ -11,6 +13,7 @@ import { newTeam, refusal, statusesOf } from './support/team';
 import { testServer } from './support/testServer';
 
 const inbox = [];
+let isMailDown = false;
 const smtp = new SMTPServer({
   disabledCommands: ['STARTTLS'],
   disableReverseLookup: true,
@@ -18,7 +21,7 @@ const smtp = new SMTPServer({
   onAuth: ({ username, password }, _session, done) =>
     password === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
   onRcptTo: ({ address }, _session, done) =>
-    done(address.startsWith('bounce') ? new Error('No such mailbox') : undefined),
+    done(isMailDown || address.startsWith('bounce') ? new Error('No such mailbox') : undefined),
   async onData(stream, { envelope }, done) {
     inbox.push({ to: envelope.rcptTo.map(({ address }) => address), text: await text(stream) });
     done();
@@ -31,6 +34,7 @@ const server = testServer(() => ({
   smtpUrl: `smtp://club:p%40ss@127.0.0.1:${smtp.server.address().port}`,
   mailFrom: 'Wolves <bench@example.org>',
   logLevel: 'silent',
+  rates: { codes: RATES.codes, codesADay: RATES.codesADay },
 }));
 
 async function codeFor(email) {
@@ -131,6 +135,60 @@ test('mail that can’t be sent is reported', async () => {
   expect(await server.anonymous.send('POST', '/auth/code/request', input)).toMatchObject(
     refusal(503, /could not be emailed/),
   );
+});
+
+test('a mail failure leaves the delivered code good, and uses up no allowance', async () => {
+  const email = newEmail();
+  const code = await codeFor(email);
+  isMailDown = true;
+  const statuses = [];
+  for (let count = 0; count < 6; count++) {
+    statuses.push((await server.anonymous.send('POST', '/auth/code/request', { email })).status);
+  }
+  isMailDown = false;
+  expect(statuses).toEqual(Array(6).fill(503));
+  expect((await verify(email, code)).status).toBe(200);
+  for (let count = 0; count < 4; count++) await codeFor(email);
+});
+
+test.each([
+  ['smtp://mail.example.com:587', true],
+  ['smtp://mail.example.com:25?requireTLS=false', false],
+  ['smtp://localhost:25', false],
+])('mail through %s insists on TLS: %s', (url, insists) => {
+  expect(smtpTransport(url).options.requireTLS).toBe(insists);
+});
+
+test('a current password is checked whenever it is given, even just after a code', async () => {
+  const coach = await signInByCode(newEmail());
+  await coach.patch('/account', { password: PASSWORD });
+  for (const currentPassword of ['wrong', '']) {
+    expect(
+      await coach.send('PATCH', '/account', { password: 'new secret', currentPassword }),
+    ).toMatchObject(refusal(403, /current password/, 'currentPassword'));
+  }
+});
+
+test('a right code can ask before it makes an account, and works again after', async () => {
+  const email = newEmail();
+  const code = await codeFor(email);
+  const asking = { mayCreateAccount: false };
+  expect(await verify(email, otherThan(code), asking)).toMatchObject(WRONG);
+  expect(await verify(email, code, asking)).toMatchObject(
+    refusal(404, 'No account has this address', 'mayCreateAccount'),
+  );
+  expect(await server.dump(['signInCodes'])).not.toContain(email);
+  expect((await verify(email, code)).status).toBe(200);
+});
+
+test('a right code can ask before it voids a password, and works again after', async () => {
+  const coach = await server.signUp();
+  const code = await codeFor(coach.email);
+  expect(await verify(coach.email, code, { mayVoidPassword: false })).toMatchObject(
+    refusal(409, /would void/, 'mayVoidPassword'),
+  );
+  expect(await coach.get('/account')).toMatchObject({ hasPassword: true });
+  expect((await verify(coach.email, code)).body.passwordVoided).toBe(true);
 });
 
 test('without SMTP_URL the code goes to the console, and not in the answer', async () => {

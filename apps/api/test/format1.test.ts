@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { Client } from 'pg';
-import { sqliteFileIn } from '../src/db/sqlite';
+import { sqliteFileIn } from '../src/db/dataDir';
 import { SAMPLE_COACH } from '../src/demo/sampleTeam';
 import { clientOf } from './support/client';
 import { newDatabase } from './support/database';

@@ -42,9 +42,9 @@ const EXPECTED = {
 
 test('every route of the server is in the table', () => {
   const triedBelow = ['GET /teams/:id/socket', 'POST /auth/code/verify'];
-  const browserBuild = 'GET /*';
+  const triedElsewhere = ['GET /*', 'GET /accounts/:id/deleted'];
   expect([...routes.keys()].sort()).toEqual(
-    [...Object.keys(EXAMPLES), ...triedBelow, browserBuild].sort(),
+    [...Object.keys(EXAMPLES), ...triedBelow, ...triedElsewhere].sort(),
   );
 });
 

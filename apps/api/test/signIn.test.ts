@@ -6,7 +6,7 @@ import { follow } from './support/socket';
 import { newTeam, refusal, statusesOf } from './support/team';
 import { testServer } from './support/testServer';
 
-const server = testServer({ rates: RATES, trustProxy: 'loopback' });
+const server = testServer({ rates: RATES, trustProxy: 'loopback', logLevel: 'silent' });
 
 const login = (email, password = PASSWORD, network = '192.0.2.1') =>
   server.anonymous.send('POST', '/auth/login', { email, password }, { 'x-forwarded-for': network });
@@ -101,6 +101,18 @@ describe('rate limits', () => {
     expect(statusesOf(guesses)).toEqual([...Array(100).fill(401), 429]);
   });
 
+  test('a password reset ends the lockout, on every network', async () => {
+    const { email } = await server.signUp();
+    await times(100, (_, index) => login(email, 'a guess', `192.0.2.${index % 10}`));
+    expect((await login(email, PASSWORD, '192.0.2.99')).status).toBe(429);
+
+    await server.anonymous.post('/auth/code/request', { email });
+    const code = server.codes.get(email);
+    const { token } = await server.anonymous.post('/auth/code/verify', { email, code });
+    await clientOf(server.url, token).patch('/account', { password: 'new secret' });
+    expect((await login(email, 'new secret')).status).toBe(200);
+  });
+
   test('right passwords never count', async () => {
     const { email } = await server.signUp();
     for (let count = 0; count < 15; count++) expect((await login(email)).status).toBe(200);
@@ -126,9 +138,32 @@ describe('rate limits', () => {
   });
 });
 
+describe('behind a proxy that TRUST_PROXY doesn’t name', () => {
+  const plain = testServer({ rates: RATES, logLevel: 'silent' });
+
+  test('one person’s wrong passwords don’t lock another out', async () => {
+    const { email } = await plain.signUp();
+    const loginFrom = async (client, password) =>
+      (
+        await plain.anonymous.send(
+          'POST',
+          '/auth/login',
+          { email, password },
+          { 'x-forwarded-for': client },
+        )
+      ).status;
+    await times(10, (_, index) => loginFrom(`198.51.100.${index}, 192.0.2.1`, 'a guess'));
+    expect(await loginFrom('192.0.2.1', 'a guess')).toBe(429);
+    expect(await loginFrom('192.0.2.2', PASSWORD)).toBe(200);
+  });
+});
+
 describe('a flood', () => {
   const few = { max: 3, timeWindow: MINUTE_MS };
-  const strict = testServer({ rates: { requests: few, codesFromNetwork: few } });
+  const strict = testServer({
+    rates: { requests: few, codesFromNetwork: few },
+    logLevel: 'silent',
+  });
 
   test('from one account leaves the others on its network alone', async () => {
     const [flooder, neighbour] = [await strict.signUp(), await strict.signUp()];

@@ -1,16 +1,20 @@
 import { Migrator } from 'kysely';
 import { format1 } from './migrations/format1';
+import { format2Accounts } from './migrations/format2Accounts';
 import { format2Lines } from './migrations/format2Lines';
 import { format2Players } from './migrations/format2Players';
 import { openPostgres } from './postgres';
+import { openPool } from './postgresPool';
 import { openSqlite } from './sqlite';
 import type { Storage } from './storage';
+import type { Db } from './tables';
 
 /** They run in the order of their names. A released one never changes. */
 const MIGRATIONS = {
   '0001_format1': format1,
   '0002_format2Lines': format2Lines,
   '0003_format2Players': format2Players,
+  '0004_format2Accounts': format2Accounts,
 };
 
 export interface StoragePlace {
@@ -18,11 +22,26 @@ export interface StoragePlace {
   databaseUrl?: string;
 }
 
-export async function openStorage({ dataDir, databaseUrl }: StoragePlace): Promise<Storage> {
-  const storage = databaseUrl ? await openPostgres(databaseUrl) : openSqlite(dataDir);
+/** Resolves to whether the database was empty. */
+async function migrate(db: Db): Promise<boolean> {
   const provider = { getMigrations: async () => MIGRATIONS };
-  const { error } = await new Migrator({ db: storage.db, provider }).migrateToLatest();
-  if (!error) return storage;
-  await storage.close();
-  throw error;
+  const { error, results = [] } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) throw error;
+  return results.length === Object.keys(MIGRATIONS).length;
+}
+
+export async function openStorage(place: StoragePlace): Promise<Storage & { isNew: boolean }> {
+  if (place.databaseUrl) {
+    // A migration may take longer than any request, so its pool has no time limit.
+    const db = openPool(place.databaseUrl);
+    const isNew = await migrate(db).finally(() => db.destroy());
+    return { ...(await openPostgres(place.databaseUrl)), isNew };
+  }
+  const storage = openSqlite(place.dataDir);
+  try {
+    return { ...storage, isNew: await migrate(storage.db) };
+  } catch (error) {
+    await storage.close();
+    throw error;
+  }
 }

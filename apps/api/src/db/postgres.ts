@@ -1,27 +1,14 @@
 import { EventEmitter } from 'node:events';
-import { Kysely, PostgresDialect } from 'kysely';
-import { Pool } from 'pg';
 import { listen, notify } from './postgresNews';
+import { connectionTo, openPool } from './postgresPool';
 import { collectAnnouncements, type News, type Storage } from './storage';
-import type { Tables } from './tables';
+
+const QUERY_TIMEOUT_MS = 15_000;
 
 export async function openPostgres(connectionString: string): Promise<Storage> {
-  const config = {
-    connectionString,
-    connectionTimeoutMillis: 10_000,
-    keepAlive: true,
-    // Frees a team's lock when the instance that holds it has vanished.
-    idle_in_transaction_session_timeout: 30_000,
-  };
   const news = new EventEmitter<News>();
-  const stopListening = await listen(config, news);
-
-  // A lost connection fails the query that was using it, and the pool opens another.
-  const ignore = () => undefined;
-  const pool = new Pool(config)
-    .on('error', ignore)
-    .on('connect', (client) => client.on('error', ignore));
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const stopListening = await listen(connectionTo(connectionString), news);
+  const db = openPool(connectionString, QUERY_TIMEOUT_MS);
 
   return {
     db,

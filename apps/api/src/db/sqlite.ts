@@ -1,19 +1,16 @@
 import { EventEmitter } from 'node:events';
-import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { Kysely, sql } from 'kysely';
 import Libsql from 'libsql';
+import { claimDataDir, sqliteFileIn } from './dataDir';
 import { LibsqlDialect } from './sqliteDialect';
 import { collectAnnouncements, type News, type Storage } from './storage';
 import type { Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
 
-export const sqliteFileIn = (dataDir: string) => join(dataDir, 'hockey.db');
-
 export function openSqlite(dataDir: string): Storage {
   const onDisk = dataDir !== IN_MEMORY;
-  if (onDisk) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const release = onDisk ? claimDataDir(dataDir) : undefined;
   const database = new Libsql(onDisk ? sqliteFileIn(dataDir) : IN_MEMORY);
   database.exec(`
     pragma busy_timeout = 5000;
@@ -45,6 +42,7 @@ export function openSqlite(dataDir: string): Storage {
     async close() {
       await scrub();
       await db.destroy();
+      release?.();
     },
   };
 }

@@ -1,5 +1,6 @@
 import { SqliteAdapter, SqliteDialect, type SqliteStatement } from 'kysely';
 import type Libsql from 'libsql';
+import { ignoreFailedRollbacks } from './rollback';
 
 /** SQLite has no booleans or JSON values, and binding a boolean aborts the process. */
 function toStored(value: unknown): unknown {
@@ -64,6 +65,10 @@ export class LibsqlDialect extends SqliteDialect {
         },
       },
     });
+  }
+
+  override createDriver() {
+    return ignoreFailedRollbacks(super.createDriver());
   }
 
   override createAdapter() {

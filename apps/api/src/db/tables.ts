@@ -26,6 +26,8 @@ export interface UploadState {
 
 export interface Tables {
   users: User & { passwordHash: string | null; emailProvedAt: string | null };
+  /** The hashes of their ids. */
+  deletedAccounts: { hash: string };
   tokens: { hash: string; userId: string; byCode: boolean; createdAt: string };
   signInCodes: { email: string; hash: string; triesLeft: number; expiresAt: string };
   attempts: { hash: string; count: number; expiresAt: string };

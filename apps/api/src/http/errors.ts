@@ -18,8 +18,11 @@ function toRefusal(error: FastifyError): Refusal {
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   const refusal = toRefusal(error);
   if (refusal.status >= 500) request.log.error({ err: loggable(error) }, request.routeOptions.url);
-  if (refusal instanceof TooManyTries)
+  if (refusal instanceof TooManyTries) {
     reply.header('retry-after', Math.ceil(refusal.waitMs / 1000));
+    if (refusal.justReached)
+      request.log.warn({ ip: request.ip }, `The limit on ${refusal.justReached} was reached`);
+  }
   void reply.code(refusal.status).send({ message: refusal.message, field: refusal.field });
 }
 

@@ -4,8 +4,10 @@ import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import type { Rates } from '../rates';
 import { TooManyTries } from '../services/attempts';
+import { warnOfUntrustedProxy } from './proxies';
 
 export async function protect(app: FastifyInstance, rates: Rates): Promise<void> {
+  warnOfUntrustedProxy(app);
   await app.register(helmet, {
     // A club may serve plain http on its own network, where these three only get in the way.
     contentSecurityPolicy: {

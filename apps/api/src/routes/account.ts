@@ -1,7 +1,12 @@
-import { accountPatch, accountSchema } from '@hlm/shared';
-import { deleteAccount, readAccount, updateAccount } from '../services/account';
+import { z } from 'zod';
+import { accountFateSchema, accountPatch, accountSchema } from '@hlm/shared';
+import { deleteAccount, readAccount, updateAccount, wasAccountDeleted } from '../services/account';
 import type { Context } from '../services/context';
-import { nothing, type Api } from './shapes';
+import { idInPath, nothing, type Api } from './shapes';
+
+const deletionQuery = z.object({
+  ownedTeamIds: z.string().toLowerCase().optional(),
+});
 
 export function accountRoutes(api: Api, context: Context): void {
   const response = { 200: accountSchema };
@@ -23,11 +28,29 @@ export function accountRoutes(api: Api, context: Context): void {
   api.delete(
     '/account',
     {
-      schema: { summary: 'Delete your account and the teams you own', response: { 200: nothing } },
+      schema: {
+        summary: 'Delete your account and the teams you own',
+        querystring: deletionQuery,
+        response: { 200: nothing },
+      },
     },
-    async ({ caller }) => {
-      await deleteAccount(context, caller);
+    async ({ caller, query }) => {
+      await deleteAccount(context, caller, query.ownedTeamIds?.split(','));
       return {};
     },
+  );
+
+  api.get(
+    '/accounts/:id/deleted',
+    {
+      // The devices that ask have lost their sign-in.
+      config: { public: true },
+      schema: {
+        summary: 'Learn whether an account was deleted',
+        params: idInPath,
+        response: { 200: accountFateSchema },
+      },
+    },
+    async ({ params }) => ({ deleted: await wasAccountDeleted(context, params.id) }),
   );
 }

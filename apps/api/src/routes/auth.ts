@@ -6,6 +6,7 @@ import {
   signInSchema,
   signUpInput,
 } from '@hlm/shared';
+import { guesserOf } from '../http/proxies';
 import { requestCode, signInByCode } from '../services/codeSignIn';
 import type { Context } from '../services/context';
 import { signInByPassword, signOut, signUp } from '../services/passwordSignIn';
@@ -33,7 +34,7 @@ export function authRoutes(api: Api, context: Context): void {
         response: { 200: signInSchema },
       },
     },
-    ({ body, ip }) => signInByPassword(context, body, ip),
+    (request) => signInByPassword(context, request.body, guesserOf(request)),
   );
 
   api.post(

@@ -1,12 +1,13 @@
-import { Refusal, type Account, type AccountPatch, type Changes } from '@hlm/shared';
+import { Refusal, type Account, type AccountPatch } from '@hlm/shared';
 import type { Transaction } from '../db/storage';
 import { MINUTE_MS, shifted } from '../time';
 import { limitWrongGuesses } from './attempts';
 import type { Context } from './context';
+import { endMembership } from './memberships';
 import { lockTeam, scopeOfMember, type TeamScope } from './teamAccess';
-import { commitChanges } from './teamWrites';
+import { commitChanges, type Outcome } from './teamWrites';
 import { deleteTeam, listTeams } from './teams';
-import { revokeTokens, signedOut, type Caller } from './tokens';
+import { digest, revokeTokens, signedOut, type Caller } from './tokens';
 import { lockCaller, toUser } from './users';
 
 /** How long a code sign-in stands in for the current password. */
@@ -34,9 +35,10 @@ async function mustKnowPassword(context: Context, caller: Caller, given: string 
     .select(['users.passwordHash', 'tokens.byCode', 'tokens.createdAt'])
     .where('tokens.hash', '=', caller.tokenHash)
     .executeTakeFirstOrThrow(signedOut);
-  if (!passwordHash || (byCode && context.now() < shifted(createdAt, RESET_WINDOW_MS))) return;
+  const isReset = byCode && context.now() < shifted(createdAt, RESET_WINDOW_MS);
+  if (!passwordHash || (isReset && given === undefined)) return;
   if (!given) throw new Refusal(403, 'Enter your current password', 'currentPassword');
-  await limitWrongGuesses(context, 'wrongPasswords', caller.id, async () => {
+  await limitWrongGuesses(context, 'wrongPasswords', `${passwordHash} ${caller.id}`, async () => {
     if (await context.passwords.matches(passwordHash, given)) return;
     throw new Refusal(403, 'This is not your current password', 'currentPassword');
   });
@@ -46,7 +48,7 @@ async function changeEachTeam(
   transaction: Transaction,
   caller: Caller,
   now: string,
-  change: (scope: TeamScope) => Changes,
+  change: (scope: TeamScope) => Outcome,
 ) {
   const teamIds = (await listTeams(transaction.db, caller)).map(({ id }) => id);
   // Locks taken in one order can't deadlock.
@@ -81,19 +83,43 @@ export async function updateAccount(
   return readAccount(context, caller);
 }
 
-export async function deleteAccount(context: Context, caller: Caller): Promise<void> {
+/** With `agreedTeamIds`, no other team may go with the account. */
+export async function deleteAccount(
+  context: Context,
+  caller: Caller,
+  agreedTeamIds?: string[],
+): Promise<void> {
   await context.storage.transact(async (transaction) => {
     const { db } = transaction;
     const { email } = await lockCaller(db, caller);
     await revokeTokens(transaction, caller.id);
-    await changeEachTeam(transaction, caller, context.now(), (scope) =>
-      scope.member.role === 'owner'
-        ? deleteTeam(scope)
-        : { removed: { memberships: [scope.member.id] } },
-    );
+    await changeEachTeam(transaction, caller, context.now(), (scope) => {
+      const { member, team } = scope;
+      if (member.role !== 'owner') return endMembership(scope, member);
+      if (!agreedTeamIds || agreedTeamIds.includes(team.id)) return deleteTeam(scope);
+      throw new Refusal(
+        409,
+        `You now own ${team.name} too, so nothing was deleted`,
+        'ownedTeamIds',
+      );
+    });
     // The foreign keys take the user's teams along, with all that they hold.
     await db.deleteFrom('users').where('id', '=', caller.id).execute();
     await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+    await db
+      .insertInto('deletedAccounts')
+      .values({ hash: digest(caller.id) })
+      .execute();
   });
   await context.storage.scrub();
+}
+
+/** False for an account that is merely unknown, as after a restore, so that its devices keep their work. */
+export async function wasAccountDeleted({ storage }: Context, userId: string): Promise<boolean> {
+  const found = await storage.db
+    .selectFrom('deletedAccounts')
+    .select('hash')
+    .where('hash', '=', digest(userId))
+    .executeTakeFirst();
+  return found !== undefined;
 }

@@ -5,7 +5,11 @@ import type { Context } from './context';
 import { digest } from './tokens';
 
 export class TooManyTries extends Refusal {
-  constructor(readonly waitMs: number) {
+  constructor(
+    readonly waitMs: number,
+    /** Names the limit on its first refusal only, which is the one to log. */
+    readonly justReached?: keyof Rates,
+  ) {
     const minutes = Math.max(1, Math.ceil(waitMs / MINUTE_MS));
     super(429, `Too many tries. Try again in ${minutes} ${minutes === 1 ? 'minute' : 'minutes'}`);
   }
@@ -14,11 +18,7 @@ export class TooManyTries extends Refusal {
 const counterOf = (rate: keyof Rates, subject: string) => digest(`${rate} ${subject}`);
 
 /** Counted in the database, so that the limit holds across instances and restarts. */
-export async function spendAttempt(
-  context: Context,
-  rate: keyof Rates,
-  subject: string,
-): Promise<void> {
+async function spendAttempt(context: Context, rate: keyof Rates, subject: string): Promise<void> {
   const { db } = context.storage;
   const { max, timeWindow } = context.rates[rate];
   const hash = counterOf(rate, subject);
@@ -32,7 +32,17 @@ export async function spendAttempt(
     )
     .returningAll()
     .executeTakeFirstOrThrow();
-  if (count > max) throw new TooManyTries(Date.parse(expiresAt) - Date.parse(now));
+  if (count <= max) return;
+  const waitMs = Date.parse(expiresAt) - Date.parse(now);
+  throw new TooManyTries(waitMs, count === max + 1 ? rate : undefined);
+}
+
+async function refundAttempt({ storage }: Context, rate: keyof Rates, subject: string) {
+  await storage.db
+    .updateTable('attempts')
+    .set((eb) => ({ count: eb('count', '-', 1) }))
+    .where('hash', '=', counterOf(rate, subject))
+    .execute();
 }
 
 /** A guess is paid for first, so that parallel guesses can't outrun the count. A right one is refunded. */
@@ -44,10 +54,20 @@ export async function limitWrongGuesses<T>(
 ): Promise<T> {
   await spendAttempt(context, rate, subject);
   const result = await guess();
-  await context.storage.db
-    .updateTable('attempts')
-    .set((eb) => ({ count: eb('count', '-', 1) }))
-    .where('hash', '=', counterOf(rate, subject))
-    .execute();
+  await refundAttempt(context, rate, subject);
   return result;
+}
+
+/** The other way round: only what succeeds stays paid for. */
+export async function limitSuccesses(
+  context: Context,
+  rate: keyof Rates,
+  subject: string,
+  action: () => Promise<void>,
+): Promise<void> {
+  await spendAttempt(context, rate, subject);
+  await action().catch(async (error: unknown) => {
+    await refundAttempt(context, rate, subject);
+    throw error;
+  });
 }

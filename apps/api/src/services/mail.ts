@@ -14,13 +14,25 @@ export const consoleMailer: Mailer = {
   },
 };
 
-export function smtpMailer(url: string, from: string): Mailer {
-  const transport = createTransport({
+const THIS_MACHINE = /^(localhost|127(\.\d+){3}|\[::1\])$/;
+
+/** Codes and the mail password cross no network in the clear, unless the URL asks for that. */
+function needsTls({ hostname, searchParams }: URL): boolean {
+  const asked = searchParams.get('requireTLS');
+  return asked === null ? !THIS_MACHINE.test(hostname) : asked !== 'false';
+}
+
+export const smtpTransport = (url: string) =>
+  createTransport({
     url,
+    requireTLS: needsTls(new URL(url)),
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,
     socketTimeout: 10_000,
   });
+
+export function smtpMailer(url: string, from: string): Mailer {
+  const transport = smtpTransport(url);
   return {
     delivery: 'email',
     async sendCode(email, code) {

@@ -1,4 +1,4 @@
-import { mustBeAllowed, Refusal, type Changes, type Role } from '@hlm/shared';
+import { mustBeAllowed, Refusal, type Changes, type Membership, type Role } from '@hlm/shared';
 import { revokeInvitesOf } from './invites';
 import type { TeamScope } from './teamAccess';
 import type { Outcome } from './teamWrites';
@@ -20,15 +20,17 @@ export async function changeRole(scope: TeamScope, id: string, role: Role): Prom
   };
 }
 
+export const endMembership = (scope: TeamScope, { id, userId }: Membership): Outcome => ({
+  removed: { memberships: [id] },
+  // A former owner knows their own codes, and could let themselves back in.
+  storeDetail: () => revokeInvitesOf(scope, userId),
+});
+
 /** Anyone but the owner can leave, and the owner can remove anyone else. */
 export async function removeMember(scope: TeamScope, id: string): Promise<Outcome> {
   const { find, member } = scope;
   if (id !== member.id) mustBeAllowed(member.role, 'manage');
   const target = await find('memberships', id);
   if (target.role === 'owner') throw transferFirst();
-  return {
-    removed: { memberships: [id] },
-    // A former owner knows their own codes, and could let themselves back in.
-    storeDetail: () => revokeInvitesOf(scope, target.userId),
-  };
+  return endMembership(scope, target);
 }

@@ -25,18 +25,16 @@ export async function signUp(context: Context, input: SignUpInput): Promise<Sign
 
 const wrongCredentials = () => new Refusal(401, 'Wrong email or password');
 
-async function tryPassword(context: Context, input: PasswordSignInInput): Promise<SignIn> {
-  const { storage, passwords } = context;
-  const checked = await storage.db
-    .selectFrom('users')
-    .select('passwordHash')
-    .where('email', '=', input.email)
-    .executeTakeFirst();
-  if (!(await passwords.matches(checked?.passwordHash, input.password))) throw wrongCredentials();
-  return storage.transact(async ({ db }) => {
+async function tryPassword(
+  context: Context,
+  input: PasswordSignInInput,
+  passwordHash: string | null | undefined,
+): Promise<SignIn> {
+  if (!(await context.passwords.matches(passwordHash, input.password))) throw wrongCredentials();
+  return context.storage.transact(async ({ db }) => {
     // The password may have been changed or voided while it was being checked.
     const user = await lockUser(db, 'email', input.email);
-    if (!user || user.passwordHash !== checked?.passwordHash) throw wrongCredentials();
+    if (!user || user.passwordHash !== passwordHash) throw wrongCredentials();
     const token = await issueToken(db, {
       userId: user.id,
       byCode: false,
@@ -46,10 +44,24 @@ async function tryPassword(context: Context, input: PasswordSignInInput): Promis
   });
 }
 
-export const signInByPassword = (context: Context, input: PasswordSignInInput, network: string) =>
-  limitWrongGuesses(context, 'wrongPasswordsFromNetwork', `${input.email} ${network}`, () =>
-    limitWrongGuesses(context, 'wrongPasswords', input.email, () => tryPassword(context, input)),
+export async function signInByPassword(
+  context: Context,
+  input: PasswordSignInInput,
+  guesser: string,
+): Promise<SignIn> {
+  const user = await context.storage.db
+    .selectFrom('users')
+    .select('passwordHash')
+    .where('email', '=', input.email)
+    .executeTakeFirst();
+  // Guesses are counted against one password, so a new one starts every count afresh.
+  const target = user?.passwordHash ?? input.email;
+  return limitWrongGuesses(context, 'wrongPasswordsFromNetwork', `${target} ${guesser}`, () =>
+    limitWrongGuesses(context, 'wrongPasswords', target, () =>
+      tryPassword(context, input, user?.passwordHash),
+    ),
   );
+}
 
 export const signOut = ({ storage }: Context, caller: Caller): Promise<void> =>
   storage.transact((transaction) =>

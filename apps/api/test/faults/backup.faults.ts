@@ -1,15 +1,16 @@
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { chmodSync, cpSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { seedSampleTeam } from '../../src/demo/sampleTeam';
+import { SAMPLE_COACH, seedSampleTeam } from '../../src/demo/sampleTeam';
 import { clientOf } from '../support/client';
 import { newDatabase, POSTGRES_URL } from '../support/database';
 import { newSite, runServer } from '../support/serverProcess';
 
-let site, sample, coach, backedUp;
+const SAYS_WHAT_TO_RECHECK = { code: 0, output: expect.stringMatching(/password.*\n.*staff/) };
 
-async function readAll(url) {
-  const client = clientOf(url, sample.coach.token);
+let site, sample, coach, backedUp, invite;
+
+async function readAll(client) {
   return {
     ...(await client.get(`/teams/${sample.teamId}/snapshot`)),
     recordings: await client.get(`/games/${sample.finishedGameId}/sessions`),
@@ -21,13 +22,20 @@ async function startSite(engine) {
   const { url } = await site.start();
   sample = await seedSampleTeam(url);
   coach = clientOf(url, sample.coach.token);
-  backedUp = await readAll(url);
+  invite = await coach.post('/invites', { teamId: sample.teamId, role: 'editor' });
+  backedUp = await readAll(coach);
 }
 afterEach(() => site.clear());
 
 async function expectRestored(changes) {
   const lost = await coach.delete(`/games/${sample.finishedGameId}`);
-  const restored = await readAll((await site.start(changes)).url);
+  const { url } = await site.start(changes);
+  const device = clientOf(url, sample.coach.token);
+  expect((await device.send('GET', '/teams')).status).toBe(401);
+  expect(await device.get(`/accounts/${sample.coach.user.id}/deleted`)).toEqual({ deleted: false });
+  const { token } = await device.post('/auth/login', SAMPLE_COACH);
+  expect((await clientOf(url, token).get(`/invites/${invite.id}`)).status).toBe('revoked');
+  const restored = await readAll(clientOf(url, token));
   expect({ ...restored, revision: 0 }).toEqual({ ...backedUp, revision: 0 });
   expect(restored.revision).toBeGreaterThan(lost.revision);
 }
@@ -42,7 +50,16 @@ describe('SQLite', () => {
   });
 
   test('a backup of a running server restores whole', async () => {
-    expect(await runServer(elsewhere, 'restore', file).exited).toMatchObject({ code: 0 });
+    chmodSync(file, 0o644);
+    expect(await runServer(elsewhere, 'restore', file).exited).toMatchObject(SAYS_WHAT_TO_RECHECK);
+    expect(statSync(join(elsewhere.DATA_DIR, 'hockey.db')).mode & 0o777).toBe(0o600);
+    await expectRestored(elsewhere);
+  });
+
+  test('a file that was put back by hand is finished by after-restore', async () => {
+    expect(await runServer(elsewhere, 'after-restore').exited).toMatchObject({ code: 1 });
+    cpSync(file, join(elsewhere.DATA_DIR, 'hockey.db'));
+    expect(await runServer(elsewhere, 'after-restore').exited).toMatchObject(SAYS_WHAT_TO_RECHECK);
     await expectRestored(elsewhere);
   });
 
@@ -70,7 +87,9 @@ describe('SQLite', () => {
     const { databaseUrl, drop } = await newDatabase();
     execFileSync('pg_dump', ['--format=custom', '--file', file, site.env.DATABASE_URL]);
     execFileSync('pg_restore', ['--no-owner', '--dbname', databaseUrl, file]);
-    execFileSync('psql', ['-c', 'update teams set revision = revision + 1000000', databaseUrl]);
+    expect(await runServer({ DATABASE_URL: databaseUrl }, 'after-restore').exited).toMatchObject(
+      SAYS_WHAT_TO_RECHECK,
+    );
     await expectRestored({ DATABASE_URL: databaseUrl });
     await drop();
   },

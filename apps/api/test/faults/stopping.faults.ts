@@ -92,7 +92,7 @@ test('SIGTERM finishes the request under way, closes the sockets and exits with 
   expect(await exited).toEqual({
     code: 0,
     signal: null,
-    output: expect.stringMatching(/^.*running at.*\nIts data is in.*\n$/),
+    output: expect.stringMatching(/^.*running at.*\nIts data is in.*\n.*new, empty.*\n$/),
   });
   const again = clientOf((await site.start()).url, team.owner.token);
   expect((await again.get(`/teams/${team.id}`)).name).toBe('Just in time');
@@ -109,7 +109,7 @@ test('SIGTERM doesn’t wait for ever on a peer that has gone quiet', async () =
 
 test('a port in use and a bad setting are named, with exit code 1', async () => {
   const PORT = new URL((await site.start()).url).port;
-  expect(await runServer({ ...site.env, PORT }).exited).toMatchObject({
+  expect(await runServer({ DATA_DIR: ':memory:', PORT }).exited).toMatchObject({
     code: 1,
     output: expect.stringMatching(/already in use.*Set PORT/),
   });

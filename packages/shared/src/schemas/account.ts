@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { cleaned, optionalLine, requiredLine } from './fields';
+import { cleaned, flag, optionalLine, requiredLine } from './fields';
 
 export const userSchema = z.object({
   id: z.string(),
@@ -36,6 +36,8 @@ export type SignIn = z.infer<typeof signInSchema>;
 export const codeSentSchema = z.object({ delivery: z.enum(['email', 'console']) });
 export type CodeSent = z.infer<typeof codeSentSchema>;
 
+export const accountFateSchema = z.object({ deleted: z.boolean() });
+
 const EMAIL_HINT = 'Enter an email address, such as coach@example.com';
 const email = cleaned(
   LIMITS.emailLength,
@@ -65,9 +67,13 @@ const newPassword = passwordOf(
   LIMITS.passwordMinLength,
   `Password needs at least ${LIMITS.passwordMinLength} characters`,
 );
-const displayName = requiredLine('Name', LIMITS.nameLength);
+export const displayNameField = requiredLine('Name', LIMITS.nameLength);
 
-export const signUpInput = z.object({ email, password: newPassword, displayName });
+export const signUpInput = z.object({
+  email,
+  password: newPassword,
+  displayName: displayNameField,
+});
 export const passwordSignInInput = z.object({
   email,
   password: passwordOf(1, 'Password is required'),
@@ -81,12 +87,15 @@ export const codeSignInInput = z.object({
     .regex(/^\d{6}$/, 'The code has 6 digits'),
   /** Names the account when the code creates one. */
   displayName: optionalLine('Name', LIMITS.nameLength).optional(),
+  /** With `false`, a right code is refused instead, and stays good, so that the coach can be asked. */
+  mayCreateAccount: flag('mayCreateAccount').optional(),
+  mayVoidPassword: flag('mayVoidPassword').optional(),
 });
 export const accountPatch = z
   .object({
-    displayName,
+    displayName: displayNameField,
     password: newPassword,
-    /** Needed to replace a password, except just after a code sign-in. */
+    /** Needed to replace a password, except just after a code sign-in. If given, it is checked. */
     currentPassword: passwordOf(0),
     pushToken: optionalLine('Push token', 500),
   })
