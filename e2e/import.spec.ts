@@ -3,6 +3,7 @@ import {
   button,
   expectAccessible,
   field,
+  goBack,
   OFFLINE_BANNER,
   openSampleTeam,
   queueEmptied,
@@ -111,7 +112,7 @@ test('clashes are settled on their rows before anything is saved', async ({
   await expectAccessible(page);
 
   await tap(page, 'All');
-  await importRow(page, '17 Léo Tremblay').tap();
+  await expect(importRow(page, '17 Léo Tremblay')).not.toBeChecked();
   await expect(importRow(page, '21 Old Timer')).toContainText('Number 21 is already taken');
   await tap(page, 'Use 22 for Old Timer');
   await field(page, 'New number for Ana Novak').fill('0');
@@ -162,34 +163,63 @@ test('a deleted copy is offered again, and an archived one is restored', async (
   await expect(rosterRow(page, '3 Max Roy')).toHaveAccessibleName(/14\sGP/);
 });
 
-test('a clash found on reconnecting is fixed in place, with the edit behind it', async ({
+test('a namesake who is ticked keeps the warning, and isn’t asked about again', async ({
+  page,
+  server,
+  sample,
+}) => {
+  const api = rosterApi(server, sample);
+  const { intoId } = await api.addSeasonPair(3);
+  await api.addPlayer(intoId, 9, 'Ana Novak');
+  await openSampleTeam(page, server.url, sample.coach);
+  await tap(page, 'Import from season');
+  await importRow(page, '9 Ana Novak').tap();
+  await expect(importRow(page, '9 Ana Novak')).toContainText(
+    'Number 9 is already taken. Same name as number 9 on the roster',
+  );
+  await tap(page, 'Use 10 for Ana Novak');
+
+  await goBack(page);
+  await expect(text(page, 'Discard the numbers you typed?')).toBeVisible();
+  await tap(page, 'Keep editing');
+  await tap(page, 'Import 3 players');
+  await expect(rosterRow(page, '10 Ana Novak')).toBeVisible();
+  await queueEmptied(page);
+  await expect(button(page, /to check/)).toHaveCount(0);
+});
+
+test('offline, a new team gets another team’s roster and lines in its name and six taps', async ({
   page,
   context,
   server,
   sample,
 }) => {
   const api = rosterApi(server, sample);
-  const { intoId } = await api.addSeasonPair(3);
   await openSampleTeam(page, server.url, sample.coach);
-  await tap(page, 'Import from previous season');
+  await goBack(page);
   await context.setOffline(true);
-  await importRow(page, '21 Chidi Okafor').tap();
-  await tap(page, 'Import 2 players');
-  await rosterRow(page, '9 Ana Novak').tap();
-  await field(page, 'Notes').fill('Captain');
-  await tap(page, 'Save');
-  await api.addPlayer(intoId, 9, 'Noa Weiss');
-  await context.setOffline(false);
 
-  await tap(page, /didn’t sync/);
-  await tap(page, /^Fix: Import 2 players/);
-  await expect(importRow(page, '21 Chidi Okafor')).not.toBeChecked();
-  await tap(page, 'Use 10 for Ana Novak');
-  await tap(page, 'Import 2 players');
-  await expect(text(page, 'Nothing to fix')).toBeVisible();
-  await expect
-    .poll(() => api.playersOf(intoId))
-    .toMatchObject([{ jersey: 9 }, { jersey: 10, notes: 'Captain' }, { jersey: 17 }]);
+  await tap(page, 'New team');
+  await field(page, 'Team name').fill('Wolves U15');
+  await tap(page, 'Create and import players');
+  await expect(field(page, 'From season')).toHaveValue(sample.seasonId);
+  // Choosing a season takes two taps. The likeliest needs none.
+  await field(page, 'From season').selectOption(sample.seasonId);
+  await page.getByRole('checkbox', { name: 'Bring the lines too' }).tap();
+  await expectAccessible(page);
+  await tap(page, 'Import 20 players and lines');
+  await expect(rosterRow(page, '2 Ida Berg')).toHaveAccessibleName(/, 0\sGP/);
+
+  await context.setOffline(false);
+  await queueEmptied(page);
+  const team = (await api.get('/teams')).find(({ name }) => name === 'Wolves U15');
+  const { players, lineConfigs } = await api.get(`/teams/${team.id}/snapshot`);
+  const sourceOf = (id) => players.find((player) => player.id === id).sourcePlayerId;
+  const { name } = await api.get(`/line-configs/${sample.lineConfigId}`);
+  const { slots } = lineConfigs.find((config) => config.name === name);
+  expect(Object.values(slots).map(sourceOf)).toEqual(
+    Object.keys(slots).map((slot) => sample.slots[slot]),
+  );
 });
 
 test('an open import follows a lost role and a deleted season', async ({

@@ -81,6 +81,7 @@ test('deleting says what goes too, and the last season offers to add another', a
   await tap(page, `Options for ${labelIn(0)}`);
   await tap(page, 'Delete season');
   await expect(text(page, /20 players, 2 line configurations and 3 games/)).toBeVisible();
+  await expect(text(page, new RegExp(`${labelIn(-1)} becomes the current season`))).toBeVisible();
   await tap(page, 'Delete');
   await tap(page, `Options for ${labelIn(-1)}`);
   await expect(button(page, 'Rename')).toBeVisible();

@@ -147,14 +147,14 @@ describe('import', () => {
     const [first, second] = [await team.addPlayer(1), await team.addPlayer(2)];
     const next = await team.addSeason();
     await team.addPlayer(50, { seasonId: next });
-    const stranger = await (await newTeam(owner)).addPlayer(3);
+    const stranger = await (await newTeam(await server.signUp())).addPlayer(3);
     const before = await server.dump();
 
     expect(await importInto(next, [pick(first), pick(second, { jersey: 50 })])).toMatchObject(
       taken(50),
     );
     expect(await importInto(next, [pick(first), pick(stranger)])).toMatchObject(
-      refusal(404, /not on this team/, 'sourcePlayerId'),
+      refusal(404, /not on a team that you can edit/, 'sourcePlayerId'),
     );
     // This one fails in the database, after the first row is in.
     expect(await importInto(next, [pick(first), pick(second, { id: stranger })])).toMatchObject(

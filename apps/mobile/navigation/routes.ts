@@ -11,8 +11,7 @@ export type StackRoutes = {
   Settings: undefined;
   RefusedChanges: undefined;
   TeamHome: NavigatorScreenParams<TabRoutes> | undefined;
-  /** `refusedKey` names a refused import to fix. */
-  ImportRoster: { refusedKey?: string } | undefined;
+  ImportRoster: undefined;
   LineEditor: { lineConfigId: string };
   GameDetail: { gameId: string };
   GameMode: { gameId: string };

@@ -6,13 +6,14 @@ import { restoreAccount, useAccount } from './account';
 import { loadDeviceId } from './device';
 import { reasonOf } from './feedback';
 import { followRunningGame } from './liveGame';
+import { noteLostTeams } from './lostTeams';
 import { openTeam, restoreOpenTeam } from './openTeam';
 import { showPushMessages } from './push';
 import { revokeRetiredTokens } from './retiredTokens';
 import { announceLossOfEditing } from './roleChanges';
 import { selectRunningGame } from './runningGame';
+import { holdShownSeason } from './shownSeason';
 import { closeSyncClient, refreshTeams, useSync } from './sync';
-import { noteLostTeams } from './teams';
 
 type LaunchState =
   { phase: 'loading' | 'ready' | 'openElsewhere' } | { phase: 'failed'; reason: string };
@@ -54,12 +55,14 @@ export function launch(): () => void {
   });
   const stopShowingPush = showPushMessages();
   const stopNoting = noteLostTeams();
+  const stopHolding = holdShownSeason();
   const stopAnnouncing = announceLossOfEditing();
   return () => {
     stopListening();
     stopShowingPush();
     stopFollowing();
     stopNoting();
+    stopHolding();
     stopAnnouncing();
     releaseStorage?.();
     void closeSyncClient();

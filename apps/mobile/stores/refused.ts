@@ -1,14 +1,41 @@
-import type { DeviceRecording, QueuedWrite, RefusedWrite, SyncState, Write } from '@hlm/api-client';
-import { gameInput, idsOf, inSeason, type GameInput, type TeamData } from '@hlm/shared';
+import {
+  seasonAddedTo,
+  wouldBeAccepted,
+  type Author,
+  type DeviceRecording,
+  type Edit,
+  type QueuedWrite,
+  type RefusedWrite,
+  type SyncState,
+  type Write,
+} from '@hlm/api-client';
+import {
+  allIdsOf,
+  contentsOfSeason,
+  gameInput,
+  idsOf,
+  importedFieldsOf,
+  inSeason,
+  sortSeasons,
+  type GameInput,
+  type ImportPick,
+  type Season,
+  type TeamData,
+} from '@hlm/shared';
 import { seasonShown } from './openTeam';
-import { useSync, syncClient } from './sync';
+import { syncClient, useSync } from './sync';
 
+export { gameName, linesName, nameOfRecord, seasonName, subjectIdOf } from '@hlm/api-client';
 export type { QueuedWrite, RefusedWrite, Write };
 
-/** What can put a refused write right, beyond sending it again as it is. */
+/** What can put a refused write right. */
 export type Remedy =
-  | { type: 'editPlayer' | 'editImport'; seasonId: string }
+  | { type: 'retry' }
+  | { type: 'moveToSeason'; seasons: Season[] }
+  | { type: 'addAsNew' | 'deleteAnyway'; fixed: Edit }
   | { type: 'restoreGame'; game: GameInput };
+
+type Shown = Pick<SyncState, 'teams' | 'recordings'>;
 
 /** The game without the lines or the season that have gone since. */
 function fittedTo(data: TeamData, game: GameInput): GameInput {
@@ -18,38 +45,68 @@ function fittedTo(data: TeamData, game: GameInput): GameInput {
   return gameInput.parse({ ...game, seasonId, lineConfigId });
 }
 
-export function remedyFor(
-  write: Write,
-  data: TeamData,
-  recordings: SyncState['recordings'],
-): Remedy | undefined {
-  const editIn = (type: 'editPlayer' | 'editImport', seasonId: string | undefined) =>
-    seasonId && idsOf(data.seasons).includes(seasonId) ? { type, seasonId } : undefined;
-  switch (write.type) {
-    case 'createPlayer':
-      return editIn('editPlayer', write.body.seasonId);
-    case 'updatePlayer':
-      return editIn('editPlayer', data.players.find(({ id }) => id === write.id)?.seasonId);
-    case 'importPlayers':
-      return editIn('editImport', write.seasonId);
-    case 'createGame': {
-      const { seasonId, lineConfigId = null } = write.body;
-      const game = fittedTo(data, write.body);
-      const fits = game.seasonId === seasonId && game.lineConfigId === lineConfigId;
-      return fits ? undefined : { type: 'restoreGame', game };
-    }
-    case 'uploadRecording': {
-      const copy = recordings[write.recordingKey]?.game;
-      if (!copy || idsOf(data.games).includes(copy.id)) return undefined;
-      return { type: 'restoreGame', game: fittedTo(data, copy) };
-    }
+function gameToRestore(write: Write, data: TeamData, { recordings }: Shown): GameInput | undefined {
+  if (write.type === 'createGame') {
+    const { seasonId, lineConfigId = null } = write.body;
+    const game = fittedTo(data, write.body);
+    return game.seasonId === seasonId && game.lineConfigId === lineConfigId ? undefined : game;
   }
+  const copy = write.type === 'uploadRecording' ? recordings[write.recordingKey]?.game : undefined;
+  return copy && !idsOf(data.games).includes(copy.id) ? fittedTo(data, copy) : undefined;
 }
 
-export const useRefusedWrite = (key: string | undefined): RefusedWrite | undefined =>
-  useSync(({ refused }) => refused.find((entry) => entry.key === key));
+/** The delete, covering all that would go with it now. */
+function coveringAll(write: Write, data: TeamData): Edit | undefined {
+  if (write.type === 'deleteSeason')
+    return { ...write, covers: Object.values(contentsOfSeason(data, write.id)).flat() };
+  if (write.type !== 'deletePlayer') return undefined;
+  const player = data.players.find((other) => allIdsOf(other).includes(write.id));
+  return player && { ...write, covers: allIdsOf(player) };
+}
 
-export const retryRefused = ({ key }: RefusedWrite): void => syncClient().retryRefused(key);
+/** The import as if its players had been typed in, which needs nothing of their former team. */
+function withoutSources(write: Write, data: TeamData): Edit | undefined {
+  if (write.type !== 'importPlayers') return undefined;
+  const players = write.body.players.flatMap(({ sourcePlayerId, ...pick }): ImportPick[] => {
+    const source = pick.source ?? data.players.find(({ id }) => id === sourcePlayerId);
+    return source ? [{ ...pick, source: importedFieldsOf(source) }] : [];
+  });
+  return players.length > 0 ? { ...write, body: { ...write.body, players } } : undefined;
+}
+
+/** Sending a write again as it is counts only where it can work. */
+export function remedyFor(entry: RefusedWrite, shown: Shown, user: Author): Remedy | undefined {
+  const { teamId, write, field } = entry;
+  const data = shown.teams[teamId];
+  if (data) {
+    const game = gameToRestore(write, data, shown);
+    if (game) return { type: 'restoreGame', game };
+    const seasonId = seasonAddedTo(write);
+    if (seasonId && !idsOf(data.seasons).includes(seasonId))
+      return { type: 'moveToSeason', seasons: sortSeasons(data.seasons).reverse() };
+    const deletion = field === 'covers' && coveringAll(write, data);
+    if (deletion) return { type: 'deleteAnyway', fixed: deletion };
+    if ('gameId' in write && !idsOf(data.games).includes(write.gameId)) return undefined;
+  }
+  const isFieldAtFault = field !== undefined && field !== 'jersey';
+  if (!isFieldAtFault && wouldBeAccepted(shown, entry, user)) return { type: 'retry' };
+  const addition = data && withoutSources(write, data);
+  if (addition && wouldBeAccepted(shown, { ...entry, write: addition }, user))
+    return { type: 'addAsNew', fixed: addition };
+}
+
+export const retryRefused = ({ key }: RefusedWrite, fixed?: Edit): void =>
+  syncClient().retryRefused(key, fixed);
+
+/** Adds what a deleted season would have held to another, with whatever was waiting behind it. */
+export function moveToSeason(entry: RefusedWrite, seasonId: string): void {
+  const { write } = entry;
+  if (write.type === 'importPlayers') retryRefused(entry, { ...write, seasonId });
+  if (write.type === 'createPlayer')
+    retryRefused(entry, { ...write, body: { ...write.body, seasonId } });
+  if (write.type === 'createLineConfig')
+    retryRefused(entry, { ...write, body: { ...write.body, seasonId } });
+}
 
 /** Puts the game on the schedule, with whatever was waiting for it queued behind. */
 export function restoreGame({ key, teamId, write }: RefusedWrite, game: GameInput): void {

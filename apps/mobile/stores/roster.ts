@@ -1,9 +1,12 @@
-import type { RefusedWrite } from '@hlm/api-client';
 import {
+  allIdsOf,
+  idsOf,
   mustFind,
   numberAndName,
-  slotOfPlayer,
-  type ImportPick,
+  spotsHeldBy,
+  spotsOf,
+  isSlot,
+  type ImportInput,
   type Player,
   type PlayerFields,
   type PlayerPatch,
@@ -11,7 +14,7 @@ import {
 import { newId } from '../platform/ids';
 import { attempt, showToast } from './feedback';
 import { editTeam, openTeamData } from './openTeam';
-import { useSync, syncClient } from './sync';
+import { syncClient, useSync } from './sync';
 
 export function addPlayer(seasonId: string, fields: PlayerFields): Player {
   const id = newId();
@@ -23,25 +26,28 @@ export function changePlayer(id: string, body: PlayerPatch): void {
   if (Object.keys(body).length > 0) editTeam({ type: 'updatePlayer', id, body });
 }
 
-export const removePlayer = (id: string): void => editTeam({ type: 'deletePlayer', id });
+export const removePlayer = (player: Player): void =>
+  editTeam({ type: 'deletePlayer', id: player.id, covers: allIdsOf(player) });
 
 export function restorePlayer(player: Player, changes: PlayerPatch = {}): void {
   changePlayer(player.id, { ...changes, archived: false });
   showToast(`Restored ${numberAndName({ ...player, ...changes })}`);
 }
 
-/** Archiving clears the player's slots, so Undo puts them back in those that are still empty. */
+/** Archiving clears the player's spots, so Undo puts them back in those that are still empty. */
 export function archivePlayer(player: Player, changes: PlayerPatch = {}): void {
   const { id } = player;
   const { team, lineConfigs: linesBefore } = openTeamData();
-  changePlayer(id, { ...changes, archived: true });
+  // Saved apart, since an archived player's number is never checked.
+  changePlayer(id, changes);
+  changePlayer(id, { archived: true });
   const undo = () => {
     syncClient().edit(team.id, { type: 'updatePlayer', id, body: { archived: false } });
     for (const config of useSync.getState().teams[team.id]?.lineConfigs ?? []) {
       const before = linesBefore.find((other) => other.id === config.id);
-      const slot = before && slotOfPlayer(before.slots, id);
-      if (!slot || config.slots[slot]) continue;
-      const body = { slots: { [slot]: id } };
+      const open = before ? spotsHeldBy(before, id).filter((spot) => !spotsOf(config)[spot]) : [];
+      if (open.length === 0) continue;
+      const body = { slots: Object.fromEntries(open.filter(isSlot).map((spot) => [spot, id])) };
       syncClient().edit(team.id, { type: 'updateLineConfig', id: config.id, body });
     }
   };
@@ -51,17 +57,11 @@ export function archivePlayer(player: Player, changes: PlayerPatch = {}): void {
   });
 }
 
-/** With `refusedKey`, this takes the place of a refused import, and its dependants follow it. */
-export function importRoster(seasonId: string, players: ImportPick[], refusedKey?: string): void {
-  const edit = { type: 'importPlayers' as const, seasonId, body: { players } };
-  if (refusedKey) syncClient().retryRefused(refusedKey, edit);
-  else editTeam(edit);
+export function importRoster(seasonId: string, body: ImportInput): void {
+  editTeam({ type: 'importPlayers', seasonId, body });
+  // The checklist showed these namesakes, and ticking them said that they are other people.
+  const copyIds = idsOf(body.players);
+  for (const { id, namesakeId } of openTeamData().players) {
+    if (namesakeId && copyIds.includes(id)) changePlayer(id, { namesakeId: null });
+  }
 }
-
-export function retryNewPlayer({ key, write }: RefusedWrite, fields: PlayerFields): void {
-  if (write.type !== 'createPlayer') return;
-  syncClient().retryRefused(key, { ...write, body: { ...write.body, ...fields } });
-}
-
-export const retryPlayerChange = (key: string, id: string, body: PlayerPatch): void =>
-  syncClient().retryRefused(key, { type: 'updatePlayer', id, body });

@@ -1,8 +1,8 @@
-import { Refusal, seasonLabelled } from '@hlm/shared';
+import { contentsOfSeason, Refusal, seasonLabelled, type TeamData } from '@hlm/shared';
 import { newId } from '../platform/ids';
 import { editTeam, openSeason, openTeamData } from './openTeam';
 
-/** Checked on the device alone: two staff who add one label offline must both keep their work. */
+/** Checked on the device alone. Two staff who add one label offline get one season. */
 function mustBeUnused(label: string, ownId?: string): void {
   const others = openTeamData().seasons.filter(({ id }) => id !== ownId);
   const twin = seasonLabelled(others, label);
@@ -24,4 +24,7 @@ export function renameSeason(id: string, label: string): void {
 export const makeSeasonCurrent = (id: string): void =>
   editTeam({ type: 'updateSeason', id, body: { isCurrent: true } });
 
-export const removeSeason = (id: string): void => editTeam({ type: 'deleteSeason', id });
+/** Deletes no more than the season held in `shown`, the team as the coach saw it when asked. */
+export function removeSeason(id: string, shown: TeamData): void {
+  editTeam({ type: 'deleteSeason', id, covers: Object.values(contentsOfSeason(shown, id)).flat() });
+}

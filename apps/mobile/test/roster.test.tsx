@@ -12,6 +12,8 @@ test('a player is added with phone keypads, once the number is free', async () =
   await launchOnPhone();
   await press('Add player');
   expect(screen.getByLabelText('Jersey number').props.keyboardType).toBe('number-pad');
+  expect(screen.queryByLabelText('+/-')).toBeNull();
+  await press('Add stats');
   expect(screen.getByLabelText('+/-').props.keyboardType).toBe(
     Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
   );

@@ -1,185 +1,351 @@
 import { randomUUID } from 'node:crypto';
-import { choicesOfPicks, inSeason, picksToImport, previewImport } from '@hlm/shared';
-import { seedSampleTeam } from '../../../apps/api/src/demo/sampleTeam';
-import { clientOf } from '../../../apps/api/test/support/client';
+import { inSeason, playerIdResolver, playerName, SLOT_KEYS } from '@hlm/shared';
+import { signUp } from '../../../apps/api/test/support/client';
 import { startStandIn } from '../../../apps/api/test/support/standIn';
-import type { SyncClient } from '../src';
-import { openDevice } from './support/device';
+import { newTeam } from '../../../apps/api/test/support/team';
+import { openDevice, type Device } from './support/device';
+import { inIdOrder, rosterActions } from './support/rosterActions';
 
-let server, sample, api, seasons;
-const workspaces: SyncClient[] = [];
+// The coach works offline. The colleague is online, and gets to the server first.
+let server, team, account, fromId, intoId, coach, colleague;
+const devices: Device[] = [];
+
+const nameOf = (jersey) => ({ firstName: `First${jersey}`, lastName: `Last${jersey}` });
+const ROOKIE = { firstName: 'Noa', lastName: 'Weiss' };
+const ONE_TO_15 = Array.from({ length: 15 }, (_, index) => index + 1);
+
+async function launch({ token, id }, items?) {
+  const device = await openDevice(server.url, { token, user: { id, displayName: 'A' } }, { items });
+  devices.push(device);
+  const sync = () => device.syncClient.refresh();
+  await sync();
+  const actions = rosterActions(device, team.id);
+  const roster = (seasonId = intoId) => inSeason(actions.data().players, seasonId);
+  const wearing = (number) => roster().find(({ jersey }) => jersey === number)!;
+  return { ...device, ...actions, sync, roster, wearing, refused: () => device.state().refused };
+}
+
+const failCoach = (fault, when = (_call) => true) =>
+  server.switchboard.set((call) =>
+    call.headers.authorization === `Bearer ${account.token}` && when(call) ? fault : undefined,
+  );
+
+async function reconnect() {
+  await colleague.sync();
+  server.switchboard.clear();
+  await coach.sync();
+  await colleague.sync();
+}
+
+beforeAll(async () => (server = await startStandIn()));
+afterAll(() => server.close());
 
 beforeEach(async () => {
-  server = await startStandIn();
-  sample = await seedSampleTeam(server.url);
-  api = clientOf(server.url, sample.coach.token);
-  seasons = { fromId: sample.seasonId, intoId: randomUUID() };
-  await api.post('/seasons', { id: seasons.intoId, teamId: sample.teamId, label: 'Next' });
+  server.switchboard.clear();
+  team = await newTeam(await signUp(server.url));
+  [fromId, intoId] = [team.seasonId, await team.addSeason({ label: 'Next' })];
+  const slots = {};
+  for (const jersey of ONE_TO_15)
+    slots[SLOT_KEYS[jersey - 1]] = await team.addPlayer(jersey, nameOf(jersey));
+  await team.addLines(slots, { name: 'Last year' });
+  account = await team.addStaff();
+  [coach, colleague] = [await launch(account), await launch(team.owner)];
+  failCoach({ drop: 'before' });
 });
 
-afterEach(async () => {
-  for (const syncClient of workspaces.splice(0)) await syncClient.close();
-  await server.close();
-});
+afterEach(() => devices.splice(0).forEach((device) => device.kill()));
 
-async function deviceOf(account, items = new Map()) {
-  const { syncClient, store } = await openDevice(server.url, account, { items });
-  workspaces.push(syncClient);
-  await syncClient.refresh();
-  syncClient.watchTeam(sample.teamId);
-
-  const players = () => store.getState().teams[sample.teamId].players;
-  const roster = () => inSeason(players(), seasons.intoId);
-  const edit = (write) => syncClient.edit(sample.teamId, write);
-  const importOf = (picks) => ({
-    type: 'importPlayers' as const,
-    seasonId: seasons.intoId,
-    body: { players: picks },
-  });
-  const wearing = (jersey) => roster().find((player) => player.jersey === jersey)!;
-  return {
-    syncClient,
-    items,
-    roster,
-    wearing,
-    edit,
-    sync: () => syncClient.refresh(),
-    refused: () => store.getState().refused,
-    importNumbers(...jerseys) {
-      const rows = previewImport(players(), seasons).filter(({ jersey }) =>
-        jerseys.includes(jersey),
-      );
-      edit(importOf(picksToImport(rows, randomUUID)));
-    },
-    /** Reopens the refused import, and gives every clash its suggested number. */
-    fixRefusedImport() {
-      const [{ key, write }] = store.getState().refused;
-      const picks = write.type === 'importPlayers' ? write.body.players : [];
-      const choices = choicesOfPicks(inSeason(players(), seasons.fromId), picks);
-      for (const { source, suggestion } of previewImport(players(), seasons, choices))
-        choices[source.id].typedJersey = suggestion?.toString();
-      const rows = previewImport(players(), seasons, choices);
-      syncClient.retryRefused(key, importOf(picksToImport(rows, randomUUID, picks)));
-    },
-    /** Edits that name an imported player: a note, and lines of the given name. */
-    workWith(jersey, name) {
-      const { id } = wearing(jersey);
-      edit({ type: 'updatePlayer', id, body: { notes: name } });
-      const lines = { id: randomUUID(), seasonId: seasons.intoId, name, kind: 'game' };
-      edit({ type: 'createLineConfig', body: { ...lines, slots: { F1C: id } } });
-    },
-  };
-}
-
-const failFor = ({ token }, fault, when = (_call) => true) =>
-  server.switchboard.set((call) =>
-    call.headers.authorization === `Bearer ${token}` && when(call) ? fault : undefined,
-  );
-const cutOff = (person) => failFor(person, { drop: 'before' });
-
-const savedRoster = () => api.get(`/players?seasonId=${seasons.intoId}`);
+const savedRoster = (seasonId = intoId) => team.owner.get(`/players?seasonId=${seasonId}`);
+const savedPlayer = (id) => team.owner.get(`/players/${id}`);
+const savedSlots = async (id) => (await team.owner.get(`/line-configs/${id}`)).slots;
+const placedIn = (slots) => Object.values(slots).filter(Boolean);
 const numbersOf = (players) => players.map(({ jersey }) => jersey).sort((a, b) => a - b);
 
-async function expectWorkKept(jersey, name) {
-  const player = (await savedRoster()).find((saved) => saved.jersey === jersey);
-  expect(player.notes).toBe(name);
-  expect(await api.get(`/line-configs?seasonId=${seasons.intoId}`)).toContainEqual(
-    expect.objectContaining({ name, slots: expect.objectContaining({ F1C: player.id }) }),
-  );
+/** The coach imports all 15 and places them. A game on these lines names `idsInGame` for good. */
+function importAndPlace() {
+  const idsInGame = coach.importSeason(fromId, intoId).players.map(({ id }) => id);
+  const slots = Object.fromEntries(idsInGame.map((id, index) => [SLOT_KEYS[index], id]));
+  return { idsInGame, linesId: coach.addLines(intoId, 'Tonight', slots) };
 }
 
-async function expectAllToShow(numbers, ...devices) {
-  const saved = await savedRoster();
-  expect(numbersOf(saved)).toEqual(numbers);
-  for (const device of devices) {
-    await device.sync();
-    expect(new Set(device.roster())).toEqual(new Set(saved));
-    expect(device.refused()).toEqual([]);
+function expectAllNamed(idsInGame) {
+  for (const device of [coach, colleague]) {
+    const players = device.roster();
+    const currentId = playerIdResolver(players);
+    const names = idsInGame.map((id) =>
+      playerName(players.find((player) => player.id === currentId(id))),
+    );
+    expect(names).toEqual(ONE_TO_15.map((jersey) => playerName(nameOf(jersey))));
   }
 }
 
-test('two staff who import at once get one copy of each, and both keep their later edits', async () => {
-  const [coach, assistant] = [await deviceOf(sample.coach), await deviceOf(sample.assistant)];
-  coach.importNumbers(2, 9, 17, 19);
-  assistant.importNumbers(9, 17, 19, 30);
-  coach.workWith(9, 'By the coach');
-  assistant.workWith(17, 'By the assistant');
-  await Promise.all([coach.sync(), assistant.sync()]);
+async function expectSettled() {
+  await coach.sync();
+  await colleague.sync();
+  const truth = await team.snapshot();
+  for (const device of [coach, colleague]) {
+    expect(inIdOrder(device.data())).toEqual(inIdOrder(truth));
+    expect([device.refused(), device.clashes()]).toEqual([[], []]);
+  }
+}
 
-  await expectAllToShow([2, 9, 17, 19, 30], coach, assistant);
-  await expectWorkKept(9, 'By the coach');
-  await expectWorkKept(17, 'By the assistant');
+test.each([
+  ['the same number', 9],
+  ['another number', 71],
+])('an imported player whom a colleague typed in with %s can be made one', async (_, jersey) => {
+  const { idsInGame, linesId } = importAndPlace();
+  coach.changePlayer(idsInGame[8], { notes: 'Captain', stats: { A: 2 } });
+  const typedId = colleague.addPlayer(intoId, { ...nameOf(9), jersey, stats: { G: 3 } });
+  await reconnect();
+
+  expect(coach.clashes()).toMatchObject([
+    { player: { id: idsInGame[8] }, namesake: { id: typedId } },
+  ]);
+  coach.merge(coach.clashes()[0]);
+  await expectSettled();
+  expect(await savedRoster()).toHaveLength(15);
+  expect(await savedPlayer(typedId)).toMatchObject({
+    jersey,
+    notes: 'Captain',
+    stats: { G: 3, A: 2 },
+  });
+  expect((await savedSlots(linesId))[SLOT_KEYS[8]]).toBe(typedId);
+  expectAllNamed(idsInGame);
+  expect(coach.importSeason(fromId, intoId).players).toEqual([]);
+});
+
+test('two of one name and number who are not the same player go on to settle the number', async () => {
+  const { idsInGame } = importAndPlace();
+  colleague.addPlayer(intoId, { ...nameOf(9), jersey: 9 });
+  await reconnect();
+  coach.changePlayer(idsInGame[8], { namesakeId: null });
+  expect(coach.clashes()).toMatchObject([{ player: { id: idsInGame[8] }, wantedJersey: 9 }]);
+  coach.changePlayer(idsInGame[8], { jersey: 19 });
+  await expectSettled();
+  expect(numbersOf(await savedRoster())).toEqual([...ONE_TO_15, 19]);
+});
+
+test('a taken number holds up nobody, and the player who is left out keeps their name', async () => {
+  const { idsInGame, linesId } = importAndPlace();
+  colleague.addPlayer(intoId, { ...ROOKIE, jersey: 9 });
+  await reconnect();
+
+  expect(coach.clashes()).toMatchObject([{ player: nameOf(9), wantedJersey: 9 }]);
+  expect(placedIn(await savedSlots(linesId))).toEqual(idsInGame);
+  expectAllNamed(idsInGame);
+  coach.changePlayer(idsInGame[8], { archived: true });
+  await expectSettled();
+  expect(placedIn(await savedSlots(linesId))).toHaveLength(14);
+  expectAllNamed(idsInGame);
+});
+
+test('importing again after a clash adds nobody, and the game keeps its players', async () => {
+  const { idsInGame } = importAndPlace();
+  colleague.addPlayer(intoId, { ...ROOKIE, jersey: 9 });
+  await reconnect();
+  expect(coach.importSeason(fromId, intoId).players).toEqual([]);
+  coach.changePlayer(idsInGame[8], { jersey: coach.clashes()[0].player.jersey });
+  await expectSettled();
+  expectAllNamed(idsInGame);
+});
+
+test('the whole import stays in view while a colleague’s clash is known and it is unsent', async () => {
+  const { idsInGame } = importAndPlace();
+  colleague.addPlayer(intoId, { ...ROOKIE, jersey: 9 });
+  await colleague.sync();
+  failCoach({ refuse: 500 }, ({ method }) => method !== 'GET');
+  await coach.sync();
+  expect(coach.roster()).toHaveLength(16);
+  expect(placedIn(inSeason(coach.data().lineConfigs, intoId)[0].slots)).toEqual(idsInGame);
+});
+
+test.each([
+  ['takes a number', () => colleague.addPlayer(intoId, { ...ROOKIE, jersey: 9 })],
+  ['deletes it first', () => colleague.deleteSeason(fromId)],
+])(
+  'players arrive from a season that the coach then deleted, if a colleague %s',
+  async (_, act) => {
+    const { idsInGame } = importAndPlace();
+    coach.deleteSeason(fromId);
+    act();
+    await reconnect();
+    expect(coach.refused()).toEqual([]);
+    expect((await team.snapshot()).seasons).toMatchObject([{ id: intoId }]);
+    expectAllNamed(idsInGame);
+  },
+);
+
+test('deleting a season that was shown as empty is set aside once a colleague has filled it', async () => {
+  coach.deleteSeason(intoId);
+  colleague.importSeason(fromId, intoId);
+  await reconnect();
+  expect(await savedRoster()).toHaveLength(15);
+  expect(coach.refused()).toMatchObject([
+    { field: 'covers', reason: 'A colleague has added to Next since you chose to delete it' },
+  ]);
+});
+
+test('a number that was changed again before it clashed ends as the later one', async () => {
+  const id = coach.addPlayer(intoId, { ...nameOf(40), jersey: 40 });
+  coach.changePlayer(id, { jersey: 41 });
+  colleague.addPlayer(intoId, { ...ROOKIE, jersey: 40 });
+  await reconnect();
+  await expectSettled();
+  expect((await savedPlayer(id)).jersey).toBe(41);
+});
+
+test('the number chosen for a clash stands, with the player’s latest values', async () => {
+  const id = coach.addPlayer(intoId, { ...nameOf(40), jersey: 40 });
+  coach.changePlayer(id, { jersey: 41, firstName: 'Renamed' });
+  colleague.addPlayer(intoId, { ...ROOKIE, jersey: 40 });
+  colleague.addPlayer(intoId, { ...nameOf(41), jersey: 41 });
+  await reconnect();
+  expect(coach.clashes()).toMatchObject([{ player: { firstName: 'Renamed' }, wantedJersey: 41 }]);
+  coach.changePlayer(id, { jersey: 50 });
+  await expectSettled();
+  expect(await savedPlayer(id)).toMatchObject({ jersey: 50, firstName: 'Renamed' });
+});
+
+test('players typed in by number after one who clashes keep their own numbers', async () => {
+  for (const jersey of [1, 2, 3]) coach.addPlayer(intoId, { ...nameOf(jersey), jersey });
+  colleague.addPlayer(intoId, { ...ROOKIE, jersey: 1 });
+  await reconnect();
+  expect(coach.clashes()).toMatchObject([{ wantedJersey: 1 }]);
+});
+
+test('fixing a number doesn’t bring back an older stat', async () => {
+  const [{ id }] = coach.roster(fromId);
+  coach.changePlayer(id, { jersey: 40, stats: { G: 5 } });
+  coach.changePlayer(id, { stats: { G: 6 } });
+  colleague.addPlayer(fromId, { ...ROOKIE, jersey: 40 });
+  await reconnect();
+  expect(await savedPlayer(id)).toMatchObject({ jersey: 1, wantedJersey: 40 });
+  coach.changePlayer(id, { jersey: 41 });
+  await expectSettled();
+  expect(await savedPlayer(id)).toMatchObject({ jersey: 41, stats: { G: 6 } });
+});
+
+test('two who start one season and import get one season, one roster and one set of lines', async () => {
+  const ownId = coach.startSeason('2026–27');
+  const { players, lineConfigs } = coach.importSeason(fromId, ownId, { withLines: true });
+  coach.place(lineConfigs[0].id, { G2: players[0].id });
+  coach.addPlayer(ownId, { ...ROOKIE, jersey: 40 });
+  intoId = colleague.startSeason('2026-27');
+  colleague.importSeason(fromId, intoId, { withLines: true });
+  await reconnect();
+
+  await expectSettled();
+  expect(coach.data().seasons.map(({ label }) => label)).toEqual(['2025–26', 'Next', '2026-27']);
+  expect(numbersOf(await savedRoster())).toEqual([...ONE_TO_15, 40]);
+  expect(inSeason(coach.data().lineConfigs, intoId)).toMatchObject([
+    { name: 'Last year', slots: { G2: coach.wearing(1).id } },
+  ]);
+  expectAllNamed(players.map(({ id }) => id));
+});
+
+test('a restored player whose number was taken stays in their slot', async () => {
+  const id = await team.addPlayer(40, { ...nameOf(40), archived: true });
+  await reconnect();
+  failCoach({ drop: 'before' });
+  const linesId = coach.data().lineConfigs[0].id;
+  coach.changePlayer(id, { archived: false });
+  coach.place(linesId, { G2: id });
+  colleague.addPlayer(fromId, { ...ROOKIE, jersey: 40 });
+  await reconnect();
+  coach.changePlayer(id, { jersey: 41 });
+  await expectSettled();
+  expect((await savedSlots(linesId)).G2).toBe(id);
+});
+
+test('players typed into a season that was deleted wait on one card, and go into another', async () => {
+  const ids = [40, 41, 1].map((jersey) =>
+    coach.addPlayer(intoId, { ...nameOf(`N${jersey}`), jersey }),
+  );
+  const linesId = coach.addLines(intoId, 'Tonight', { F1C: ids[1] });
+  coach.edit({ type: 'updateSeason', id: intoId, body: { label: 'Renamed' } });
+  colleague.deleteSeason(intoId);
+  await reconnect();
+
+  const [{ key, write, dependants, subjectName }, ...others] = coach.refused();
+  expect([dependants.length, subjectName, others]).toEqual([4, 'the Next season', []]);
+  coach.syncClient.retryRefused(key, { ...write, body: { ...write.body, seasonId: fromId } });
+  await coach.sync();
+  expect((await savedRoster(fromId)).slice(15).map(({ id }) => id)).toEqual(ids);
+  expect((await savedSlots(linesId)).F1C).toBe(ids[1]);
+  expect(coach.clashes()).toMatchObject([{ wantedJersey: 1 }]);
+  expect(coach.data().seasons).toMatchObject([{ label: '2025–26' }]);
+});
+
+test('deleting one’s own copy asks before it takes a colleague’s', async () => {
+  coach.importSeason(fromId, intoId);
+  coach.deletePlayer(coach.wearing(9));
+  colleague.importSeason(fromId, intoId);
+  const { id } = colleague.wearing(9);
+  colleague.changePlayer(id, { stats: { G: 3 } });
+  await reconnect();
+  expect(await savedPlayer(id)).toMatchObject({ stats: { G: 3 } });
+  expect(coach.refused()).toMatchObject([{ write: { type: 'deletePlayer', id }, field: 'covers' }]);
+});
+
+test('edits to a player whom a colleague has since merged reach the one who remains', async () => {
+  const [merged, kept] = coach.roster(fromId);
+  coach.changePlayer(merged.id, { notes: 'Captain' });
+  colleague.merge({ player: merged, namesake: kept });
+  await reconnect();
+  await expectSettled();
+  expect((await savedPlayer(kept.id)).notes).toBe('Captain');
 });
 
 test('edits queued offline follow a colleague’s copies, after a lost answer and a restart', async () => {
-  const [coach, assistant] = [await deviceOf(sample.coach), await deviceOf(sample.assistant)];
-  cutOff(sample.assistant);
-  assistant.importNumbers(9, 17);
-  assistant.workWith(17, 'On the bus');
-  await assistant.sync();
-  coach.importNumbers(17);
+  const { idsInGame, linesId } = importAndPlace();
+  coach.changePlayer(idsInGame[8], { notes: 'On the bus' });
+  colleague.importSeason(fromId, intoId, { wants: ({ jersey }) => jersey > 7 });
+  await colleague.sync();
+  failCoach({ drop: 'after' }, ({ url }) => url.includes('/import'));
   await coach.sync();
-
-  failFor(sample.assistant, { drop: 'after' }, ({ url }) => url.endsWith('/import'));
-  await assistant.sync();
-  expect(numbersOf(await savedRoster())).toEqual([9, 17]);
-  await assistant.syncClient.close();
+  await coach.syncClient.close();
   server.switchboard.clear();
-  const restarted = await deviceOf(sample.assistant, assistant.items);
+  coach = await launch(account, coach.items);
 
-  await expectAllToShow([9, 17], coach, restarted);
-  await expectWorkKept(17, 'On the bus');
+  await expectSettled();
+  expect(numbersOf(await savedRoster())).toEqual(ONE_TO_15);
+  expect(colleague.wearing(9).notes).toBe('On the bus');
+  expect(placedIn(await savedSlots(linesId))).toEqual(
+    ONE_TO_15.map((jersey) => colleague.wearing(jersey).id),
+  );
+  expectAllNamed(idsInGame);
 });
 
 test('an editor that still holds the unused id saves to the colleague’s copy', async () => {
-  const [coach, assistant] = [await deviceOf(sample.coach), await deviceOf(sample.assistant)];
-  cutOff(sample.assistant);
-  assistant.importNumbers(17);
-  const { id } = assistant.wearing(17);
-  coach.importNumbers(17);
-  await Promise.all([coach.sync(), assistant.sync()]);
-  server.switchboard.clear();
-  await assistant.sync();
-
-  assistant.edit({ type: 'updatePlayer', id, body: { stats: { G: 3 } } });
-  await assistant.sync();
-  expect(await savedRoster()).toMatchObject([{ id: coach.wearing(17).id, stats: { G: 3 } }]);
-});
-
-test('a clash found on reconnecting imports nobody, and fixing it releases the later edits', async () => {
-  const [coach, assistant] = [await deviceOf(sample.coach), await deviceOf(sample.assistant)];
-  cutOff(sample.assistant);
-  assistant.importNumbers(9, 17, 30);
-  assistant.workWith(9, 'Renumbered');
-  assistant.workWith(17, 'Imported by both');
-  const rookie = { firstName: 'Noa', lastName: 'Weiss', jersey: 9, position: 'D' };
-  coach.edit({
-    type: 'createPlayer',
-    body: { ...rookie, id: randomUUID(), seasonId: seasons.intoId },
-  });
-  coach.importNumbers(17);
-  await Promise.all([coach.sync(), assistant.sync()]);
-  server.switchboard.clear();
-  await assistant.sync();
-
-  expect(numbersOf(await savedRoster())).toEqual([9, 17]);
-  expect(assistant.refused()).toMatchObject([{ reason: 'Number 9 is already taken' }]);
-  expect(assistant.refused()[0].dependants).toHaveLength(4);
-
-  assistant.fixRefusedImport();
-  await assistant.sync();
-  await expectAllToShow([9, 12, 17, 30], coach, assistant);
-  await expectWorkKept(12, 'Renumbered');
-  await expectWorkKept(17, 'Imported by both');
+  const { idsInGame } = importAndPlace();
+  colleague.importSeason(fromId, intoId);
+  await reconnect();
+  coach.changePlayer(idsInGame[8], { stats: { G: 3 } });
+  await expectSettled();
+  expect(colleague.wearing(9).stats.G).toBe(3);
 });
 
 test('a queued import gives the number that was shown, though the source has changed since', async () => {
-  const assistant = await deviceOf(sample.assistant);
-  cutOff(sample.assistant);
-  assistant.importNumbers(17);
-  await assistant.sync();
-  await api.patch(`/players/${sample.slots.F1C}`, { jersey: 71 });
-  server.switchboard.clear();
-  await assistant.sync();
-  await expectAllToShow([17], assistant);
+  coach.importSeason(fromId, intoId);
+  colleague.changePlayer(colleague.roster(fromId)[0].id, { jersey: 71 });
+  await reconnect();
+  expect(numbersOf(await savedRoster())).toEqual(ONE_TO_15);
+});
+
+test('a team made offline gets another team’s roster and lines, though that team is then deleted', async () => {
+  const [id, seasonId] = [randomUUID(), randomUUID()];
+  const body = { id, name: 'Wolves U15', level: 'youth', seasonId, seasonLabel: '2026–27' };
+  coach.syncClient.edit(id, { type: 'createTeam', body });
+  const moved = rosterActions(coach, id);
+  moved.importSeason(fromId, seasonId, { wants: ({ jersey }) => jersey !== 2, withLines: true });
+  const shown = moved.data();
+  await team.owner.delete(`/teams/${team.id}`);
+  await reconnect();
+
+  for (const { players, lineConfigs } of [shown, await account.get(`/teams/${id}/snapshot`)]) {
+    expect(numbersOf(players)).toEqual(ONE_TO_15.filter((jersey) => jersey !== 2));
+    expect(lineConfigs).toMatchObject([
+      { name: 'Last year', slots: { F1LW: players[0].id, F1C: null, F1RW: players[1].id } },
+    ]);
+  }
 });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { choicesOfPicks, importPlayers, inSeason, picksToImport, previewImport } from '../src';
+import { importOfRows, importPlayers, inSeason, linesToImport, previewImport } from '../src';
 import { playerWith, uuid } from './sample';
 
 const [fromId, intoId] = [uuid(901), uuid(902)];
@@ -107,18 +107,23 @@ describe('a clash', () => {
   });
 });
 
-test('a refused import reopens as it was picked, and keeps the ids that later edits name', () => {
-  const sources = [old(1), old(2), old(3), old(4)];
-  const refused = [
-    { id: uuid(71), sourcePlayerId: uuid(1), jersey: 1 },
-    { id: uuid(72), sourcePlayerId: uuid(2), jersey: 20 },
-  ];
-  const choices = { ...choicesOfPicks(sources, refused), ...typing(4, undefined) };
-  const rows = preview([...sources, copyOf(1)], choices);
-  expect(picksToImport(rows, idMaker(), refused)).toEqual([
-    ...refused,
-    { id: uuid(500), sourcePlayerId: uuid(4), jersey: 4 },
-  ]);
+test('lines come with holes where players don’t return, and games’ own copies stay behind', () => {
+  const typedIn = here(60, { lastName: 'No3' });
+  const rows = preview([old(1), old(2), old(3), old(4, { callUp: true }), copyOf(2), typedIn]);
+  const slots = { F1LW: uuid(1), F1C: uuid(2), F1RW: uuid(3), G1: uuid(4) };
+  const saved = { name: 'Home', kind: 'game', slots, units: { PP1F1: uuid(1) } };
+  const from = [saved, { ...saved, name: 'Hawks', madeForGameId: uuid(9) }, { name: 'Away' }];
+  const lines = linesToImport(from as never, [{ name: 'away' }] as never);
+  expect(importOfRows(rows, lines, idMaker())).toMatchObject({
+    players: [{ id: uuid(500), sourcePlayerId: uuid(1) }],
+    lineConfigs: [
+      {
+        name: 'Home',
+        slots: { F1LW: uuid(500), F1C: uuid(52), F1RW: typedIn.id, G1: null },
+        units: { PP1F1: uuid(500) },
+      },
+    ],
+  });
 });
 
 test('the preview objects exactly when the server would, and its suggestions always import', () => {
@@ -140,9 +145,9 @@ test('the preview objects exactly when the server would, and its suggestions alw
     );
     const run = (rows) =>
       importPlayers(
-        { seasons: [{ id: intoId }], players } as never,
+        { seasons: [{ id: intoId }], players, lineConfigs: [] } as never,
         intoId,
-        { players: picksToImport(rows, idMaker()) },
+        importOfRows(rows, [], idMaker()),
         { userId: '', now: '' },
       );
 

@@ -25,6 +25,8 @@ export const playerWith = (serial, fields = {}) => ({
   callUp: false,
   sourcePlayerId: null,
   formerIds: [],
+  wantedJersey: null,
+  namesakeId: null,
   updatedAt: '2026-01-01T00:00:00.000Z',
   ...fields,
 });

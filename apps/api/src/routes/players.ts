@@ -1,15 +1,27 @@
-import { importInput, playerInput, playerPatch } from '@hlm/shared';
-import { addPlayer, editPlayer, importRoster, removePlayer } from '../services/players';
-import { bySeasonId, type TeamRouter } from './teamRouter';
+import {
+  clashQuery,
+  deleteInput,
+  importInput,
+  mergeInput,
+  playerInput,
+  playerPatch,
+} from '@hlm/shared';
+import { addPlayer, editPlayer, mergePlayer, removePlayer } from '../services/players';
+import { importRoster } from '../services/rosterImport';
+import { bySeasonId, withClashQuery, type TeamRouter } from './teamRouter';
+
+/** Room for a season's limit of players and of lines. */
+const IMPORT_BYTES = 2 * 1024 * 1024;
 
 export function playerRoutes(team: TeamRouter): void {
   team.write('POST', '/players', {
     summary: 'Add a player',
     needs: 'edit',
     body: playerInput,
+    query: clashQuery,
     anchor: ({ body }) => bySeasonId(body),
     status: 201,
-    run: (scope, { body }) => addPlayer(scope, body),
+    run: (scope, { body, query }) => addPlayer(withClashQuery(scope, query), body),
   });
 
   team.write('PATCH', '/players/:id', {
@@ -17,22 +29,34 @@ export function playerRoutes(team: TeamRouter): void {
     needs: 'edit',
     anchor: 'players',
     body: playerPatch,
-    run: (scope, { id, body }) => editPlayer(scope, id, body),
+    query: clashQuery,
+    run: (scope, { id, body, query }) => editPlayer(withClashQuery(scope, query), id, body),
   });
 
   team.write('DELETE', '/players/:id', {
     summary: 'Delete a player',
     needs: 'edit',
     anchor: 'players',
-    run: (scope, { id }) => removePlayer(scope, id),
+    body: deleteInput,
+    run: (scope, { id, body }) => removePlayer(scope, id, body?.covers),
+  });
+
+  team.write('POST', '/players/:id/merge', {
+    summary: 'Make this player one with another of the season',
+    needs: 'edit',
+    anchor: 'players',
+    body: mergeInput,
+    run: (scope, { id, body }) => mergePlayer(scope, id, body.intoId),
   });
 
   team.write('POST', '/seasons/:id/import', {
-    summary: 'Copy players from the team’s other seasons into this one',
+    summary: 'Copy players into this season from any team that you can edit',
     needs: 'edit',
     anchor: 'seasons',
     body: importInput,
+    query: clashQuery,
     status: 201,
-    run: (scope, { id, body }) => importRoster(scope, id, body),
+    bodyLimit: IMPORT_BYTES,
+    run: (scope, { id, body, query }) => importRoster(withClashQuery(scope, query), id, body),
   });
 }

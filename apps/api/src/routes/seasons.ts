@@ -1,15 +1,16 @@
-import { seasonInput, seasonPatch } from '@hlm/shared';
+import { clashQuery, deleteInput, seasonInput, seasonPatch } from '@hlm/shared';
 import { addSeason, editSeason, removeSeason } from '../services/seasons';
-import { byTeamId, type TeamRouter } from './teamRouter';
+import { byTeamId, withClashQuery, type TeamRouter } from './teamRouter';
 
 export function seasonRoutes(team: TeamRouter): void {
   team.write('POST', '/seasons', {
     summary: 'Add a season',
     needs: 'edit',
     body: seasonInput,
+    query: clashQuery,
     anchor: ({ body }) => byTeamId(body),
     status: 201,
-    run: (scope, { body }) => addSeason(scope, body),
+    run: (scope, { body, query }) => addSeason(withClashQuery(scope, query), body),
   });
 
   team.write('PATCH', '/seasons/:id', {
@@ -24,6 +25,7 @@ export function seasonRoutes(team: TeamRouter): void {
     summary: 'Delete a season',
     needs: 'edit',
     anchor: 'seasons',
-    run: (scope, { id }) => removeSeason(scope, id),
+    body: deleteInput,
+    run: (scope, { id, body }) => removeSeason(scope, id, body?.covers),
   });
 }

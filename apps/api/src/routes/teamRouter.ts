@@ -102,6 +102,11 @@ export function teamRouter(api: Api, context: Context) {
   };
 }
 
+export const withClashQuery = (scope: TeamScope, query: { settleClashes?: 'true' }): TeamScope => ({
+  ...scope,
+  stamp: { ...scope.stamp, settlesClashes: !!query.settleClashes },
+});
+
 export const byTeamId = ({ teamId }: { teamId: string }): Anchor => ({
   table: 'teams',
   id: teamId,

@@ -1,9 +1,10 @@
 import {
   createPlayer,
   deletePlayer,
-  importPlayers,
+  mergePlayers,
+  mustFind,
+  playerIdResolver,
   updatePlayer,
-  type ImportInput,
   type PlayerInput,
   type PlayerPatch,
 } from '@hlm/shared';
@@ -18,26 +19,32 @@ export async function addPlayer({ load, stamp }: TeamScope, input: PlayerInput) 
   return createPlayer(data, input, stamp);
 }
 
-export async function editPlayer({ find, load, stamp }: TeamScope, id: string, patch: PlayerPatch) {
-  const { seasonId } = await find('players', id);
-  const data = {
-    players: await load('players', { seasonId }),
-    lineConfigs: patch.archived ? await load('lineConfigs', { seasonId }) : [],
-  };
-  return updatePlayer(data, id, patch, stamp);
+/** Also finds a player by an id that was merged into theirs while a write waited. */
+async function findPlayer({ load }: TeamScope, id: string) {
+  const [player] = await load('players', { id });
+  if (player) return player;
+  const players = await load('players');
+  return mustFind(players, playerIdResolver(players)(id), 'player');
 }
 
-export async function removePlayer({ find, load, stamp }: TeamScope, id: string) {
-  const player = await find('players', id);
-  const lineConfigs = await load('lineConfigs', { seasonId: player.seasonId });
-  return deletePlayer({ players: [player], lineConfigs }, id, stamp);
+export async function editPlayer(scope: TeamScope, givenId: string, patch: PlayerPatch) {
+  const { id, seasonId } = await findPlayer(scope, givenId);
+  const data = {
+    players: await scope.load('players', { seasonId }),
+    lineConfigs: patch.archived ? await scope.load('lineConfigs', { seasonId }) : [],
+  };
+  return updatePlayer(data, id, patch, scope.stamp);
 }
 
-export async function importRoster(scope: TeamScope, seasonId: string, input: ImportInput) {
-  const named = input.players.flatMap((pick) => [pick.id, pick.sourcePlayerId]);
-  const data = {
-    seasons: await scope.load('seasons', { id: seasonId }),
-    players: await scope.load('players', { seasonId }, { id: named }),
-  };
-  return importPlayers(data, seasonId, input, scope.stamp);
+/** A former id leads to the player only where `covers` says what was meant. */
+export async function removePlayer(scope: TeamScope, id: string, covers?: string[]) {
+  const player = await (covers ? findPlayer(scope, id) : scope.find('players', id));
+  const lineConfigs = await scope.load('lineConfigs', { seasonId: player.seasonId });
+  return deletePlayer({ players: [player], lineConfigs }, player.id, scope.stamp, covers);
+}
+
+export async function mergePlayer(scope: TeamScope, id: string, intoId: string) {
+  const [merged, kept] = [await findPlayer(scope, id), await findPlayer(scope, intoId)];
+  const lineConfigs = await scope.load('lineConfigs', { seasonId: merged.seasonId });
+  return mergePlayers({ players: [merged, kept], lineConfigs }, merged.id, kept.id, scope.stamp);
 }

@@ -14,7 +14,7 @@ export const addSeason = async ({ load, stamp }: TeamScope, input: SeasonInput) 
 export const editSeason = async ({ load }: TeamScope, id: string, patch: SeasonPatch) =>
   updateSeason({ seasons: await load('seasons') }, id, patch);
 
-export async function removeSeason({ load }: TeamScope, seasonId: string) {
+export async function removeSeason({ load }: TeamScope, seasonId: string, covers?: string[]) {
   const games = await load('games', { seasonId });
   const data = {
     seasons: await load('seasons'),
@@ -23,5 +23,5 @@ export async function removeSeason({ load }: TeamScope, seasonId: string) {
     games,
     sessions: await load('sessions', { gameId: idsOf(games) }),
   };
-  return deleteSeason(data, seasonId);
+  return deleteSeason(data, seasonId, covers);
 }

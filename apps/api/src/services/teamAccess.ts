@@ -52,8 +52,14 @@ export interface TeamScope {
 }
 
 function teamIdOf({ table, id }: Anchor) {
-  const { selectFrom } = expressionBuilder<Tables>();
+  const { selectFrom, fn } = expressionBuilder<Tables>();
   if (table === 'teams') return id;
+  // The id of a player who was merged into another still leads to their team.
+  if (table === 'players')
+    return fn.coalesce(
+      selectFrom('players').select('teamId').where('id', '=', id),
+      selectFrom('deletedPlayers').select('teamId').where('id', '=', id).limit(1),
+    );
   if (table !== 'shifts') return selectFrom(table).select('teamId').where('id', '=', id);
   return selectFrom('shifts')
     .innerJoin('sessions', 'sessions.id', 'shifts.sessionId')

@@ -130,6 +130,10 @@ export const EXAMPLES: Record<string, Example> = {
       { id: id(), seasonId: t.seasonId, jersey: 7, ...PLAYER, shoots: 'L', notes: 'Fast' },
     ],
   ],
+  'POST /players/:id/merge': [
+    'editor',
+    (t) => [`/players/${t.playerId}/merge`, { intoId: t.playerId }],
+  ],
   'PATCH /players/:id': [
     'editor',
     (t) => [`/players/${t.playerId}`, { stats: { G: 2 }, archived: true }],

@@ -1,44 +1,40 @@
 import { may } from '@hlm/shared';
 import { roleOf } from '../../hooks/useTeam';
 import { useAccount } from '../../stores/account';
-import { attempt } from '../../stores/feedback';
-import { remedyFor, retryRefused, type RefusedWrite, type Remedy } from '../../stores/refused';
+import { remedyFor, type RefusedWrite } from '../../stores/refused';
 import { useSync } from '../../stores/sync';
-import { Box, Button, Card, formatMoment, Text } from '../kit';
+import { Box, Button, Card, Text, useFormatMoment } from '../kit';
 import { confirmDiscard } from './confirmDiscard';
+import { describeStake } from './describeStake';
 import { describeWrite, namesIn } from './describeWrite';
+import { RemedyControls } from './RemedyControls';
 
-interface RefusedCardProps {
-  entry: RefusedWrite;
-  onFix: (remedy: Remedy) => void;
-}
-
-export function RefusedCard({ entry, onFix }: RefusedCardProps) {
+export function RefusedCard({ entry }: { entry: RefusedWrite }) {
   const { teamId, write, at, reason, dependants } = entry;
-  const userId = useAccount(({ user }) => user?.id);
-  const data = useSync(({ teams }) => teams[teamId]);
+  const user = useAccount((account) => account.user);
+  const teams = useSync((state) => state.teams);
   const recordings = useSync((state) => state.recordings);
-  const names = namesIn(
+  const formatMoment = useFormatMoment();
+  const data = teams[teamId];
+  const nameOf = namesIn(
     data,
     [entry, ...dependants],
     Object.values(recordings).map(({ game }) => game),
   );
-  const title = describeWrite(write, names);
-  const mayEdit = data ? may(roleOf(data, userId), 'edit') : write.type === 'createTeam';
-  const remedy = data && mayEdit ? remedyFor(write, data, recordings) : undefined;
-  const waiting = new Set(dependants.map((queued) => describeWrite(queued.write, names)));
-  const action = (label: string) => ({
-    label,
-    spokenLabel: `${label}: ${title}`,
-    className: 'grow',
-  });
+  const title = describeWrite(write, nameOf);
+  const stake = describeStake(write, data, nameOf, formatMoment);
+  const mayEdit = data ? may(roleOf(data, user?.id), 'edit') : write.type === 'createTeam';
+  const remedy = user && mayEdit ? remedyFor(entry, { teams, recordings }, user) : undefined;
+  const waiting = new Set(dependants.map((queued) => describeWrite(queued.write, nameOf)));
+  const discardLabel = remedy?.type === 'deleteAnyway' ? 'Keep' : 'Discard';
   return (
     <Card stripe="red" className="gap-3 p-4">
       <Box className="gap-1">
         <Text variant="name">{title}</Text>
         <Text variant="detail">
-          {names.get(teamId) ?? 'A former team'} · {formatMoment(at, 'dateAndTime')}
+          {nameOf(teamId) ?? 'A former team'} · {formatMoment(at, 'dateAndTime')}
         </Text>
+        {stake ? <Text>{stake}</Text> : null}
         <Text tone="red">{reason}</Text>
         {!mayEdit && (
           <Text variant="detail">
@@ -56,16 +52,14 @@ export function RefusedCard({ entry, onFix }: RefusedCardProps) {
         </Box>
       )}
       <Box className="flex-row flex-wrap gap-2">
-        {remedy && (
-          <Button
-            {...action(remedy.type === 'restoreGame' ? 'Restore game' : 'Fix')}
-            onPress={() => attempt(() => onFix(remedy))}
-          />
-        )}
-        {mayEdit && remedy?.type !== 'restoreGame' && (
-          <Button kind="secondary" {...action('Try again')} onPress={() => retryRefused(entry)} />
-        )}
-        <Button kind="danger" {...action('Discard')} onPress={() => confirmDiscard(entry)} />
+        {remedy && <RemedyControls entry={entry} remedy={remedy} title={title} />}
+        <Button
+          kind={remedy?.type === 'deleteAnyway' ? 'secondary' : 'danger'}
+          label={discardLabel}
+          spokenLabel={`${discardLabel}: ${title}`}
+          onPress={() => confirmDiscard(entry)}
+          className="grow"
+        />
       </Box>
     </Card>
   );

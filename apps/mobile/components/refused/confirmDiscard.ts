@@ -13,6 +13,8 @@ function consequenceOf(entry: RefusedWrite): string {
 }
 
 export async function confirmDiscard(entry: RefusedWrite): Promise<void> {
+  // Not deleting something loses nothing.
+  if (entry.field === 'covers') return discardRefused(entry);
   const confirmed = await askToConfirm({
     title: recordingLostWith(entry) ? 'Discard a recorded game?' : 'Discard this change?',
     message: `${consequenceOf(entry)}This can’t be undone.`,

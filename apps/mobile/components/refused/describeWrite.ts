@@ -1,35 +1,42 @@
-import { countOf, numberAndName, type Game, type TeamData } from '@hlm/shared';
-import type { QueuedWrite, Write } from '../../stores/refused';
+import { numberAndName, type Game, type TeamData } from '@hlm/shared';
+import {
+  gameName,
+  linesName,
+  nameOfRecord,
+  seasonName,
+  subjectIdOf,
+  type QueuedWrite,
+  type Write,
+} from '../../stores/refused';
+import { describeImport } from '../roster/import/describeImport';
 
-/** Names by id: of the team's records, and of those that exist only in refused writes or recordings. */
+export type NameOf = (id: string) => string | undefined;
+
+/** Names the team's records, and those that exist only in refused writes or recordings. */
 export function namesIn(
   data: TeamData | undefined,
   writes: readonly QueuedWrite[],
   recordedGames: readonly Game[],
-): Map<string, string> {
-  const names = new Map<string, string>();
-  for (const game of [...recordedGames, ...(data?.games ?? [])]) names.set(game.id, gameName(game));
-  for (const player of data?.players ?? []) names.set(player.id, numberAndName(player));
-  for (const season of data?.seasons ?? []) names.set(season.id, seasonName(season));
-  for (const lines of data?.lineConfigs ?? []) names.set(lines.id, linesName(lines));
-  if (data) names.set(data.team.id, data.team.name);
-  for (const { write } of writes) {
+): NameOf {
+  const names = new Map<string, string | undefined>();
+  for (const { write, subjectName } of writes) {
+    if (subjectName) names.set(subjectIdOf(write), subjectName);
     if (write.type === 'createTeam') names.set(write.body.id, write.body.name);
     if (write.type === 'createSeason') names.set(write.body.id, seasonName(write.body));
     if (write.type === 'createPlayer') names.set(write.body.id, numberAndName(write.body));
     if (write.type === 'createLineConfig') names.set(write.body.id, linesName(write.body));
     if (write.type === 'createGame') names.set(write.body.id, gameName(write.body));
+    if (write.type !== 'importPlayers') continue;
+    for (const { id, source, jersey } of write.body.players)
+      names.set(id, source && numberAndName({ ...source, jersey: jersey ?? source.jersey }));
   }
-  return names;
+  for (const game of recordedGames) names.set(game.id, gameName(game));
+  return (id) => (data && nameOfRecord(data, id)) ?? names.get(id);
 }
 
-const gameName = ({ opponent }: { opponent: string }) => `the ${opponent} game`;
-const seasonName = ({ label }: { label: string }) => `the ${label} season`;
-const linesName = ({ name }: { name: string }) => `the lines “${name}”`;
-
 /** A write in a coach's words, such as "Add 12 Ana Novak". */
-export function describeWrite(write: Write, names: Map<string, string>): string {
-  const named = (id: string, unknown: string) => names.get(id) ?? unknown;
+export function describeWrite(write: Write, nameOf: NameOf): string {
+  const named = (id: string, unknown: string) => nameOf(id) ?? unknown;
   switch (write.type) {
     case 'createTeam':
       return `Create the team ${write.body.name}`;
@@ -39,9 +46,9 @@ export function describeWrite(write: Write, names: Map<string, string>): string 
     case 'createPlayer':
     case 'createLineConfig':
     case 'createGame':
-      return `Add ${names.get(write.body.id)}`;
+      return `Add ${nameOf(write.body.id)}`;
     case 'importPlayers':
-      return `Import ${countOf(write.body.players.length, 'player')} into ${named(write.seasonId, 'a season')}`;
+      return `Import ${describeImport(write.body.players.length, write.body.lineConfigs?.length ?? 0)} into ${named(write.seasonId, 'a season')}`;
     case 'updateSeason':
       return `Edit ${named(write.id, 'a season')}`;
     case 'updatePlayer': {
@@ -49,6 +56,8 @@ export function describeWrite(write: Write, names: Map<string, string>): string 
       const verb = archived === undefined ? 'Edit' : archived ? 'Archive' : 'Restore';
       return `${verb} ${named(write.id, 'a player')}`;
     }
+    case 'mergePlayers':
+      return `Make ${named(write.id, 'a player')} one with ${named(write.body.intoId, 'another')}`;
     case 'updateLineConfig':
       return `${write.body.slots ? 'Move players in' : 'Edit'} ${named(write.id, 'a set of lines')}`;
     case 'updateGame':

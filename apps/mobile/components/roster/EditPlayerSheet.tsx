@@ -1,4 +1,5 @@
 import {
+  allIdsOf,
   changedPlayerFields,
   numberAndName,
   playerName,
@@ -9,7 +10,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useMay, useTeam } from '../../hooks/useTeam';
 import { askToConfirm, attempt } from '../../stores/feedback';
 import { archivePlayer, changePlayer, removePlayer, restorePlayer } from '../../stores/roster';
-import { Box, Button, ErrorText, Sheet, Text } from '../kit';
+import { Box, Button, Callout, ErrorText, Sheet, Text } from '../kit';
 import { ArchivedNote } from './ArchivedNote';
 import { typedValuesOf, usePlayerForm } from './playerForm';
 import { PlayerInputs } from './PlayerInputs';
@@ -22,11 +23,9 @@ interface EditPlayerSheetProps {
 }
 
 export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetProps) {
-  // By lineage, since an imported player's id changes if a colleague's import got there first.
+  // A player's id changes if they turn out to be one whom a colleague had added.
   const live = useTeam(({ players }) =>
-    players.find(
-      ({ seasonId, lineageId }) => seasonId === opened.seasonId && lineageId === opened.lineageId,
-    ),
+    players.find((other) => allIdsOf(other).includes(opened.id)),
   );
   const player = live ?? opened;
   const mayEdit = useMay('edit');
@@ -60,7 +59,7 @@ export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetPr
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (isSure && (await attempt(() => removePlayer(player.id)))) onClose();
+    if (isSure && (await attempt(() => removePlayer(player)))) onClose();
   };
 
   const footer = (
@@ -86,6 +85,15 @@ export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetPr
       {children}
       {!mayEdit && <Text tone="muted">You have view-only access to this team.</Text>}
       {mayEdit && player.archived && <ArchivedNote player={player} />}
+      {!disabled && player.callUp && (
+        <Callout
+          message="A call-up, so not ticked in next season’s import."
+          action={{
+            label: 'Make regular',
+            onPress: () => attempt(() => changePlayer(player.id, { callUp: false })),
+          }}
+        />
+      )}
       <PlayerInputs form={form} onSubmit={player.archived ? restore : save} disabled={disabled} />
       <Box className="mt-1 flex-row gap-2">
         {!player.archived && (

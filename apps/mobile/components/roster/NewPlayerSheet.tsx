@@ -42,7 +42,7 @@ export function NewPlayerSheet({ onClose }: { onClose: () => void }) {
   );
   return (
     <Sheet title="New player" onClose={onClose} isDirty={form.isDirty} footer={footer}>
-      <PlayerInputs form={form} onSubmit={save} disabled={disabled} autoFocus />
+      <PlayerInputs form={form} onSubmit={save} disabled={disabled} isNew />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { Position } from '@hlm/shared';
-import { Box, ChoiceField, optionsOf, TextField } from '../kit';
+import { useState } from 'react';
+import { Box, Button, ChoiceField, optionsOf, TextField } from '../kit';
 import type { PlayerForm } from './playerForm';
 import { StatsFields } from './StatsFields';
 
@@ -25,10 +26,12 @@ interface PlayerInputsProps {
   form: PlayerForm;
   onSubmit: () => void;
   disabled?: boolean;
-  autoFocus?: boolean;
+  /** Starts on the first name, with the stats a tap away. */
+  isNew?: boolean;
 }
 
-export function PlayerInputs({ form, onSubmit, disabled, autoFocus }: PlayerInputsProps) {
+export function PlayerInputs({ form, onSubmit, disabled, isNew }: PlayerInputsProps) {
+  const [showsStats, setShowsStats] = useState(!isNew);
   const field = { control: form.control, disabled };
   return (
     <>
@@ -38,7 +41,7 @@ export function PlayerInputs({ form, onSubmit, disabled, autoFocus }: PlayerInpu
           {...NAME_INPUT}
           name="firstName"
           label="First name"
-          autoFocus={autoFocus}
+          autoFocus={isNew}
           onSubmitEditing={() => form.setFocus('lastName')}
         />
         <TextField
@@ -69,8 +72,16 @@ export function PlayerInputs({ form, onSubmit, disabled, autoFocus }: PlayerInpu
         />
       </Box>
       <ChoiceField {...field} name="shoots" label="Shoots" options={SIDE_OPTIONS} chips />
-      <StatsFields {...field} />
+      {showsStats && <StatsFields {...field} />}
       <TextField {...field} name="notes" label="Notes" multiline />
+      {!showsStats && (
+        <Button
+          kind="link"
+          icon="stats-chart"
+          label="Add stats"
+          onPress={() => setShowsStats(true)}
+        />
+      )}
     </>
   );
 }

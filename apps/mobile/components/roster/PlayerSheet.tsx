@@ -1,31 +1,21 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { usePlayer } from '../../hooks/useTeam';
-import { useRefusedWrite } from '../../stores/refused';
 import { EditPlayerSheet } from './EditPlayerSheet';
-import { NewPlayerSheet } from './NewPlayerSheet';
-import { RefusedPlayerSheet } from './RefusedPlayerSheet';
 
 interface PlayerSheetProps {
-  /** Without it, the sheet adds a player to the shown season. */
-  playerId?: string;
-  /** A refused `createPlayer` or `updatePlayer` of the open team, to fix and send again. */
-  refusedKey?: string;
+  playerId: string;
   onClose: () => void;
-  /** Actions of the caller's own, shown above an existing player's fields. */
+  /** Actions of the caller's own, shown above the player's fields. */
   children?: ReactNode;
 }
 
-function SheetForSubject({ playerId, refusedKey, onClose, children }: PlayerSheetProps) {
+function SheetForPlayer({ playerId, onClose, children }: PlayerSheetProps) {
   const [opened] = useState(usePlayer(playerId));
-  const refused = useRefusedWrite(refusedKey);
-  const isMissing = refusedKey ? !refused : !!playerId && !opened;
   useEffect(() => {
-    if (isMissing) onClose();
-  }, [isMissing, onClose]);
+    if (!opened) onClose();
+  }, [opened, onClose]);
 
-  if (isMissing) return null;
-  if (refused) return <RefusedPlayerSheet refused={refused} onClose={onClose} />;
-  if (!opened) return <NewPlayerSheet onClose={onClose} />;
+  if (!opened) return null;
   return (
     <EditPlayerSheet opened={opened} onClose={onClose}>
       {children}
@@ -35,5 +25,5 @@ function SheetForSubject({ playerId, refusedKey, onClose, children }: PlayerShee
 
 /** The player editor. Mount it to show it. */
 export const PlayerSheet = (props: PlayerSheetProps) => (
-  <SheetForSubject key={props.refusedKey ?? props.playerId} {...props} />
+  <SheetForPlayer key={props.playerId} {...props} />
 );

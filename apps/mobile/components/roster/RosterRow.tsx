@@ -1,5 +1,5 @@
 import { numberAndName, playerName, statsLine, type Player } from '@hlm/shared';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { JerseyCircle, PositionChip, Row } from '../kit';
 import { CardSlice, type SlicePlace } from './CardSlice';
 import { RestoreButton } from './RestoreButton';
@@ -11,22 +11,25 @@ interface RosterRowProps extends SlicePlace {
   onOpen: (playerId: string) => void;
 }
 
-export const RosterRow = memo(function RosterRow({
-  player,
-  mayEdit,
-  onOpen,
-  ...place
-}: RosterRowProps) {
-  const stats = statsLine(player);
+export function RosterRow({ player, mayEdit, onOpen, ...place }: RosterRowProps) {
+  const { wantedJersey, callUp } = player;
+  const detail = [
+    wantedJersey !== null && `Number ${wantedJersey} was taken`,
+    callUp && 'Call-up',
+    statsLine(player),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const drawRow = (grip?: ReactNode) => (
     <Row
       grip={grip}
       title={playerName(player)}
       titleTone={player.archived ? 'muted' : 'white'}
       tag={<PositionChip position={player.position} />}
-      detail={stats}
+      detail={detail}
+      detailTone={wantedJersey === null ? undefined : 'amber'}
       leading={<JerseyCircle jersey={player.jersey} />}
-      spokenLabel={`${numberAndName(player)}, ${player.position}, ${stats}${player.archived ? ', archived' : ''}`}
+      spokenLabel={`${numberAndName(player)}, ${player.position}, ${detail}${player.archived ? ', archived' : ''}`}
       onPress={() => onOpen(player.id)}
       control={player.archived && <RestoreButton player={player} onNumberTaken={onOpen} />}
     />
@@ -40,4 +43,4 @@ export const RosterRow = memo(function RosterRow({
       )}
     </CardSlice>
   );
-});
+}

@@ -1,10 +1,10 @@
-import { NO_STATS, playerFields, type PlayerPatch } from '@hlm/shared';
+import { NO_STATS, playerFields, type PlayerFields } from '@hlm/shared';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 const schema = playerFields.omit({ archived: true, callUp: true });
 
 /** Every value is text, as the fields hold it, so that retyping a number is no change. */
-export const typedValuesOf = (player: PlayerPatch = {}) => ({
+export const typedValuesOf = (player: Partial<PlayerFields> = {}) => ({
   firstName: player.firstName ?? '',
   lastName: player.lastName ?? '',
   jersey: String(player.jersey ?? ''),
@@ -16,6 +16,7 @@ export const typedValuesOf = (player: PlayerPatch = {}) => ({
   ),
 });
 
-export const usePlayerForm = (player?: PlayerPatch) => useSchemaForm(schema, typedValuesOf(player));
+export const usePlayerForm = (player?: Partial<PlayerFields>) =>
+  useSchemaForm(schema, typedValuesOf(player));
 
 export type PlayerForm = ReturnType<typeof usePlayerForm>;

@@ -1,31 +1,33 @@
-import { countOf, inSeason, type Season } from '@hlm/shared';
+import { inSeason, latestOtherSeason, type Season, type TeamData } from '@hlm/shared';
 import { askToConfirm, attempt, showToast } from '../../stores/feedback';
 import { openTeamData } from '../../stores/openTeam';
 import { removeSeason } from '../../stores/seasons';
+import { describeContents } from './describeContents';
 
-function whatGoesWith({ id }: Season): string {
-  const { players, lineConfigs, games } = openTeamData();
-  const counts = Object.entries({
-    player: inSeason(players, id).length,
-    'line configuration': inSeason(lineConfigs, id).length,
-    game: inSeason(games, id).length,
-  }).filter(([, count]) => count > 0);
-  if (counts.length === 0) return 'It has no players, lines or games.';
-  const list = counts
-    .map(([noun, count]) => countOf(count, noun))
-    .join(', ')
-    .replace(/, (?!.*,)/, ' and ');
-  const iceTime = counts.some(([noun]) => noun === 'game') ? ', with all their ice time' : '';
-  return `This also deletes its ${list}${iceTime}, for all staff. Other seasons keep their players. This can’t be undone.`;
+function consequencesOf(data: TeamData, { id, isCurrent }: Season): string {
+  const contents = describeContents(data, id);
+  const games = inSeason(data.games, id);
+  const tracked = games.find(({ status }) => status === 'live');
+  const iceTime = games.length > 0 ? ', with all their ice time' : '';
+  return [
+    tracked && `The ${tracked.opponent} game is being tracked right now.`,
+    contents
+      ? `This also deletes its ${contents}${iceTime}, for all staff. Other seasons keep their players. This can’t be undone.`
+      : 'It has no players, lines or games.',
+    isCurrent && `${latestOtherSeason(data, id)?.label} becomes the current season.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export async function confirmSeasonRemoval(season: Season): Promise<void> {
+  const shown = openTeamData();
   const isSure = await askToConfirm({
     title: `Delete ${season.label}?`,
-    message: whatGoesWith(season),
+    message: consequencesOf(shown, season),
     confirmLabel: 'Delete',
     destructive: true,
   });
-  if (isSure && (await attempt(() => removeSeason(season.id))))
+  if (isSure && (await attempt(() => removeSeason(season.id, shown))))
     showToast(`Deleted ${season.label}`);
 }

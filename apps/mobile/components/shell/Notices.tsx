@@ -1,5 +1,6 @@
 import { countOf } from '@hlm/shared';
 import { useNavigation, useRoute } from '@react-navigation/native';
+import { useClashCount } from '../../hooks/useClashCount';
 import { stackTo } from '../../navigation/routes';
 import { openTeam } from '../../stores/openTeam';
 import { selectRunningGame } from '../../stores/runningGame';
@@ -74,6 +75,7 @@ export function Notices() {
   const isSignedOut = useSync(({ connection }) => connection === 'signedOut');
   const problem = useSync((state) => state.problem);
   const refusedCount = useSync(({ refused }) => refused.length);
+  const clashCount = useClashCount();
   const isUnsaved = useSync(({ unsaved }) => unsaved.length > 0);
   const hasUnreadable = useSync(({ unreadable }) => unreadable.length > 0);
   return (
@@ -102,6 +104,14 @@ export function Notices() {
           tone="red"
           icon="alert-circle"
           message={`${countOf(refusedCount, 'change')} didn’t sync`}
+          action={{ label: 'Review', onPress: () => navigation.navigate('RefusedChanges') }}
+        />
+      )}
+      {clashCount > 0 && screen !== 'RefusedChanges' && (
+        <Notice
+          tone="amber"
+          icon="shirt"
+          message={`${countOf(clashCount, 'player')} to check`}
           action={{ label: 'Review', onPress: () => navigation.navigate('RefusedChanges') }}
         />
       )}

@@ -1,21 +1,20 @@
+import { importSourcesFor, sameSeasonIn } from '@hlm/shared';
 import { useState } from 'react';
 import { Button, Placeholder, type IconName } from '../../components/kit';
 import { ImportChecklist } from '../../components/roster/import/ImportChecklist';
 import { NoOtherSeason } from '../../components/roster/import/NoOtherSeason';
 import { Screen } from '../../components/shell/Screen';
+import { useEditableTeams } from '../../hooks/useEditableTeams';
 import { useHeader } from '../../hooks/useHeader';
 import { useMay, useRecords, useSeason } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
-import { useRefusedWrite } from '../../stores/refused';
 
-export function ImportRosterScreen({ navigation, route }: ScreenProps<'ImportRoster'>) {
-  const entry = useRefusedWrite(route.params?.refusedKey);
-  const write = entry?.write.type === 'importPlayers' ? entry.write : undefined;
-  const shownId = useSeason()?.id;
-  // Held from the start, since a colleague's new current season must not redirect the import.
-  const [intoId] = useState(write?.seasonId ?? shownId);
+export function ImportRosterScreen({ navigation }: ScreenProps<'ImportRoster'>) {
+  // Held from the start: if a colleague deletes the season, the import must not land in another.
+  const [opened] = useState(useSeason());
   const seasons = useRecords('seasons');
-  const into = seasons.find(({ id }) => id === intoId);
+  const into = opened && sameSeasonIn(seasons, opened);
+  const teams = useEditableTeams();
   const mayEdit = useMay('edit');
   useHeader(into ? `Import into ${into.label}` : 'Import');
 
@@ -31,13 +30,13 @@ export function ImportRosterScreen({ navigation, route }: ScreenProps<'ImportRos
   if (!into)
     return deadEnd('calendar', 'This season was deleted', 'There is nothing to import into.');
   if (!mayEdit) return deadEnd('eye', 'View only', 'Ask the team’s owner for editing access.');
-  if (seasons.length === 1) {
+  const sources = importSourcesFor(into, teams);
+  if (sources.length === 0) {
     return (
       <Screen>
         <NoOtherSeason season={into} onAdded={leave} />
       </Screen>
     );
   }
-  const refused = entry && write && { ...entry, picks: write.body.players };
-  return <ImportChecklist intoId={into.id} refused={refused} onDone={leave} />;
+  return <ImportChecklist into={into} sources={sources} onDone={leave} />;
 }

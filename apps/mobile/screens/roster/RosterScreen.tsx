@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useState } from 'react';
+import { useState } from 'react';
 import {
   Box,
   Button,
@@ -8,6 +8,7 @@ import {
   Placeholder,
   SectionLabel,
 } from '../../components/kit';
+import { NewPlayerSheet } from '../../components/roster/NewPlayerSheet';
 import { PlayerSheet } from '../../components/roster/PlayerSheet';
 import { RosterList } from '../../components/roster/RosterList';
 import { Screen } from '../../components/shell/Screen';
@@ -18,7 +19,7 @@ interface RosterProps {
   onOpen: (playerId: string) => void;
 }
 
-const Roster = memo(function Roster({ onAdd, onOpen }: RosterProps) {
+function Roster({ onAdd, onOpen }: RosterProps) {
   const navigation = useNavigation();
   const season = useSeason();
   const players = useSeasonRecords('players');
@@ -64,16 +65,15 @@ const Roster = memo(function Roster({ onAdd, onOpen }: RosterProps) {
       onOpen={onOpen}
     />
   );
-});
+}
 
 export function RosterScreen() {
   const [openId, setOpenId] = useState<string>();
   const [isAdding, setIsAdding] = useState(false);
-  const add = useCallback(() => setIsAdding(true), []);
   return (
     <Screen scrolls={false}>
-      <Roster onAdd={add} onOpen={setOpenId} />
-      {isAdding && <PlayerSheet onClose={() => setIsAdding(false)} />}
+      <Roster onAdd={() => setIsAdding(true)} onOpen={setOpenId} />
+      {isAdding && <NewPlayerSheet onClose={() => setIsAdding(false)} />}
       {openId && <PlayerSheet playerId={openId} onClose={() => setOpenId(undefined)} />}
     </Screen>
   );

@@ -69,6 +69,10 @@ export function TeamListScreen({ navigation }: ScreenProps<'TeamList'>) {
     openTeam(teamId);
     navigation.navigate('TeamHome');
   };
+  const showNewTeam = (wantsImport: boolean) => {
+    navigation.navigate('TeamHome');
+    if (wantsImport) navigation.navigate('ImportRoster');
+  };
   return (
     <Screen>
       <ListTitle title="Teams">
@@ -85,9 +89,7 @@ export function TeamListScreen({ navigation }: ScreenProps<'TeamList'>) {
         label="Join with a code"
         onPress={() => setSheet('join')}
       />
-      {sheet === 'new' && (
-        <NewTeamSheet onClose={close} onCreated={() => navigation.navigate('TeamHome')} />
-      )}
+      {sheet === 'new' && <NewTeamSheet onClose={close} onCreated={showNewTeam} />}
       {sheet === 'join' && <JoinTeamSheet onClose={close} />}
     </Screen>
   );

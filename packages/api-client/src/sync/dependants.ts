@@ -1,4 +1,4 @@
-import { idsCreatedBy, idsNeededBy } from './writeIds';
+import { idsCreatedBy, idsNeededBy, withNeededIds } from './writeIds';
 import type { QueuedWrite } from './writes';
 
 /** New lines go ahead without the missing players, so that no game ever waits on a player. */
@@ -47,3 +47,15 @@ export function splitOffDependants(
   }
   return { dependants, rest };
 }
+
+/** What the writes add goes into another season. Their edits to the first season stay behind. */
+export const movedToSeason = (
+  writes: readonly QueuedWrite[],
+  fromId: string,
+  toId: string,
+): QueuedWrite[] =>
+  writes.map((queued) =>
+    queued.write.type === 'updateSeason' || queued.write.type === 'deleteSeason'
+      ? queued
+      : { ...queued, write: withNeededIds(queued.write, (id) => (id === fromId ? toId : id)) },
+  );

@@ -14,8 +14,8 @@ import {
 import { isRefusal } from '../errors';
 import { STORED } from '../storage/names';
 import { setAndOverlay } from './overlay';
+import { withIdsReplaced } from './recordingIds';
 import { isUploaded, omit, type DeviceRecording, type SyncContext } from './state';
-import { withIdsReplaced } from './writes';
 import type { WriteQueue } from './writeQueue';
 
 /** How many uploaded games keep their taps, so that their summaries open with no signal. */

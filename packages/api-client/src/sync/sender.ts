@@ -83,16 +83,16 @@ export class Sender {
     }
   }
 
-  private async takeRefusal(queued: QueuedWrite, { status, message }: Refusal): Promise<void> {
+  private async takeRefusal(queued: QueuedWrite, refusal: Refusal): Promise<void> {
     const { queue, confirmed } = this.parts;
     // What is set aside, and how it can be fixed, depends on what the team holds now.
     await confirmed.fetch(queued.teamId);
     // If the team is still there, somebody else deleted it first, which is all that was asked.
     const isDone =
-      status === 404 &&
+      refusal.status === 404 &&
       queued.write.type.startsWith('delete') &&
       queued.teamId in this.context.store.getState().confirmed;
     if (isDone) queue.settle(queued);
-    else queue.setAside(queued, message);
+    else queue.setAside(queued, refusal);
   }
 }

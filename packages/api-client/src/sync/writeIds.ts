@@ -1,4 +1,4 @@
-import { idsOf } from '@hlm/shared';
+import { idsOf, withPlacedIds } from '@hlm/shared';
 import type { Write } from './writes';
 
 /** The records that a write would create. */
@@ -13,7 +13,7 @@ export function idsCreatedBy(write: Write): string[] {
     case 'putShift':
       return [write.body.id];
     case 'importPlayers':
-      return idsOf(write.body.players);
+      return idsOf([...write.body.players, ...(write.body.lineConfigs ?? [])]);
     case 'uploadRecording':
       return [write.recordingKey];
     default:
@@ -21,13 +21,45 @@ export function idsCreatedBy(write: Write): string[] {
   }
 }
 
+const SEASON_ADDITIONS: Write['type'][] = [
+  'createPlayer',
+  'importPlayers',
+  'createLineConfig',
+  'createGame',
+];
+
+export const seasonAddedTo = (write: Write): string | undefined =>
+  SEASON_ADDITIONS.includes(write.type) ? subjectIdOf(write) : undefined;
+
+/** The record that a write changes, or the one that it adds to. */
+export function subjectIdOf(write: Write): string {
+  switch (write.type) {
+    case 'createSeason':
+      return write.body.teamId;
+    case 'createPlayer':
+    case 'createLineConfig':
+    case 'createGame':
+      return write.body.seasonId;
+    case 'importPlayers':
+      return write.seasonId;
+    case 'putShift':
+    case 'deleteShift':
+    case 'uploadRecording':
+      return write.gameId;
+    case 'createTeam':
+      return write.body.id;
+    default:
+      return write.id;
+  }
+}
+
 type Replace = (id: string) => string;
 
-/** Replaces the ids that `fields` holds under `names`, or under any name. */
+/** Replaces the ids that `fields` holds under `names`. */
 function replaceIn<Fields extends object>(
   fields: Fields,
   replace: Replace,
-  names = Object.keys(fields) as (keyof Fields)[],
+  names: (keyof Fields)[],
 ): Fields {
   const replaced = names.flatMap((name) => {
     const id = fields[name];
@@ -35,16 +67,6 @@ function replaceIn<Fields extends object>(
   });
   return { ...fields, ...Object.fromEntries(replaced) };
 }
-
-const replacePlaced = <Body extends { slots?: object; units?: object; was?: object }>(
-  body: Body,
-  replace: Replace,
-): Body => ({
-  ...body,
-  ...(body.slots && { slots: replaceIn(body.slots, replace) }),
-  ...(body.units && { units: replaceIn(body.units, replace) }),
-  ...(body.was && { was: replaceIn(body.was, replace) }),
-});
 
 /** The write with the id of each record that it needs passed through `replace`. */
 export function withNeededIds<W extends Write>(write: W, replace: Replace): W;
@@ -65,17 +87,20 @@ export function withNeededIds(write: Write, replace: Replace): Write {
       const players = write.body.players.map((pick) =>
         replaceIn(pick, replace, ['sourcePlayerId']),
       );
-      return { ...write, seasonId: replace(write.seasonId), body: { ...write.body, players } };
+      const lineConfigs = write.body.lineConfigs?.map((lines) => withPlacedIds(lines, replace));
+      return { ...write, seasonId: replace(write.seasonId), body: { players, lineConfigs } };
     }
+    case 'mergePlayers':
+      return { ...write, id: replace(write.id), body: { intoId: replace(write.body.intoId) } };
     case 'createPlayer':
       return { ...write, body: replaceIn(write.body, replace, ['seasonId']) };
     case 'createLineConfig':
       return {
         ...write,
-        body: replacePlaced(replaceIn(write.body, replace, ['seasonId']), replace),
+        body: withPlacedIds(replaceIn(write.body, replace, ['seasonId']), replace),
       };
     case 'updateLineConfig':
-      return { ...write, id: replace(write.id), body: replacePlaced(write.body, replace) };
+      return { ...write, id: replace(write.id), body: withPlacedIds(write.body, replace) };
     case 'createGame':
       return { ...write, body: replaceIn(write.body, replace, ['seasonId', 'lineConfigId']) };
     case 'updateGame': {

@@ -1,8 +1,10 @@
+import type { Refusal } from '@hlm/shared';
 import { STORED } from '../storage/names';
-import { splitOffDependants } from './dependants';
-import { setAndOverlay, withWrite } from './overlay';
+import { movedToSeason, splitOffDependants } from './dependants';
+import { mustFitWhatIsShown, redirected, setAndOverlay, withWrite } from './overlay';
 import type { SyncContext } from './state';
-import { idsCreatedBy, withNeededIds } from './writeIds';
+import { nameOfRecord } from './recordNames';
+import { idsCreatedBy, seasonAddedTo, subjectIdOf } from './writeIds';
 import {
   writeSchema,
   type Outbox,
@@ -21,7 +23,8 @@ export class WriteQueue {
   /** Throws the server's `Refusal` at once if the write breaks a rule, and then changes nothing. */
   add(teamId: string, write: Write): void {
     const { store, user } = this.context;
-    const queued = this.redirect(this.stamp(teamId, write));
+    const queued = redirected(this.stamp(teamId, write), this.skipped);
+    mustFitWhatIsShown(store.getState(), queued, user);
     store.setState({
       teams: withWrite(store.getState(), queued, user),
       queue: [...this.outbox.queue, queued],
@@ -44,40 +47,45 @@ export class WriteQueue {
     });
   }
 
-  /** Drops a write that has landed. `skipped` redirects later ones to players who were already there. */
+  /** Drops a write that has landed. `skipped` redirects later ones to records that were already there. */
   settle({ key }: QueuedWrite, skipped: Record<string, string> = {}): void {
     const { queue, refused } = this.outbox;
     Object.assign(this.skipped, skipped);
+    const redirect = <Queued extends QueuedWrite>(queued: Queued) => redirected(queued, skipped);
     this.update({
-      queue: queue.filter((other) => other.key !== key).map(this.redirect),
+      queue: queue.filter((other) => other.key !== key).map(redirect),
       refused: refused.map((entry) => ({
-        ...this.redirect(entry),
-        dependants: entry.dependants.map(this.redirect),
+        ...redirect(entry),
+        dependants: entry.dependants.map(redirect),
       })),
     });
   }
 
-  setAside(queued: QueuedWrite, reason: string): void {
-    const later = this.outbox.queue.filter(({ key }) => key !== queued.key);
+  /** All the writes to a record that has been deleted are set aside together. */
+  setAside(queued: QueuedWrite, { status, message: reason, field }: Refusal): void {
+    const { queue, refused } = this.outbox;
+    const isSubjectGone = status === 404 && !field;
     const { dependants, rest } = splitOffDependants(
-      later,
-      idsCreatedBy(queued.write),
+      queue.filter(({ key }) => key !== queued.key),
+      [...idsCreatedBy(queued.write), ...(isSubjectGone ? [subjectIdOf(queued.write)] : [])],
       this.context.newId,
     );
-    this.update({
-      queue: rest,
-      refused: [...this.outbox.refused, { ...queued, reason, dependants }],
-    });
+    this.update({ queue: rest, refused: [...refused, { ...queued, reason, field, dependants }] });
   }
 
-  /** Queues a refused write again, as it was or fixed, with its dependants behind it. */
+  /**
+   * Queues a refused write again, as it was or fixed, with its dependants behind it. If the fix
+   * adds to another season, so do they.
+   */
   retry(key: string, fixed?: Write): void {
     const entry = this.outbox.refused.find((other) => other.key === key);
     if (!entry) return;
     const queued = this.stamp(entry.teamId, fixed ?? entry.write);
     if (fixed) withWrite(this.context.store.getState(), queued, this.context.user);
+    const [from, to] = [seasonAddedTo(entry.write), seasonAddedTo(queued.write)];
+    const dependants = from && to ? movedToSeason(entry.dependants, from, to) : entry.dependants;
     this.update({
-      queue: [...this.outbox.queue, queued, ...entry.dependants],
+      queue: [...this.outbox.queue, queued, ...dependants],
       refused: this.outbox.refused.filter((other) => other !== entry),
     });
   }
@@ -93,17 +101,14 @@ export class WriteQueue {
     return { queue, refused };
   }
 
-  private readonly redirect = <Queued extends QueuedWrite>(queued: Queued): Queued => ({
-    ...queued,
-    write: withNeededIds(queued.write, (id) => this.skipped[id] ?? id),
-  });
-
   private stamp(teamId: string, write: Write): QueuedWrite {
+    const data = this.context.store.getState().teams[teamId];
     return {
       key: this.context.newId(),
       teamId,
       at: new Date().toISOString(),
       write: writeSchema.parse(write),
+      subjectName: data && nameOfRecord(data, subjectIdOf(write)),
     };
   }
 

@@ -1,9 +1,11 @@
 import {
+  coveredIds,
   gameInput,
   gamePatch,
   importInput,
   lineConfigInput,
   lineConfigPatch,
+  mergeInput,
   playerInput,
   playerPatch,
   seasonInput,
@@ -15,6 +17,7 @@ import {
 import { z } from 'zod';
 
 const id = z.string();
+const covers = coveredIds.optional();
 const write = <const Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
   z.object({ type: z.literal(type), ...shape });
 
@@ -24,11 +27,12 @@ export const writeSchema = z.discriminatedUnion('type', [
   write('updateTeam', { id, body: teamPatch }),
   write('createSeason', { body: seasonInput }),
   write('updateSeason', { id, body: seasonPatch }),
-  write('deleteSeason', { id }),
+  write('deleteSeason', { id, covers }),
   write('importPlayers', { seasonId: id, body: importInput }),
   write('createPlayer', { body: playerInput }),
   write('updatePlayer', { id, body: playerPatch }),
-  write('deletePlayer', { id }),
+  write('deletePlayer', { id, covers }),
+  write('mergePlayers', { id, body: mergeInput }),
   write('createLineConfig', { body: lineConfigInput }),
   write('updateLineConfig', { id, body: lineConfigPatch }),
   write('deleteLineConfig', { id }),
@@ -49,12 +53,16 @@ const queuedWriteSchema = z.object({
   teamId: z.string(),
   at: z.string(),
   write: writeSchema,
+  /** What the write's subject was called, for a card that outlives it. */
+  subjectName: z.string().optional(),
 });
 export type QueuedWrite = z.infer<typeof queuedWriteSchema>;
 
 const refusedWriteSchema = queuedWriteSchema.extend({
   reason: z.string(),
-  /** Later writes that need what this one would have created. */
+  /** The field that the server found at fault. */
+  field: z.string().optional(),
+  /** Later writes that need what this one would have created, or what it found deleted. */
   dependants: z.array(queuedWriteSchema),
 });
 export type RefusedWrite = z.infer<typeof refusedWriteSchema>;
@@ -64,6 +72,3 @@ export const outboxSchema = z.object({
   refused: z.array(refusedWriteSchema),
 });
 export type Outbox = z.infer<typeof outboxSchema>;
-
-export { withIdsReplaced } from './recordingIds';
-export { requestOf } from './writeRoutes';

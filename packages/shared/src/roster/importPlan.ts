@@ -1,6 +1,15 @@
 import { idInUse, Refusal } from '../refusal';
-import { NO_STATS, type ImportPick, type Player } from '../schemas/player';
+import { NO_STATS, type Player } from '../schemas/player';
+import type { ImportedFields, ImportPick } from '../schemas/rosterImport';
 import { takenJerseys } from './jerseys';
+import { allIdsOf } from './playerIds';
+
+export interface ImportSources {
+  /** Those of the season that is imported into, and the sources. */
+  players: readonly Player[];
+  /** Only the server can tell a deleted player from a stranger. A device assumes the first. */
+  deletedPlayerIds?: readonly string[];
+}
 
 export interface ImportPlan {
   copies: Player[];
@@ -12,56 +21,82 @@ export interface ImportPlan {
   clashes: Player[];
 }
 
-/** What importing `picks` into a season would do. `players` holds that season's and the sources. */
+export function importedFieldsOf(source: ImportedFields): Required<ImportedFields> {
+  const { firstName, lastName, jersey, position, shoots = null, lineageId } = source;
+  return { firstName, lastName, jersey, position, shoots, lineageId };
+}
+
+const copyOf = (
+  pick: ImportPick,
+  source: ImportedFields,
+  seasonId: string,
+  now: string,
+): Player => ({
+  ...importedFieldsOf(source),
+  id: pick.id,
+  seasonId,
+  jersey: pick.jersey ?? source.jersey,
+  notes: null,
+  stats: NO_STATS,
+  archived: false,
+  callUp: false,
+  sourcePlayerId: pick.sourcePlayerId ?? null,
+  formerIds: [],
+  wantedJersey: null,
+  namesakeId: null,
+  updatedAt: now,
+});
+
+/** What importing `picks` into a season would do. */
 export function planImport(
-  players: readonly Player[],
+  { players, deletedPlayerIds }: ImportSources,
   seasonId: string,
   picks: readonly ImportPick[],
   now: string,
 ): ImportPlan {
   const byId = new Map(players.map((player) => [player.id, player]));
   const roster = players.filter((player) => player.seasonId === seasonId);
-  const idByLineage = new Map(roster.map((player) => [player.lineageId, player.id]));
-  const taken = takenJerseys(roster);
-  const plan: ImportPlan = { copies: [], alreadyThere: [], skipped: {}, clashes: [] };
+  const byLineage = new Map(roster.map((player) => [player.lineageId, player]));
+  const rosterIds = new Set(roster.flatMap(allIdsOf));
+  const copies: Player[] = [];
+  const skipped: ImportPlan['skipped'] = {};
+
+  function sourceOf({ sourcePlayerId: id, source: seen }: ImportPick): ImportedFields {
+    const mayUseSeen = !id || (deletedPlayerIds?.includes(id) ?? true);
+    const source = byId.get(id ?? '') ?? (mayUseSeen ? seen : undefined);
+    if (source) return source;
+    throw new Refusal(404, 'A chosen player is not on a team that you can edit', 'sourcePlayerId');
+  }
 
   for (const pick of picks) {
-    const source = byId.get(pick.sourcePlayerId);
-    if (!source) throw new Refusal(404, 'A chosen player is not on this team', 'sourcePlayerId');
-    const existingId = idByLineage.get(source.lineageId);
-    if (existingId) {
-      plan.skipped[pick.id] = existingId;
+    const source = sourceOf(pick);
+    const existing = byLineage.get(source.lineageId);
+    if (existing) {
+      skipped[pick.id] = existing.id;
       continue;
     }
-    if (byId.has(pick.id)) throw idInUse();
-    const copy: Player = {
-      ...source,
-      id: pick.id,
-      seasonId,
-      jersey: pick.jersey ?? source.jersey,
-      notes: null,
-      stats: NO_STATS,
-      archived: false,
-      callUp: false,
-      sourcePlayerId: source.id,
-      formerIds: [],
-      updatedAt: now,
-    };
-    plan.copies.push(copy);
-    if (taken.has(copy.jersey)) plan.clashes.push(copy);
-    taken.add(copy.jersey);
+    if (byId.has(pick.id) || rosterIds.has(pick.id)) throw idInUse();
+    const copy = copyOf(pick, source, seasonId, now);
+    copies.push(copy);
     byId.set(copy.id, copy);
-    idByLineage.set(copy.lineageId, copy.id);
+    byLineage.set(copy.lineageId, copy);
   }
+
+  const unusedIds = Object.keys(skipped).filter((id) => !byId.has(id) && !rosterIds.has(id));
   const withSkippedIds = (player: Player): Player => {
-    const ids = Object.keys(plan.skipped).filter(
-      (id) => plan.skipped[id] === player.id && !byId.has(id) && !player.formerIds.includes(id),
-    );
+    const ids = unusedIds.filter((id) => skipped[id] === player.id);
     return ids.length > 0 ? { ...player, formerIds: [...player.formerIds, ...ids] } : player;
   };
-  return {
-    ...plan,
-    copies: plan.copies.map(withSkippedIds),
+  const plan: ImportPlan = {
+    copies: copies.map(withSkippedIds),
+    skipped,
     alreadyThere: roster.map(withSkippedIds).filter((player) => player !== byId.get(player.id)),
+    clashes: [],
   };
+  const taken = takenJerseys(roster);
+  for (const copy of plan.copies) {
+    if (taken.has(copy.jersey)) plan.clashes.push(copy);
+    taken.add(copy.jersey);
+  }
+  return plan;
 }

@@ -1,4 +1,4 @@
-import { jerseyField, type ImportPick, type Player } from '../schemas/player';
+import { jerseyField, type Player } from '../schemas/player';
 import { inSeason } from '../writes/changes';
 import { planImport } from './importPlan';
 import { jerseyTakenMessage, nearestFreeJersey, sortByJersey, takenJerseys } from './jerseys';
@@ -64,8 +64,12 @@ export function previewImport(
   const claims = rows
     .filter(({ ticked, problem }) => ticked && !problem)
     .sort((a, b) => claimRank(a) - claimRank(b));
-  const picks = picksOf(claims, (source) => `copy of ${source.id}`);
-  const { copies, clashes } = planImport([...sources, ...roster], intoId, picks, '');
+  const picks = claims.map(({ source: { id }, jersey }) => ({
+    id: `copy of ${id}`,
+    sourcePlayerId: id,
+    jersey,
+  }));
+  const { copies, clashes } = planImport({ players: [...sources, ...roster] }, intoId, picks, '');
   const clashing = new Set(clashes.map(({ sourcePlayerId }) => sourcePlayerId));
   const taken = takenJerseys([...roster, ...copies]);
   // An unticked player may yet be ticked, so their number is offered last.
@@ -78,38 +82,4 @@ export function previewImport(
     if (suggestion !== undefined) [taken, spokenFor].forEach((set) => set.add(suggestion));
     return { ...row, problem, suggestion };
   });
-}
-
-/** Each pick names its number, so that a queued import gives the numbers that were shown. */
-const picksOf = (rows: readonly ImportRow[], idFor: (source: Player) => string): ImportPick[] =>
-  rows.map(({ source, jersey }) => ({ id: idFor(source), sourcePlayerId: source.id, jersey }));
-
-/**
- * The picks to send. Those of a refused import keep their ids, and stay in even if a colleague has
- * since imported the player: the answer then redirects the edits that were queued behind them.
- */
-export function picksToImport(
-  rows: readonly ImportRow[],
-  newId: () => string,
-  refused: readonly ImportPick[] = [],
-): ImportPick[] {
-  const keptIds = new Map(refused.map((pick) => [pick.sourcePlayerId, pick.id]));
-  return picksOf(
-    rows.filter(({ ticked, copy, source }) => ticked || (copy && keptIds.has(source.id))),
-    (source) => keptIds.get(source.id) ?? newId(),
-  );
-}
-
-/** The checklist as it stood when `picks` were made from these source players. */
-export function choicesOfPicks(
-  sources: readonly Player[],
-  picks: readonly ImportPick[],
-): ImportChoices {
-  return Object.fromEntries(
-    sources.map(({ id, jersey: own }) => {
-      const pick = picks.find(({ sourcePlayerId }) => sourcePlayerId === id);
-      const jersey = pick?.jersey ?? own;
-      return [id, { ticked: !!pick, typedJersey: jersey === own ? undefined : String(jersey) }];
-    }),
-  );
 }

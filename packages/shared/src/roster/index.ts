@@ -1,4 +1,7 @@
+export * from './clashes';
 export * from './importPlan';
+export * from './importSelection';
+export * from './importSources';
 export * from './jerseys';
 export * from './seasons';
 export * from './names';

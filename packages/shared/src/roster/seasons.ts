@@ -21,6 +21,10 @@ export const sortSeasons = <T extends Dated>(seasons: readonly T[]): T[] =>
 export const seasonLabelled = (seasons: readonly Season[], label: string): Season | undefined =>
   seasons.find((season) => looseSpelling(season.label) === looseSpelling(label));
 
+/** The season as it is now. Two of one label become one, under the id that arrived first. */
+export const sameSeasonIn = (seasons: readonly Season[], { id, label }: Season) =>
+  seasons.find((season) => season.id === id) ?? seasonLabelled(seasons, label);
+
 export function wouldBeLatest(seasons: readonly Season[], label: string, now: Date): boolean {
   const added = { label, startDate: null, createdAt: now.toISOString() };
   return sortSeasons<Dated>([...seasons, added]).at(-1) === added;

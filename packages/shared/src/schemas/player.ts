@@ -42,6 +42,10 @@ export const playerSchema = z.object({
   lineageId: z.string(),
   /** Ids that were merged into this player, or that an import skipped for them. Games keep them. */
   formerIds: z.array(z.string()).default([]),
+  /** The number that was asked for and taken. `jersey` stands in until someone decides. */
+  wantedJersey: z.int().nullable().default(null),
+  /** Someone who was already in the season, and may be the same person. */
+  namesakeId: z.string().nullable().default(null),
   updatedAt: z.string(),
 });
 export type Player = z.infer<typeof playerSchema>;
@@ -80,7 +84,9 @@ export const playerInput = playerFields.extend({
   id: idField('id'),
   seasonId: idField('seasonId'),
 });
-export const playerPatch = playerFields.partial();
+export const playerPatch = playerFields
+  .extend({ namesakeId: z.null({ error: 'namesakeId can only be cleared' }) })
+  .partial();
 export type PlayerInput = z.infer<typeof playerInput>;
 export type PlayerPatch = z.infer<typeof playerPatch>;
 
@@ -89,18 +95,4 @@ export const callUpFields = z.object({
   name: requiredLine('Name', LIMITS.nameLength),
 });
 
-export const importInput = z.object({
-  players: z
-    .array(
-      z.object({
-        id: idField('id'),
-        sourcePlayerId: idField('sourcePlayerId'),
-        jersey: jerseyField.optional(),
-      }),
-      { error: 'players must be a list' },
-    )
-    .min(1, 'Choose at least one player')
-    .max(LIMITS.playersPerSeason, `The limit is ${LIMITS.playersPerSeason} players in a season`),
-});
-export type ImportInput = z.infer<typeof importInput>;
-export type ImportPick = ImportInput['players'][number];
+export const mergeInput = z.object({ intoId: idField('intoId') });

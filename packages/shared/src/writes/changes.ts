@@ -1,10 +1,23 @@
 import { dequal } from 'dequal/lite';
+import { Refusal } from '../refusal';
 import { COLLECTIONS, type Changes, type TeamData } from '../schemas/sync';
 
 /** Who writes, and when. */
 export interface Stamp {
   userId: string;
   now: string;
+  /** The write was checked when it was made, so a clash with a colleague's doesn't refuse it. */
+  settlesClashes?: boolean;
+}
+
+/** A delete takes only what was confirmed. Without `covers`, it takes whatever is there. */
+export function mustBeCovered(
+  ids: readonly string[],
+  covers: readonly string[] | undefined,
+  message: string,
+): void {
+  const covered = new Set(covers ?? ids);
+  if (!ids.every((id) => covered.has(id))) throw new Refusal(409, message, 'covers');
 }
 
 function merge<T extends { id: string }>(

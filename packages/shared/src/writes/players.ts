@@ -1,57 +1,65 @@
 import { LIMITS } from '../limits';
-import { spotsHeldBy, withoutPlayer } from '../lines/spots';
+import { lineupOf, spotsHeldBy, spotsOf } from '../lines/spots';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
-import { planImport } from '../roster/importPlan';
-import { jerseyTakenMessage, takenJerseys } from '../roster/jerseys';
+import { jerseyTaken, withNamesake, withStandInJersey } from '../roster/clashes';
+import { takenJerseys } from '../roster/jerseys';
+import { playerName } from '../roster/names';
+import { allIdsOf, withPlacedIds } from '../roster/playerIds';
 import type { LineConfig } from '../schemas/lineConfig';
 import {
   NO_STATS,
-  type ImportInput,
   type Player,
   type PlayerInput,
   type PlayerPatch,
+  type Stats,
 } from '../schemas/player';
 import type { Changes, TeamData } from '../schemas/sync';
-import { inSeason, patched, type Stamp } from './changes';
+import { inSeason, mustBeCovered, patched, type Stamp } from './changes';
 
-type Rosters = Pick<TeamData, 'seasons' | 'players'>;
 type RostersAndLines = Pick<TeamData, 'players' | 'lineConfigs'>;
 
-const jerseyTaken = ({ jersey }: Player) => new Refusal(409, jerseyTakenMessage(jersey), 'jersey');
-
-function mustHaveFreeJersey(players: readonly Player[], player: Player): void {
+function withFreeJersey(
+  players: readonly Player[],
+  player: Player,
+  { settlesClashes }: Stamp,
+  formerJersey?: number,
+): Player {
   const others = inSeason(players, player.seasonId).filter(({ id }) => id !== player.id);
-  if (!player.archived && takenJerseys(others).has(player.jersey)) throw jerseyTaken(player);
+  const taken = takenJerseys(others);
+  if (player.archived || !taken.has(player.jersey)) return player;
+  if (!settlesClashes) throw jerseyTaken(player.jersey);
+  return withStandInJersey(player, taken, formerJersey);
 }
 
-function mustHaveRoom(data: Rosters, seasonId: string, added: number): void {
-  mustFit(
-    inSeason(data.players, seasonId).length + added,
-    LIMITS.playersPerSeason,
-    'players in a season',
-  );
-}
+export const mustHaveRoomForPlayers = (count: number): void =>
+  mustFit(count, LIMITS.playersPerSeason, 'players in a season');
 
-const linesWithout = (
+/** The lines that hold a player, with someone else in their spots, or nobody. */
+const linesReplacing = (
   lineConfigs: readonly LineConfig[],
   playerId: string,
+  replacementId: string | null,
   stamp: Stamp,
 ): LineConfig[] =>
-  lineConfigs.flatMap((config) => {
-    if (spotsHeldBy(config, playerId).length === 0) return [];
-    return {
+  lineConfigs
+    .filter((config) => spotsHeldBy(config, playerId).length > 0)
+    .map((config) => ({
       ...config,
-      ...withoutPlayer(config, playerId),
+      ...lineupOf(spotsOf(withPlacedIds(config, (id) => (id === playerId ? replacementId : id)))),
       updatedAt: stamp.now,
       updatedBy: stamp.userId,
-    };
-  });
+    }));
 
-export function createPlayer(data: Rosters, input: PlayerInput, { now }: Stamp): Changes {
+export function createPlayer(
+  data: Pick<TeamData, 'seasons' | 'players'>,
+  input: PlayerInput,
+  stamp: Stamp,
+): Changes {
   mustFind(data.seasons, input.seasonId, 'season');
   mustBeNew(data.players, input.id);
-  mustHaveRoom(data, input.seasonId, 1);
-  const player: Player = {
+  const roster = inSeason(data.players, input.seasonId);
+  mustHaveRoomForPlayers(roster.length + 1);
+  const typed: Player = {
     ...input,
     shoots: input.shoots ?? null,
     notes: input.notes ?? null,
@@ -61,10 +69,12 @@ export function createPlayer(data: Rosters, input: PlayerInput, { now }: Stamp):
     sourcePlayerId: null,
     lineageId: input.id,
     formerIds: [],
-    updatedAt: now,
+    wantedJersey: null,
+    namesakeId: null,
+    updatedAt: stamp.now,
   };
-  mustHaveFreeJersey(data.players, player);
-  return { changed: { players: [player] } };
+  const player = withFreeJersey(roster, typed, stamp);
+  return { changed: { players: [stamp.settlesClashes ? withNamesake(player, roster) : player] } };
 }
 
 export function updatePlayer(
@@ -74,38 +84,77 @@ export function updatePlayer(
   stamp: Stamp,
 ): Changes {
   const before = mustFind(data.players, id, 'player');
-  const player = patched(before, {
+  const isNumberDecided = patch.jersey !== undefined || patch.archived;
+  const edited = patched(before, {
     ...patch,
     stats: patched(before.stats, patch.stats),
+    wantedJersey: isNumberDecided ? null : undefined,
     updatedAt: stamp.now,
   });
-  mustHaveFreeJersey(data.players, player);
-  const lineConfigs = player.archived ? linesWithout(data.lineConfigs, id, stamp) : [];
+  const player = withFreeJersey(data.players, edited, stamp, before.jersey);
+  const lineConfigs = player.archived ? linesReplacing(data.lineConfigs, id, null, stamp) : [];
   return { changed: { players: [player], lineConfigs } };
 }
 
-export function deletePlayer(data: RostersAndLines, id: string, stamp: Stamp): Changes {
-  mustFind(data.players, id, 'player');
+/** `covers` holds the ids that the player had when the delete was confirmed. */
+export function deletePlayer(
+  data: RostersAndLines,
+  id: string,
+  stamp: Stamp,
+  covers?: readonly string[],
+): Changes {
+  const player = mustFind(data.players, id, 'player');
+  mustBeCovered(
+    allIdsOf(player),
+    covers,
+    `A colleague has also added ${playerName(player)}, and the two are now one player`,
+  );
   return {
-    changed: { lineConfigs: linesWithout(data.lineConfigs, id, stamp) },
-    removed: { players: [id] },
+    changed: { lineConfigs: linesReplacing(data.lineConfigs, id, null, stamp) },
+    removed: { players: allIdsOf(player) },
   };
 }
 
-export function importPlayers(
-  data: Rosters,
-  seasonId: string,
-  input: ImportInput,
-  { now }: Stamp,
+/** What `kept` says stands, and `merged` fills in what it leaves blank. */
+function combined(kept: Player, merged: Player): Player {
+  const { lineageId, sourcePlayerId } =
+    kept.sourcePlayerId || !merged.sourcePlayerId ? kept : merged;
+  const { jersey, wantedJersey, archived } = kept.archived ? merged : kept;
+  const notes = [...new Set([kept.notes, merged.notes])].filter(Boolean).join('\n');
+  const counted = Object.entries(kept.stats).filter(([, count]) => count !== 0);
+  const formerIds = [...kept.formerIds, ...allIdsOf(merged)];
+  return {
+    ...kept,
+    lineageId,
+    sourcePlayerId,
+    jersey,
+    wantedJersey,
+    archived,
+    formerIds,
+    shoots: kept.shoots ?? merged.shoots,
+    notes: notes || null,
+    stats: patched(merged.stats, Object.fromEntries(counted) as Partial<Stats>),
+    callUp: kept.callUp && merged.callUp,
+  };
+}
+
+/** Makes two players one. Games go on naming the merged id, which `playerIdResolver` follows. */
+export function mergePlayers(
+  data: RostersAndLines,
+  id: string,
+  intoId: string,
+  stamp: Stamp,
 ): Changes {
-  mustFind(data.seasons, seasonId, 'season');
-  const { copies, alreadyThere, skipped, clashes } = planImport(
-    data.players,
-    seasonId,
-    input.players,
-    now,
-  );
-  if (clashes[0]) throw jerseyTaken(clashes[0]);
-  mustHaveRoom(data, seasonId, copies.length);
-  return { changed: { players: [...copies, ...alreadyThere] }, skipped };
+  const merged = mustFind(data.players, id, 'player');
+  const kept = mustFind(data.players, intoId, 'player');
+  if (id === intoId) return {};
+  if (merged.seasonId !== kept.seasonId)
+    throw new Refusal(422, 'Only players of one season can be merged', 'intoId');
+  return {
+    changed: {
+      players: [{ ...combined(kept, merged), updatedAt: stamp.now }],
+      lineConfigs: linesReplacing(data.lineConfigs, id, intoId, stamp),
+    },
+    removed: { players: [id] },
+  };
 }

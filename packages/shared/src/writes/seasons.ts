@@ -1,9 +1,9 @@
 import { LIMITS } from '../limits';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
-import { sortSeasons } from '../roster/seasons';
+import { seasonLabelled, sortSeasons } from '../roster/seasons';
 import type { Season, SeasonInput, SeasonPatch } from '../schemas/season';
 import type { Changes, TeamData } from '../schemas/sync';
-import { idsOf, inSeason, patched, type Stamp } from './changes';
+import { idsOf, inSeason, mustBeCovered, patched, type Stamp } from './changes';
 
 type Seasons = Pick<TeamData, 'seasons'>;
 
@@ -14,8 +14,17 @@ function saveSeason({ seasons }: Seasons, season: Season): Changes {
   return { changed: { seasons: [...displaced, season] } };
 }
 
-export function createSeason(data: Seasons, input: SeasonInput, { now }: Stamp): Changes {
+export function createSeason(
+  data: Seasons,
+  input: SeasonInput,
+  { now, settlesClashes }: Stamp,
+): Changes {
   mustBeNew(data.seasons, input.id);
+  const twin = settlesClashes && seasonLabelled(data.seasons, input.label);
+  if (twin) {
+    const changes = input.isCurrent ? saveSeason(data, { ...twin, isCurrent: true }) : {};
+    return { ...changes, skipped: { [input.id]: twin.id } };
+  }
   mustFit(data.seasons.length + 1, LIMITS.seasonsPerTeam, 'seasons in a team');
   const { id, teamId, label, startDate = null, isCurrent = false } = input;
   return saveSeason(data, { id, teamId, label, startDate, isCurrent, createdAt: now });
@@ -29,22 +38,41 @@ export function updateSeason(data: Seasons, id: string, patch: SeasonPatch): Cha
   return saveSeason(data, patched(season, patch));
 }
 
+type SeasonData = Pick<TeamData, 'players' | 'lineConfigs' | 'games' | 'sessions'>;
+
+/** The ids of all that is deleted with a season. */
+export function contentsOfSeason(data: SeasonData, seasonId: string) {
+  const games = idsOf(inSeason(data.games, seasonId));
+  const gameIds = new Set(games);
+  return {
+    players: idsOf(inSeason(data.players, seasonId)),
+    lineConfigs: idsOf(inSeason(data.lineConfigs, seasonId)),
+    games,
+    sessions: idsOf(data.sessions.filter(({ gameId }) => gameIds.has(gameId))),
+  };
+}
+
+/** The season that becomes current if the current one is deleted. */
+export const latestOtherSeason = ({ seasons }: Seasons, id: string): Season | undefined =>
+  sortSeasons(seasons.filter((other) => other.id !== id)).at(-1);
+
+/** `covers` holds the ids of the contents that the delete was confirmed for. */
 export function deleteSeason(
-  data: Pick<TeamData, 'seasons' | 'players' | 'lineConfigs' | 'games' | 'sessions'>,
+  data: Seasons & SeasonData,
   id: string,
+  covers?: readonly string[],
 ): Changes {
   const season = mustFind(data.seasons, id, 'season');
-  const latestOther = sortSeasons(data.seasons.filter((other) => other !== season)).at(-1);
+  const latestOther = latestOtherSeason(data, id);
   if (!latestOther) throw new Refusal(409, 'A team needs at least one season');
-  const gameIds = new Set(idsOf(inSeason(data.games, id)));
+  const contents = contentsOfSeason(data, id);
+  mustBeCovered(
+    Object.values(contents).flat(),
+    covers,
+    `A colleague has added to ${season.label} since you chose to delete it`,
+  );
   return {
     changed: { seasons: season.isCurrent ? [{ ...latestOther, isCurrent: true }] : [] },
-    removed: {
-      seasons: [id],
-      players: idsOf(inSeason(data.players, id)),
-      lineConfigs: idsOf(inSeason(data.lineConfigs, id)),
-      games: [...gameIds],
-      sessions: idsOf(data.sessions.filter(({ gameId }) => gameIds.has(gameId))),
-    },
+    removed: { seasons: [id], ...contents },
   };
 }

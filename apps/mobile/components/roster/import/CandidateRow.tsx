@@ -1,5 +1,4 @@
 import { numberAndName, playerName, type ImportChoices, type ImportRow } from '@hlm/shared';
-import { memo } from 'react';
 import { Box, Icon, JerseyCircle, PositionChip, Row, TickRow } from '../../kit';
 import { CardSlice, type SlicePlace } from '../CardSlice';
 import { RestoreButton } from '../RestoreButton';
@@ -11,14 +10,8 @@ interface CandidateRowProps extends ImportRow, SlicePlace {
   onEdit: (playerId: string) => void;
 }
 
-/** A player of the earlier season. The row's fields are props, so that a tick redraws one row. */
-export const CandidateRow = memo(function CandidateRow({
-  isFirst,
-  isLast,
-  onChoose,
-  onEdit,
-  ...row
-}: CandidateRowProps) {
+/** A player of the earlier season. */
+export function CandidateRow({ isFirst, isLast, onChoose, onEdit, ...row }: CandidateRowProps) {
   const { source, copy, ticked, problem, typedJersey } = row;
   const { text, tone } = describeRow(row);
   const player = (
@@ -59,4 +52,4 @@ export const CandidateRow = memo(function CandidateRow({
       )}
     </CardSlice>
   );
-});
+}

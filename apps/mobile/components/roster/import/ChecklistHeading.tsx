@@ -1,41 +1,43 @@
-import { countOf, inSeason, sortSeasons } from '@hlm/shared';
-import { useMemo } from 'react';
-import { useRecords } from '../../../hooks/useTeam';
-import { Box, Button, Placeholder, SectionLabel, Select, Text } from '../../kit';
+import { countOf, type ImportSource, type Season, type TeamData } from '@hlm/shared';
+import { Box, Button, Placeholder, SectionLabel, Select, Text, TickRow } from '../../kit';
 import type { ImportDraft } from './useImportDraft';
 
 interface ChecklistHeadingProps {
   draft: ImportDraft;
-  intoId: string;
-  /** Why the server refused the import that is being fixed. */
-  refusal?: string;
+  into: Season;
+  sources: ImportSource<TeamData>[];
 }
 
-export function ChecklistHeading({ draft, intoId, refusal }: ChecklistHeadingProps) {
-  const { fromId, setFromId, rows, tickedCount, lostCount, tickAll } = draft;
-  const seasons = useRecords('seasons');
-  const players = useRecords('players');
-  const options = useMemo(
-    () =>
-      sortSeasons(seasons.filter(({ id }) => id !== intoId))
-        .reverse()
-        .map(({ id, label }) => ({
-          value: id,
-          label: `${label} · ${countOf(inSeason(players, id).length, 'player')}`,
-        })),
-    [seasons, players, intoId],
-  );
+const BRING_LINES = 'Bring the lines too';
+
+export function ChecklistHeading({ draft, into, sources }: ChecklistHeadingProps) {
+  const { fromId, setFromId, rows, tickedCount, tickAll, offeredLines, lines } = draft;
+  const options = sources.map(({ data: { team }, season, playerCount }) => ({
+    value: season.id,
+    label: [team.id !== into.teamId && team.name, season.label, countOf(playerCount, 'player')]
+      .filter(Boolean)
+      .join(' · '),
+  }));
   const isAllImported = rows.every(({ copy }) => copy);
   return (
     <Box className="gap-1 pb-1">
-      {refusal && <Text tone="amber">This import didn’t sync: {refusal}</Text>}
-      {lostCount > 0 && (
-        <Text tone="amber">
-          It leaves out {countOf(lostCount, 'chosen player')}, deleted from that season since.
-        </Text>
-      )}
       <SectionLabel label="From season" />
       <Select label="From season" options={options} value={fromId} onChange={setFromId} />
+      {offeredLines.length > 0 && (
+        <TickRow
+          label={BRING_LINES}
+          ticked={lines.length > 0}
+          onChange={draft.setBringsLines}
+          className="mt-2 gap-3 pl-[13px]"
+        >
+          <Box className="flex-1">
+            <Text tone="white">{BRING_LINES}</Text>
+            <Text variant="detail" numberOfLines={2}>
+              {offeredLines.map(({ name }) => name).join(', ')}
+            </Text>
+          </Box>
+        </TickRow>
+      )}
       <Box className="mt-2">
         {rows.length === 0 ? (
           <Placeholder

@@ -1,4 +1,10 @@
-import { countOf, picksToImport, type ImportPick, type ImportRow } from '@hlm/shared';
+import {
+  importOfRows,
+  type ImportRow,
+  type ImportSource,
+  type Season,
+  type TeamData,
+} from '@hlm/shared';
 import { useHeaderHeight } from '@react-navigation/elements';
 import { useRef, useState } from 'react';
 import { FlatList, KeyboardAvoidingView } from 'react-native';
@@ -11,12 +17,14 @@ import { PlayerSheet } from '../PlayerSheet';
 import { useRowsInView } from '../useRowsInView';
 import { CandidateRow } from './CandidateRow';
 import { ChecklistHeading } from './ChecklistHeading';
+import { describeImport } from './describeImport';
 import { ImportFooter } from './ImportFooter';
+import { useAskBeforeLeaving } from './useAskBeforeLeaving';
 import { useImportDraft } from './useImportDraft';
 
 interface ImportChecklistProps {
-  intoId: string;
-  refused?: { key: string; reason: string; picks: ImportPick[] };
+  into: Season;
+  sources: ImportSource<TeamData>[];
   onDone: () => void;
 }
 
@@ -24,27 +32,22 @@ interface ImportChecklistProps {
 const SCREENS_DRAWN = 7;
 const DRAWING_MS = 100;
 
-export function ImportChecklist({ intoId, refused, onDone }: ImportChecklistProps) {
-  const draft = useImportDraft(intoId, refused?.picks);
-  const { rows, tickedCount, choose } = draft;
+export function ImportChecklist({ into, sources, onDone }: ImportChecklistProps) {
+  const draft = useImportDraft(into, sources);
+  const { rows, tickedCount, lines, choose } = draft;
+  const markSaved = useAskBeforeLeaving(draft.hasTypedNumbers);
   const list = useRef<FlatList<ImportRow>>(null);
   const [editedId, setEditedId] = useState<string>();
 
   const show = (item?: ImportRow) =>
     item && list.current?.scrollToItem({ item, viewPosition: 0.3 });
   const send = () => {
-    importRoster(intoId, picksToImport(rows, newId, refused?.picks), refused?.key);
-    if (tickedCount > 0) showToast(`Imported ${countOf(tickedCount, 'player')}`);
+    importRoster(into.id, importOfRows(rows, lines, newId));
+    showToast(`Imported ${describeImport(tickedCount, lines.length)}`);
+    markSaved();
     onDone();
   };
-  const footer = (
-    <ImportFooter
-      draft={draft}
-      hasPicks={picksToImport(rows, () => '', refused?.picks).length > 0}
-      onShow={show}
-      onImport={() => attempt(send)}
-    />
-  );
+  const footer = <ImportFooter draft={draft} onShow={show} onImport={() => attempt(send)} />;
 
   return (
     <KeyboardAvoidingView
@@ -69,9 +72,7 @@ export function ImportChecklist({ intoId, refused, onDone }: ImportChecklistProp
             list.current?.scrollToOffset({ offset: index * averageItemLength, animated: false });
             setTimeout(() => show(rows[index]), DRAWING_MS);
           }}
-          ListHeaderComponent={
-            <ChecklistHeading draft={draft} intoId={intoId} refusal={refused?.reason} />
-          }
+          ListHeaderComponent={<ChecklistHeading draft={draft} into={into} sources={sources} />}
           renderItem={({ item, index }) => (
             <CandidateRow
               {...item}

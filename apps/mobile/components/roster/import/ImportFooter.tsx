@@ -1,17 +1,16 @@
 import { countOf, type ImportRow } from '@hlm/shared';
 import { Button, Text, Touchable } from '../../kit';
+import { describeImport } from './describeImport';
 import type { ImportDraft } from './useImportDraft';
 
 interface ImportFooterProps {
   draft: ImportDraft;
-  /** A refused import can go with nobody ticked, to release the edits that wait behind it. */
-  hasPicks: boolean;
   onShow: (row: ImportRow) => void;
   onImport: () => void;
 }
 
-export function ImportFooter({ draft, hasPicks, onShow, onImport }: ImportFooterProps) {
-  const { rows, tickedCount } = draft;
+export function ImportFooter({ draft, onShow, onImport }: ImportFooterProps) {
+  const { rows, tickedCount, lines } = draft;
   const unsettled = rows.filter(({ problem }) => problem);
   const [first] = unsettled;
   const isAllImported = rows.length > 0 && rows.every(({ copy }) => copy);
@@ -35,14 +34,9 @@ export function ImportFooter({ draft, hasPicks, onShow, onImport }: ImportFooter
         </Text>
       )}
       <Button
-        eager
-        label={
-          hasPicks && tickedCount === 0
-            ? 'Finish import'
-            : `Import ${countOf(tickedCount, 'player')}`
-        }
+        label={`Import ${describeImport(tickedCount, lines.length)}`}
         onPress={onImport}
-        disabled={!hasPicks || !!first}
+        disabled={tickedCount + lines.length === 0 || !!first}
       />
     </>
   );

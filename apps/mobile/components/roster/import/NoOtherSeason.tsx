@@ -16,7 +16,7 @@ export function NoOtherSeason({ season, onAdded }: { season: Season; onAdded: ()
       <Placeholder
         icon="calendar"
         title="No other season to import from"
-        message={`${season.label} is this team’s only season. ${advice}`}
+        message={`${season.label} is this team’s only season, and you edit no other roster. ${advice}`}
       >
         <Button label="Add a season" onPress={() => setIsAdding(true)} />
       </Placeholder>

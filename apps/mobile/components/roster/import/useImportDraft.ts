@@ -1,54 +1,53 @@
 import {
-  choicesOfPicks,
   inSeason,
+  likeliestSource,
+  linesToImport,
   previewImport,
-  seasonToImportFrom,
   type ImportChoices,
-  type ImportPick,
+  type ImportSource,
+  type Season,
+  type TeamData,
 } from '@hlm/shared';
-import { useCallback, useMemo, useState } from 'react';
-import { useRecords } from '../../../hooks/useTeam';
+import { useState } from 'react';
+import { useSeasonRecords } from '../../../hooks/useTeam';
 
-/** The checklist, kept in step with both rosters. With `refusedPicks`, it starts from those. */
-export function useImportDraft(intoId: string, refusedPicks?: ImportPick[]) {
-  const seasons = useRecords('seasons');
-  const players = useRecords('players');
-  const [start] = useState(() => {
-    const pickedIds = new Set(refusedPicks?.map(({ sourcePlayerId }) => sourcePlayerId));
-    const picked = players.filter(({ id }) => pickedIds.has(id));
-    const fromId = picked[0]?.seasonId ?? seasonToImportFrom(seasons, players, intoId)?.id ?? '';
-    return {
-      fromId,
-      choices: refusedPicks ? choicesOfPicks(inSeason(players, fromId), refusedPicks) : {},
-      lostCount: pickedIds.size - picked.length,
-    };
-  });
-  const [chosenFromId, setFromId] = useState(start.fromId);
-  const [choices, setChoices] = useState<ImportChoices>(start.choices);
+/** The checklist, kept in step with both rosters. */
+export function useImportDraft(into: Season, sources: ImportSource<TeamData>[]) {
+  const roster = useSeasonRecords('players', into.id);
+  const ownLines = useSeasonRecords('lineConfigs', into.id);
+  const [chosenFromId, setFromId] = useState(() => likeliestSource(into, sources)?.season.id);
+  const [choices, setChoices] = useState<ImportChoices>({});
+  const [bringsLines, setBringsLines] = useState(false);
   const from =
-    seasons.find(({ id }) => id === chosenFromId) ?? seasonToImportFrom(seasons, players, intoId);
-  const fromId = from?.id ?? '';
+    sources.find(({ season }) => season.id === chosenFromId) ?? likeliestSource(into, sources);
+  const fromId = from?.season.id ?? '';
 
-  const rows = useMemo(
-    () => previewImport(players, { fromId, intoId }, choices),
-    [players, fromId, intoId, choices],
-  );
-  const choose = useCallback(
-    (changes: ImportChoices) => setChoices((before) => ({ ...before, ...changes })),
-    [],
-  );
+  const players = [...inSeason(from?.data.players ?? [], fromId), ...roster];
+  const rows = previewImport(players, { fromId, intoId: into.id }, choices);
+  const offeredLines = linesToImport(inSeason(from?.data.lineConfigs ?? [], fromId), ownLines);
+
+  const choose = (changes: ImportChoices) => setChoices((before) => ({ ...before, ...changes }));
+  // Whether a namesake is another person is decided on their own row.
   const tickAll = (ticked: boolean) =>
-    choose(Object.fromEntries(rows.map(({ source: { id } }) => [id, { ...choices[id], ticked }])));
+    choose(
+      Object.fromEntries(
+        rows
+          .filter(({ namesake }) => !ticked || !namesake)
+          .map(({ source: { id } }) => [id, { ...choices[id], ticked }]),
+      ),
+    );
 
   return {
     fromId,
     setFromId,
     rows,
     tickedCount: rows.filter(({ ticked }) => ticked).length,
-    /** Refused picks whose source has been deleted since. */
-    lostCount: start.lostCount,
+    hasTypedNumbers: Object.values(choices).some(({ typedJersey }) => typedJersey?.trim()),
     choose,
     tickAll,
+    offeredLines,
+    lines: bringsLines ? offeredLines : [],
+    setBringsLines,
   };
 }
 

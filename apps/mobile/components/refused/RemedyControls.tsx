@@ -1,0 +1,97 @@
+import type { Season } from '@hlm/shared';
+import { useState } from 'react';
+import { askToConfirm, attempt, showToast } from '../../stores/feedback';
+import {
+  moveToSeason,
+  restoreGame,
+  retryRefused,
+  type RefusedWrite,
+  type Remedy,
+} from '../../stores/refused';
+import { Box, Button, Select } from '../kit';
+
+interface ActionProps {
+  label: string;
+  /** The card's title, which tells its buttons from those of other cards. */
+  title: string;
+  kind?: 'secondary' | 'danger';
+  run: () => unknown;
+}
+
+const Action = ({ label, title, kind, run }: ActionProps) => (
+  <Button
+    kind={kind}
+    label={label}
+    spokenLabel={`${label}: ${title}`}
+    onPress={() => attempt(run)}
+    className="grow"
+  />
+);
+
+interface CardProps {
+  entry: RefusedWrite;
+  title: string;
+}
+
+function SeasonMove({ entry, title, seasons }: CardProps & { seasons: Season[] }) {
+  const [chosenId, setChosenId] = useState<string>();
+  const season =
+    seasons.find(({ id }) => id === chosenId) ?? seasons.find(({ isCurrent }) => isCurrent);
+  if (!season) return null;
+  const move = () => {
+    moveToSeason(entry, season.id);
+    showToast(`Added to ${season.label}`);
+  };
+  return (
+    <>
+      {seasons.length > 1 && (
+        <Box className="w-full">
+          <Select
+            label={`Season for: ${title}`}
+            options={seasons.map(({ id, label }) => ({ value: id, label }))}
+            value={season.id}
+            onChange={setChosenId}
+          />
+        </Box>
+      )}
+      <Action label={`Add to ${season.label}`} title={title} run={move} />
+    </>
+  );
+}
+
+/** The controls of a card that put its write right. */
+export function RemedyControls({ entry, title, remedy }: CardProps & { remedy: Remedy }) {
+  switch (remedy.type) {
+    case 'retry':
+      return <Action label="Try again" title={title} run={() => retryRefused(entry)} />;
+    case 'moveToSeason':
+      return <SeasonMove entry={entry} title={title} seasons={remedy.seasons} />;
+    case 'addAsNew':
+      return (
+        <Action
+          label="Add as new players"
+          title={title}
+          run={() => retryRefused(entry, remedy.fixed)}
+        />
+      );
+    case 'deleteAnyway': {
+      const confirm = async () => {
+        const isSure = await askToConfirm({
+          title: `${title}?`,
+          message: 'What your colleague added goes too, for all staff. This can’t be undone.',
+          confirmLabel: 'Delete',
+          destructive: true,
+        });
+        if (isSure) retryRefused(entry, remedy.fixed);
+      };
+      return <Action kind="danger" label="Delete anyway" title={title} run={confirm} />;
+    }
+    case 'restoreGame': {
+      const restore = () => {
+        restoreGame(entry, remedy.game);
+        showToast(`The ${remedy.game.opponent} game is back on the schedule`);
+      };
+      return <Action label="Restore game" title={title} run={restore} />;
+    }
+  }
+}
