@@ -42,7 +42,10 @@ const lengths = (minLength) => listOf(oneOf(1, 60, 1200, 5400), minLength);
 const format = fc.record({ periodsSec: lengths(1), overtimesSec: lengths(0) });
 const someSlots = fc.dictionary(oneOf(...Object.keys(EMPTY_SLOTS)), fc.option(playerId));
 const slots = someSlots.map((some) => ({ ...EMPTY_SLOTS, ...some }));
-const players = fc.dictionary(playerId, fc.record({ jersey: fc.nat(99), position: oneOf('C', 'G') }));
+const players = fc.dictionary(
+  playerId,
+  fc.record({ jersey: fc.nat(99), position: oneOf('C', 'G') }),
+);
 const shift = (endClockMs) =>
   fc.record({ id: shiftId, playerId, period, startClockMs: clockMs, endClockMs });
 const finish = oneOf(undefined, 'fit', 'runOut');

@@ -2,6 +2,7 @@ import { Migrator } from 'kysely';
 import { format1 } from './migrations/format1';
 import { format2Accounts } from './migrations/format2Accounts';
 import { format2Lines } from './migrations/format2Lines';
+import { format2Log } from './migrations/format2Log';
 import { format2Players } from './migrations/format2Players';
 import { openPostgres } from './postgres';
 import { openPool } from './postgresPool';
@@ -15,6 +16,7 @@ const MIGRATIONS = {
   '0002_format2Lines': format2Lines,
   '0003_format2Players': format2Players,
   '0004_format2Accounts': format2Accounts,
+  '0005_format2Log': format2Log,
 };
 
 export interface StoragePlace {

@@ -1,6 +1,6 @@
 import type { Kysely } from 'kysely';
 import type {
-  Bench,
+  Entry,
   Game,
   GameSession,
   Invite,
@@ -9,20 +9,12 @@ import type {
   Player,
   Purchase,
   Season,
-  Shift,
   Team,
   User,
 } from '@hlm/shared';
 
 /** `sortKey` keeps a team's records in the order they were made, which is a device's order too. */
 type OfTeam<T> = T & { teamId: string; sortKey: number };
-
-/** What the server keeps about a recording besides the record that devices hold. */
-export interface UploadState {
-  bench: Bench;
-  uploadedVersion: number;
-  corrected: boolean;
-}
 
 export interface Tables {
   users: User & { passwordHash: string | null; emailProvedAt: string | null };
@@ -48,9 +40,12 @@ export interface Tables {
   deletedPlayers: { teamId: string; id: string };
   lineConfigs: OfTeam<LineConfig>;
   games: OfTeam<Game>;
-  sessions: OfTeam<GameSession>;
-  uploads: UploadState & { sessionId: string };
-  shifts: Shift;
+  deletedGames: { teamId: string; id: string };
+  /** A format 1 session that was corrected has `closedAfterVersion`, the last one it took. */
+  sessions: OfTeam<GameSession> & { closedAfterVersion: number | null };
+  /** `arrival` counts a session's entries from 0. */
+  entries: { sessionId: string; arrival: number; entry: Entry };
+  shiftIds: { sessionId: string; id: string };
 }
 
 export type Db = Kysely<Tables>;

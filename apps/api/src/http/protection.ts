@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
+import { SERVER_TIME_HEADER } from '@hlm/shared';
 import type { Rates } from '../rates';
 import { TooManyTries } from '../services/attempts';
 import { warnOfUntrustedProxy } from './proxies';
@@ -27,7 +28,7 @@ export async function protect(app: FastifyInstance, rates: Rates): Promise<void>
   await app.register(cors, {
     origin: '*',
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
-    exposedHeaders: ['etag', 'retry-after'],
+    exposedHeaders: ['etag', 'retry-after', SERVER_TIME_HEADER],
     maxAge: 7200,
   });
   await app.register(rateLimit, {

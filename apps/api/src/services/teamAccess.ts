@@ -8,6 +8,7 @@ import {
   type Team,
 } from '@hlm/shared';
 import { loadRecords, type Collection, type Match, type RecordOf } from '../db/records';
+import { sessionsNearShift } from '../db/shiftIds';
 import type { Db, Tables } from '../db/tables';
 import type { Context } from './context';
 import type { Caller } from './tokens';
@@ -20,6 +21,8 @@ const NOUNS = {
   players: 'player',
   lineConfigs: 'line configuration',
   games: 'game',
+  /** A game, even one that has been deleted. */
+  gameLogs: 'game',
   sessions: 'recording',
   shifts: 'shift',
 } as const;
@@ -51,7 +54,8 @@ export interface TeamScope {
   find<C extends Collection>(collection: C, id: string): Promise<RecordOf<C>>;
 }
 
-function teamIdOf({ table, id }: Anchor) {
+/** A shift is looked for only in the teams of `userId`. */
+function teamIdOf({ table, id }: Anchor, userId = '') {
   const { selectFrom, fn } = expressionBuilder<Tables>();
   if (table === 'teams') return id;
   // The id of a player who was merged into another still leads to their team.
@@ -60,11 +64,13 @@ function teamIdOf({ table, id }: Anchor) {
       selectFrom('players').select('teamId').where('id', '=', id),
       selectFrom('deletedPlayers').select('teamId').where('id', '=', id).limit(1),
     );
-  if (table !== 'shifts') return selectFrom(table).select('teamId').where('id', '=', id);
-  return selectFrom('shifts')
-    .innerJoin('sessions', 'sessions.id', 'shifts.sessionId')
-    .select('sessions.teamId')
-    .where('shifts.id', '=', id);
+  if (table === 'gameLogs')
+    return fn.coalesce(
+      selectFrom('games').select('teamId').where('id', '=', id),
+      selectFrom('deletedGames').select('teamId').where('id', '=', id),
+    );
+  if (table === 'shifts') return sessionsNearShift(id, userId).select('sessions.teamId').limit(1);
+  return selectFrom(table).select('teamId').where('id', '=', id);
 }
 
 export function scopeOf(
@@ -91,11 +97,11 @@ export function scopeOf(
 }
 
 /** Makes the team's other writers wait for this transaction, on both engines. */
-export const lockTeam = (db: Db, anchor: Anchor) =>
+export const lockTeam = (db: Db, anchor: Anchor, userId?: string) =>
   db
     .updateTable('teams')
     .set(({ ref }) => ({ revision: ref('revision') }))
-    .where('id', '=', teamIdOf(anchor))
+    .where('id', '=', teamIdOf(anchor, userId))
     .where('deletedAt', 'is', null)
     .returningAll()
     .executeTakeFirst();
@@ -120,7 +126,7 @@ async function admit(db: Db, team: Tables['teams'] | undefined, access: Access, 
 }
 
 export const enterToWrite = async (db: Db, access: Access, now: string): Promise<TeamScope> =>
-  admit(db, await lockTeam(db, access.anchor), access, now);
+  admit(db, await lockTeam(db, access.anchor, access.caller.id), access, now);
 
 /** All that `read` loads is of one revision. */
 export const readTeam = <T>(
@@ -135,7 +141,7 @@ export const readTeam = <T>(
       const team = await db
         .selectFrom('teams')
         .selectAll()
-        .where('id', '=', teamIdOf(access.anchor))
+        .where('id', '=', teamIdOf(access.anchor, access.caller.id))
         .where('deletedAt', 'is', null)
         .executeTakeFirst();
       return read(await admit(db, team, access, context.now()));

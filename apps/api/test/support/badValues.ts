@@ -35,4 +35,3 @@ export function expectNoFault({ status, body }) {
   expect(refusalSchema.parse(body)).toEqual(body);
   expect(body.message).not.toMatch(/^Invalid input|undefined|\[object/);
 }
-

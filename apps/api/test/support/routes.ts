@@ -164,6 +164,7 @@ export const EXAMPLES: Record<string, Example> = {
   'GET /games': ['viewer', (t) => [`/games?seasonId=${t.seasonId}`]],
   'GET /games/:id': ['viewer', (t) => [`/games/${t.gameId}`]],
   'GET /games/:id/sessions': ['viewer', (t) => [`/games/${t.gameId}/sessions`]],
+  'GET /games/:id/log': ['viewer', (t) => [`/games/${t.gameId}/log`]],
   'POST /games': [
     'editor',
     (t) => [
@@ -179,7 +180,10 @@ export const EXAMPLES: Record<string, Example> = {
   ],
   'PATCH /games/:id': [
     'editor',
-    (t) => [`/games/${t.gameId}`, { scoreFor: 4, sessionId: t.sessionId }],
+    (t) => [
+      `/games/${t.gameId}`,
+      { scoreFor: 4, sessionId: t.sessionId, absent: { [t.playerId]: true } },
+    ],
   ],
   'DELETE /games/:id': ['editor', (t) => [`/games/${t.gameId}`]],
 
