@@ -93,7 +93,7 @@ export function AppNavigator() {
         <Stack.Screen
           name="GameMode"
           component={GameModeScreen}
-          options={{ gestureEnabled: false, headerShown: false }}
+          options={{ gestureEnabled: false }}
         />
         <Stack.Screen name="TonightLines" component={TonightLinesScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />

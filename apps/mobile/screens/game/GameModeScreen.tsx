@@ -35,6 +35,7 @@ export function GameModeScreen(props: Props) {
   useLayoutEffect(() => followGame(gameId), [gameId]);
   const isShown = useLiveGame(({ live }) => live?.game.id === gameId);
   const exists = useSync((state) => selectBenchSources(state, gameId) !== undefined);
+  useLayoutEffect(() => props.navigation.setOptions({ headerShown: false }), [props.navigation]);
   if (!exists) return <GameGone />;
   return isShown ? <Bench {...props} /> : null;
 }
