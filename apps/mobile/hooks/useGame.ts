@@ -1,10 +1,9 @@
-import type { Game, SessionDetail } from '@hlm/shared';
-import { useCallback, useEffect, useMemo } from 'react';
-import { useAccount } from '../stores/account';
-import { loadShifts, sessionsOfGame } from '../stores/shifts';
+import { joinSessions, shownReplays, type Game, type PlayedGame, type Replay } from '@hlm/shared';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { gameNow, useGameLog } from '../stores/gameLog';
+import { useOpenTeam } from '../stores/openTeam';
 import { useSync } from '../stores/sync';
-import { useFetched } from './useFetched';
-import { useHasPainted } from './useHasPainted';
 import { useTeam } from './useTeam';
 
 export const useGame = (gameId: string): Game | undefined =>
@@ -12,9 +11,7 @@ export const useGame = (gameId: string): Game | undefined =>
 
 /** The game, or this device's copy if a colleague deleted it while it was being recorded here. */
 export function useRecordedGame(gameId: string): Game | undefined {
-  const copy = useSync(
-    ({ recordings }) => Object.values(recordings).find(({ game }) => game.id === gameId)?.game,
-  );
+  const copy = useSync(({ logs }) => logs[gameId]?.game);
   return useGame(gameId) ?? copy;
 }
 
@@ -23,33 +20,39 @@ export const useStaffName = (userId: string | undefined): string =>
     ({ memberships }) => memberships.find((member) => member.userId === userId)?.displayName,
   ) ?? 'A former member';
 
-/** A game's recordings with their shifts, kept up with the server. `problem` says why they may be behind. */
-export function useSessionDetails(gameId: string): { sessions: SessionDetail[]; problem?: string } {
-  const userId = useAccount(({ user }) => user?.id ?? '');
-  const fetchedSessions = useSync((state) => state.fetchedSessions);
-  const recordings = useSync((state) => state.recordings);
-  const queue = useSync((state) => state.queue);
-  const versions = useTeam(({ sessions }) =>
-    sessions
-      .filter((session) => session.gameId === gameId)
-      .map(({ version }) => version)
-      .join(),
+/** The log of one of the open team's games. */
+export const useLogOf = (game: Game) =>
+  useGameLog(
+    useOpenTeam(({ teamId }) => teamId ?? ''),
+    game.id,
   );
-  const isCached = gameId in fetchedSessions;
-  const load = useCallback(() => loadShifts(gameId), [gameId]);
-  const { error: problem } = useFetched(load, `${versions} ${isCached}`);
 
-  const sessions = useMemo(
-    () => sessionsOfGame({ fetchedSessions, recordings, queue }, gameId, userId),
-    [fetchedSessions, recordings, queue, gameId, userId],
-  );
-  return { sessions, problem };
+/** The time, which moves on each second while a clock runs on a screen in view. */
+function useClockTime(isRunning: boolean): number {
+  const [now, setNow] = useState(gameNow);
+  const isTicking = useIsFocused() && isRunning;
+  useEffect(() => {
+    if (!isTicking) return;
+    const timer = setInterval(() => setNow(gameNow()), 1000);
+    return () => clearInterval(timer);
+  }, [isTicking]);
+  return now;
 }
 
-/** Gets a played game's shifts ready for its summary, which says so itself if they can't be had. */
-export function useShiftsAhead(game: Game | undefined): void {
-  const playedId = useHasPainted() && game?.status === 'final' && game.id;
-  useEffect(() => {
-    if (playedId) loadShifts(playedId).catch(() => undefined);
-  }, [playedId]);
+/** A game as far as it has been played, and the sessions that it is made of. */
+export interface ShownGame {
+  game: Game;
+  replays: Replay[];
+  played: PlayedGame;
+  isCounted: boolean;
+}
+
+/** `shown` is the whole game, or with `sessionId` a recording that doesn't count. */
+export function useShownGame(game: Game, sessionId?: string) {
+  const { log, isLoading, error } = useLogOf(game);
+  const { replays, isCounted } = shownReplays(log, game.sessionId, sessionId);
+  const now = useClockTime(replays.some(({ timeline }) => timeline.marks.at(-1)?.running));
+  const played = joinSessions(replays, now);
+  const shown: ShownGame | undefined = played && { game, replays, played, isCounted };
+  return { shown, log, isLoading, error };
 }

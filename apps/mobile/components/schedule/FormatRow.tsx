@@ -1,9 +1,9 @@
-import { describeFormat, type GameFormat } from '@hlm/shared';
+import { describeFormat, minutesAndSeconds, settingsOf, type GameFormat } from '@hlm/shared';
 import { useState } from 'react';
 import { Button, Card, Icon, Row } from '../kit';
-import { FormatSheet } from './FormatSheet';
+import { FormatSheet, ROTATION_NAMES } from './FormatSheet';
 
-/** A game's period lengths. Without `onChange` they are read-only. */
+/** A game's settings. Without `onChange` they are read-only. */
 export function FormatRow({
   format,
   onChange,
@@ -12,18 +12,19 @@ export function FormatRow({
   onChange?: (format: GameFormat) => void;
 }) {
   const [isChanging, setIsChanging] = useState(false);
+  const { skaters, rotation, shiftSec } = settingsOf(format);
   return (
     <Card>
       <Row
         title={describeFormat(format)}
-        detail="Periods"
+        detail={`${skaters} skaters · ${ROTATION_NAMES[rotation]} · ${minutesAndSeconds(shiftSec)} shifts`}
         leading={<Icon name="hourglass" colour="muted" />}
         control={
           onChange && (
             <Button
               kind="link"
               label="Change"
-              spokenLabel="Change period lengths"
+              spokenLabel="Change game settings"
               onPress={() => setIsChanging(true)}
             />
           )

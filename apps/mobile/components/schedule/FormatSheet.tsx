@@ -1,19 +1,33 @@
 import {
+  gameFormatSchema,
   LIMITS,
+  minutesAndSeconds,
   periodLengthField,
   periodLengthText,
   periodShortName,
+  ROTATIONS,
+  settingsOf,
+  skatersSchema,
   STANDARD_FORMAT,
   type GameFormat,
 } from '@hlm/shared';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { Box, Button, ChoiceField, ErrorText, Sheet, TextField } from '../kit';
+import { Box, Button, ChoiceField, ErrorText, optionsOf, Sheet, Text, TextField } from '../kit';
 
 const range = (count: number) => Array.from({ length: count }, (_, index) => index);
 const countsUpTo = (most: number) =>
   range(most + 1).map((count) => ({ value: String(count), label: count ? String(count) : 'None' }));
+
+export const ROTATION_NAMES = { position: 'By position', even: 'Even time' };
+const SKATER_OPTIONS = ['5', '4', '3'].map((count) => ({ value: count, label: count }));
+const USUAL_SHIFTS_SEC = [30, 40, 45, 50, 60, 75, 90, 120, 150, 180, 240];
+
+const shiftOptions = (chosenSec: number) =>
+  [...new Set([...USUAL_SHIFTS_SEC, chosenSec])]
+    .sort((a, b) => a - b)
+    .map((seconds) => ({ value: String(seconds), label: minutesAndSeconds(seconds) }));
 
 // Every period has a length in the form, so that adding one back restores it. Only those in use count.
 const schema = z
@@ -22,22 +36,32 @@ const schema = z
     overtimes: z.coerce.number(),
     lengths: z.array(z.string()),
     overtimeLength: z.string(),
+    skaters: z.coerce.number().pipe(skatersSchema),
+    rotation: z.enum(ROTATIONS),
+    shiftSec: z.coerce.number(),
   })
-  .transform(({ periods, overtimes, lengths, overtimeLength }) => ({
+  .transform(({ periods, overtimes, lengths, overtimeLength, ...settings }) => ({
+    settings,
     overtimes,
     lengths: lengths.slice(0, periods),
     overtimeLength: overtimes ? overtimeLength : undefined,
   }))
   .pipe(
     z.object({
+      settings: gameFormatSchema.pick({ skaters: true, rotation: true, shiftSec: true }),
       overtimes: z.number(),
       lengths: z.array(periodLengthField),
       overtimeLength: periodLengthField.or(z.undefined()),
     }),
   );
 
-function formValuesOf({ periodsSec, overtimesSec }: GameFormat) {
+function formValuesOf(format: GameFormat) {
+  const { periodsSec, overtimesSec } = format;
+  const { skaters, rotation, shiftSec } = settingsOf(format);
   return {
+    skaters: String(skaters),
+    rotation,
+    shiftSec: String(shiftSec),
     periods: String(periodsSec.length),
     overtimes: String(overtimesSec.length),
     lengths: range(LIMITS.periods).map((index) =>
@@ -49,19 +73,22 @@ function formValuesOf({ periodsSec, overtimesSec }: GameFormat) {
 
 interface FormatSheetProps {
   format: GameFormat;
+  /** For mending a game, where the bench's settings no longer matter. */
+  lengthsOnly?: boolean;
   onSave: (format: GameFormat) => void;
   onClose: () => void;
 }
 
-export function FormatSheet({ format, onSave, onClose }: FormatSheetProps) {
+/** A game's settings: its periods, skaters, rotation and shift length. */
+export function FormatSheet({ format, lengthsOnly, onSave, onClose }: FormatSheetProps) {
   const { control, submit, error, isDirty, getValues, setValue } = useSchemaForm(
     schema,
     formValuesOf(format),
   );
   const [periods, overtimes] = useWatch({ control, name: ['periods', 'overtimes'] }).map(Number);
   const shown = range(periods ?? 0);
-  const save = submit(({ lengths, overtimes: count, overtimeLength = 0 }) => {
-    onSave({ periodsSec: lengths, overtimesSec: range(count).map(() => overtimeLength) });
+  const save = submit(({ settings, lengths, overtimes: count, overtimeLength = 0 }) => {
+    onSave({ ...settings, periodsSec: lengths, overtimesSec: range(count).map(() => overtimeLength) });
     onClose();
   });
   /** Later periods of the same length follow the one being typed, so 15, 15, 15 is typed once. */
@@ -75,10 +102,10 @@ export function FormatSheet({ format, onSave, onClose }: FormatSheetProps) {
   };
   return (
     <Sheet
-      title="Period lengths"
+      title={lengthsOnly ? 'Period lengths' : 'Game settings'}
       onClose={onClose}
       isDirty={isDirty}
-      footer={<Button label="Save lengths" onPress={save} />}
+      footer={<><ErrorText message={error} /><Button label={lengthsOnly ? 'Save lengths' : 'Save settings'} onPress={save} /></>}
     >
       <ChoiceField
         control={control}
@@ -119,7 +146,18 @@ export function FormatSheet({ format, onSave, onClose }: FormatSheetProps) {
           />
         )}
       </Box>
-      <ErrorText message={error} />
+      {!lengthsOnly && (
+        <>
+          <Box className="flex-row gap-3">
+            <ChoiceField control={control} name="skaters" label="Skaters" options={SKATER_OPTIONS} chips className="flex-[3]" />
+            <ChoiceField control={control} name="shiftSec" label="Shift length" options={shiftOptions(settingsOf(format).shiftSec)} className="flex-[2]" />
+          </Box>
+          <ChoiceField control={control} name="rotation" label="Rotation" options={optionsOf(ROTATION_NAMES)} chips />
+          <Text variant="detail">
+            With a short bench, Next sends a centre and two wingers by position, or the three who have waited longest for even time.
+          </Text>
+        </>
+      )}
     </Sheet>
   );
 }

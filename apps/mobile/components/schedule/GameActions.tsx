@@ -1,12 +1,11 @@
-import type { Game } from '@hlm/shared';
+import { resultOf, type Game } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useMay, useTeam } from '../../hooks/useTeam';
-import { attempt } from '../../stores/feedback';
-import { hasPlayers, startGameMode } from '../../stores/recordings';
+import { askToConfirm, attempt } from '../../stores/feedback';
+import { hasPlayers, openGameMode } from '../../stores/gameMode';
+import { resumeGame } from '../../stores/mends';
 import { useIsRecording } from '../../stores/runningGame';
 import { Button, Text } from '../kit';
-import { TakeoverSheet } from './TakeoverSheet';
 
 /** The way into game mode or the summary, whichever the game is ready for. */
 export function GameActions({ game }: { game: Game }) {
@@ -16,52 +15,61 @@ export function GameActions({ game }: { game: Game }) {
   const lines = useTeam(({ lineConfigs }) =>
     lineConfigs.find(({ id }) => id === game.lineConfigId),
   );
-  const [isTakingOver, setIsTakingOver] = useState(false);
-  const openBench = () => navigation.navigate('GameMode', { gameId: game.id });
-  const start = () =>
+  const goToBench = () => navigation.navigate('GameMode', { gameId: game.id });
+  const openBench = () =>
     attempt(() => {
-      startGameMode(game);
-      openBench();
+      openGameMode(game);
+      goToBench();
     });
+  const openSummary = () => navigation.navigate('Summary', { gameId: game.id });
+  const resume = async () => {
+    const isMeant = await askToConfirm({
+      title: 'Resume the game?',
+      message: 'It goes live again on this device, with the clock stopped where it ended.',
+      confirmLabel: 'Resume',
+    });
+    if (!isMeant) return;
+    resumeGame(game);
+    goToBench();
+  };
 
   if (isRecordingHere)
-    return <Button eager label="Return to game mode" icon="stopwatch" onPress={openBench} />;
-  if (game.status === 'scheduled') {
-    const obstacle = !canEdit
-      ? 'Only the owner and editors can run game mode.'
-      : !lines
-        ? 'Attach lines above to start.'
-        : !hasPlayers(lines) && 'These lines are empty. Open them and place your players.';
+    return <Button label="Return to game mode" icon="stopwatch" onPress={openBench} />;
+  if (game.status === 'live') {
     return (
       <>
-        {obstacle && (
-          <Text variant="detail" className="text-center">
-            {obstacle}
-          </Text>
-        )}
-        <Button eager label="Start game mode" icon="play" disabled={!!obstacle} onPress={start} />
+        <Button label="Open the bench" icon="stopwatch" onPress={openBench} />
+        <Button kind="link" label="Ice time so far" onPress={openSummary} />
       </>
     );
   }
-  const isLive = game.status === 'live';
+  if (game.status === 'final') {
+    return (
+      <>
+        <Button label="Ice time summary" icon="stats-chart" onPress={openSummary} />
+        {canEdit && <Button kind="link" label="Resume the game" onPress={() => attempt(resume)} />}
+      </>
+    );
+  }
+
+  const obstacle = !canEdit
+    ? 'Only the owner and editors can run game mode.'
+    : !lines
+      ? 'Attach lines above to start.'
+      : !hasPlayers(lines) && 'These lines are empty. Open them and place your players.';
+  const isOver = resultOf(game) !== undefined;
+  const note = isOver ? 'This game has a score. Its ice time wasn’t tracked.' : obstacle;
   return (
     <>
-      <Button
-        eager
-        label={isLive ? 'Ice time so far' : 'Ice time summary'}
-        icon="stats-chart"
-        onPress={() => navigation.navigate('Summary', { gameId: game.id })}
-      />
-      {canEdit && (
-        <Button
-          kind={isLive ? 'secondary' : 'link'}
-          label={isLive ? 'Take over' : 'Resume the game'}
-          onPress={() => setIsTakingOver(true)}
-        />
+      {note && (
+        <Text variant="detail" className="text-center">
+          {note}
+        </Text>
       )}
-      {isTakingOver && (
-        <TakeoverSheet game={game} onClose={() => setIsTakingOver(false)} onStarted={openBench} />
+      {!isOver && (
+        <Button label="Start game mode" icon="play" disabled={!!obstacle} onPress={openBench} />
       )}
+      {isOver && !obstacle && <Button kind="link" label="Track it anyway" onPress={openBench} />}
     </>
   );
 }

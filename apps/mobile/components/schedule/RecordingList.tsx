@@ -1,59 +1,83 @@
-import { describeReading, type Game, type GameSession, TeamData } from '@hlm/shared';
+import {
+  describeReading,
+  playedGameOf,
+  replaysOf,
+  type Game,
+  type GameLog,
+  type Replay,
+} from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useShallow } from 'zustand/react/shallow';
-import { useStaffName } from '../../hooks/useGame';
-import { useTeam } from '../../hooks/useTeam';
-import { Card, Icon, Row, SectionLabel, Tag } from '../kit';
+import { useMay } from '../../hooks/useTeam';
+import { attempt } from '../../stores/feedback';
+import { takeBack } from '../../stores/mends';
+import { Button, Card, Icon, Row, SectionLabel, Tag } from '../kit';
+import { useRecorders } from './useRecorders';
 
-function RecordingRow({
-  game,
-  session,
-  divided,
-  isOneOfMany,
-}: {
+type Standing = 'Counted' | 'Fills in' | 'Not counted' | 'Discarded';
+
+interface RecordingRowProps {
   game: Game;
-  session: GameSession;
-  divided: boolean;
+  replay: Replay;
+  standing: Standing;
   isOneOfMany: boolean;
-}) {
+  divided: boolean;
+}
+
+function RecordingRow({ game, replay, standing, isOneOfMany, divided }: RecordingRowProps) {
   const navigation = useNavigation();
-  const name = useStaffName(session.recordedBy);
-  const isCounted = session.id === game.sessionId;
-  const isLive = isCounted && session.endedAt === null;
-  const reading = describeReading(game.format, session);
+  const canEdit = useMay('edit');
+  const names = useRecorders([replay]);
+  const { sessionId, bench, timeline, discard } = replay;
+  const isUsed = standing === 'Counted' || standing === 'Fills in';
+  const isLive = game.status === 'live' && !discard && timeline.endedAt === null;
+  const reading = describeReading(bench.format, bench);
   return (
     <Row
       divided={divided}
-      title={isLive ? `${name} is recording` : `Recorded by ${name}`}
-      detail={isLive ? `Last change at ${reading}` : `Up to ${reading}`}
-      leading={<Icon name="stopwatch" colour={isCounted ? 'teal' : 'muted'} />}
-      trailing={
-        isOneOfMany && (
-          <Tag label={isCounted ? 'Counted' : 'Not counted'} tone={isCounted ? 'teal' : 'muted'} />
+      title={`${isLive ? 'Being recorded' : discard ? 'Discarded, recorded' : 'Recorded'} by ${names}`}
+      detail={isLive ? `Last tap at ${reading}` : `Up to ${reading}`}
+      leading={<Icon name="stopwatch" colour={isUsed ? 'teal' : 'muted'} />}
+      trailing={isOneOfMany && !discard && <Tag label={standing} tone={isUsed ? 'teal' : 'muted'} />}
+      control={
+        discard &&
+        canEdit && (
+          <Button
+            kind="link"
+            label="Restore"
+            spokenLabel="Restore recording"
+            onPress={() => attempt(() => takeBack(game, [discard]))}
+          />
         )
       }
-      onPress={() => navigation.navigate('Summary', { gameId: game.id, sessionId: session.id })}
+      onPress={() => navigation.navigate('Summary', { gameId: game.id, sessionId })}
     />
   );
 }
 
-export function RecordingList({ game }: { game: Game }) {
-  const sessions =
-    useTeam(
-      useShallow((data: TeamData) => data.sessions.filter(({ gameId }) => gameId === game.id)),
-    ) ?? [];
-  if (sessions.length === 0) return null;
+/** It shows only when there is something to know: a game under way, a choice, or a discard. */
+export function RecordingList({ game, log }: { game: Game; log: GameLog }) {
+  const replays = replaysOf(log).filter(({ hasBegun }) => hasBegun);
+  const isOneOfMany = replays.length > 1;
+  if (!isOneOfMany && replays.every(({ discard, timeline }) => !discard && timeline.endedAt !== null))
+    return null;
+  const usedIds = isOneOfMany ? (playedGameOf(log, game.sessionId, 0)?.sessionIds ?? []) : [];
+  const standingOf = ({ sessionId, discard }: Replay): Standing => {
+    if (discard) return 'Discarded';
+    if (sessionId === game.sessionId) return 'Counted';
+    return usedIds.includes(sessionId) ? 'Fills in' : 'Not counted';
+  };
   return (
     <>
-      <SectionLabel label="Recordings" count={sessions.length} />
+      <SectionLabel label="Recordings" count={replays.length} />
       <Card>
-        {sessions.map((session, index) => (
+        {replays.map((replay, index) => (
           <RecordingRow
-            key={session.id}
+            key={replay.sessionId}
             game={game}
-            session={session}
+            replay={replay}
+            standing={standingOf(replay)}
+            isOneOfMany={isOneOfMany}
             divided={index > 0}
-            isOneOfMany={sessions.length > 1}
           />
         ))}
       </Card>

@@ -1,39 +1,35 @@
 import {
   formatClock,
   formatDuration,
-  numberAndName,
+  lengthOf,
   periodName,
   shiftsLengthMs,
-  type SessionDetail,
-  type TimedShift,
+  type PlayedShift,
 } from '@hlm/shared';
 import { Fragment, useState } from 'react';
-import { usePlayer } from '../../hooks/useTeam';
+import type { ShownGame } from '../../hooks/useGame';
 import { Button, Card, Icon, Row, SectionLabel, Sheet, Text } from '../kit';
 import { ShiftSheet } from './ShiftSheet';
 
 interface PlayerShiftsProps {
-  session: SessionDetail;
+  shown: ShownGame;
   playerId: string;
-  shifts: TimedShift[];
+  title: string;
+  /** Left out for a player who had none. */
+  shareMs?: number;
   canCorrect: boolean;
   onClose: () => void;
 }
 
 /** One player's time per period, and each shift. */
-export function PlayerShiftsSheet({
-  session,
-  playerId,
-  shifts,
-  canCorrect,
-  onClose,
-}: PlayerShiftsProps) {
-  const player = usePlayer(playerId);
-  const [correcting, setCorrecting] = useState<{ shift?: TimedShift }>();
+export function PlayerShiftsSheet(props: PlayerShiftsProps) {
+  const { shown, playerId, title, shareMs, canCorrect, onClose } = props;
+  const [correcting, setCorrecting] = useState<{ shift?: PlayedShift }>();
+  const shifts = shown.played.shifts.filter((shift) => shift.playerId === playerId);
   const periods = [...new Set(shifts.map(({ period }) => period))];
   return (
     <Sheet
-      title={numberAndName(player)}
+      title={title}
       onClose={onClose}
       footer={
         canCorrect && (
@@ -46,13 +42,14 @@ export function PlayerShiftsSheet({
         )
       }
     >
+      {!!shareMs && <Text>{`Their fair share was ${formatDuration(shareMs)}.`}</Text>}
       {shifts.length === 0 && <Text>No shifts in this game.</Text>}
       {periods.map((period) => {
         const inPeriod = shifts.filter((shift) => shift.period === period);
         return (
           <Fragment key={period}>
             <SectionLabel
-              label={periodName(session.bench.format, period)}
+              label={periodName(shown.played.format, period)}
               count={formatDuration(shiftsLengthMs(inPeriod))}
             />
             <Card>
@@ -61,9 +58,10 @@ export function PlayerShiftsSheet({
                   key={shift.id}
                   divided={index > 0}
                   title={`${formatClock(shift.startClockMs)} to ${formatClock(shift.endClockMs)}`}
+                  detail={shift.inNet ? 'In net' : undefined}
                   trailing={
                     <>
-                      <Text tabular>{formatDuration(shiftsLengthMs([shift]))}</Text>
+                      <Text tabular>{formatDuration(lengthOf(shift))}</Text>
                       {canCorrect && <Icon name="pencil" size={16} />}
                     </>
                   }
@@ -76,7 +74,7 @@ export function PlayerShiftsSheet({
       })}
       {correcting && canCorrect && (
         <ShiftSheet
-          session={session}
+          shown={shown}
           playerId={playerId}
           shift={correcting.shift}
           onClose={() => setCorrecting(undefined)}

@@ -1,66 +1,73 @@
-import { describeReading, type Game, type SessionDetail } from '@hlm/shared';
+import { ownEnd, type Game, type Replay } from '@hlm/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useStaffName } from '../../hooks/useGame';
+import { useStaffName, type ShownGame } from '../../hooks/useGame';
 import { useMay } from '../../hooks/useTeam';
+import { deviceId } from '../../stores/device';
 import { attempt } from '../../stores/feedback';
-import { selectOwnTaps, undoEndOfGame } from '../../stores/recordings';
+import { takeBack, undoEnd } from '../../stores/mends';
 import { changeGame } from '../../stores/schedule';
-import { useSync } from '../../stores/sync';
 import { Box, Button, Card, Text } from '../kit';
+import { useRecorders } from '../schedule/useRecorders';
 import { RecordingSaveTag } from '../shell/SaveTag';
 
-/** Whose recording this is, whether it counts, and what can be done about it. */
-export function RecordingStatus({
-  game,
-  session,
-  recordingCount,
-}: {
+interface NotCountedProps {
   game: Game;
-  session: SessionDetail;
-  recordingCount: number;
-}) {
-  const navigation = useNavigation();
-  const name = useStaffName(session.recordedBy);
-  const canEdit = useMay('edit');
-  const canUndoEnd = useSync(
-    (state) => session.endedAt !== null && selectOwnTaps(state, session) !== undefined,
-  );
-  const isCounted = (game.sessionId ?? session.id) === session.id;
-  const undoEnd = () =>
-    attempt(() => {
-      undoEndOfGame(session);
-      navigation.dispatch(StackActions.replace('GameMode', { gameId: game.id }));
-    });
+  replay: Replay;
+  /** The game takes from it what the counted recording lacks. */
+  fillsIn: boolean;
+}
 
-  if (!isCounted) {
-    return (
-      <Card stripe="amber" className="gap-2 p-4">
-        <Text>
-          {name}’s recording is kept, but not counted. A game has one recording that counts.
-        </Text>
-        {canEdit && (
-          <Button
-            kind="secondary"
-            label="Count this recording instead"
-            onPress={() => attempt(() => changeGame(game, { sessionId: session.id }))}
-          />
-        )}
-      </Card>
-    );
-  }
-  const reading = describeReading(session.bench.format, session);
-  const others =
-    recordingCount > 1 ? ` The game’s page lists all ${recordingCount} recordings.` : '';
+/** Why a recording is not the game's, and the way to make it so. */
+export function NotCounted({ game, replay, fillsIn }: NotCountedProps) {
+  const name = useStaffName(replay.opening.userId);
+  const canEdit = useMay('edit');
+  const { sessionId, discard } = replay;
+  const standing = discard
+    ? 'was discarded, so none of it counts.'
+    : fillsIn
+      ? 'counts only where the counted one has nobody on the ice.'
+      : 'is kept, but not counted. A game has one recording that counts.';
+  return (
+    <Card stripe="amber" className="gap-2 p-4">
+      <Text>{`${name}’s recording ${standing}`}</Text>
+      {canEdit && (
+        <Button
+          kind="secondary"
+          label={discard ? 'Restore this recording' : 'Count this recording instead'}
+          onPress={() =>
+            attempt(() => (discard ? takeBack(game, [discard]) : changeGame(game, { sessionId })))
+          }
+        />
+      )}
+    </Card>
+  );
+}
+
+/** Who recorded the game, whether it is safe, and the way back from an end tapped by mistake. */
+export function RecordingStatus({ shown: { game, replays, played } }: { shown: ShownGame }) {
+  const navigation = useNavigation();
+  const canEdit = useMay('edit');
+  const counted = replays.filter(({ sessionId }) => played.sessionIds.includes(sessionId));
+  const names = useRecorders(counted);
+  const end = played.isLive ? undefined : counted.flatMap((each) => ownEnd(each, deviceId()) ?? [])[0];
   return (
     <Box className="flex-row items-center gap-2">
       <RecordingSaveTag gameId={game.id} />
       <Text variant="detail" className="flex-1">
-        {(session.endedAt
-          ? `Recorded by ${name}.`
-          : `${name} is recording. Totals up to ${reading}.`) + others}
+        {`${played.isLive ? 'Being recorded' : 'Recorded'} by ${names}.`}
       </Text>
-      {canUndoEnd && canEdit && (
-        <Button kind="link" label="Undo end" spokenLabel="Undo end of game" onPress={undoEnd} />
+      {end && canEdit && (
+        <Button
+          kind="link"
+          label="Undo end"
+          spokenLabel="Undo end of game"
+          onPress={() =>
+            attempt(() => {
+              undoEnd(game, end);
+              navigation.dispatch(StackActions.replace('GameMode', { gameId: game.id }));
+            })
+          }
+        />
       )}
     </Box>
   );

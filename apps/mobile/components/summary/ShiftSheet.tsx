@@ -1,14 +1,9 @@
-import {
-  clockField,
-  formatClock,
-  periodOptions,
-  type SessionDetail,
-  type TimedShift,
-} from '@hlm/shared';
+import { clockField, formatClock, lengthOf, periodOptions, type PlayedShift } from '@hlm/shared';
 import { z } from 'zod';
+import type { ShownGame } from '../../hooks/useGame';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { askToConfirm, attempt } from '../../stores/feedback';
-import { correctShift, removeShift } from '../../stores/shifts';
+import { deleteShift, saveShift } from '../../stores/mends';
 import { Box, Button, ChoiceField, ErrorText, Sheet, Text, TextField } from '../kit';
 
 const schema = z.object({
@@ -18,43 +13,42 @@ const schema = z.object({
 });
 
 interface ShiftSheetProps {
-  session: SessionDetail;
+  shown: ShownGame;
   playerId: string;
   /** Without one, the sheet adds a shift. */
-  shift?: TimedShift;
+  shift?: PlayedShift;
   onClose: () => void;
 }
 
-export function ShiftSheet({ session, playerId, shift, onClose }: ShiftSheetProps) {
-  const { format } = session.bench;
+export function ShiftSheet({ shown, playerId, shift, onClose }: ShiftSheetProps) {
+  const { format, periods } = shown.played;
+  const playedOptions = periodOptions(format).filter(({ value }) =>
+    periods.some((played) => played.period === Number(value) && lengthOf(played) > 0),
+  );
   const { control, submit, error, isDirty } = useSchemaForm(schema, {
-    period: String(shift?.period ?? 1),
+    period: String(shift?.period ?? playedOptions[0]?.value ?? 1),
     startClockMs: shift ? formatClock(shift.startClockMs) : '',
     endClockMs: shift ? formatClock(shift.endClockMs) : '',
   });
-  // A time left as shown keeps its fraction of a second, or it could overlap the shift beside it.
+  // An uploaded shift may have fractions. A time left as shown keeps its own, so as to overlap nothing.
   const exact = (typedMs: number, beforeMs = typedMs) =>
     formatClock(typedMs) === formatClock(beforeMs) ? beforeMs : typedMs;
   const save = submit(({ period, startClockMs, endClockMs }) => {
-    correctShift(
-      session,
-      {
-        playerId,
-        period,
-        startClockMs: exact(startClockMs, shift?.startClockMs),
-        endClockMs: exact(endClockMs, shift?.endClockMs),
-      },
-      shift?.id,
-    );
+    const span = {
+      period,
+      startClockMs: exact(startClockMs, shift?.startClockMs),
+      endClockMs: exact(endClockMs, shift?.endClockMs),
+    };
+    saveShift(shown, playerId, span, shift);
     onClose();
   });
-  const remove = async (shiftId: string) => {
+  const remove = async (doomed: PlayedShift) => {
     const confirmed = await askToConfirm({
       title: 'Delete this shift?',
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (confirmed && (await attempt(() => removeShift(session, shiftId)))) onClose();
+    if (confirmed && (await attempt(() => deleteShift(shown.game, doomed)))) onClose();
   };
   return (
     <Sheet
@@ -63,7 +57,7 @@ export function ShiftSheet({ session, playerId, shift, onClose }: ShiftSheetProp
       isDirty={isDirty}
       footer={<Button label="Save shift" onPress={save} />}
     >
-      <ChoiceField control={control} name="period" label="Period" options={periodOptions(format)} />
+      <ChoiceField control={control} name="period" label="Period" options={playedOptions} />
       <Box className="flex-row gap-3">
         <TextField
           control={control}
@@ -84,7 +78,7 @@ export function ShiftSheet({ session, playerId, shift, onClose }: ShiftSheetProp
       </Box>
       <Text variant="detail">As on the game clock, which counts down. Type 1234 for 12:34.</Text>
       <ErrorText message={error} />
-      {shift && <Button kind="danger" label="Delete shift" onPress={() => remove(shift.id)} />}
+      {shift && <Button kind="danger" label="Delete shift" onPress={() => remove(shift)} />}
     </Sheet>
   );
 }

@@ -1,55 +1,85 @@
-import { matchup } from '@hlm/shared';
-import { useMemo, useState } from 'react';
-import { Button } from '../../components/kit';
+import { joinedReplays, leadingReplay, matchup, resultOf, type Game } from '@hlm/shared';
+import { useState } from 'react';
+import { Button, Callout, Loading } from '../../components/kit';
 import { GameLines } from '../../components/lines/GameLines';
+import { DiscardButton } from '../../components/schedule/DiscardButton';
 import { FormatRow } from '../../components/schedule/FormatRow';
 import { GameActions } from '../../components/schedule/GameActions';
 import { GameCard } from '../../components/schedule/GameCard';
 import { GameGone } from '../../components/schedule/GameGone';
 import { GameSheet } from '../../components/schedule/GameSheet';
+import { PlayedLines } from '../../components/schedule/PlayedLines';
 import { RecordingList } from '../../components/schedule/RecordingList';
+import { ScoreRow } from '../../components/schedule/ScoreRow';
+import { WhosHere } from '../../components/schedule/WhosHere';
 import { Screen } from '../../components/shell/Screen';
-import { useGame, useShiftsAhead } from '../../hooks/useGame';
+import { useGame, useLogOf } from '../../hooks/useGame';
 import { useHeader } from '../../hooks/useHeader';
 import { useMay } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
 import { useIsRecording } from '../../stores/runningGame';
 import { changeGame } from '../../stores/schedule';
 
+function BeforeTheGame({ game }: { game: Game }) {
+  const canEdit = useMay('edit');
+  const { log } = useLogOf(game);
+  return (
+    <>
+      {!resultOf(game) && <WhosHere game={game} />}
+      <FormatRow
+        format={game.format}
+        onChange={canEdit ? (format) => changeGame(game, { format }) : undefined}
+      />
+      {canEdit && <ScoreRow game={game} />}
+      <RecordingList game={game} log={log} />
+      <GameLines game={game} absentIds={game.absentIds} />
+    </>
+  );
+}
+
+function AsPlayed({ game }: { game: Game }) {
+  const canEdit = useMay('edit');
+  const isRecordingHere = useIsRecording(game.id);
+  const { log, error } = useLogOf(game);
+  const bench = leadingReplay(joinedReplays(log, game.sessionId))?.bench;
+  return (
+    <>
+      {canEdit && game.status === 'final' && <ScoreRow game={game} />}
+      {bench && <FormatRow format={bench.format} />}
+      {!isRecordingHere && <RecordingList game={game} log={log} />}
+      {bench ? (
+        <PlayedLines seasonId={game.seasonId} lineup={bench.lineup} />
+      ) : error ? (
+        <Callout message="The lines that this game was played with will show when you’re connected." />
+      ) : (
+        <Loading label="Loading the game" />
+      )}
+      {bench && canEdit && <DiscardButton game={game} />}
+    </>
+  );
+}
+
 export function GameDetailScreen({ route, navigation }: ScreenProps<'GameDetail'>) {
   const game = useGame(route.params.gameId);
-  const isRecordingHere = useIsRecording(route.params.gameId);
   const canEdit = useMay('edit');
   const [isEditing, setIsEditing] = useState(false);
-  const isThere = game !== undefined;
-  const edit = useMemo(
-    () =>
-      isThere && (
-        <Button
-          kind="link"
-          label="Edit"
-          spokenLabel="Edit game or score"
-          disabled={!canEdit}
-          onPress={() => setIsEditing(true)}
-        />
-      ),
-    [isThere, canEdit],
+  const edit = (
+    <Button
+      kind="link"
+      label="Edit"
+      spokenLabel="Edit game or score"
+      disabled={!canEdit}
+      onPress={() => setIsEditing(true)}
+    />
   );
-  useHeader(game ? matchup(game) : 'Game', edit);
-  useShiftsAhead(game);
+  useHeader(game ? matchup(game) : 'Game', game && edit);
   if (!game) return <GameGone />;
 
-  const canChangeFormat = canEdit && game.status === 'scheduled' && !isRecordingHere;
   return (
     <Screen footer={<GameActions game={game} />}>
       <GameCard game={game} />
-      <FormatRow
-        format={game.format}
-        onChange={canChangeFormat ? (format) => changeGame(game, { format }) : undefined}
-      />
-      {!isRecordingHere && <RecordingList game={game} />}
-      {!isRecordingHere && <GameLines game={game} />}
-      {isEditing && canEdit && (
+      {game.status === 'scheduled' ? <BeforeTheGame game={game} /> : <AsPlayed game={game} />}
+      {isEditing && (
         <GameSheet
           seasonId={game.seasonId}
           game={game}

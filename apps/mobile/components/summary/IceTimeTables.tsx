@@ -1,41 +1,38 @@
 import {
+  FAIR_SHARE_MEANING,
   numberAndName,
   sortByJersey,
   type IceTimeSummary,
   type Player,
-  type SessionDetail,
 } from '@hlm/shared';
 import { useState } from 'react';
-import { useHasPainted } from '../../hooks/useHasPainted';
+import type { ShownGame } from '../../hooks/useGame';
 import { useMay } from '../../hooks/useTeam';
-import { ActionSheet, Button } from '../kit';
+import { ActionSheet, Button, Text } from '../kit';
 import { GroupTable } from './GroupTable';
-import { KeyFigures } from './KeyFigures';
 import { PlayerShiftsSheet } from './PlayerShiftsSheet';
 
-export function SessionSummary({
-  session,
-  summary,
-  roster,
-}: {
-  session: SessionDetail;
+interface IceTimeTablesProps {
+  shown: ShownGame;
   summary: IceTimeSummary;
   roster: readonly Player[];
-}) {
-  const canCorrect = useMay('edit') && session.endedAt !== null;
+}
+
+/** Every player's time, and the way to their shifts. */
+export function IceTimeTables({ shown, summary, roster }: IceTimeTablesProps) {
+  const canCorrect = useMay('edit') && !shown.played.isLive;
   const [openId, setOpenId] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
   const rows = summary.groups.flatMap((group) => group.players);
-  const drawn = useHasPainted() ? summary.groups : summary.groups.slice(0, 1);
   const unlisted = sortByJersey(
     roster.filter(({ id, archived }) => !archived && !rows.some(({ playerId }) => playerId === id)),
   );
   return (
     <>
-      <KeyFigures summary={summary} />
-      {drawn.map((group) => (
-        <GroupTable key={group.group} group={group} onOpen={setOpenId} />
+      {summary.groups.map((group) => (
+        <GroupTable key={group.group} group={group} roster={roster} onOpen={setOpenId} />
       ))}
+      <Text variant="detail">{`The white mark is the player’s fair share. ${FAIR_SHARE_MEANING}`}</Text>
       {canCorrect && unlisted.length > 0 && (
         <Button
           kind="link"
@@ -56,9 +53,10 @@ export function SessionSummary({
       )}
       {openId && (
         <PlayerShiftsSheet
-          session={session}
+          shown={shown}
           playerId={openId}
-          shifts={rows.find(({ playerId }) => playerId === openId)?.shifts ?? []}
+          title={numberAndName(roster.find(({ id }) => id === openId))}
+          shareMs={rows.find(({ playerId }) => playerId === openId)?.shareMs}
           canCorrect={canCorrect}
           onClose={() => setOpenId(undefined)}
         />

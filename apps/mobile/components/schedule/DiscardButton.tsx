@@ -1,0 +1,33 @@
+import type { Game } from '@hlm/shared';
+import { askToConfirm, attempt, showToast } from '../../stores/feedback';
+import { discardRecordings, takeBack } from '../../stores/mends';
+import { Button } from '../kit';
+
+interface DiscardButtonProps {
+  game: Game;
+  /** Without it, all of the game's recordings go. */
+  sessionId?: string;
+  onDiscarded?: () => void;
+}
+
+export function DiscardButton({ game, sessionId, onDiscarded }: DiscardButtonProps) {
+  const discard = async () => {
+    const effect = sessionId
+      ? 'None of it will count.'
+      : 'The game goes back to scheduled, with no ice time.';
+    const isMeant = await askToConfirm({
+      title: 'Discard this recording?',
+      message: `${effect} You can restore it from the game’s page.`,
+      confirmLabel: 'Discard',
+      destructive: true,
+    });
+    if (!isMeant) return;
+    const discards = discardRecordings(game, sessionId);
+    onDiscarded?.();
+    showToast('Recording discarded', {
+      label: 'Undo',
+      onPress: () => void attempt(() => takeBack(game, discards)),
+    });
+  };
+  return <Button kind="danger" label="Discard recording" onPress={() => attempt(discard)} />;
+}

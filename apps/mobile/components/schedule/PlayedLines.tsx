@@ -1,0 +1,17 @@
+import { withNumbersWorn, type GameLineup } from '@hlm/shared';
+import { useSeasonRecords } from '../../hooks/useTeam';
+import { Card, SectionLabel } from '../kit';
+import { SlotGrid } from '../lines/SlotGrid';
+
+/** The lines and numbers in a game's log, whatever has become of the saved ones since. */
+export function PlayedLines({ seasonId, lineup }: { seasonId: string; lineup: GameLineup }) {
+  const roster = withNumbersWorn(useSeasonRecords('players', seasonId), lineup);
+  return (
+    <>
+      <SectionLabel label="Lines as played" />
+      <Card className="p-3">
+        <SlotGrid lineup={{ slots: lineup.slots, roster }} />
+      </Card>
+    </>
+  );
+}
