@@ -25,7 +25,7 @@ import { useSync } from './sync';
 export const hasPlayers = (lines: LineConfig | undefined): lines is LineConfig =>
   !!lines && Object.values(lines.slots).some(Boolean);
 
-function mustBeFreeToRecord(game: Game): void {
+export function mustBeFreeToRecord(game: Game): void {
   const running = selectRunningGame(useSync.getState())?.game;
   if (running && running.id !== game.id)
     throw new Error(`End or discard the ${running.opponent} game first`);

@@ -1,5 +1,4 @@
 import {
-  describeTaps,
   DUTIES,
   isInForce,
   joinedReplays,
@@ -41,14 +40,11 @@ export function takeBack(game: Game, entries: readonly Entry[]): void {
   }
 }
 
-/** Moves this device's last change earlier, and says how far it went. */
-export function moveLastChange(game: Game, replay: Replay, byMs: number): string | undefined {
-  const latest = latestChange(replay, deviceId());
+/** Moves this device's last change earlier, and returns how far there was room to. */
+export function moveLastChange(game: Game, replay: Replay, byMs: number): number {
   const action = lateTap(replay, deviceId(), byMs);
-  if (!latest || !action) return undefined;
-  mend(game, replay.sessionId, action);
-  const change = describeTaps(latest.change.taps, replay.bench.lineup.players);
-  return `${change}, ${Math.min(byMs, latest.roomMs) / 1000} s earlier`;
+  if (action) mend(game, replay.sessionId, action);
+  return Math.min(byMs, latestChange(replay, deviceId())?.roomMs ?? 0);
 }
 
 export function editChange(game: Game, { replay, change }: ChangeEvent, edit: ChangeEdit): void {
@@ -64,10 +60,18 @@ export function addMissedChange(shown: ShownGame, reading: ClockReading, taps: T
 export function changePeriodLengths({ game, replays }: ShownGame, lengths: GameFormat): void {
   const { periodsSec, overtimesSec } = lengths;
   for (const { sessionId, timeline } of replays)
-    mend(game, sessionId, { type: 'format', format: { ...timeline.format, periodsSec, overtimesSec } });
+    mend(game, sessionId, {
+      type: 'format',
+      format: { ...timeline.format, periodsSec, overtimesSec },
+    });
 }
 
-export function saveShift(shown: ShownGame, playerId: string, span: Span, before?: PlayedShift): void {
+export function saveShift(
+  shown: ShownGame,
+  playerId: string,
+  span: Span,
+  before?: PlayedShift,
+): void {
   const reading = { period: span.period, clockMs: span.startClockMs };
   const { sessionId } = before ?? replayAt(shown.replays, shown.played, reading);
   mend(shown.game, sessionId, {

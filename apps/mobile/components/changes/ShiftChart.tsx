@@ -85,7 +85,12 @@ export function ShiftChart({ game, mistakes, period, onPress, disabled }: ShiftC
           onPress={press}
           className="min-h-11 gap-1"
         >
-          <Svg width="100%" height={height} viewBox={`0 0 ${CHART_WIDTH} ${height}`} preserveAspectRatio="none">
+          <Svg
+            width="100%"
+            height={height}
+            viewBox={`0 0 ${CHART_WIDTH} ${height}`}
+            preserveAspectRatio="none"
+          >
             <Path d={paths.tracks} fill={palette.page} />
             <Path d={paths.doubts} fill={palette.amber} fillOpacity={0.25} />
             <Path d={paths.F} fill={palette.teal} />
@@ -101,7 +106,11 @@ export function ShiftChart({ game, mistakes, period, onPress, disabled }: ShiftC
                   </Text>
                 ))
               : scale.columns.map((column) => (
-                  <Box key={column.period} className="items-center" style={{ width: `${(100 * column.width) / CHART_WIDTH}%` }}>
+                  <Box
+                    key={column.period}
+                    className="items-center"
+                    style={{ width: `${(100 * column.width) / CHART_WIDTH}%` }}
+                  >
                     <Text variant="detail" tabular fixedSize={13}>
                       {periodShortName(format, column.period)}
                     </Text>

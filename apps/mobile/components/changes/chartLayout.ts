@@ -53,9 +53,11 @@ export function chartPaths(
   rows.forEach(({ group, shifts }, index) => {
     const bar = (span: Span) => scale.box(span, index * ROW_HEIGHT + 1.5, BAR_HEIGHT);
     paths.tracks += scale.columns.map(bar).join('');
-    for (const shift of shifts) paths[long.has(shift) ? 'long' : shift.inNet ? 'G' : group] += bar(shift);
+    for (const shift of shifts)
+      paths[long.has(shift) ? 'long' : shift.inNet ? 'G' : group] += bar(shift);
   });
   for (const mistake of mistakes)
-    if (mistake.kind !== 'longShift') paths.doubts += scale.box(mistake, 0, rows.length * ROW_HEIGHT);
+    if (mistake.kind !== 'longShift')
+      paths.doubts += scale.box(mistake, 0, rows.length * ROW_HEIGHT);
   return paths;
 }

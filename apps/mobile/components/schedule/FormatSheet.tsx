@@ -48,7 +48,7 @@ const schema = z
   }))
   .pipe(
     z.object({
-      settings: gameFormatSchema.pick({ skaters: true, rotation: true, shiftSec: true }),
+      settings: gameFormatSchema.pick({ skaters: true, rotation: true, shiftSec: true }).required(),
       overtimes: z.number(),
       lengths: z.array(periodLengthField),
       overtimeLength: periodLengthField.or(z.undefined()),
@@ -88,7 +88,11 @@ export function FormatSheet({ format, lengthsOnly, onSave, onClose }: FormatShee
   const [periods, overtimes] = useWatch({ control, name: ['periods', 'overtimes'] }).map(Number);
   const shown = range(periods ?? 0);
   const save = submit(({ settings, lengths, overtimes: count, overtimeLength = 0 }) => {
-    onSave({ ...settings, periodsSec: lengths, overtimesSec: range(count).map(() => overtimeLength) });
+    onSave({
+      ...settings,
+      periodsSec: lengths,
+      overtimesSec: range(count).map(() => overtimeLength),
+    });
     onClose();
   });
   /** Later periods of the same length follow the one being typed, so 15, 15, 15 is typed once. */
@@ -105,7 +109,12 @@ export function FormatSheet({ format, lengthsOnly, onSave, onClose }: FormatShee
       title={lengthsOnly ? 'Period lengths' : 'Game settings'}
       onClose={onClose}
       isDirty={isDirty}
-      footer={<><ErrorText message={error} /><Button label={lengthsOnly ? 'Save lengths' : 'Save settings'} onPress={save} /></>}
+      footer={
+        <>
+          <ErrorText message={error} />
+          <Button label={lengthsOnly ? 'Save lengths' : 'Save settings'} onPress={save} />
+        </>
+      }
     >
       <ChoiceField
         control={control}
@@ -149,12 +158,32 @@ export function FormatSheet({ format, lengthsOnly, onSave, onClose }: FormatShee
       {!lengthsOnly && (
         <>
           <Box className="flex-row gap-3">
-            <ChoiceField control={control} name="skaters" label="Skaters" options={SKATER_OPTIONS} chips className="flex-[3]" />
-            <ChoiceField control={control} name="shiftSec" label="Shift length" options={shiftOptions(settingsOf(format).shiftSec)} className="flex-[2]" />
+            <ChoiceField
+              control={control}
+              name="skaters"
+              label="Skaters"
+              options={SKATER_OPTIONS}
+              chips
+              className="flex-[3]"
+            />
+            <ChoiceField
+              control={control}
+              name="shiftSec"
+              label="Shift length"
+              options={shiftOptions(settingsOf(format).shiftSec)}
+              className="flex-[2]"
+            />
           </Box>
-          <ChoiceField control={control} name="rotation" label="Rotation" options={optionsOf(ROTATION_NAMES)} chips />
+          <ChoiceField
+            control={control}
+            name="rotation"
+            label="Rotation"
+            options={optionsOf(ROTATION_NAMES)}
+            chips
+          />
           <Text variant="detail">
-            With a short bench, Next sends a centre and two wingers by position, or the three who have waited longest for even time.
+            With a short bench, Next sends a centre and two wingers by position, or the three who
+            have waited longest for even time.
           </Text>
         </>
       )}

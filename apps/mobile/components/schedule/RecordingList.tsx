@@ -37,7 +37,9 @@ function RecordingRow({ game, replay, standing, isOneOfMany, divided }: Recordin
       title={`${isLive ? 'Being recorded' : discard ? 'Discarded, recorded' : 'Recorded'} by ${names}`}
       detail={isLive ? `Last tap at ${reading}` : `Up to ${reading}`}
       leading={<Icon name="stopwatch" colour={isUsed ? 'teal' : 'muted'} />}
-      trailing={isOneOfMany && !discard && <Tag label={standing} tone={isUsed ? 'teal' : 'muted'} />}
+      trailing={
+        isOneOfMany && !discard && <Tag label={standing} tone={isUsed ? 'teal' : 'muted'} />
+      }
       control={
         discard &&
         canEdit && (
@@ -58,7 +60,10 @@ function RecordingRow({ game, replay, standing, isOneOfMany, divided }: Recordin
 export function RecordingList({ game, log }: { game: Game; log: GameLog }) {
   const replays = replaysOf(log).filter(({ hasBegun }) => hasBegun);
   const isOneOfMany = replays.length > 1;
-  if (!isOneOfMany && replays.every(({ discard, timeline }) => !discard && timeline.endedAt !== null))
+  if (
+    !isOneOfMany &&
+    replays.every(({ discard, timeline }) => !discard && timeline.endedAt !== null)
+  )
     return null;
   const usedIds = isOneOfMany ? (playedGameOf(log, game.sessionId, 0)?.sessionIds ?? []) : [];
   const standingOf = ({ sessionId, discard }: Replay): Standing => {

@@ -8,7 +8,10 @@ import { ScoreFields } from './ScoreFields';
 function ScoreSheet({ game, onClose }: { game: Game; onClose: () => void }) {
   const [before] = useState(game);
   const { scoreFor, scoreAgainst } = before;
-  const { control, submit, error, isDirty } = useSchemaForm(scoreFields, { scoreFor, scoreAgainst });
+  const { control, submit, error, isDirty } = useSchemaForm(scoreFields, {
+    scoreFor,
+    scoreAgainst,
+  });
   const save = submit((score) => {
     changeGame(before, score);
     onClose();

@@ -39,7 +39,12 @@ function PlayerTick({ player, name, isHere, disabled, onPress }: PlayerTickProps
         className={`min-h-12 flex-1 justify-center rounded-md border px-2 py-1 ${isHere ? 'border-raised bg-raised' : 'border-dashed border-red'}`}
       >
         <Box className="flex-row items-center justify-between">
-          <Text variant="plain" tabular tone={isHere ? 'white' : 'muted'} className="text-16 font-bold">
+          <Text
+            variant="plain"
+            tabular
+            tone={isHere ? 'white' : 'muted'}
+            className="text-16 font-bold"
+          >
             {player.jersey}
           </Text>
           {isHere ? (

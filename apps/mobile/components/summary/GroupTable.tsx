@@ -19,7 +19,11 @@ interface GroupTableProps {
 }
 
 /** The white mark on a bar is that player's fair share. */
-export function GroupTable({ group: { group, averageMs, players }, roster, onOpen }: GroupTableProps) {
+export function GroupTable({
+  group: { group, averageMs, players },
+  roster,
+  onOpen,
+}: GroupTableProps) {
   const scaleMs = Math.max(...players.flatMap(({ totalMs, shareMs }) => [totalMs, shareMs]));
   return (
     <Box className="gap-2">
@@ -30,9 +34,17 @@ export function GroupTable({ group: { group, averageMs, players }, roster, onOpe
       <Card>
         {players.map((row, index) => {
           const player = roster.find(({ id }) => id === row.playerId);
-          const [total, average] = [formatDuration(row.totalMs), formatDuration(row.averageShiftMs)];
+          const [total, average] = [
+            formatDuration(row.totalMs),
+            formatDuration(row.averageShiftMs),
+          ];
           const labels = labelsOf(row);
-          const spoken = [total, countOf(row.shifts.length, 'shift'), `average ${average}`, ...labels];
+          const spoken = [
+            total,
+            countOf(row.shifts.length, 'shift'),
+            `average ${average}`,
+            ...labels,
+          ];
           return (
             <TimeRow
               key={row.playerId}

@@ -49,7 +49,9 @@ export function RecordingStatus({ shown: { game, replays, played } }: { shown: S
   const canEdit = useMay('edit');
   const counted = replays.filter(({ sessionId }) => played.sessionIds.includes(sessionId));
   const names = useRecorders(counted);
-  const end = played.isLive ? undefined : counted.flatMap((each) => ownEnd(each, deviceId()) ?? [])[0];
+  const end = played.isLive
+    ? undefined
+    : counted.flatMap((each) => ownEnd(each, deviceId()) ?? [])[0];
   return (
     <Box className="flex-row items-center gap-2">
       <RecordingSaveTag gameId={game.id} />

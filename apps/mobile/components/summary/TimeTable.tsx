@@ -45,9 +45,9 @@ const capitalised = (label: string) => label.charAt(0).toUpperCase() + label.sli
 
 /** A player's line of a table and of a bar chart, in one. */
 export function TimeRow(props: TimeRowProps) {
-  const { jersey, name, labels, figures, bar, mark, isUnder, spokenLabel, divided, onPress } = props;
-  const toneOf = (label: string): Tone =>
-    isUnder && label === labels.at(-1) ? 'amber' : 'muted';
+  const { jersey, name, labels, figures, bar, mark, isUnder, spokenLabel, divided, onPress } =
+    props;
+  const toneOf = (label: string): Tone => (isUnder && label === labels.at(-1) ? 'amber' : 'muted');
   return (
     <Touchable
       aria-label={spokenLabel}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Box, Button, IconButton, ListTitle, Placeholder } from '../../components/kit';
 import { GameList } from '../../components/schedule/GameList';
@@ -6,6 +7,7 @@ import { COLUMN, Screen } from '../../components/shell/Screen';
 import { useMay, useSeason, useSeasonRecords } from '../../hooks/useTeam';
 
 export function ScheduleScreen() {
+  const navigation = useNavigation();
   const season = useSeason();
   const games = useSeasonRecords('games');
   const canEdit = useMay('edit');
@@ -17,6 +19,13 @@ export function ScheduleScreen() {
       {/* Outside the list, so that the next game can be added wherever the last one took it. */}
       <Box className={`${COLUMN} pb-2`}>
         <ListTitle title="Schedule">
+          <Button
+            kind="link"
+            icon="stats-chart"
+            label="Ice time"
+            spokenLabel="Season ice time"
+            onPress={() => navigation.navigate('SeasonIceTime')}
+          />
           <IconButton filled icon="add" label="New game" disabled={!canEdit} onPress={add} />
         </ListTitle>
       </Box>

@@ -24,7 +24,8 @@ export function mendsOfChange(replay: Replay, change: Change, edit: ChangeEdit, 
   for (const { mark } of change.moves) {
     const taps = edited.splice(0, mark.taps?.length).filter((tap) => tap !== null);
     if (taps.length === 0) removedIds.push(mark.entry.id);
-    else if (!dequal(taps, mark.taps)) actions.push({ type: 'replace', entryId: mark.entry.id, taps });
+    else if (!dequal(taps, mark.taps))
+      actions.push({ type: 'replace', entryId: mark.entry.id, taps });
   }
   if (edit.clockMs !== change.clockMs && removedIds.length < change.moves.length) {
     mustHaveBeenTapped(replay, { period: change.period, clockMs: edit.clockMs }, now);
@@ -63,7 +64,9 @@ const MENDS: Entry['type'][] = [
 export function latestMends(replays: readonly Replay[], deviceId: string): Entry[] {
   const latest = replays
     .flatMap(({ standing }) =>
-      standing.filter((entry) => entry.deviceId === deviceId && MENDS.includes(entry.type)).slice(-1),
+      standing
+        .filter((entry) => entry.deviceId === deviceId && MENDS.includes(entry.type))
+        .slice(-1),
     )
     .sort(inLogOrder);
   return latest.at(-1)?.type === 'format'
@@ -76,3 +79,7 @@ export const ownEnd = ({ standing, timeline }: Replay, deviceId: string): Entry 
   standing.find(
     (entry) => entry.type === 'end' && entry.at === timeline.endedAt && entry.deviceId === deviceId,
   );
+
+/** False for a period that was uploaded as plain shifts, which has no changes to mend. */
+export const recordsTaps = ({ opening, timeline: { marks } }: Replay, period: number): boolean =>
+  marks.slice(opening.type === 'open' ? 0 : 1).some((mark) => mark.period === period);

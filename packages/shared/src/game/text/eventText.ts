@@ -12,10 +12,16 @@ function describeClockEntry(entry: Entry): string {
   if (entry.type === 'fit') return 'Clock fitted to the rink’s';
   if (entry.type === 'nudge')
     return `${Math.abs(entry.byMs) / 1000} s ${entry.byMs > 0 ? 'put back on' : 'taken off'} the clock`;
-  return entry.type === 'next' && entry.finish === 'fit' ? 'Period fitted to the horn' : 'Period ended';
+  return entry.type === 'next' && entry.finish === 'fit'
+    ? 'Period fitted to the horn'
+    : 'Period ended';
 }
 
-function describeMistake(mistake: LikelyMistake, players: Dressed, sentIds: readonly string[] = []) {
+function describeMistake(
+  mistake: LikelyMistake,
+  players: Dressed,
+  sentIds: readonly string[] = [],
+) {
   const length = formatDuration(lengthOf(mistake));
   if (mistake.kind === 'unrecorded') return `Nobody recorded for ${length}`;
   if (mistake.kind === 'headCount')
@@ -26,7 +32,10 @@ function describeMistake(mistake: LikelyMistake, players: Dressed, sentIds: read
 }
 
 /** What happened, and what looks wrong about it. */
-export function describeEvent(event: PeriodEvent, players: Dressed): { text?: string; doubt?: string } {
+export function describeEvent(
+  event: PeriodEvent,
+  players: Dressed,
+): { text?: string; doubt?: string } {
   if (event.kind === 'clock') return { text: describeClockEntry(event.entry) };
   if (event.kind === 'mistake') return { doubt: describeMistake(event.mistake, players) };
   const { change, mistake } = event;

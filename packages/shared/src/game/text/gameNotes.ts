@@ -29,6 +29,7 @@ export function gameNotes(game: PlayedGame, isCounted: boolean): string[] {
     isLive && `Live: ${reached ? `totals up to ${reached}` : 'no time has been played yet'}.`,
     gaps.length > 0 && `Partial: nobody recorded ${inWords(gaps)}.`,
     endsEarly && `Partial: the recording ends at ${reached}.`,
-    fitted.length > 0 && `Fitted to the rink’s clock in ${inWords(fitted)}, so times are estimates.`,
+    fitted.length > 0 &&
+      `Fitted to the rink’s clock in ${inWords(fitted)}, so times are estimates.`,
   ].filter((note) => typeof note === 'string');
 }

@@ -34,6 +34,8 @@ export function playerSeasonText(
       ...row.appearances.map((each) => `${nameGame(each.game)}: ${describeAppearance(each)}`),
     ].join('\n'),
   );
-  const key = rows.some(({ percentOfShare }) => percentOfShare !== null) ? [FAIR_SHARE_MEANING] : [];
+  const key = rows.some(({ percentOfShare }) => percentOfShare !== null)
+    ? [FAIR_SHARE_MEANING]
+    : [];
   return [heading, ...roles, ...key].join('\n\n');
 }

@@ -9,7 +9,8 @@ export const GROUP_NAMES: Record<Group, string> = { F: 'Forwards', D: 'Defence',
 /** Why a player's time differs from the others': "late", "hurt", "22% under". */
 export function labelsOf(row: PlayerIceTime): string[] {
   const { attendance, shifts, percentUnder } = row;
-  if (shifts.length === 0) return [attendance === 'late' || !attendance ? 'did not play' : attendance];
+  if (shifts.length === 0)
+    return [attendance === 'late' || !attendance ? 'did not play' : attendance];
   return [
     ...(attendance && attendance !== 'absent' ? [attendance] : []),
     ...(percentUnder === null ? [] : [`${percentUnder}% under`]),

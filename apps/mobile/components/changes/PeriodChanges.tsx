@@ -1,0 +1,136 @@
+import {
+  changeOfShift,
+  formatClock,
+  leadingReplay,
+  likelyMistakes,
+  momentToMend,
+  periodEvents,
+  periodLengthMs,
+  periodName,
+  recordsTaps,
+  type PeriodEvent,
+} from '@hlm/shared';
+import { useState } from 'react';
+import { FlatList } from 'react-native';
+import type { ShownGame } from '../../hooks/useGame';
+import { useMay } from '../../hooks/useTeam';
+import { Box, Button, Callout, Text } from '../kit';
+import { CardSlice, placeIn } from '../roster/CardSlice';
+import { COLUMN, Screen } from '../shell/Screen';
+import { EventRow } from './EventRow';
+import { LateTap } from './LateTap';
+import { MendButtons } from './MendButtons';
+import { MendSheets, type MendSheet } from './MendSheets';
+import { ShiftChart, type ChartPoint } from './ShiftChart';
+
+/** The chart leaves room for about this many on a phone. The rest are drawn as they near the view. */
+const FIRST_ROWS = 6;
+
+interface PeriodChangesProps {
+  shown: ShownGame;
+  period: number;
+  onLateTap: () => void;
+}
+
+/** One period's late-tap choices, shift chart and list. */
+export function PeriodChanges({ shown, period, onLateTap }: PeriodChangesProps) {
+  const { game, replays, played } = shown;
+  const canEdit = useMay('edit');
+  const [sheet, setSheet] = useState<MendSheet>();
+  const mistakes = likelyMistakes(played);
+  const events = periodEvents(replays, played, mistakes, period);
+  const leading = leadingReplay(replays);
+  const isUnderWay = played.isLive && leading?.bench.period === period;
+  const reachedMs = played.periods[period - 1]?.endClockMs ?? 0;
+  const hasTaps = replays.some((replay) => recordsTaps(replay, period));
+  const canMend = canEdit && hasTaps;
+
+  const addAt = (clockMs?: number) => setSheet({ kind: 'missed', period, clockMs });
+  const addAfter = (event: PeriodEvent) =>
+    addAt(
+      event.kind !== 'clock' && event.mistake ? momentToMend(event.mistake).clockMs : undefined,
+    );
+  const open = (event: PeriodEvent) =>
+    event.kind === 'mistake' ? addAfter(event) : setSheet(event);
+  const openPoint = (point: ChartPoint | undefined) => {
+    const change = point?.shift && changeOfShift(events, point.shift);
+    if (change) setSheet(change);
+    else addAt(point && Math.max(point.clockMs, reachedMs));
+  };
+
+  const top = (
+    <Box className="gap-3 pb-3">
+      {canEdit && isUnderWay && <LateTap game={game} replay={leading} onMoved={onLateTap} />}
+      {played.shifts.length > 0 && (
+        <ShiftChart
+          game={played}
+          mistakes={mistakes}
+          period={period}
+          disabled={!canMend}
+          onPress={openPoint}
+        />
+      )}
+    </Box>
+  );
+  const length = (
+    <Box className="flex-row items-center pl-1 pt-2">
+      <Text variant="detail" className="flex-1">
+        {`The ${periodName(played.format, period)} is ${formatClock(periodLengthMs(played.format, period))} long.`}
+      </Text>
+      {canMend && (
+        <Button
+          kind="link"
+          label="Change"
+          spokenLabel="Change period lengths"
+          onPress={() => setSheet({ kind: 'lengths' })}
+        />
+      )}
+    </Box>
+  );
+  return (
+    <Screen
+      scrolls={false}
+      footer={
+        canEdit && (
+          <MendButtons
+            shown={shown}
+            onAdd={hasTaps ? () => addAt(isUnderWay ? reachedMs : undefined) : undefined}
+          />
+        )
+      }
+    >
+      <FlatList
+        key={period}
+        data={events}
+        initialNumToRender={FIRST_ROWS}
+        windowSize={3}
+        contentContainerClassName={COLUMN}
+        ListHeaderComponent={top}
+        ListFooterComponent={length}
+        ListEmptyComponent={
+          <Callout
+            message={
+              hasTaps
+                ? 'No changes in this period.'
+                : 'This period has shifts but no changes. Tap a player on the summary to correct theirs.'
+            }
+          />
+        }
+        renderItem={({ item, index }) => (
+          <CardSlice {...placeIn(events, index)}>
+            <EventRow
+              event={item}
+              players={played.lineup.players}
+              canMend={canMend}
+              onOpen={open}
+              onAdd={addAfter}
+            />
+          </CardSlice>
+        )}
+      />
+      {sheet && canEdit && (
+        <MendSheets shown={shown} sheet={sheet} onClose={() => setSheet(undefined)} />
+      )}
+    </Screen>
+  );
+}
