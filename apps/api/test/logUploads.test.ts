@@ -131,7 +131,7 @@ describe('refusals', () => {
   test('another team’s players and sessions, and another game’s, are refused whole', async () => {
     const elsewhere = await newTeam(owner);
     const stranger = await elsewhere.addPlayer(1);
-    const theirs = playPeriod(recorder(owner, { gameId: await elsewhere.addGame() }));
+    const theirs = recorder(owner, { gameId: await elsewhere.addGame() });
     await theirs.upload();
     const device = playPeriod(newDevice());
     await device.upload([device.opening]);

@@ -132,8 +132,13 @@ export function shiftRecordsOf(replay: Replay): Shift[] {
     isUploadOnly || timeline.endedAt !== null
       ? bench
       : passTime(bench, bench.period, bench.playedMs + 1000);
+  const isGivenAnEnd = (shiftId: string) =>
+    replay.corrections.some(
+      (entry) => entry.type === 'saveShift' && entry.shift.id === shiftId && !entry.keepsEnd,
+    );
   const isOpen = (shift: PlayedShift) =>
     (isUploadOnly || timeline.endedAt === null) &&
+    !isGivenAnEnd(shift.id) &&
     ahead.openShifts.some(
       ({ id, endClockMs }) => id === shift.id && endClockMs === shift.endClockMs,
     );
