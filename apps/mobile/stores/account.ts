@@ -97,8 +97,9 @@ export async function changeAccount(patch: AccountPatch): Promise<void> {
 }
 
 /** How many of the account's changes and games exist on this device only. */
-export const selectUnsentCount = ({ queue, refused }: SyncState): number =>
-  refused.reduce((count, { dependants }) => count + 1 + dependants.length, queue.length);
+export const selectUnsentCount = ({ queue, refused, logs }: SyncState): number =>
+  refused.reduce((count, { dependants }) => count + 1 + dependants.length, queue.length) +
+  Object.values(logs).filter(({ hasUnsent }) => hasUnsent).length;
 
 /** Works offline too. Unsent changes and games stay on the device, for this account only. */
 export async function signOut(): Promise<void> {

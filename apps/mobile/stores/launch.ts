@@ -5,7 +5,6 @@ import { onWake } from '../platform/wakeEvents';
 import { restoreAccount, useAccount } from './account';
 import { loadDeviceId } from './device';
 import { reasonOf } from './feedback';
-import { followRunningGame } from './liveGame';
 import { noteLostTeams } from './lostTeams';
 import { openTeam, restoreOpenTeam } from './openTeam';
 import { showPushMessages } from './push';
@@ -35,7 +34,7 @@ export async function openApp(): Promise<void> {
   try {
     releaseStorage?.();
     releaseStorage = claimStorage(stepAside);
-    await Promise.all([loadDeviceId(), restoreOpenTeam(), restoreAccount()]);
+    await Promise.all([loadDeviceId().then(restoreAccount), restoreOpenTeam()]);
     const running = selectRunningGame(useSync.getState());
     if (running) openTeam(running.teamId, running.game.seasonId);
     useLaunch.setState({ phase: 'ready' });
@@ -46,7 +45,6 @@ export async function openApp(): Promise<void> {
 
 /** Starts the app, and returns the function that stops it. */
 export function launch(): () => void {
-  const stopFollowing = followRunningGame();
   void openApp().then(keepAppForOffline);
   void revokeRetiredTokens();
   const stopListening = onWake(() => {
@@ -60,7 +58,6 @@ export function launch(): () => void {
   return () => {
     stopListening();
     stopShowingPush();
-    stopFollowing();
     stopNoting();
     stopHolding();
     stopAnnouncing();

@@ -1,8 +1,8 @@
 import {
+  gameInputFor,
   seasonAddedTo,
   wouldBeAccepted,
   type Author,
-  type DeviceRecording,
   type Edit,
   type QueuedWrite,
   type RefusedWrite,
@@ -12,18 +12,15 @@ import {
 import {
   allIdsOf,
   contentsOfSeason,
-  gameInput,
   idsOf,
   importedFieldsOf,
-  inSeason,
   sortSeasons,
   type GameInput,
   type ImportPick,
   type Season,
   type TeamData,
 } from '@hlm/shared';
-import { seasonShown } from './openTeam';
-import { syncClient, useSync } from './sync';
+import { syncClient } from './sync';
 
 export { gameName, linesName, nameOfRecord, seasonName, subjectIdOf } from '@hlm/api-client';
 export type { QueuedWrite, RefusedWrite, Write };
@@ -35,24 +32,13 @@ export type Remedy =
   | { type: 'addAsNew' | 'deleteAnyway'; fixed: Edit }
   | { type: 'restoreGame'; game: GameInput };
 
-type Shown = Pick<SyncState, 'teams' | 'recordings'>;
+type Shown = Pick<SyncState, 'teams'>;
 
-/** The game without the lines or the season that have gone since. */
-function fittedTo(data: TeamData, game: GameInput): GameInput {
-  const seasonId = seasonShown(data.seasons, game.seasonId)?.id ?? game.seasonId;
-  const lineIds = idsOf(inSeason(data.lineConfigs, seasonId));
-  const lineConfigId = lineIds.find((id) => id === game.lineConfigId) ?? null;
-  return gameInput.parse({ ...game, seasonId, lineConfigId });
-}
-
-function gameToRestore(write: Write, data: TeamData, { recordings }: Shown): GameInput | undefined {
-  if (write.type === 'createGame') {
-    const { seasonId, lineConfigId = null } = write.body;
-    const game = fittedTo(data, write.body);
-    return game.seasonId === seasonId && game.lineConfigId === lineConfigId ? undefined : game;
-  }
-  const copy = write.type === 'uploadRecording' ? recordings[write.recordingKey]?.game : undefined;
-  return copy && !idsOf(data.games).includes(copy.id) ? fittedTo(data, copy) : undefined;
+function gameToRestore(write: Write, data: TeamData): GameInput | undefined {
+  if (write.type !== 'createGame') return undefined;
+  const { seasonId, lineConfigId = null } = write.body;
+  const game = gameInputFor(data, write.body);
+  return game.seasonId === seasonId && game.lineConfigId === lineConfigId ? undefined : game;
 }
 
 /** The delete, covering all that would go with it now. */
@@ -79,14 +65,13 @@ export function remedyFor(entry: RefusedWrite, shown: Shown, user: Author): Reme
   const { teamId, write, field } = entry;
   const data = shown.teams[teamId];
   if (data) {
-    const game = gameToRestore(write, data, shown);
+    const game = gameToRestore(write, data);
     if (game) return { type: 'restoreGame', game };
     const seasonId = seasonAddedTo(write);
     if (seasonId && !idsOf(data.seasons).includes(seasonId))
       return { type: 'moveToSeason', seasons: sortSeasons(data.seasons).reverse() };
     const deletion = field === 'covers' && coveringAll(write, data);
     if (deletion) return { type: 'deleteAnyway', fixed: deletion };
-    if ('gameId' in write && !idsOf(data.games).includes(write.gameId)) return undefined;
   }
   const isFieldAtFault = field !== undefined && field !== 'jersey';
   if (!isFieldAtFault && wouldBeAccepted(shown, entry, user)) return { type: 'retry' };
@@ -107,17 +92,5 @@ export function moveToSeason(entry: RefusedWrite, seasonId: string): void {
   if (write.type === 'createLineConfig')
     retryRefused(entry, { ...write, body: { ...write.body, seasonId } });
 }
-
-/** Puts the game on the schedule, with whatever was waiting for it queued behind. */
-export function restoreGame({ key, teamId, write }: RefusedWrite, game: GameInput): void {
-  const creation = { type: 'createGame', body: game } as const;
-  if (write.type === 'createGame') return syncClient().retryRefused(key, creation);
-  syncClient().edit(teamId, creation);
-  syncClient().retryRefused(key);
-}
-
-/** The recording that discarding this write would erase from the device. */
-export const recordingLostWith = ({ write }: RefusedWrite): DeviceRecording | undefined =>
-  write.type === 'uploadRecording' ? useSync.getState().recordings[write.recordingKey] : undefined;
 
 export const discardRefused = ({ key }: RefusedWrite): void => syncClient().discardRefused(key);

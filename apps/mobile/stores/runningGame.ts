@@ -1,20 +1,18 @@
-import type { DeviceRecording, SyncState } from '@hlm/api-client';
-import { hasEnded } from '@hlm/shared';
+import type { DeviceLog, SyncState } from '@hlm/api-client';
+import { recordedByDevice } from '@hlm/shared';
+import { deviceId } from './device';
 import { useSync } from './sync';
 
-/** The game that this device is recording, if any. */
-export const selectRunningGame = ({ recordings, teams }: SyncState): DeviceRecording | undefined =>
-  Object.values(recordings).find(
-    ({ teamId, recording }) => teamId in teams && !hasEnded(recording),
-  );
+// Every screen that is mounted asks at each tap, so the answer is worked out once.
+const recorded = new WeakMap<SyncState['logs'], DeviceLog[]>();
 
-/** Another device got there first, or has taken over. */
-export function selectIsNotCounted(state: SyncState): boolean {
-  const running = selectRunningGame(state);
-  const countedId =
-    running &&
-    state.teams[running.teamId]?.games.find(({ id }) => id === running.game.id)?.sessionId;
-  return !!countedId && countedId !== running.recording.id;
+/** The game in which this device holds a duty, if any. */
+export function selectRunningGame({ logs, teams }: SyncState): DeviceLog | undefined {
+  const running =
+    recorded.get(logs) ??
+    Object.values(logs).filter(({ log }) => recordedByDevice(log, deviceId()));
+  recorded.set(logs, running);
+  return running.find(({ teamId }) => teamId in teams);
 }
 
 export const useIsRecording = (gameId: string): boolean =>

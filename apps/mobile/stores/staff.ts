@@ -13,7 +13,11 @@ async function ask<Answer>(
   teamId: string | undefined,
   call: (endpoints: Endpoints) => Promise<Answer>,
 ): Promise<Answer> {
-  const isWaiting = () => useSync.getState().queue.some((queued) => queued.teamId === teamId);
+  const isWaiting = () => {
+    const { queue, logs } = useSync.getState();
+    const unsentLogs = Object.values(logs).filter(({ hasUnsent }) => hasUnsent);
+    return [...queue, ...unsentLogs].some((waiting) => waiting.teamId === teamId);
+  };
   if (isWaiting()) await refreshTeams();
   if (isWaiting() && useSync.getState().connection !== 'online') throw new Unreachable();
   try {

@@ -3,12 +3,17 @@ import type { User } from '@hlm/shared';
 import { create } from 'zustand';
 import { deviceStorage } from '../platform/deviceStorage';
 import { newId } from '../platform/ids';
+import { deviceId } from './device';
 import { server } from './server';
+
+export { selectIsLogUnsaved, selectLogStatus, type DeviceLog } from '@hlm/api-client';
 
 /** The signed-in account's teams, queue and games. */
 export const useSync = create<SyncState>(() => EMPTY_SYNC_STATE);
 
 let opened: SyncClient | undefined;
+
+export const isSyncOpen = (): boolean => !!opened;
 
 export function syncClient(): SyncClient {
   if (!opened) throw new Error('Sign in first');
@@ -21,6 +26,7 @@ export async function openSyncClient(user: User): Promise<void> {
     storage: deviceStorage,
     store: useSync,
     user,
+    deviceId: deviceId(),
     newId,
     WebSocket,
   });

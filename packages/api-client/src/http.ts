@@ -1,4 +1,4 @@
-import { Refusal, refusalSchema } from '@hlm/shared';
+import { Refusal, refusalSchema, SERVER_TIME_HEADER } from '@hlm/shared';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import { AppOutdated, Unreachable } from './errors';
@@ -12,11 +12,20 @@ export interface HttpOptions {
   stallMs?: number;
 }
 
+export interface ServerTime {
+  serverMs: number;
+  roundTripMs: number;
+}
+
+export interface RequestConfig extends AxiosRequestConfig {
+  onServerTime?: (time: ServerTime) => void;
+}
+
 export interface Http extends HttpOptions {
   /** Resolves to the checked answer, or throws `Refusal`, `Unreachable` or `AppOutdated`. */
   request<Answer extends z.ZodType>(
     answer: Answer,
-    config: AxiosRequestConfig,
+    config: RequestConfig,
   ): Promise<z.output<Answer>>;
 }
 
@@ -55,8 +64,14 @@ export function createHttp(options: HttpOptions): Http {
     }
   }
 
-  async function request<Answer extends z.ZodType>(answer: Answer, config: AxiosRequestConfig) {
+  async function request<Answer extends z.ZodType>(
+    answer: Answer,
+    { onServerTime, ...config }: RequestConfig,
+  ) {
+    const sentAt = Date.now();
     const response = await transfer(config);
+    const serverMs = Number(response.headers[SERVER_TIME_HEADER]);
+    if (serverMs) onServerTime?.({ serverMs, roundTripMs: Math.max(0, Date.now() - sentAt) });
     if (response.status < 300 && typeof response.data === 'object') {
       const { success, data, error } = answer.safeParse(response.data);
       if (!success) throw new AppOutdated({ cause: error });

@@ -2,18 +2,14 @@ export { accountEndpoints } from './endpoints/account';
 export { staffEndpoints } from './endpoints/staff';
 export { isRefusal, Unreachable } from './errors';
 export { createHttp, type Http } from './http';
+export type { DeviceLog } from './logs/deviceLog';
+export { selectIsLogUnsaved, selectLogStatus, type LogStatus } from './logs/logStatus';
+export { gameInputFor, matchByJersey } from './logs/movedLog';
 export { STORED } from './storage/names';
 export { VersionedStorage, type KeyValueStorage } from './storage/versionedStorage';
-export { sessionsOfGame } from './sync/gameSessions';
 export { wouldBeAccepted } from './sync/overlay';
 export { gameName, linesName, nameOfRecord, seasonName } from './sync/recordNames';
-export {
-  EMPTY_SYNC_STATE,
-  isUploaded,
-  type Author,
-  type DeviceRecording,
-  type SyncState,
-} from './sync/state';
+export { EMPTY_SYNC_STATE, type Author, type SyncState } from './sync/state';
 export { seasonAddedTo, subjectIdOf } from './sync/writeIds';
 export type { Edit, QueuedWrite, RefusedWrite, Write } from './sync/writes';
 export { SyncClient } from './syncClient';

@@ -1,38 +1,43 @@
-import { type ChangeSet, type Game, type Recording, type SocketPush } from '@hlm/shared';
+import {
+  recordedByDevice,
+  Refusal,
+  type ChangeSet,
+  type Entry,
+  type Game,
+  type SocketPush,
+} from '@hlm/shared';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Http } from './http';
-import { cachesYieldingTo } from './storage/eviction';
+import { GameLogs } from './logs/gameLogs';
+import { LogSync } from './logs/logSync';
+import { gameInputFor, matchByJersey, movedEntries } from './logs/movedLog';
+import { inheritStorage, prefixOfAccount } from './storage/accounts';
+import { cachesYieldingTo, type StorageUse } from './storage/eviction';
+import { migrateFormat1 } from './storage/format1/migrate';
 import { STORED } from './storage/names';
 import { loadTeams } from './storage/storedTeams';
 import { VersionedStorage, type KeyValueStorage } from './storage/versionedStorage';
 import { ConfirmedCopy } from './sync/confirmedCopy';
 import { setAndOverlay } from './sync/overlay';
-import { Recordings } from './sync/recordings';
 import { RetryLoop } from './sync/retryLoop';
 import { Sender } from './sync/sender';
-import { ShiftCache } from './sync/shiftCache';
-import {
-  deviceRecordingSchema,
-  EMPTY_SYNC_STATE,
-  isUploaded,
-  type Author,
-  type SyncContext,
-  type SyncState,
-} from './sync/state';
+import { ServerClock } from './sync/serverClock';
+import { EMPTY_SYNC_STATE, type Author, type SyncContext, type SyncState } from './sync/state';
 import { TeamSocket } from './sync/teamSocket';
 import { WriteQueue } from './sync/writeQueue';
-import { withIdsReplaced } from './sync/recordingIds';
-import { outboxSchema, type Edit } from './sync/writes';
+import type { Edit } from './sync/writes';
 
 export interface SyncClientOptions {
   http: Http;
   storage: KeyValueStorage;
-  user: Author;
+  user: Author & { email: string };
+  deviceId: string;
   newId: () => string;
   WebSocket: typeof WebSocket;
   /** The client fills this store while it is open, and empties it on closing. */
   store: StoreApi<SyncState>;
   retryDelayMs?: (failures: number) => number;
+  wallClock?: () => number;
 }
 
 const backOff = (failures: number) =>
@@ -45,96 +50,133 @@ const PAINT_FIRST_MS = 100;
 export class SyncClient {
   private readonly context: SyncContext;
   private readonly queue: WriteQueue;
-  private readonly recordings: Recordings;
-  private readonly shiftCache: ShiftCache;
+  private readonly logs: GameLogs;
+  private readonly clock: ServerClock;
   private readonly confirmed: ConfirmedCopy;
-  private readonly sending: RetryLoop;
-  private readonly fetching: RetryLoop;
-  /** Players whom an import turned out not to create. An open screen may still hold their ids. */
-  private readonly replacedIds: Record<string, string> = {};
+  private readonly logSync: LogSync;
+  private readonly loops: Record<'writes' | 'teams' | 'logs', RetryLoop>;
+  private unsubscribe?: () => void;
   private socket?: TeamSocket;
   private isClosing = false;
   private isClosed = false;
 
   private constructor(private readonly options: SyncClientOptions) {
-    const { http, user, newId, store: sharedStore } = options;
+    const { http, user, deviceId, newId, store: sharedStore } = options;
+    const { retryDelayMs = backOff, wallClock = () => Date.now() } = options;
     // A request still in flight at closing must not write into the next account's state.
     const store = {
       ...sharedStore,
       setState: (change: never) => (this.isClosed ? undefined : sharedStore.setState(change)),
     } as StoreApi<SyncState>;
-    const storage = new VersionedStorage(options.storage, `hlm/user/${user.id}/`, {
+    const storage = new VersionedStorage(options.storage, prefixOfAccount(user.id), {
       onHealthChange: (health) => store.setState(health),
-      yieldingTo: (name, stored) => cachesYieldingTo(name, stored, this.teamIdsInUse()),
+      yieldingTo: (name, stored) => cachesYieldingTo(name, stored, this.storageUse()),
     });
-    const retryDelayMs = options.retryDelayMs ?? backOff;
     const isClosed = () => this.isClosing;
-    const onBehind = () => void this.fetching.run();
-    this.context = { store, storage, http, user, newId, retryDelayMs, isClosed };
-    this.queue = new WriteQueue(this.context);
-    this.recordings = new Recordings(this.context, this.queue);
-    this.shiftCache = new ShiftCache(this.context);
-    this.confirmed = new ConfirmedCopy(this.context, {
-      onTeamGone: (teamId) => this.forgetGamesOf(teamId),
-      onBehind,
+    const context = { store, storage, http, user, deviceId, newId, retryDelayMs, isClosed };
+    const isRecording = () =>
+      this.logs
+        .all()
+        .some(
+          ({ log, refusal }) => refusal?.cause !== 'teamGone' && recordedByDevice(log, deviceId),
+        );
+    const fetchTeams = () => void this.loops.teams.run();
+    this.context = context;
+    this.queue = new WriteQueue(context);
+    this.logs = new GameLogs(context);
+    this.clock = new ServerClock(storage, isRecording, wallClock);
+    this.confirmed = new ConfirmedCopy(context, {
+      onTeamLeft: (teamId) => this.logs.removeCached(teamId),
+      onServerTime: (time) => this.clock.measure(time),
+      onBehind: fetchTeams,
     });
-    const sender = new Sender(this.context, {
-      queue: this.queue,
-      confirmed: this.confirmed,
-      recordings: this.recordings,
-      shiftCache: this.shiftCache,
-      onPlayersSkipped: (replacements) => Object.assign(this.replacedIds, replacements),
-    });
+    this.logSync = new LogSync(context, this.logs, this.confirmed);
+    const sender = new Sender(context, this.queue, this.confirmed);
     // Only a fetch ends an outage, since colleagues may have written meanwhile.
-    const fetchIfOffline = () => store.getState().connection === 'offline' && onBehind();
-    this.sending = new RetryLoop(this.context, () => sender.sendQueue().finally(fetchIfOffline));
-    this.fetching = new RetryLoop(this.context, () => this.confirmed.refresh());
+    const fetchIfOffline = () => store.getState().connection === 'offline' && fetchTeams();
+    this.loops = {
+      writes: new RetryLoop(context, () => sender.sendQueue().finally(fetchIfOffline)),
+      teams: new RetryLoop(context, () => this.confirmed.refresh()),
+      logs: new RetryLoop(context, () =>
+        this.logSync.syncAll(this.socket?.options.teamId).finally(fetchIfOffline),
+      ),
+    };
   }
 
   /** Loads what the device holds before anything can write. It never waits for the network. */
   static async open(options: SyncClientOptions): Promise<SyncClient> {
-    const syncClient = new SyncClient(options);
-    await syncClient.load();
-    void syncClient.refresh();
-    return syncClient;
+    await inheritStorage(options.storage, options.user);
+    const client = new SyncClient(options);
+    await client.load();
+    void client.refresh();
+    return client;
   }
 
   /** Shows the edit at once and queues it, or throws the `Refusal` of the rule it breaks. */
   edit(teamId: string, edit: Edit): void {
     this.queue.add(teamId, edit);
-    this.sending.runIn(PAINT_FIRST_MS);
+    if (edit.type === 'deleteGame') this.discardLog(edit.id);
+    const held = edit.type === 'updateGame' && this.logs.get(edit.id);
+    // Which session counts decides the game's status and totals.
+    if (held) setAndOverlay(this.context, {});
+    this.loops.writes.runIn(PAINT_FIRST_MS);
   }
 
   retryRefused(key: string, fixed?: Edit): void {
     this.queue.retry(key, fixed);
-    void this.sending.run();
+    void this.loops.writes.run();
   }
 
-  /** A recording goes only when its own upload is discarded. One that was waiting is tried alone. */
   discardRefused(key: string): void {
-    const write = this.queue.discard(key)?.write;
-    if (write?.type === 'uploadRecording') void this.recordings.remove(write.recordingKey);
-    this.recordings.queueUnsent();
-    void this.sending.run();
+    this.queue.discard(key);
   }
 
-  beginRecording(teamId: string, game: Game, recording: Recording): void {
-    this.recordings.begin(teamId, game, recording);
-    this.sending.runAfterLull();
+  /** The time to stamp an entry with, and to read a game's clock at. */
+  now(): number {
+    return this.clock.now();
   }
 
-  saveRecording(key: string, recording: Recording): void {
-    this.recordings.update(key, withIdsReplaced(recording, this.replacedIds));
-    this.sending.runAfterLull();
+  /** Shows and saves the entries at once, and sends them after a lull in the taps. */
+  addEntries(teamId: string, game: Game, entries: readonly Entry[]): void {
+    void this.logs.add(this.logs.hold(teamId, game), entries, 'device');
+    this.clock.catchUpTo(entries.at(-1)?.at ?? 0);
+    this.loops.logs.runAfterLull();
   }
 
-  leaveRecording(key: string): void {
-    this.recordings.removeIfUntapped(key);
+  /** Puts what the device has into `logs`, and then what the server has. Rejects if that can't be had. */
+  async loadLog(teamId: string, gameId: string): Promise<void> {
+    const game = this.context.store.getState().teams[teamId]?.games.find(({ id }) => id === gameId);
+    const held = game ? this.logs.hold(teamId, game) : this.logs.get(gameId);
+    if (!held) return;
+    held.usedAt = Date.now();
+    await this.logs.load(held);
+    await this.logSync.fetchIfDifferent(held);
+    if (held.shown.hasUnsent) this.loops.logs.runAfterLull();
   }
 
-  /** Makes a game's shifts available to `sessionsOfGame`. Rejects if they need fetching and can't be. */
-  loadShifts(teamId: string, gameId: string): Promise<void> {
-    return this.shiftCache.load(teamId, gameId);
+  /** Schedules a kept game again: in its own team, or in another, whose players take it by number. */
+  moveLogToTeam(gameId: string, teamId: string): void {
+    const { store, newId } = this.context;
+    const held = this.logs.get(gameId);
+    const data = store.getState().teams[teamId];
+    if (!held || !data) throw new Refusal(404, 'This game is no longer on this device');
+    const isOwnTeam = teamId === held.teamId;
+    const body = { ...gameInputFor(data, held.game), id: isOwnTeam ? gameId : newId() };
+    this.edit(teamId, { type: 'createGame', body });
+    if (isOwnTeam) {
+      held.refusal = undefined;
+      return this.logs.publish(held);
+    }
+    const entries = movedEntries(held.log, matchByJersey(held.log, data, body.seasonId), newId);
+    const game = store.getState().teams[teamId]?.games.find(({ id }) => id === body.id) as Game;
+    this.addEntries(teamId, game, entries);
+    void this.logs.removeOnceSaved(held);
+  }
+
+  /** Erases this device's copy, sent or not. */
+  discardLog(gameId: string): void {
+    const held = this.logs.get(gameId);
+    if (held) void this.logs.remove(held);
   }
 
   /** Takes in the answer of a call that was not queued. */
@@ -147,7 +189,7 @@ export class SyncClient {
     this.context.user = { ...this.context.user, displayName };
   }
 
-  /** Listens to one team's pushes, or to none. */
+  /** Listens to one team's pushes, or to none, and follows its live games. */
   watchTeam(teamId: string | undefined): void {
     if (this.socket?.options.teamId === teamId) return;
     this.socket?.close();
@@ -158,15 +200,18 @@ export class SyncClient {
       teamId,
       retryDelayMs: this.context.retryDelayMs,
       onPush: (push) => void this.receive(teamId, push),
-      onLost: () => void this.fetching.run(),
+      onLost: () => void this.loops.teams.run(),
     });
+    void this.loops.logs.run();
   }
 
   /** Sends and fetches now: at launch, on return to the foreground, and when the network is back. */
   async refresh(): Promise<void> {
+    const { writes, teams, logs } = this.loops;
     this.context.storage.retryUnsaved();
-    await this.sending.run();
-    await this.fetching.run();
+    this.logSync.forgetRefusals();
+    await Promise.all([writes.run().then(() => teams.run()), logs.run()]);
+    await logs.run();
     if (this.context.store.getState().connection === 'online') this.socket?.connect();
   }
 
@@ -179,13 +224,18 @@ export class SyncClient {
   /** `cache` keeps the queue and unsent games for this account. `everything` keeps nothing. */
   async close(forget?: 'cache' | 'everything'): Promise<void> {
     const { storage, store } = this.context;
+    const { confirmed, connection, queue, refused } = store.getState();
     this.isClosing = true;
-    this.sending.stop();
-    this.fetching.stop();
+    this.unsubscribe?.();
+    for (const loop of Object.values(this.loops)) loop.stop();
     this.watchTeam(undefined);
     if (forget) {
-      const teamIds = Object.keys(store.getState().confirmed);
-      for (const teamId of teamIds) await this.confirmed.forget(teamId);
+      for (const teamId of Object.keys(confirmed)) await this.confirmed.forget(teamId);
+      // A server that ended the sign-in may have lost its data, and these may be the last copies.
+      if (connection !== 'signedOut') await this.logs.removeCached();
+      const holdsNothing =
+        queue.length + refused.length === 0 && this.logs.all().every(({ isEmpty }) => isEmpty);
+      if (holdsNothing) await storage.remove(STORED.email);
     }
     if (forget === 'everything')
       for (const name of await storage.names()) await storage.remove(name);
@@ -197,42 +247,36 @@ export class SyncClient {
   private async load(): Promise<void> {
     const { storage, store } = this.context;
     store.setState(EMPTY_SYNC_STATE);
-    const names = (await storage.names()).filter((name) => name.startsWith(STORED.recording('')));
-    const [outbox, confirmed, recordings] = await Promise.all([
-      storage.read(STORED.outbox, outboxSchema),
-      loadTeams(storage),
-      Promise.all(names.map((name) => storage.read(name, deviceRecordingSchema))),
-      this.shiftCache.open(),
-    ]);
-    setAndOverlay(this.context, {
-      ...outbox,
-      confirmed,
-      recordings: Object.fromEntries(
-        recordings.flatMap((local) => (local ? [[local.key, local]] : [])),
-      ),
+    const [confirmed] = await Promise.all([loadTeams(storage), this.clock.load()]);
+    setAndOverlay(this.context, { confirmed });
+    await this.logs.open();
+    const outbox = await migrateFormat1(this.context, this.logs);
+    setAndOverlay(this.context, { ...outbox });
+    void storage.writeCache(STORED.email, this.options.user.email);
+    this.unsubscribe = store.subscribe((state, before) => {
+      if (state.confirmed !== before.confirmed || state.refused !== before.refused)
+        void this.loops.logs.run();
     });
-    this.recordings.queueUnsent();
   }
 
   private async receive(teamId: string, push: SocketPush): Promise<void> {
     const { confirmed, connection } = this.context.store.getState();
+    if (!('type' in push)) this.logSync.takePush(push);
     const isInStep =
       'type' in push
         ? push.revision === confirmed[teamId]?.revision
         : await this.confirmed.apply(push);
     if (connection === 'offline') await this.refresh();
-    else if (!isInStep) await this.fetching.run();
+    else if (!isInStep) await this.loops.teams.run();
   }
 
-  private teamIdsInUse(): string[] {
-    const { queue, recordings } = this.context.store.getState();
-    const unsent = Object.values(recordings).filter((local) => !isUploaded(local));
+  private storageUse(): StorageUse {
+    const kept = this.logs.all().filter(({ isCache }) => !isCache);
     const watched = this.socket ? [this.socket.options] : [];
-    return [...queue, ...unsent, ...watched].map(({ teamId }) => teamId);
-  }
-
-  private async forgetGamesOf(teamId: string): Promise<void> {
-    await this.shiftCache.forgetTeam(teamId);
-    await this.recordings.removeFinished((local) => local.teamId === teamId);
+    const inUse = [...this.context.store.getState().queue, ...kept, ...watched];
+    return {
+      teamIdsInUse: inUse.map(({ teamId }) => teamId),
+      cachedGameIds: this.logs.cached().map(({ game }) => game.id),
+    };
   }
 }

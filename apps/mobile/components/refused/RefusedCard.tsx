@@ -13,18 +13,13 @@ export function RefusedCard({ entry }: { entry: RefusedWrite }) {
   const { teamId, write, at, reason, dependants } = entry;
   const user = useAccount((account) => account.user);
   const teams = useSync((state) => state.teams);
-  const recordings = useSync((state) => state.recordings);
   const formatMoment = useFormatMoment();
   const data = teams[teamId];
-  const nameOf = namesIn(
-    data,
-    [entry, ...dependants],
-    Object.values(recordings).map(({ game }) => game),
-  );
+  const nameOf = namesIn(data, [entry, ...dependants]);
   const title = describeWrite(write, nameOf);
   const stake = describeStake(write, data, nameOf, formatMoment);
   const mayEdit = data ? may(roleOf(data, user?.id), 'edit') : write.type === 'createTeam';
-  const remedy = user && mayEdit ? remedyFor(entry, { teams, recordings }, user) : undefined;
+  const remedy = user && mayEdit ? remedyFor(entry, { teams }, user) : undefined;
   const waiting = new Set(dependants.map((queued) => describeWrite(queued.write, nameOf)));
   const discardLabel = remedy?.type === 'deleteAnyway' ? 'Keep' : 'Discard';
   return (

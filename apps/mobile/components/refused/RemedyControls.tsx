@@ -1,13 +1,7 @@
 import type { Season } from '@hlm/shared';
 import { useState } from 'react';
 import { askToConfirm, attempt, showToast } from '../../stores/feedback';
-import {
-  moveToSeason,
-  restoreGame,
-  retryRefused,
-  type RefusedWrite,
-  type Remedy,
-} from '../../stores/refused';
+import { moveToSeason, retryRefused, type RefusedWrite, type Remedy } from '../../stores/refused';
 import { Box, Button, Select } from '../kit';
 
 interface ActionProps {
@@ -88,7 +82,7 @@ export function RemedyControls({ entry, title, remedy }: CardProps & { remedy: R
     }
     case 'restoreGame': {
       const restore = () => {
-        restoreGame(entry, remedy.game);
+        retryRefused(entry, { type: 'createGame', body: remedy.game });
         showToast(`The ${remedy.game.opponent} game is back on the schedule`);
       };
       return <Action label="Restore game" title={title} run={restore} />;

@@ -1,4 +1,4 @@
-import { numberAndName, type Game, type TeamData } from '@hlm/shared';
+import { numberAndName, type TeamData } from '@hlm/shared';
 import {
   gameName,
   linesName,
@@ -12,12 +12,8 @@ import { describeImport } from '../roster/import/describeImport';
 
 export type NameOf = (id: string) => string | undefined;
 
-/** Names the team's records, and those that exist only in refused writes or recordings. */
-export function namesIn(
-  data: TeamData | undefined,
-  writes: readonly QueuedWrite[],
-  recordedGames: readonly Game[],
-): NameOf {
+/** Names the team's records, and those that exist only in refused writes. */
+export function namesIn(data: TeamData | undefined, writes: readonly QueuedWrite[]): NameOf {
   const names = new Map<string, string | undefined>();
   for (const { write, subjectName } of writes) {
     if (subjectName) names.set(subjectIdOf(write), subjectName);
@@ -30,7 +26,6 @@ export function namesIn(
     for (const { id, source, jersey } of write.body.players)
       names.set(id, source && numberAndName({ ...source, jersey: jersey ?? source.jersey }));
   }
-  for (const game of recordedGames) names.set(game.id, gameName(game));
   return (id) => (data && nameOfRecord(data, id)) ?? names.get(id);
 }
 
@@ -70,11 +65,5 @@ export function describeWrite(write: Write, nameOf: NameOf): string {
       return `Delete ${named(write.id, 'a set of lines')}`;
     case 'deleteGame':
       return `Delete ${named(write.id, 'a game')}`;
-    case 'putShift':
-      return `Correct a shift in ${named(write.gameId, 'a game')}`;
-    case 'deleteShift':
-      return `Delete a shift from ${named(write.gameId, 'a game')}`;
-    case 'uploadRecording':
-      return `Upload the ice time of ${named(write.gameId, 'a game')}`;
   }
 }

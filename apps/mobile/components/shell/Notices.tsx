@@ -2,11 +2,16 @@ import { countOf } from '@hlm/shared';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useClashCount } from '../../hooks/useClashCount';
 import { stackTo } from '../../navigation/routes';
+import { attempt } from '../../stores/feedback';
+import { restoreGame } from '../../stores/gameLog';
+import { selectKeptGames } from '../../stores/keptGames';
 import { openTeam } from '../../stores/openTeam';
 import { selectRunningGame } from '../../stores/runningGame';
 import {
   dismissUnreadable,
   OFFLINE_NOTICE,
+  selectIsLogUnsaved,
+  selectLogStatus,
   SIGN_IN_LATER_NOTICE,
   useSync,
 } from '../../stores/sync';
@@ -67,6 +72,27 @@ function RunningGameNotice() {
   );
 }
 
+const CANT_SAVE =
+  'This device can’t save. Free some space, and keep the app open until it has synced.';
+
+/** Says so if a game's taps can't be saved, or the server won't take them. */
+export function RecordingNotice({ gameId }: { gameId: string }) {
+  const isUnsaved = useSync((state) => selectIsLogUnsaved(state, gameId));
+  const reason = useSync((state) => selectLogStatus(state, gameId).reason);
+  const isDeleted = useSync(({ logs }) => logs[gameId]?.refusal?.cause === 'gameDeleted');
+  if (isUnsaved) return <Notice tone="red" icon="warning" message={CANT_SAVE} />;
+  if (!reason) return null;
+  const restore = { label: 'Restore', onPress: () => void attempt(() => restoreGame(gameId)) };
+  return (
+    <Notice
+      tone="red"
+      icon="alert-circle"
+      message={`${reason} Your taps are kept on this device.`}
+      action={isDeleted ? restore : undefined}
+    />
+  );
+}
+
 /** What the coach should know on any screen: a running game, no connection, changes at risk. */
 export function Notices() {
   const navigation = useNavigation();
@@ -74,7 +100,7 @@ export function Notices() {
   const isOffline = useSync(({ connection }) => connection === 'offline');
   const isSignedOut = useSync(({ connection }) => connection === 'signedOut');
   const problem = useSync((state) => state.problem);
-  const refusedCount = useSync(({ refused }) => refused.length);
+  const refusedCount = useSync((state) => state.refused.length + selectKeptGames(state).length);
   const clashCount = useClashCount();
   const isUnsaved = useSync(({ unsaved }) => unsaved.length > 0);
   const hasUnreadable = useSync(({ unreadable }) => unreadable.length > 0);
@@ -84,13 +110,7 @@ export function Notices() {
       {isSignedOut && <Notice tone="amber" icon="key" message={SIGN_IN_LATER_NOTICE} />}
       {isOffline && <Notice tone="amber" icon="cloud-offline" message={OFFLINE_NOTICE} />}
       {problem && !isOffline && <Notice tone="red" icon="warning" message={problem} />}
-      {isUnsaved && (
-        <Notice
-          tone="red"
-          icon="warning"
-          message="This device can’t save. Free some space, and keep the app open until it has synced."
-        />
-      )}
+      {isUnsaved && <Notice tone="red" icon="warning" message={CANT_SAVE} />}
       {hasUnreadable && (
         <Notice
           tone="red"

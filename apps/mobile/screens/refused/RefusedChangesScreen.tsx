@@ -1,26 +1,30 @@
 import { useState } from 'react';
 import { Button, Placeholder, Text } from '../../components/kit';
+import { KeptGames } from '../../components/refused/KeptGames';
 import { RefusedCard } from '../../components/refused/RefusedCard';
 import { ClashCards } from '../../components/roster/clashes/ClashCards';
 import { Screen } from '../../components/shell/Screen';
 import { useClashCount } from '../../hooks/useClashCount';
 import { useHeader } from '../../hooks/useHeader';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectKeptGames } from '../../stores/keptGames';
 import { useSync } from '../../stores/sync';
 
 export function RefusedChangesScreen({ navigation }: ScreenProps<'RefusedChanges'>) {
   const refused = useSync((state) => state.refused);
+  const refusedCount = useSync((state) => selectKeptGames(state).length) + refused.length;
   const clashCount = useClashCount();
-  const [isAboutPlayers] = useState(refused.length === 0 && clashCount > 0);
+  const [isAboutPlayers] = useState(refusedCount === 0 && clashCount > 0);
   useHeader(isAboutPlayers ? 'Players to check' : 'Changes that didn’t sync');
 
   return (
     <Screen>
-      {refused.length > 0 && (
+      {refusedCount > 0 && (
         <Text>
           The server refused these. They stay on this device until you fix or discard them.
         </Text>
       )}
+      <KeptGames />
       {refused.map((entry) => (
         <RefusedCard key={entry.key} entry={entry} />
       ))}
@@ -28,7 +32,7 @@ export function RefusedChangesScreen({ navigation }: ScreenProps<'RefusedChanges
         <Text>These players are on the roster, and keep their lines and ice time.</Text>
       )}
       <ClashCards />
-      {refused.length + clashCount === 0 && (
+      {refusedCount + clashCount === 0 && (
         <Placeholder
           icon="checkmark-circle"
           title="Nothing to fix"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Button, IconButton, ListTitle, Loading, Placeholder } from '../../components/kit';
+import { KeptGames } from '../../components/refused/KeptGames';
 import { Screen } from '../../components/shell/Screen';
 import { JoinTeamSheet } from '../../components/teams/JoinTeamSheet';
 import { LostTeams } from '../../components/teams/LostTeams';
@@ -79,6 +80,7 @@ export function TeamListScreen({ navigation }: ScreenProps<'TeamList'>) {
         <IconButton filled icon="add" label="New team" onPress={() => setSheet('new')} />
       </ListTitle>
       <LostTeams />
+      <KeptGames />
       {teamIds.map((teamId) => (
         <TeamCard key={teamId} teamId={teamId} onPress={() => open(teamId)} />
       ))}

@@ -1,20 +1,26 @@
-import { STORED } from './names';
+import { isOfLog, STORED } from './names';
 
-/**
- * The caches that make room for a value, in the order that they go: old seasons, the shifts of
- * played games, and then idle teams. A cache yields only to what outranks it, and a team that is in
- * use yields to nothing.
- */
-export function cachesYieldingTo(name: string, stored: string[], teamIdsInUse: string[]): string[] {
-  const ranks = [STORED.oldSeasons(''), STORED.shifts(''), STORED.team('')];
-  const rankOf = (other: string) => {
-    const rank = ranks.findIndex((prefix) => other.startsWith(prefix));
-    if (rank < 0) return Infinity;
-    const isInUse = teamIdsInUse.some((teamId) => other.endsWith(teamId));
-    if (isInUse && other.startsWith(STORED.team(''))) return Infinity;
-    return isInUse ? rank + 0.5 : rank;
-  };
+export interface StorageUse {
+  /** Teams that are open, or have unsent changes. */
+  teamIdsInUse: string[];
+  /** Games whose logs the server has, the least recently used first. */
+  cachedGameIds: string[];
+}
+
+const NEVER_YIELDS = Infinity;
+
+/** Old seasons go first, then the logs of played games, and then idle teams. */
+function rankOf(name: string, { teamIdsInUse, cachedGameIds }: StorageUse): number {
+  const isInUse = teamIdsInUse.some((teamId) => name.endsWith(teamId));
+  if (name.startsWith(STORED.oldSeasons(''))) return isInUse ? 1 : 0;
+  if (name.startsWith(STORED.team(''))) return isInUse ? NEVER_YIELDS : 3;
+  const age = cachedGameIds.findIndex((gameId) => isOfLog(name, gameId));
+  return age < 0 ? NEVER_YIELDS : 2 + age / cachedGameIds.length;
+}
+
+/** The caches that make room for a value, in the order that they go. Each yields only to a higher rank. */
+export function cachesYieldingTo(name: string, stored: string[], use: StorageUse): string[] {
   return stored
-    .filter((other) => rankOf(other) < rankOf(name))
-    .sort((a, b) => rankOf(a) - rankOf(b));
+    .filter((other) => rankOf(other, use) < rankOf(name, use))
+    .sort((a, b) => rankOf(a, use) - rankOf(b, use) || (a < b ? -1 : 1));
 }

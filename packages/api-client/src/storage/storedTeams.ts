@@ -13,7 +13,7 @@ const seasonRecordsSchema = teamDataSchema.pick({
   games: true,
   sessions: true,
 });
-const storedTeamSchema = teamDataSchema.extend({ oldSeasonIds: z.string().array().default([]) });
+const storedTeamSchema = teamDataSchema.extend({ oldSeasonIds: z.string().array().optional() });
 
 function recordsOf(data: TeamData, isWanted: (record: { seasonId: string }) => boolean) {
   const games = data.games.filter(isWanted);
@@ -56,6 +56,8 @@ async function loadTeam(storage: VersionedStorage, name: string): Promise<TeamDa
   const stored = await storage.readCache(name, storedTeamSchema);
   if (!stored) return undefined;
   const { oldSeasonIds, ...data } = stored;
+  // Format 1 kept a team in one piece, and dropped the fields that it didn't know.
+  if (!oldSeasonIds) return { ...data, revision: INCOMPLETE };
   if (oldSeasonIds.length === 0) return data;
   const old = await storage.readCache(STORED.oldSeasons(data.team.id), seasonRecordsSchema);
   if (old?.revision !== data.revision) {

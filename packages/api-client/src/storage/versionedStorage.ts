@@ -10,10 +10,10 @@ export interface KeyValueStorage {
 }
 
 /** The version of everything a device stores. Raising it takes a migration. */
-export const DEVICE_FORMAT = 1;
+export const DEVICE_FORMAT = 2;
 
 /** Browsers give an app about 5 MB and Android 6. Caches leave the rest free for unsent data. */
-const CACHE_CEILING_CHARS = 3_500_000;
+const CACHE_CEILING_CHARS = 3_000_000;
 const READ_RETRY_DELAYS_MS = [20, 100, 400];
 const UNREADABLE = 'unreadable/';
 const envelopeSchema = z.object({ format: z.int(), value: z.unknown() });

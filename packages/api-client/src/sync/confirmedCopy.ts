@@ -8,6 +8,7 @@ import {
   type TeamData,
 } from '@hlm/shared';
 import { isRefusal } from '../errors';
+import type { ServerTime } from '../http';
 import { removeTeam, saveTeam } from '../storage/storedTeams';
 import { setAndOverlay, withWrite } from './overlay';
 import { tryEach } from './retryLoop';
@@ -22,8 +23,8 @@ const isLiveProgress = (before: TeamData, after: TeamData, { changed }: ChangeSe
   COLLECTIONS.every((name) => name === 'sessions' || before[name] === after[name]);
 
 interface Landed {
-  queued: QueuedWrite;
   answer: ChangeSet;
+  queued?: QueuedWrite;
 }
 
 /** The server's word on each team. Nothing else changes it, and it changes nothing else. */
@@ -34,7 +35,9 @@ export class ConfirmedCopy {
   constructor(
     private readonly context: SyncContext,
     private readonly listeners: {
-      onTeamGone: (teamId: string) => Promise<void>;
+      /** The team was deleted, or this account left it. A team that is merely missing may be back. */
+      onTeamLeft: (teamId: string) => Promise<void>;
+      onServerTime: (time: ServerTime) => void;
       onBehind: () => void;
     },
   ) {}
@@ -47,18 +50,22 @@ export class ConfirmedCopy {
     if (changeSet.repeated || changeSet.revision > before.revision + 1) return false;
     const after = { ...applyChanges(before, changeSet), revision: changeSet.revision };
     const isMember = after.memberships.some(({ userId }) => userId === this.context.user.id);
-    if (!isMember || after.team.deletedAt) await this.forget(changeSet.teamId);
-    else if (isLiveProgress(before, after, changeSet)) this.show(after);
+    if (!isMember || after.team.deletedAt) {
+      await Promise.all([
+        this.listeners.onTeamLeft(changeSet.teamId),
+        this.forget(changeSet.teamId),
+      ]);
+    } else if (isLiveProgress(before, after, changeSet)) this.show(after);
     else await this.keep(after);
     return true;
   }
 
-  /** Makes the copy show a queued write that has landed, without waiting for a snapshot. */
-  async takeAnswer(queued: QueuedWrite, answer: ChangeSet): Promise<void> {
+  /** Makes the copy show a write that has landed, without waiting for a snapshot. */
+  async takeAnswer(answer: ChangeSet, queued?: QueuedWrite): Promise<void> {
     for (const answers of this.fetches) answers.push({ queued, answer });
     if (await this.apply(answer)) return;
     this.listeners.onBehind();
-    const data = this.withLanded(this.get(queued.teamId), queued, answer);
+    const data = this.withLanded(this.get(answer.teamId), { answer, queued });
     if (data) await this.keep(data);
   }
 
@@ -71,7 +78,10 @@ export class ConfirmedCopy {
   async refresh(): Promise<void> {
     const { store, http } = this.context;
     const knownIds = Object.keys(store.getState().confirmed);
-    const listed = await http.request(listedTeamSchema.array(), { url: '/teams' });
+    const listed = await http.request(listedTeamSchema.array(), {
+      url: '/teams',
+      onServerTime: this.listeners.onServerTime,
+    });
     if (store.getState().connection === 'offline') store.setState({ connection: 'connecting' });
     for (const teamId of knownIds) {
       if (!listed.some(({ id }) => id === teamId)) await this.forget(teamId);
@@ -87,7 +97,6 @@ export class ConfirmedCopy {
       confirmed: omit(this.context.store.getState().confirmed, teamId),
     });
     await removeTeam(this.context.storage, teamId);
-    await this.listeners.onTeamGone(teamId);
   }
 
   async fetch(teamId: string): Promise<void> {
@@ -104,7 +113,7 @@ export class ConfirmedCopy {
       if (hasMoved && data.revision <= (current?.revision ?? Infinity)) return;
       for (const { queued, answer } of answers) {
         if (answer.teamId === teamId && answer.revision > data.revision)
-          data = this.withLanded(data, queued, answer) ?? data;
+          data = this.withLanded(data, { answer, queued }) ?? data;
       }
       await this.keep(data);
     } catch (error) {
@@ -116,12 +125,12 @@ export class ConfirmedCopy {
   }
 
   /** The revision stays as it was, so the copy still counts as behind. */
-  private withLanded(data: TeamData | undefined, queued: QueuedWrite, answer: ChangeSet) {
+  private withLanded(data: TeamData | undefined, { answer, queued }: Landed) {
     if (data && !answer.repeated) return applyChanges(data, answer);
-    const { store, user } = this.context;
+    if (!queued) return data;
     const teams = data ? { [queued.teamId]: data } : {};
     try {
-      return withWrite({ ...store.getState(), teams }, queued, user)[queued.teamId];
+      return withWrite({ teams }, queued, this.context.user)[queued.teamId];
     } catch (error) {
       if (error instanceof Refusal) return data;
       throw error;
@@ -141,7 +150,9 @@ export class ConfirmedCopy {
   private keep(data: TeamData): Promise<void> {
     this.show(data);
     const { storage, store } = this.context;
-    const seasonIds = Object.values(store.getState().recordings).map(({ game }) => game.seasonId);
+    const seasonIds = Object.values(store.getState().logs)
+      .filter(({ game, hasUnsent }) => hasUnsent || game.status === 'live')
+      .map(({ game }) => game.seasonId);
     return saveTeam(storage, data, seasonIds);
   }
 }

@@ -1,44 +1,18 @@
 import * as rules from '@hlm/shared';
 import {
   applyChanges,
-  hasEnded,
+  gameFromLog,
   Refusal,
   type Changes,
   type Stamp,
   type TeamData,
 } from '@hlm/shared';
-import type { Author, DeviceRecording, SyncContext, SyncState } from './state';
+import type { DeviceLog } from '../logs/deviceLog';
+import type { Author, SyncContext, SyncState } from './state';
 import { withNeededIds } from './writeIds';
 import type { QueuedWrite, Write } from './writes';
 
-/** The session that uploading this recording would make, without its shifts. */
-export const sessionOfRecording = ({ recording, version }: DeviceRecording, userId: string) => ({
-  ...rules.progressOf(recording, recording.seenAt - recording.setBackMs),
-  version,
-  recordedBy: userId,
-  updatedAt: new Date(recording.seenAt).toISOString(),
-});
-
-function changesOfUpload(
-  data: TeamData,
-  local: DeviceRecording | undefined,
-  stamp: Stamp,
-): Changes {
-  if (!local) return {};
-  const known = data.sessions.find(({ id }) => id === local.recording.id);
-  if (known && (known.endedAt !== null) === hasEnded(local.recording)) return {};
-  return rules.recordSession(
-    data,
-    rules.sessionSchema.parse(sessionOfRecording(local, stamp.userId)),
-  );
-}
-
-function changesOf(
-  data: TeamData,
-  write: Write,
-  stamp: Stamp,
-  recordings: SyncState['recordings'],
-): Changes {
+function changesOf(data: TeamData, write: Write, stamp: Stamp): Changes {
   switch (write.type) {
     case 'updateTeam':
       return rules.updateTeam(data, write.body);
@@ -70,20 +44,16 @@ function changesOf(
       return rules.updateGame(data, write.id, write.body);
     case 'deleteGame':
       return rules.deleteGame(data, write.id);
-    case 'uploadRecording':
-      return changesOfUpload(data, recordings[write.recordingKey], stamp);
     case 'createTeam':
-    case 'putShift':
-    case 'deleteShift':
       return {};
   }
 }
 
-type Shown = Pick<SyncState, 'teams' | 'recordings'>;
+type Shown = Pick<SyncState, 'teams'>;
 
 /** Runs the server's own rule for a write, and throws the `Refusal` that it would answer. */
 function outcomeOf(
-  { teams, recordings }: Shown,
+  { teams }: Shown,
   { teamId, at, write }: QueuedWrite,
   user: Author,
   settlesClashes = true,
@@ -92,7 +62,7 @@ function outcomeOf(
   const data = teams[teamId];
   if (data) {
     const current = withNeededIds(write, rules.playerIdResolver(data.players));
-    return { data, changes: changesOf(data, current, stamp, recordings) };
+    return { data, changes: changesOf(data, current, stamp) };
   }
   if (write.type !== 'createTeam') throw new Refusal(404, 'You are no longer on this team');
   return { data: rules.newTeamData(write.body, user.displayName, stamp), changes: {} };
@@ -125,14 +95,30 @@ export const redirected = <Queued extends QueuedWrite>(
   skipped: Record<string, string>,
 ): Queued => ({ ...queued, write: withNeededIds(queued.write, (id) => skipped[id] ?? id) });
 
-/** Changes the state, and lays the queue over the confirmed copy afresh. */
+/** A game shows what the device's log says while that is ahead of the server. */
+function withLog(
+  teams: SyncState['teams'],
+  { teamId, game: { id }, log, hasUnsent }: DeviceLog,
+  confirmed: SyncState['confirmed'],
+): SyncState['teams'] {
+  const gameIn = (data: TeamData | undefined) => data?.games.find((game) => game.id === id);
+  const data = teams[teamId];
+  const game = gameIn(data);
+  const isAhead = hasUnsent || game?.sessionId !== gameIn(confirmed[teamId])?.sessionId;
+  if (!data || !game || !isAhead) return teams;
+  const shown = gameFromLog(game, log);
+  if (shown === game) return teams;
+  return { ...teams, [teamId]: applyChanges(data, { changed: { games: [shown] } }) };
+}
+
+/** Changes the state, and lays the queue and the logs over the confirmed copy afresh. */
 export function setAndOverlay({ store, user }: SyncContext, change: Partial<SyncState>): void {
-  const { confirmed, queue, recordings } = { ...store.getState(), ...change };
+  const { confirmed, queue, logs } = { ...store.getState(), ...change };
   const skipped: Record<string, string> = {};
   let teams = confirmed;
   for (const queued of queue) {
     try {
-      const { data, changes } = outcomeOf({ teams, recordings }, redirected(queued, skipped), user);
+      const { data, changes } = outcomeOf({ teams }, redirected(queued, skipped), user);
       teams = { ...teams, [queued.teamId]: applyChanges(data, changes) };
       Object.assign(skipped, changes.skipped);
     } catch (error) {
@@ -140,5 +126,6 @@ export function setAndOverlay({ store, user }: SyncContext, change: Partial<Sync
       if (!(error instanceof Refusal)) throw error;
     }
   }
+  for (const local of Object.values(logs)) teams = withLog(teams, local, confirmed);
   store.setState({ ...change, teams });
 }

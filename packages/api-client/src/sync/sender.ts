@@ -1,30 +1,21 @@
 import { changeSetSchema, type Refusal } from '@hlm/shared';
 import { isFinal } from '../errors';
 import type { ConfirmedCopy } from './confirmedCopy';
-import type { Recordings } from './recordings';
 import { tryEach } from './retryLoop';
-import type { ShiftCache } from './shiftCache';
 import type { SyncContext } from './state';
 import type { WriteQueue } from './writeQueue';
 import { requestOf } from './writeRoutes';
 import type { QueuedWrite, Write } from './writes';
 
-export interface SenderParts {
-  queue: WriteQueue;
-  confirmed: ConfirmedCopy;
-  recordings: Recordings;
-  shiftCache: ShiftCache;
-  onPlayersSkipped: (replacements: Record<string, string>) => void;
-}
-
 /** What a game needs. These overwrite nothing, so they may go ahead of a write that is stuck. */
-const MAY_OVERTAKE: Write['type'][] = ['createLineConfig', 'createGame', 'uploadRecording'];
+const MAY_OVERTAKE: Write['type'][] = ['createLineConfig', 'createGame'];
 
 /** Sends each team's writes in order, one request at a time. */
 export class Sender {
   constructor(
     private readonly context: SyncContext,
-    private readonly parts: SenderParts,
+    private readonly queue: WriteQueue,
+    private readonly confirmed: ConfirmedCopy,
   ) {}
 
   /** A write that fails for a reason of its own holds up no other team, and no game. */
@@ -60,31 +51,19 @@ export class Sender {
 
   /** A write leaves the queue only once the confirmed copy holds it, so it never blinks out. */
   private async send(queued: QueuedWrite): Promise<void> {
-    const { queue, confirmed, recordings, shiftCache, onPlayersSkipped } = this.parts;
     const { http, storage, isClosed } = this.context;
-    const { key, teamId, write } = queued;
     await storage.saved();
     if (isClosed()) return;
-    if (write.type === 'uploadRecording') {
-      await recordings.upload(write.recordingKey, (answer) => confirmed.takeAnswer(queued, answer));
-      if (!recordings.needsUpload(write.recordingKey)) queue.settle(queued);
-    } else {
-      const answer = await http.request(changeSetSchema, {
-        ...requestOf(write),
-        headers: { 'Idempotency-Key': key },
-      });
-      await confirmed.takeAnswer(queued, answer);
-      if ('gameId' in write) await shiftCache.fetch(teamId, write.gameId);
-      if (answer.skipped) {
-        onPlayersSkipped(answer.skipped);
-        recordings.replacePlayerIds(answer.skipped);
-      }
-      queue.settle(queued, answer.skipped);
-    }
+    const answer = await http.request(changeSetSchema, {
+      ...requestOf(queued.write),
+      headers: { 'Idempotency-Key': queued.key },
+    });
+    await this.confirmed.takeAnswer(answer, queued);
+    this.queue.settle(queued, answer.skipped);
   }
 
   private async takeRefusal(queued: QueuedWrite, refusal: Refusal): Promise<void> {
-    const { queue, confirmed } = this.parts;
+    const { queue, confirmed } = this;
     // What is set aside, and how it can be fixed, depends on what the team holds now.
     await confirmed.fetch(queued.teamId);
     // If the team is still there, somebody else deleted it first, which is all that was asked.

@@ -1,33 +1,17 @@
-import { gameSchema, recordingSchema, type SessionDetail, type TeamData } from '@hlm/shared';
-import { z } from 'zod';
+import type { TeamData } from '@hlm/shared';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Http } from '../http';
+import type { DeviceLog } from '../logs/deviceLog';
 import type { VersionedStorage, StorageHealth } from '../storage/versionedStorage';
 import type { Outbox } from './writes';
-
-export const deviceRecordingSchema = z.object({
-  /** The recording's first id. It outlasts a fork, which changes `recording.id`. */
-  key: z.string(),
-  teamId: z.string(),
-  /** A copy, so that the bench carries on if a colleague deletes the game. */
-  game: gameSchema,
-  recording: recordingSchema,
-  version: z.int(),
-  uploadedVersion: z.int(),
-});
-export type DeviceRecording = z.infer<typeof deviceRecordingSchema>;
-
-export const isUploaded = ({ version, uploadedVersion }: DeviceRecording): boolean =>
-  uploadedVersion >= version;
 
 export interface SyncState extends Outbox, StorageHealth {
   /** Each team as the server last told it. */
   confirmed: Record<string, TeamData>;
   /** What screens show: the confirmed copy with the queue applied on top. */
   teams: Record<string, TeamData>;
-  recordings: Record<string, DeviceRecording>;
-  /** Recordings with their shifts, by game, as the server last told them. */
-  fetchedSessions: Record<string, SessionDetail[]>;
+  /** By game: the logs that are running or unsent, and those loaded since launch. */
+  logs: Record<string, DeviceLog>;
   connection: 'connecting' | 'online' | 'offline' | 'signedOut';
   /** Why something won't sync although the server can be reached, in words for the coach. */
   problem?: string;
@@ -38,8 +22,7 @@ export const EMPTY_SYNC_STATE: SyncState = {
   teams: {},
   queue: [],
   refused: [],
-  recordings: {},
-  fetchedSessions: {},
+  logs: {},
   unsaved: [],
   unreadable: [],
   connection: 'connecting',
@@ -57,6 +40,7 @@ export interface SyncContext {
   storage: VersionedStorage;
   http: Http;
   user: Author;
+  deviceId: string;
   newId: () => string;
   retryDelayMs: (failures: number) => number;
   isClosed: () => boolean;

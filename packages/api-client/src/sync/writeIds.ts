@@ -10,12 +10,9 @@ export function idsCreatedBy(write: Write): string[] {
     case 'createPlayer':
     case 'createLineConfig':
     case 'createGame':
-    case 'putShift':
       return [write.body.id];
     case 'importPlayers':
       return idsOf([...write.body.players, ...(write.body.lineConfigs ?? [])]);
-    case 'uploadRecording':
-      return [write.recordingKey];
     default:
       return [];
   }
@@ -42,10 +39,6 @@ export function subjectIdOf(write: Write): string {
       return write.body.seasonId;
     case 'importPlayers':
       return write.seasonId;
-    case 'putShift':
-    case 'deleteShift':
-    case 'uploadRecording':
-      return write.gameId;
     case 'createTeam':
       return write.body.id;
     default:
@@ -107,14 +100,6 @@ export function withNeededIds(write: Write, replace: Replace): Write {
       const body = replaceIn(write.body, replace, ['lineConfigId', 'sessionId']);
       return { ...write, id: replace(write.id), body };
     }
-    case 'putShift': {
-      const body = replaceIn(write.body, replace, ['sessionId', 'playerId']);
-      return { ...write, gameId: replace(write.gameId), body };
-    }
-    case 'deleteShift':
-      return replaceIn(write, replace, ['gameId', 'sessionId', 'id']);
-    case 'uploadRecording':
-      return replaceIn(write, replace, ['gameId']);
   }
 }
 

@@ -5,13 +5,7 @@ import { mustFitWhatIsShown, redirected, setAndOverlay, withWrite } from './over
 import type { SyncContext } from './state';
 import { nameOfRecord } from './recordNames';
 import { idsCreatedBy, seasonAddedTo, subjectIdOf } from './writeIds';
-import {
-  writeSchema,
-  type Outbox,
-  type QueuedWrite,
-  type RefusedWrite,
-  type Write,
-} from './writes';
+import { writeSchema, type Outbox, type QueuedWrite, type Write } from './writes';
 
 /** The writes that wait for the server, in order, and those it refused. */
 export class WriteQueue {
@@ -30,21 +24,6 @@ export class WriteQueue {
       queue: [...this.outbox.queue, queued],
     });
     this.save();
-  }
-
-  /** A recording is kept whatever the rules say, so its upload is queued unchecked. */
-  addUpload(teamId: string, gameId: string, recordingKey: string): void {
-    const { queue, refused } = this.outbox;
-    const waiting = [...queue, ...refused, ...refused.flatMap(({ dependants }) => dependants)];
-    if (
-      waiting.some(
-        ({ write }) => write.type === 'uploadRecording' && write.recordingKey === recordingKey,
-      )
-    )
-      return;
-    this.update({
-      queue: [...queue, this.stamp(teamId, { type: 'uploadRecording', gameId, recordingKey })],
-    });
   }
 
   /** Drops a write that has landed. `skipped` redirects later ones to records that were already there. */
@@ -90,10 +69,8 @@ export class WriteQueue {
     });
   }
 
-  discard(key: string): RefusedWrite | undefined {
-    const entry = this.outbox.refused.find((other) => other.key === key);
-    this.update({ refused: this.outbox.refused.filter((other) => other !== entry) });
-    return entry;
+  discard(key: string): void {
+    this.update({ refused: this.outbox.refused.filter((entry) => entry.key !== key) });
   }
 
   private get outbox(): Outbox {

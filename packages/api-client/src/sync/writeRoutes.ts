@@ -44,9 +44,5 @@ export function requestOf(edit: Edit): AxiosRequestConfig {
       return { method: 'PATCH', url: `/games/${edit.id}`, data: edit.body };
     case 'deleteGame':
       return { method: 'DELETE', url: `/games/${edit.id}` };
-    case 'putShift':
-      return { method: 'PUT', url: `/shifts/${edit.body.id}?correction=true`, data: edit.body };
-    case 'deleteShift':
-      return { method: 'DELETE', url: `/shifts/${edit.id}?correction=true` };
   }
 }

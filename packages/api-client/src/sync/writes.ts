@@ -10,7 +10,6 @@ import {
   playerPatch,
   seasonInput,
   seasonPatch,
-  shiftSchema,
   teamInput,
   teamPatch,
 } from '@hlm/shared';
@@ -39,13 +38,9 @@ export const writeSchema = z.discriminatedUnion('type', [
   write('createGame', { body: gameInput }),
   write('updateGame', { id, body: gamePatch }),
   write('deleteGame', { id }),
-  write('putShift', { gameId: id, body: shiftSchema }),
-  write('deleteShift', { gameId: id, sessionId: id, id }),
-  // Only a place in the order: the body is made when it is sent, so a whole game is one request.
-  write('uploadRecording', { gameId: id, recordingKey: id }),
 ]);
 export type Write = z.infer<typeof writeSchema>;
-export type Edit = Exclude<Write, { type: 'uploadRecording' }>;
+export type Edit = Write;
 
 const queuedWriteSchema = z.object({
   /** Sent as the Idempotency-Key. */

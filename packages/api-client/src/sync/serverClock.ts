@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import type { ServerTime } from '../http';
+import { STORED } from '../storage/names';
+import type { VersionedStorage } from '../storage/versionedStorage';
+
+const SAVE_TIME_EVERY_MS = 5000;
+/** Clocks this close count as equal, so that the offset doesn't wander with the network's delays. */
+const TOLERANCE_MS = 100;
+
+const clockSchema = z.object({
+  /** The server's time less the device's. */
+  offsetMs: z.number(),
+  /** While a game is recorded: the offset that it began with, and the latest time given. */
+  held: z.object({ offsetMs: z.number(), seenAt: z.number() }).optional(),
+});
+
+/** The server's time, which stamps every entry. Under a running game it never jumps back or is reset. */
+export class ServerClock {
+  private clock: z.infer<typeof clockSchema> = { offsetMs: 0 };
+  private savedAt = 0;
+
+  constructor(
+    private readonly storage: VersionedStorage,
+    private readonly isRecording: () => boolean,
+    private readonly wallClock: () => number,
+  ) {}
+
+  async load(): Promise<void> {
+    this.clock = (await this.storage.readCache(STORED.clock, clockSchema)) ?? this.clock;
+  }
+
+  now(): number {
+    const { clock } = this;
+    const wallMs = this.wallClock();
+    if (!this.isRecording()) {
+      if (clock.held) this.save({ offsetMs: clock.offsetMs });
+      return wallMs + clock.offsetMs;
+    }
+    const held = (clock.held ??= { offsetMs: clock.offsetMs, seenAt: wallMs + clock.offsetMs });
+    const setBackMs = Math.max(0, held.seenAt - wallMs - held.offsetMs);
+    held.offsetMs += setBackMs;
+    clock.offsetMs += setBackMs;
+    held.seenAt = wallMs + held.offsetMs;
+    if (setBackMs > 0 || Math.abs(held.seenAt - this.savedAt) >= SAVE_TIME_EVERY_MS)
+      this.save(clock);
+    return held.seenAt;
+  }
+
+  /** An entry can be dated after one from a faster clock, and the game clock must run on from it. */
+  catchUpTo(at: number): void {
+    const behindMs = at - this.now();
+    const { held } = this.clock;
+    if (!held || behindMs <= 0) return;
+    this.save({ ...this.clock, held: { offsetMs: held.offsetMs + behindMs, seenAt: at } });
+  }
+
+  /** The server read its clock at some point of the round trip, so the offset lies within a range. */
+  measure({ serverMs, roundTripMs }: ServerTime): void {
+    this.now();
+    const lowestMs = serverMs - this.wallClock();
+    const { offsetMs } = this.clock;
+    const nearestMs = Math.min(Math.max(offsetMs, lowestMs), lowestMs + roundTripMs);
+    if (Math.abs(nearestMs - offsetMs) > TOLERANCE_MS)
+      this.save({ ...this.clock, offsetMs: nearestMs });
+  }
+
+  private save(clock: typeof this.clock): void {
+    this.clock = clock;
+    this.savedAt = clock.held?.seenAt ?? 0;
+    void this.storage.writeCache(STORED.clock, clock);
+  }
+}
