@@ -1,4 +1,4 @@
-import type { Game } from '@hlm/shared';
+import { joinedReplays, leadingReplay, type Game } from '@hlm/shared';
 import { useState } from 'react';
 import { PeriodChanges } from '../../components/changes/PeriodChanges';
 import { PeriodTabs } from '../../components/changes/PeriodTabs';
@@ -8,9 +8,16 @@ import { NoIceTime } from '../../components/summary/NoIceTime';
 import { useRecordedGame, useShownGame } from '../../hooks/useGame';
 import { useHeader } from '../../hooks/useHeader';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectLog } from '../../stores/gameLog';
+import { useSync } from '../../stores/sync';
 
 function Changes({ game, route: { params }, navigation }: ScreenProps<'Changes'> & { game: Game }) {
-  const { shown, isLoading, error } = useShownGame(game, params.sessionId);
+  // The recording in which the game goes on is shown with whatever came before it.
+  const leadingId = useSync(
+    (state) => leadingReplay(joinedReplays(selectLog(state, game.id), game.sessionId))?.sessionId,
+  );
+  const aloneId = params.sessionId === leadingId ? undefined : params.sessionId;
+  const { shown, isLoading, error } = useShownGame(game, aloneId);
   const [chosen, setChosen] = useState(Number(params.period) || undefined);
   const { format, periods = [] } = shown?.played ?? {};
   const count = periods.length;
