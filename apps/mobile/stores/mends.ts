@@ -53,7 +53,7 @@ export function editChange(game: Game, { replay, change }: ChangeEvent, edit: Ch
 }
 
 export function addMissedChange(shown: ShownGame, reading: ClockReading, taps: Tap[]): void {
-  const { sessionId, timeline } = replayAt(shown.replays, shown.played, reading);
+  const { sessionId, timeline } = replayAt(shown.replays, reading);
   mend(shown.game, sessionId, missedChange(timeline.format, reading, taps));
 }
 
@@ -73,7 +73,7 @@ export function saveShift(
   before?: PlayedShift,
 ): void {
   const reading = { period: span.period, clockMs: span.startClockMs };
-  const { sessionId } = before ?? replayAt(shown.replays, shown.played, reading);
+  const { sessionId } = before ?? replayAt(shown.replays, reading);
   mend(shown.game, sessionId, {
     type: 'saveShift',
     shift: { ...span, playerId, id: before?.id ?? newId() },

@@ -86,13 +86,9 @@ describe('a period’s list', () => {
       '18:30 F3 and D3 on',
       '19:20 F2 and D2 on',
     ]);
-    const [replays, game] = [joinedReplays(first.log, null), first.game(300)];
-    expect(replayAt(replays, game, { period: 1, clockMs: 1_150_000 }).sessionId).toBe(
-      first.sessionId,
-    );
-    expect(replayAt(replays, game, { period: 1, clockMs: 1_050_000 }).sessionId).toBe(
-      second.sessionId,
-    );
+    const replays = joinedReplays(first.log, null);
+    expect(replayAt(replays, { period: 1, clockMs: 1_150_000 }).sessionId).toBe(first.sessionId);
+    expect(replayAt(replays, { period: 1, clockMs: 1_050_000 }).sessionId).toBe(second.sessionId);
     expect(listOf(first, 300)[0]).toMatch(/^16:41 F1 and D2 on/);
   });
 });

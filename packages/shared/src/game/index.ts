@@ -39,6 +39,7 @@ export * from './played/likelyMistakes';
 export * from './played/numbersWorn';
 export * from './played/periodEvents';
 export * from './played/playedGame';
+export * from './played/recorders';
 export * from './played/season';
 export * from './played/shiftChart';
 export * from './played/slices';

@@ -3,9 +3,6 @@ import type { Action, Entry } from '../../schemas/entry';
 import type { Tap } from '../../schemas/tap';
 import type { Replay } from '../log/replay';
 import { inLogOrder } from '../log/standing';
-import type { PlayedGame } from '../played/playedGame';
-import { shiftsAt } from '../played/shiftChart';
-import type { ClockReading } from '../spans';
 import { retimeChange, type Change } from './changes';
 import { mustHaveBeenTapped } from './checks';
 import { undoOf } from './undo';
@@ -39,15 +36,6 @@ export function mendsOfChange(replay: Replay, change: Change, edit: ChangeEdit, 
 export function removeEntry(replay: Replay, entry: Entry): Action {
   const undo = undoOf(replay, entry);
   return undo.type === 'undo' ? { ...undo, type: 'remove' } : undo;
-}
-
-/** The session in which a mend at a reading counts: the one recording then, or else last before. */
-export function replayAt(replays: readonly Replay[], game: PlayedGame, reading: ClockReading) {
-  const earlier = game.shifts.filter(
-    ({ period, startClockMs }) => period === reading.period && startClockMs >= reading.clockMs,
-  );
-  const shift = shiftsAt(earlier, reading)[0] ?? earlier.at(-1);
-  return replays.find(({ sessionId }) => sessionId === shift?.sessionId) ?? (replays[0] as Replay);
 }
 
 const MENDS: Entry['type'][] = [

@@ -7,7 +7,7 @@ import type { Replay } from '../log/replay';
 import type { ClockReading } from '../spans';
 import type { LikelyMistake } from './likelyMistakes';
 import type { PlayedGame } from './playedGame';
-import { shiftsAt } from './shiftChart';
+import { replaysRecording } from './recorders';
 
 /** One line of a period's list. */
 export type PeriodEvent = ClockReading & { key: string } & (
@@ -64,12 +64,11 @@ export function periodEvents(
   period: number,
 ): PeriodEvent[] {
   const counted = replays.filter(({ sessionId }) => game.sessionIds.includes(sessionId));
-  const counts = (event: ChangeEvent | ClockEvent) =>
-    counted.length === 1 ||
-    shiftsAt(game.shifts, event).every(({ sessionId }) => sessionId === event.replay.sessionId);
-  const events: PeriodEvent[] = counted
-    .flatMap((replay) => eventsOfSession(replay, period))
-    .filter(counts);
+  const events: PeriodEvent[] = counted.flatMap((replay, rank) => {
+    const isCovered = (reading: ClockReading) =>
+      rank > 0 && replaysRecording(counted, reading).some((other) => counted.indexOf(other) < rank);
+    return eventsOfSession(replay, period).filter((event) => !isCovered(event));
+  });
   mistakes.forEach((mistake, index) => {
     if (mistake.period !== period) return;
     const cause = events.find(
