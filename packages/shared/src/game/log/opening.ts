@@ -1,8 +1,8 @@
-import { groupOfLine, SLOT_KEYS, slotOfPlayer, type LineKey } from '../../lines/slots';
+import { SLOT_KEYS, type LineKey } from '../../lines/slots';
 import type { EntryOf } from '../../schemas/entry';
 import { periodLengthMs, settingsOf, type GameFormat } from '../../schemas/format';
 import type { GameLineup } from '../../schemas/tap';
-import { skaterGroupsOf, squadOf } from '../bench/availability';
+import { ownGroup, skaterGroupsOf, squadOf } from '../bench/availability';
 import type { BenchState, Phase, PlayedShift } from '../bench/benchState';
 import { EMPTY_ICE, mapGroups, playersIn, withSpots } from '../bench/ice';
 import { withOpeningLines } from '../bench/taps';
@@ -11,12 +11,6 @@ import { lengthOf, unionOf } from '../spans';
 import type { Snapshot } from './snapshots';
 
 export type Opening = EntryOf<'open'> | Snapshot;
-
-/** Whether a shift that comes with no taps was in net. */
-export function isGoalie({ slots, players }: GameLineup, playerId: string): boolean {
-  const slot = slotOfPlayer(slots, playerId);
-  return slot ? groupOfLine(slot) === 'G' : players[playerId]?.position === 'G';
-}
 
 const emptyBench = (sessionId: string, format: GameFormat, lineup: GameLineup): BenchState => ({
   sessionId,
@@ -54,7 +48,7 @@ function benchOfSnapshot(snapshot: Snapshot, format: GameFormat): BenchState {
     ...shift,
     sessionId,
     endClockMs: shift.endClockMs ?? clockMs,
-    inNet: isGoalie(lineup, shift.playerId),
+    inNet: ownGroup(lineup, shift.playerId) === 'G',
   }));
   const openIds = new Set(
     snapshot.shifts.filter(({ endClockMs }) => endClockMs === null).map(({ id }) => id),

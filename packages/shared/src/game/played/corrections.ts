@@ -1,6 +1,6 @@
 import type { GameLineup } from '../../schemas/tap';
+import { ownGroup } from '../bench/availability';
 import type { PlayedShift } from '../bench/benchState';
-import { isGoalie } from '../log/opening';
 import type { Replay } from '../log/replay';
 import { inLogOrder } from '../log/standing';
 import { lengthOf, without, type Span } from '../spans';
@@ -31,7 +31,7 @@ export function withCorrections(
       ...shift,
       sessionId,
       endClockMs: isSame && keepsEnd ? was.endClockMs : shift.endClockMs,
-      inNet: isSame ? was.inNet : isGoalie(lineup, shift.playerId),
+      inNet: isSame ? was.inNet : ownGroup(lineup, shift.playerId) === 'G',
     };
     const others = shifts
       .filter((other) => other !== was)

@@ -1,6 +1,5 @@
-import { groupOfLine, slotOfPlayer } from '../../lines/slots';
 import { settingsOf } from '../../schemas/format';
-import { isUsualCount } from '../bench/availability';
+import { isUsualCount, ownGroup } from '../bench/availability';
 import type { PlayedShift } from '../bench/benchState';
 import { inPlayingOrder, lengthOf, type Span } from '../spans';
 import type { PlayedGame } from './playedGame';
@@ -19,10 +18,7 @@ const ENOUGH_SHIFTS = 12;
 const CHANGE_TAKES_MS = 10_000;
 
 function longShifts({ shifts, lineup, format }: PlayedGame): LikelyMistake[] {
-  const isDefence = ({ playerId }: PlayedShift) => {
-    const slot = slotOfPlayer(lineup.slots, playerId);
-    return (slot ? groupOfLine(slot) : lineup.players[playerId]?.position) === 'D';
-  };
+  const isDefence = ({ playerId }: PlayedShift) => ownGroup(lineup, playerId) === 'D';
   const bySpan = new Map<string, PlayedShift[]>();
   for (const defence of [false, true]) {
     const own = shifts.filter((shift) => !shift.inNet && isDefence(shift) === defence);

@@ -1,6 +1,8 @@
-import { groupOfLine, GROUPS, SLOT_KEYS, type Group } from '../../lines/slots';
+import { GROUPS, type Group } from '../../lines/slots';
 import type { GameTotals } from '../../schemas/gameTotals';
 import type { PlayedShift } from '../bench/benchState';
+import { ownGroup } from '../bench/availability';
+import { playersIn } from '../bench/ice';
 import { lengthOf, sum, unionOf } from '../spans';
 import { wholeSeconds } from '../text/clockText';
 import { NO_TIME, percentUnder } from './fairShare';
@@ -77,9 +79,9 @@ export function summarise(game: PlayedGame): IceTimeSummary {
     if (group) members[group].add(playerId);
     if (netMs > 0) members.G.add(playerId);
   }
-  for (const slot of SLOT_KEYS) {
-    const playerId = slots[slot];
-    if (playerId && !tally[playerId]) members[groupOfLine(slot)].add(playerId);
+  const outIds = game.phases.flatMap(({ squad }) => Object.keys(squad.out));
+  for (const playerId of playersIn([...Object.values(slots), ...outIds])) {
+    if (!tally[playerId]) members[ownGroup(game.lineup, playerId)].add(playerId);
   }
 
   const rowOf = (playerId: string, inNet: boolean): PlayerIceTime => {
