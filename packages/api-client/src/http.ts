@@ -12,13 +12,8 @@ export interface HttpOptions {
   stallMs?: number;
 }
 
-export interface ServerTime {
-  serverMs: number;
-  roundTripMs: number;
-}
-
 export interface RequestConfig extends AxiosRequestConfig {
-  onServerTime?: (time: ServerTime) => void;
+  onServerTime?: (serverMs: number) => void;
 }
 
 export interface Http extends HttpOptions {
@@ -68,10 +63,9 @@ export function createHttp(options: HttpOptions): Http {
     answer: Answer,
     { onServerTime, ...config }: RequestConfig,
   ) {
-    const sentAt = Date.now();
     const response = await transfer(config);
     const serverMs = Number(response.headers[SERVER_TIME_HEADER]);
-    if (serverMs) onServerTime?.({ serverMs, roundTripMs: Math.max(0, Date.now() - sentAt) });
+    if (serverMs) onServerTime?.(serverMs);
     if (response.status < 300 && typeof response.data === 'object') {
       const { success, data, error } = answer.safeParse(response.data);
       if (!success) throw new AppOutdated({ cause: error });

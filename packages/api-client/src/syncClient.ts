@@ -86,8 +86,7 @@ export class SyncClient {
     this.logs = new GameLogs(context);
     this.clock = new ServerClock(storage, isRecording, wallClock);
     this.confirmed = new ConfirmedCopy(context, {
-      onTeamLeft: (teamId) => this.logs.removeCached(teamId),
-      onServerTime: (time) => this.clock.measure(time),
+      onTeamLeft: (teamId) => this.logs.removeCached((held) => held.teamId === teamId),
       onBehind: fetchTeams,
     });
     this.logSync = new LogSync(context, this.logs, this.confirmed);
@@ -96,7 +95,7 @@ export class SyncClient {
     const fetchIfOffline = () => store.getState().connection === 'offline' && fetchTeams();
     this.loops = {
       writes: new RetryLoop(context, () => sender.sendQueue().finally(fetchIfOffline)),
-      teams: new RetryLoop(context, () => this.confirmed.refresh()),
+      teams: new RetryLoop(context, () => this.confirmed.refresh(this.clock.beginMeasuring())),
       logs: new RetryLoop(context, () =>
         this.logSync.syncAll(this.socket?.options.teamId).finally(fetchIfOffline),
       ),
@@ -231,8 +230,8 @@ export class SyncClient {
     this.watchTeam(undefined);
     if (forget) {
       for (const teamId of Object.keys(confirmed)) await this.confirmed.forget(teamId);
-      // A server that ended the sign-in may have lost its data, and these may be the last copies.
-      if (connection !== 'signedOut') await this.logs.removeCached();
+      // A server that is down, or ended the sign-in, may have lost the games recorded here.
+      await this.logs.removeCached(({ isOwn }) => !isOwn || connection === 'online');
       const holdsNothing =
         queue.length + refused.length === 0 && this.logs.all().every(({ isEmpty }) => isEmpty);
       if (holdsNothing) await storage.remove(STORED.email);

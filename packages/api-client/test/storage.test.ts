@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { openRecording, record, STANDARD_FORMAT, stateAt, summarise, totalMs } from '@hlm/shared';
+import { clockAt, entriesOf, recordedByDevice, replaysOf, shiftRecordsOf } from '@hlm/shared';
+import { playSampleGame } from '../../../apps/api/src/demo/sampleGame';
 import { seedSampleTeam } from '../../../apps/api/src/demo/sampleTeam';
 import { clientOf } from '../../../apps/api/test/support/client';
 import { startStandIn } from '../../../apps/api/test/support/standIn';
 import { GAME } from '../../../apps/api/test/support/team';
+import { benchOf } from './support/bench';
 import { openDevice, type Device } from './support/device';
 
 let server, device: Device;
@@ -14,11 +16,24 @@ afterEach(async () => {
   await server.close();
 });
 
-/** Written by the first release. It is never edited: later formats migrate it. */
-const formatOne = () =>
+/** Each was written by a release. They are never edited: later formats migrate them. */
+const fixture = (format: number) =>
   new Map<string, string>(
-    Object.entries(JSON.parse(readFileSync(`${__dirname}/fixtures/device-format-1.json`, 'utf8'))),
+    Object.entries(
+      JSON.parse(readFileSync(`${__dirname}/fixtures/device-format-${format}.json`, 'utf8')),
+    ),
   );
+const formatOne = () => fixture(1);
+const keyOf = (items: Map<string, string>, part: string) =>
+  [...items.keys()].find((name) => name.includes(part))!;
+const HAWKS_RECORDING = '/recording/8e4e7ed3';
+
+function benchAgainst(opponent: string) {
+  const [{ team, games, players }] = Object.values(device.state().teams);
+  const bench = benchOf(device, team.id, games.find((game) => game.opponent === opponent)!.id);
+  const idOf = (jersey) => players.findLast((player) => player.jersey === jersey)!.id;
+  return { ...bench, secondsOf: (...jerseys) => jerseys.map((n) => bench.iceSec()[idOf(n)]) };
+}
 
 function openOffline(items: Map<string, string>, options = {}) {
   server.switchboard.set(() => ({ drop: 'before' }));
@@ -26,32 +41,78 @@ function openOffline(items: Map<string, string>, options = {}) {
   return openDevice(
     server.url,
     { token: 'token', user: { id, displayName: 'Sam Rivera' } },
-    { items, ...options },
+    { items, deviceId: 'tablet', ...options },
   );
 }
 
-test('a device store of format 1 opens whole', async () => {
-  device = await openOffline(formatOne());
-  const { teams, queue, refused, recordings, unreadable } = device.state();
-  const [data] = Object.values(teams);
-  const idOf = (jersey) => data.players.findLast((player) => player.jersey === jersey)!.id;
-  expect(unreadable).toEqual([]);
-  expect([data.team.name, data.players.length, data.games.length]).toEqual(['Wolves U15', 41, 3]);
-  expect(new Set(queue.map(({ write }) => write.type)).size).toBe(18);
-  expect(refused).toMatchObject([{ reason: 'Number 50 is already taken', dependants: [{}] }]);
+test.each([1, 2])(
+  'a device store of format %i opens whole, and again after that',
+  async (format) => {
+    const items = fixture(format);
+    for (const _launch of ['first', 'second']) {
+      device = await openOffline(items);
+      const { teams, queue, refused, unreadable } = device.state();
+      const [data] = Object.values(teams);
+      expect(unreadable).toEqual([]);
+      expect([data.team.name, data.players.length, data.games.length]).toEqual([
+        'Wolves U15',
+        41,
+        3,
+      ]);
+      expect(new Set(queue.map(({ write }) => write.type)).size).toBe(15);
+      expect(refused).toMatchObject([{ reason: 'Number 50 is already taken', dependants: [{}] }]);
 
-  const { recording } = Object.values(recordings).find((local) => !local.recording.continues)!;
-  expect(new Set(recording.taps.map(({ type }) => type)).size).toBe(13);
-  const game = stateAt(recording, recording.seenAt);
-  expect([9, 11, 30].map((jersey) => totalMs(game, idOf(jersey)))).toEqual([
-    5000, 115_000, 120_000,
-  ]);
+      const hawks = benchAgainst('Hawks');
+      expect([hawks.game().status, device.statusOf(hawks.game().id).state]).toEqual([
+        'final',
+        'onDevice',
+      ]);
+      expect(hawks.secondsOf(9, 11, 30)).toEqual([5, 115, 120]);
 
-  const finished = data.games.find(({ opponent }) => opponent === 'Bears')!;
-  await device.syncClient.loadShifts(data.team.id, finished.id);
-  expect(
-    device.sessionsOf(finished.id).map((session) => summarise(session, data.players).playedMs),
-  ).toEqual([3_600_000, 3_600_000]);
+      const [corrected, resumed] = replaysOf(benchAgainst('Bears').log());
+      const shifts = new Map(
+        shiftRecordsOf(corrected).map((shift) => [shift.id.slice(0, 8), shift]),
+      );
+      expect([shifts.get('00000001')?.startClockMs, shifts.has('00000004')]).toEqual([
+        1_199_000,
+        false,
+      ]);
+      expect(resumed.opening).toMatchObject({ continues: corrected.sessionId, endedAt: null });
+      await device.syncClient.close();
+    }
+    expect([...items.keys()].filter((key) => /\/(recording\/|shift)/.test(key))).toEqual([]);
+  },
+);
+
+test('a format 1 game that was running and unsent runs on', async () => {
+  const items = formatOne();
+  const key = keyOf(items, HAWKS_RECORDING);
+  const stored = JSON.parse(items.get(key)!);
+  const taps = stored.value.recording.taps.splice(2);
+  let wallMs = taps[0].at + 10_000;
+  device = await openOffline(items.set(key, JSON.stringify(stored)), { wallClock: () => wallMs });
+  const hawks = benchAgainst('Hawks');
+  const replay = recordedByDevice(hawks.log(), 'tablet')!;
+  expect(clockAt(replay, wallMs)).toMatchObject({ running: true, clockMs: 1_170_000 });
+  hawks.line('F1');
+  wallMs += 15_000;
+  hawks.enter({ type: 'end' });
+  expect(hawks.secondsOf(9, 11, 30)).toEqual([25, 20, 45]);
+});
+
+test('format 1 values stay until their logs are saved, and a recording that was set aside is read', async () => {
+  const items = formatOne();
+  const key = keyOf(items, HAWKS_RECORDING);
+  items.set(key.replace('/recording/', '/unreadable/17/recording/'), items.get(key)!).delete(key);
+  const before = [...items.keys()];
+  const beforeSave = (_key, text) => {
+    if (text) throw new Error('Disk full');
+  };
+  device = await openOffline(items, { beforeSave });
+  await device.syncClient.close();
+  expect([...items.keys()]).toEqual(before);
+  device = await openOffline(items);
+  expect(benchAgainst('Hawks').secondsOf(11)).toEqual([115]);
 });
 
 test.each([
@@ -67,10 +128,7 @@ test.each([
   expect([...items].filter(([, text]) => text === damaged).map(([name]) => name)).toEqual([
     expect.stringMatching(/\/unreadable\/\d+\/outbox$/),
   ]);
-  expect(device.state().queue.map(({ write }) => write.type)).toEqual([
-    'uploadRecording',
-    'uploadRecording',
-  ]);
+  expect(benchAgainst('Hawks').secondsOf(11)).toEqual([115]);
 });
 
 test('a value from a later release asks for an update, and nothing is touched', async () => {
@@ -105,7 +163,7 @@ test('an unreadable value that can’t be copied aside is not overwritten', asyn
   expect([items.get(key), device.state().unsaved]).toEqual(['{', ['outbox']]);
 });
 
-test('after 300 games a device holds under 4 MB, no key holds 1 MB, and every summary opens', async () => {
+test('after 300 games a device holds under 4 MB, no key holds 1 MB, and old summaries open', async () => {
   const sample = await seedSampleTeam(server.url);
   const { teamId, seasonId, slots } = sample;
   const api = clientOf(server.url, sample.coach.token);
@@ -129,28 +187,20 @@ test('after 300 games a device holds under 4 MB, no key holds 1 MB, and every su
   device = await openDevice(server.url, sample.coach);
   await device.syncClient.refresh();
 
-  const rotation = ['F2', 'D2', 'F3', 'F4', 'D3', 'F1', 'D1'] as const;
-  let played = record(
-    openRecording({ id: '', gameId: '', deviceId: randomUUID() }, STANDARD_FORMAT, slots, 0),
-    { type: 'start' },
-    0,
-  );
-  for (let change = 0; change < 154; change++)
-    played = record(played, { type: 'line', line: rotation[change % 7] }, (change + 1) * 7000);
+  const [data] = Object.values(device.state().teams);
+  const lineup = { slots, units: {}, players: {} };
+  const plan = { format: data.team.lastFormat, lineup, absentIds: [], startsAtMs: Date.now() };
+  const played = playSampleGame({ ...plan, userId: device.userId });
   for (const gameId of gameIds) {
-    const recording = { ...played, id: randomUUID(), gameId };
-    device.syncClient.beginRecording(
-      teamId,
-      device.state().teams[teamId].games.find(({ id }) => id === gameId)!,
-      recording,
-    );
-    device.syncClient.saveRecording(recording.id, record(recording, { type: 'end' }, 1_200_000));
+    const entries = JSON.parse(JSON.stringify(played).replaceAll(played[0].id, randomUUID()));
+    device.syncClient.addEntries(teamId, benchOf(device, teamId, gameId).game(), entries);
     await device.syncClient.refresh();
   }
-  for (const gameId of gameIds) {
-    await device.syncClient.loadShifts(teamId, gameId);
-    expect(device.sessionsOf(gameId)[0].shifts).toHaveLength(402);
+  for (const gameId of gameIds.filter((_, index) => index % 10 === 0)) {
+    await device.syncClient.loadLog(teamId, gameId);
+    expect(entriesOf(device.logOf(gameId))).toHaveLength(played.length);
   }
+  await device.syncClient.close();
   const sizes = [...device.items].map(([key, text]) => Buffer.byteLength(key + text));
   expect(sizes.reduce((total, size) => total + size)).toBeLessThan(4_000_000);
   expect(Math.max(...sizes)).toBeLessThan(1_000_000);

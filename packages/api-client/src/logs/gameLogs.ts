@@ -68,7 +68,8 @@ export class GameLogs {
     held.save();
     if (names.every((name) => before?.[name] === after[name])) return;
     // Outside game mode only a game's status and totals show, so other taps redraw nothing there.
-    if (game && after.hasUnsent && gameFromLog(game, after.log) !== game)
+    const isAhead = after.hasUnsent || before?.hasUnsent;
+    if (game && isAhead && (!after.hasUnsent || gameFromLog(game, after.log) !== game))
       setAndOverlay(this.context, change);
     else store.setState(change);
     if (held.isCache) this.evictOldest();
@@ -98,8 +99,8 @@ export class GameLogs {
     if (store.getState().unsaved.length === 0) await this.remove(held);
   }
 
-  async removeCached(teamId?: string): Promise<void> {
-    const going = this.cached().filter((held) => !teamId || held.teamId === teamId);
+  async removeCached(shouldGo: (held: HeldLog) => boolean): Promise<void> {
+    const going = this.cached().filter(shouldGo);
     await Promise.all(going.map((held) => this.remove(held)));
   }
 

@@ -8,7 +8,6 @@ import {
   type TeamData,
 } from '@hlm/shared';
 import { isRefusal } from '../errors';
-import type { ServerTime } from '../http';
 import { removeTeam, saveTeam } from '../storage/storedTeams';
 import { setAndOverlay, withWrite } from './overlay';
 import { tryEach } from './retryLoop';
@@ -37,7 +36,6 @@ export class ConfirmedCopy {
     private readonly listeners: {
       /** The team was deleted, or this account left it. A team that is merely missing may be back. */
       onTeamLeft: (teamId: string) => Promise<void>;
-      onServerTime: (time: ServerTime) => void;
       onBehind: () => void;
     },
   ) {}
@@ -75,12 +73,12 @@ export class ConfirmedCopy {
   }
 
   /** Fetches every team that has changed, so that each one opens later with no signal. */
-  async refresh(): Promise<void> {
+  async refresh(onServerTime: (serverMs: number) => void): Promise<void> {
     const { store, http } = this.context;
     const knownIds = Object.keys(store.getState().confirmed);
     const listed = await http.request(listedTeamSchema.array(), {
       url: '/teams',
-      onServerTime: this.listeners.onServerTime,
+      onServerTime: onServerTime,
     });
     if (store.getState().connection === 'offline') store.setState({ connection: 'connecting' });
     for (const teamId of knownIds) {

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import type { ServerTime } from '../http';
 import { STORED } from '../storage/names';
 import type { VersionedStorage } from '../storage/versionedStorage';
 
@@ -54,14 +53,18 @@ export class ServerClock {
     this.save({ ...this.clock, held: { offsetMs: held.offsetMs + behindMs, seenAt: at } });
   }
 
-  /** The server read its clock at some point of the round trip, so the offset lies within a range. */
-  measure({ serverMs, roundTripMs }: ServerTime): void {
-    this.now();
-    const lowestMs = serverMs - this.wallClock();
-    const { offsetMs } = this.clock;
-    const nearestMs = Math.min(Math.max(offsetMs, lowestMs), lowestMs + roundTripMs);
-    if (Math.abs(nearestMs - offsetMs) > TOLERANCE_MS)
-      this.save({ ...this.clock, offsetMs: nearestMs });
+  /** Call it as a request leaves, and what it returns with the time in the answer. */
+  beginMeasuring(): (serverMs: number) => void {
+    const sentAt = this.wallClock();
+    return (serverMs) => {
+      // A game that is running must hold the old offset before that changes.
+      this.now();
+      // The server read its clock at some point of the round trip, so the offset lies in a range.
+      const [lowestMs, highestMs] = [serverMs - this.wallClock(), serverMs - sentAt];
+      const nearestMs = Math.max(Math.min(this.clock.offsetMs, highestMs), lowestMs);
+      if (Math.abs(nearestMs - this.clock.offsetMs) > TOLERANCE_MS)
+        this.save({ ...this.clock, offsetMs: nearestMs });
+    };
   }
 
   private save(clock: typeof this.clock): void {

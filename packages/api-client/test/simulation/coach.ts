@@ -1,18 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import {
-  hasEnded,
-  inSeason,
-  LINE_KEYS,
-  mustBeSoundShifts,
-  openRecording,
-  placePlayer,
-  record,
-  SLOT_KEYS,
-  takeOver,
-  undo,
-  furthestReading,
-} from '@hlm/shared';
+import { DUTIES, inSeason, LINE_KEYS, placePlayer, recordedByDevice, SLOT_KEYS } from '@hlm/shared';
 import { GAME, PLAYER } from '../../../../apps/api/test/support/team';
+import { benchOf } from '../support/bench';
 import type { Device } from '../support/device';
 import type { Dice } from './dice';
 
@@ -26,10 +15,10 @@ export function act(device: Device, teamId: string, { below, chance, oneOf }: Di
   const edit = (write) => syncClient.edit(teamId, write);
   const seasonId = oneOf(data.seasons).id;
   const [player, lines, game] = [oneOf(data.players), oneOf(data.lineConfigs), oneOf(data.games)];
-  const recordings = Object.values(device.state().recordings);
-  const running = recordings.find(({ recording }) => !hasEnded(recording));
-  const newIds = () => ({ id: randomUUID(), gameId: game.id, deviceId: 'simulated' });
-  const counted = game && device.sessionsOf(game.id).find(({ id }) => id === game.sessionId);
+  const running = Object.values(device.state().logs).find(({ log }) =>
+    recordedByDevice(log, device.deviceId),
+  );
+  const bench = game && benchOf(device, teamId, game.id);
 
   const edits = [
     () =>
@@ -93,15 +82,14 @@ export function act(device: Device, teamId: string, { below, chance, oneOf }: Di
       if (session)
         edit({ type: 'updateGame', id: session.gameId, body: { sessionId: session.id } });
     },
-    () => game && void syncClient.loadShifts(teamId, game.id).catch(() => undefined),
+    () => game && void syncClient.loadLog(teamId, game.id).catch(() => undefined),
     () => {
-      const shift = counted?.endedAt && oneOf(counted.shifts);
+      const shift = bench?.replay() && oneOf(bench.played()?.shifts ?? []);
       if (!shift) return;
-      if (chance(50))
-        return edit({ type: 'deleteShift', gameId: game.id, sessionId: counted.id, id: shift.id });
-      const body = { ...shift, startClockMs: shift.startClockMs - 1 };
-      mustBeSoundShifts([body], counted.bench.format);
-      edit({ type: 'putShift', gameId: game.id, body });
+      const { sessionId, inNet: _, ...fields } = shift;
+      const later = { ...fields, startClockMs: shift.startClockMs - 1000 };
+      const saving = { type: 'saveShift', shift: later, keepsEnd: false };
+      bench.enter(chance(50) ? { type: 'deleteShift', shiftId: shift.id } : saving, sessionId);
     },
     () => {
       const refused = oneOf(device.state().refused);
@@ -110,40 +98,27 @@ export function act(device: Device, teamId: string, { below, chance, oneOf }: Di
   ];
 
   function startRecording() {
-    const attached = data.lineConfigs.find(({ id }) => id === game?.lineConfigId);
-    const ended = oneOf(recordings);
-    if (ended && chance(25)) syncClient.saveRecording(ended.key, undo(ended.recording));
-    else if (counted)
-      syncClient.beginRecording(
-        teamId,
-        game,
-        takeOver(newIds(), counted, furthestReading(counted), Date.now()),
-      );
-    else if (attached)
-      syncClient.beginRecording(
-        teamId,
-        game,
-        openRecording(newIds(), game.format, attached.slots, Date.now()),
-      );
+    // Game mode opens only once the device has read what it holds of the game.
+    if (game && !(game.id in device.state().logs))
+      return void syncClient.loadLog(teamId, game.id).catch(() => undefined);
+    if (bench?.replay()) bench.enter({ type: 'claim', duties: chance(50) ? DUTIES : ['D'] });
+    else if (bench && lines?.seasonId === game.seasonId) {
+      bench.enter({ type: 'start' }, bench.open(lines.slots));
+    }
   }
 
-  function tapBench({ key, recording }) {
-    const action = oneOf([
-      ...Array(4).fill({ type: 'line', line: oneOf(LINE_KEYS) }),
-      ...Array(2).fill({ type: 'clock', clockMs: below(1_200_000) }),
-      player ? { type: 'on', playerId: player.id, group: 'F' } : { type: 'start' },
-      { type: 'next' },
-      { type: 'undo' },
-      { type: 'end' },
-      { type: 'end' },
-    ]);
-    syncClient.saveRecording(
-      key,
-      action.type === 'undo' ? undo(recording) : record(recording, action, Date.now()),
-    );
+  function tapBench({ line, enter, tap, undo }) {
+    oneOf([
+      ...Array(4).fill(() => line(oneOf(LINE_KEYS))),
+      ...Array(2).fill(() => enter({ type: 'set', clockMs: below(1200) * 1000 })),
+      () => player && tap({ type: 'on', playerId: player.id, group: 'F' }),
+      () => enter({ type: oneOf(['next', 'discard']) }),
+      undo,
+      ...Array(2).fill(() => enter({ type: 'end' })),
+    ])();
   }
 
   if (chance(55)) oneOf(edits)();
-  else if (running) tapBench(running);
+  else if (running) tapBench(benchOf(device, teamId, running.game.id));
   else startRecording();
 }

@@ -1,5 +1,11 @@
 import fc from 'fast-check';
 
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
+export const SEEDS = Array.from(
+  { length: Number(process.env.SEEDS ?? 10) },
+  (_, index) => FIRST_SEED + index,
+);
+
 const ROLLS = 4000;
 
 /** Seeded choices. */

@@ -1,19 +1,15 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { COLLECTIONS, recordedGameOf, Refusal, SLOT_KEYS } from '@hlm/shared';
+import { entriesOf, Refusal, SLOT_KEYS } from '@hlm/shared';
 import { signUp } from '../../../../apps/api/test/support/client';
 import { follow } from '../../../../apps/api/test/support/socket';
 import { startStandIn, type Fault } from '../../../../apps/api/test/support/standIn';
 import { newTeam } from '../../../../apps/api/test/support/team';
-import { isUploaded } from '../../src';
+import type { DeviceLog } from '../../src';
 import { openDevice, until, type Device } from '../support/device';
+import { inIdOrder } from '../support/rosterActions';
 import { act } from './coach';
-import { diceFor } from './dice';
+import { diceFor, SEEDS } from './dice';
 
-const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
-const SEEDS = Array.from(
-  { length: Number(process.env.SEEDS ?? 10) },
-  (_, index) => FIRST_SEED + index,
-);
 const STEPS = 90;
 
 const FAULTS: Fault[] = [
@@ -47,11 +43,6 @@ async function newClub() {
 
 const setAside = (device: Device) =>
   device.state().refused.flatMap((entry) => [entry, ...entry.dependants]);
-const byId = (records) => [...records].sort((a, b) => a.id.localeCompare(b.id));
-const sorted = (data) => ({
-  ...data,
-  ...Object.fromEntries(COLLECTIONS.map((name) => [name, byId(data[name])])),
-});
 const hasNoRepeats = (values) => new Set(values).size === values.length;
 
 test.each(SEEDS)(
@@ -119,18 +110,23 @@ test.each(SEEDS)(
           if (devices[index].isKilled()) await launch(index);
           await devices[index].syncClient.resume();
         }
-        const { revision } = await team.snapshot();
-        const isSettled = ({ queue, confirmed }) =>
-          queue.length === 0 && confirmed[team.id].revision === revision;
+        const { revision, games } = await team.snapshot();
+        const isSettled = ({ queue, confirmed, logs }) =>
+          queue.length === 0 &&
+          Object.values<DeviceLog>(logs).every(
+            ({ game, hasUnsent }) => !hasUnsent || !games.some(({ id }) => id === game.id),
+          ) &&
+          confirmed[team.id].revision === revision;
         return (
           devices.every((device) => isSettled(device.state())) &&
           witness.pushes.at(-1)!.revision === revision
         );
       });
 
+      for (const device of devices) await device.syncClient.refresh();
       const truth = await team.snapshot();
       for (const device of devices)
-        expect(sorted(device.state().teams[team.id])).toEqual(sorted(truth));
+        expect(inIdOrder(device.state().teams[team.id])).toEqual(inIdOrder(truth));
       expect(
         hasNoRepeats(
           truth.players
@@ -158,9 +154,7 @@ test.each(SEEDS)(
       const exists = (id) => JSON.stringify(truth).includes(`"id":"${id}"`);
       const lost = [...saved].filter(
         ([key, write]) =>
-          !accountedFor.has(key) &&
-          write.type !== 'uploadRecording' &&
-          !(write.type.startsWith('delete') && !exists(write.id)),
+          !accountedFor.has(key) && !(write.type.startsWith('delete') && !exists(write.id)),
       );
       expect(lost).toEqual([]);
       // Each change that the server made is a write's one receipt, or an upload.
@@ -173,22 +167,13 @@ test.each(SEEDS)(
       expect(unexplained).toEqual([]);
 
       for (const device of devices) {
-        for (const local of Object.values(device.state().recordings)) {
-          const session = truth.sessions.find(({ id }) => id === local.recording.id);
-          if (!isUploaded(local))
-            expect(setAside(device).map(({ write }) => write)).toContainEqual(
-              expect.objectContaining({ recordingKey: local.key }),
-            );
-          else if (local.version > 0 && !session)
-            expect(truth.games.some(({ id }) => id === local.game.id)).toBe(false);
-          else if (session?.version === local.version) {
-            const stored = (await team.owner.get(`/games/${local.game.id}/sessions`)).find(
-              ({ id }) => id === session.id,
-            );
-            expect(byId(stored.shifts)).toEqual(
-              byId(recordedGameOf(local.recording, Date.now()).shifts),
-            );
-          }
+        for (const { game, log } of Object.values(device.state().logs)) {
+          const idsOf = (entries) => entries.map(({ id }) => id).sort();
+          if (truth.games.some(({ id }) => id === game.id)) {
+            const { entries } = await team.owner.get(`/games/${game.id}/log`);
+            expect(idsOf(entriesOf(log))).toEqual(idsOf(entries));
+          } else if (entriesOf(log).length > 0)
+            expect(device.statusOf(game.id).state).toBe('refused');
         }
       }
     } finally {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { EMPTY_LOG } from '@hlm/shared';
 import { WebSocket } from 'ws';
 import { createStore } from 'zustand/vanilla';
-import { createHttp, EMPTY_SYNC_STATE, sessionsOfGame, SyncClient } from '../../src';
+import { createHttp, EMPTY_SYNC_STATE, selectLogStatus, SyncClient } from '../../src';
 
 export async function until(isTrue: () => unknown) {
   for (const deadline = Date.now() + 20_000; !(await isTrue()); await sleep(2)) {
@@ -15,6 +16,9 @@ interface DeviceOptions {
   items?: Map<string, string>;
   /** By default only `syncClient.refresh()` tries again, so that a test decides the order. */
   retryMs?: number;
+  /** By default the same for every launch on one storage. */
+  deviceId?: string;
+  wallClock?: () => number;
   /** How long each save takes. */
   saveMs?: number;
   /** Runs before each save, which fails if it throws. */
@@ -25,8 +29,10 @@ interface DeviceOptions {
   beforeRequest?: (config) => void;
 }
 
-/** The client that the app uses, on storage in memory. */
-export async function openDevice(url: string, { token, user }, options: DeviceOptions = {}) {
+const deviceIds = new WeakMap<object, string>();
+
+/** The client that the app uses, on storage in memory. It follows a change of `account.token`. */
+export async function openDevice(url: string, account, options: DeviceOptions = {}) {
   const {
     items = new Map(),
     retryMs = 60_000,
@@ -35,6 +41,9 @@ export async function openDevice(url: string, { token, user }, options: DeviceOp
     beforeRead,
     beforeRequest,
   } = options;
+  const deviceId = options.deviceId ?? deviceIds.get(items) ?? randomUUID();
+  deviceIds.set(items, deviceId);
+  const user = { email: `${account.user.id}@example.com`, ...account.user };
   const store = createStore(() => EMPTY_SYNC_STATE);
   const sockets = new Set<WebSocket>();
   let isKilled = false;
@@ -47,7 +56,7 @@ export async function openDevice(url: string, { token, user }, options: DeviceOp
     else items.set(key, value);
   }
 
-  const http = createHttp({ baseUrl: url, getToken: () => token, onTokenRefused() {} });
+  const http = createHttp({ baseUrl: url, getToken: () => account.token, onTokenRefused() {} });
   const syncClient = await SyncClient.open({
     http: {
       ...http,
@@ -65,6 +74,8 @@ export async function openDevice(url: string, { token, user }, options: DeviceOp
     },
     store,
     user,
+    deviceId,
+    wallClock: options.wallClock,
     newId: randomUUID,
     WebSocket: class extends WebSocket {
       constructor(address) {
@@ -81,7 +92,10 @@ export async function openDevice(url: string, { token, user }, options: DeviceOp
     items,
     state: store.getState,
     isKilled: () => isKilled,
-    sessionsOf: (gameId: string) => sessionsOfGame(store.getState(), gameId, user.id),
+    deviceId,
+    userId: user.id as string,
+    logOf: (gameId: string) => store.getState().logs[gameId]?.log ?? EMPTY_LOG,
+    statusOf: (gameId: string) => selectLogStatus(store.getState(), gameId),
     dropSockets: () => sockets.forEach((socket) => socket.terminate()),
     /** Nothing more is saved or sent, though a request under way may still land. */
     kill() {
