@@ -10,10 +10,12 @@ import { LineEditorScreen } from '../screens/lines/LineEditorScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { RefusedChangesScreen } from '../screens/refused/RefusedChangesScreen';
 import { ImportRosterScreen } from '../screens/roster/ImportRosterScreen';
+import { ChangesScreen } from '../screens/game/ChangesScreen';
 import { GameModeScreen } from '../screens/game/GameModeScreen';
 import { SummaryScreen } from '../screens/game/SummaryScreen';
 import { TonightLinesScreen } from '../screens/game/TonightLinesScreen';
 import { GameDetailScreen } from '../screens/schedule/GameDetailScreen';
+import { SeasonIceTimeScreen } from '../screens/schedule/SeasonIceTimeScreen';
 import { TeamListScreen } from '../screens/teams/TeamListScreen';
 import { selectRunningGame } from '../stores/runningGame';
 import { useSync, watchTeam } from '../stores/sync';
@@ -97,6 +99,12 @@ export function AppNavigator() {
         />
         <Stack.Screen name="TonightLines" component={TonightLinesScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="Changes" component={ChangesScreen} />
+        <Stack.Screen
+          name="SeasonIceTime"
+          component={SeasonIceTimeScreen}
+          options={{ title: 'Season ice time' }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );
