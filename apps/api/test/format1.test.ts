@@ -1,36 +1,14 @@
-import { copyFileSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { readFileSync } from 'node:fs';
 import { sql } from 'kysely';
-import { Client } from 'pg';
-import { sqliteFileIn } from '../src/db/dataDir';
 import { SAMPLE_COACH } from '../src/demo/sampleTeam';
 import { clientOf } from './support/client';
-import { newDatabase } from './support/database';
 import { startStandIn } from './support/standIn';
+import { fixture, storedFormat } from './support/storedFormat';
 
 // The fixtures are what release 0.1.0 stored and answered. They must never be made again.
-const fixture = (name) => join(__dirname, 'fixtures', name);
 const { token, answers, queued } = JSON.parse(readFileSync(fixture('format1.json'), 'utf8'));
-const now = () => '2027-01-07T00:00:00.000Z';
 
-let place, database;
-beforeEach(async () => {
-  database = await newDatabase();
-  place = {
-    dataDir: mkdtempSync(join(tmpdir(), 'hockey-')),
-    databaseUrl: database.databaseUrl,
-    now,
-  };
-  if (!place.databaseUrl) return copyFileSync(fixture('format1.db'), sqliteFileIn(place.dataDir));
-  const client = new Client(place.databaseUrl);
-  await client.connect();
-  await client.query(readFileSync(fixture('format1.sql'), 'utf8')).finally(() => client.end());
-});
-afterEach(async () => {
-  await database.drop();
-  rmSync(place.dataDir, { recursive: true });
-});
+const place = storedFormat('format1');
 
 test('a format 1 database opens whole, with its sign-ins and idempotency keys', async () => {
   const server = await startStandIn(place);

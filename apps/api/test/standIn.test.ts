@@ -1,4 +1,5 @@
-import { sessionDetailSchema, teamDataSchema } from '@hlm/shared';
+import { sessionDetailSchema, sum, teamDataSchema } from '@hlm/shared';
+import { seedSampleClub } from '../src/demo/sampleClub';
 import { seedSampleTeam } from '../src/demo/sampleTeam';
 import { clientOf } from './support/client';
 import { follow } from './support/socket';
@@ -33,6 +34,25 @@ test('the sample team has two seasons, a finished game and one to start today', 
     .reduce((sum, shift) => sum + shift.startClockMs - shift.endClockMs, 0);
   expect(goalieMs).toBe(3_600_000);
   expect(recording.shifts.length).toBeGreaterThan(300);
+});
+
+test('the demo adds units, a season of games and a short bench', async () => {
+  const club = await seedSampleClub(standIn.url, { email: 'demo@example.com' });
+  const { get } = clientOf(standIn.url, club.assistant.token);
+  expect((await get(`/line-configs/${club.lineConfigId}`)).units.PK2D2).toBe(club.slots.D3R);
+  const totals = (await get(`/games?teamId=${club.teamId}`)).flatMap((game) => game.totals ?? []);
+  expect(totals.filter(({ playerId }) => playerId === club.slots.F2LW)).toMatchObject(
+    [undefined, 'absent', ...Array(4)].map((attendance) => (attendance ? { attendance } : {})),
+  );
+
+  const short = await get(`/games/${club.shortBenched.finishedGameId}`);
+  for (const [group, dressed, onIce] of [
+    ['F', 8, 3],
+    ['D', 5, 2],
+  ]) {
+    const seconds = short.totals.filter((row) => row.group === group).map(({ iceSec }) => iceSec);
+    expect([seconds.length, sum(seconds)]).toEqual([dressed, onIce * 2700]);
+  }
 });
 
 test('a request dropped before its write changes nothing', async () => {

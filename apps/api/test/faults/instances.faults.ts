@@ -5,6 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { SOCKET_CLOSE } from '@hlm/shared';
 import { clientOf, signUp } from '../support/client';
+import { iceSecOf, playPeriod, recorder } from '../support/recorder';
 import { newSite, ROOT } from '../support/serverProcess';
 import { follow } from '../support/socket';
 import { newTeam, PLAYER, statusesOf } from '../support/team';
@@ -56,6 +57,37 @@ async function eventually(check) {
       .sort((a, b) => a.revision - b.revision);
     for (const { next } of sockets) {
       for (const changeSet of written) expect(await next()).toEqual(changeSet);
+    }
+  });
+
+  test('a game tapped through both is one log, and each tap reaches a socket in one push', async () => {
+    const clients = [team.owner, onSecond(team.owner)];
+    const [ana, ben, gameId] = [
+      await team.addPlayer(9),
+      await team.addPlayer(4),
+      await team.addGame(),
+    ];
+    const device = playPeriod(recorder(team.owner, { gameId, slots: { F1C: ana, F2C: ben } }));
+    const { next } = await follow(clients[1], team.id);
+    for (const [index, entry] of device.entries().entries()) {
+      await device.upload([entry], clients[index % 2]);
+      expect((await next()).entries).toEqual({ gameId, added: [entry] });
+    }
+
+    const entryId = device.entries()[2].id;
+    for (let second = 1; second <= 200; second++)
+      device.enter(600 + second, { type: 'retime', moves: [{ entryId, earlierMs: second * 200 }] });
+    const mends = device.entries().slice(-200);
+    const parts = [mends.slice(0, 120), mends.slice(80), mends.slice(60, 140), mends];
+    const answers = await Promise.all(
+      parts.map((part, index) => device.upload(part, clients[index % 2])),
+    );
+    expect(statusesOf(answers)).toEqual([200, 200, 200, 200]);
+    for (const { body } of answers.sort((a, b) => a.body.revision - b.body.revision))
+      expect(await next()).toEqual(body);
+    for (const client of clients) {
+      expect((await client.get(`/games/${gameId}/log`)).entries).toEqual(device.entries());
+      expect(iceSecOf(await client.get(`/games/${gameId}`))).toEqual({ [ana]: 380, [ben]: 220 });
     }
   });
 
