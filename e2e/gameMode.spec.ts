@@ -1,4 +1,4 @@
-import { playScript } from '../scripts/gameScript';
+import { playScript } from '../scripts/gameScript/play';
 import { SAMPLE_PLAYERS } from '../apps/api/src/demo/samplePlayers';
 import { clientOf } from '../apps/api/test/support/client';
 import { countOf, formatDuration } from '@hlm/shared';
