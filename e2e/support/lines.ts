@@ -14,16 +14,16 @@ export async function openLines(page: Page, url: string, person, name = PRACTICE
   await expect(slot(page, 'F1C')).toBeVisible();
 }
 
-/** The jersey number in each filled slot. */
+/** The jersey number in each filled spot of the page that is shown. */
 export async function shownLines(page: Page): Promise<Record<string, number>> {
   const labels = await page
     .getByTestId(/^slot-/)
     .filter({ visible: true })
-    .evaluateAll((slots) => slots.map((element) => element.ariaLabel!));
+    .evaluateAll((slots) => slots.map((element) => [element.dataset.testid!, element.ariaLabel!]));
   return Object.fromEntries(
-    labels.flatMap((label, index) => {
+    labels.flatMap(([testId, label]) => {
       const jersey = /: (\d+) /.exec(label)?.[1];
-      return jersey ? [[SLOT_KEYS[index], Number(jersey)]] : [];
+      return jersey ? [[testId.replace('slot-', ''), Number(jersey)]] : [];
     }),
   );
 }

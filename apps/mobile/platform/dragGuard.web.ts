@@ -1,9 +1,6 @@
 import { useCallback, useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 
-/** A browser goes on scrolling under an active gesture, until the pointer is claimed. */
-export const GESTURES_STOP_SCROLLING = false;
-
 /** Gesture Handler skips the move that leaves a view, so a quick drag could end short of its target. */
 const repeatLastMove = (event: PointerEvent) =>
   event.target?.dispatchEvent(new PointerEvent('pointermove', event));
@@ -19,8 +16,18 @@ export function useDragGuard(area: RefObject<View | null>): () => void {
     const listening = new AbortController();
     // A browser lets a touch be cancelled only by a listener that was there before it began.
     const options = { capture: true, passive: false, signal: listening.signal };
-    const release = ({ isPrimary }: PointerEvent) => {
-      if (isPrimary) isClaimed.current = false;
+    let touched: Node[] = [];
+    const release = (event: PointerEvent) => {
+      if (!event.isPrimary) return;
+      isClaimed.current = false;
+      touched = event.composedPath() as Node[];
+    };
+    // Once the touched element is gone, Gesture Handler would wait for ever for the touch to end.
+    const cancelOrphan = (event: PointerEvent) => {
+      if (touched[0]?.isConnected !== false) return;
+      const survivor = touched.find(({ isConnected }) => isConnected);
+      touched = [];
+      survivor?.dispatchEvent(new PointerEvent('pointercancel', event));
     };
     const cancel = (event: Event) => {
       if (isClaimed.current && event.cancelable) event.preventDefault();
@@ -30,6 +37,7 @@ export function useDragGuard(area: RefObject<View | null>): () => void {
       if (isClaimed.current && event.detail > 0) event.stopPropagation();
     };
     element.addEventListener('pointerdown', release, options);
+    document.addEventListener('pointerup', cancelOrphan, options);
     element.addEventListener('pointerup', repeatLastMove, options);
     element.addEventListener('click', swallow, options);
     for (const type of ['touchmove', 'touchend', 'contextmenu'])

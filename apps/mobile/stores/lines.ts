@@ -1,75 +1,94 @@
 import type { SyncState } from '@hlm/api-client';
 import {
-  changedSlots,
+  changedSpots,
   freeLinesName,
+  idsOf,
   inSeason,
   mustFind,
+  ownLinesId,
+  spotsOf,
   type Game,
+  type LineConfig,
   type LineConfigInput,
   type LineConfigPatch,
-  type SlotKey,
-  type Slots,
+  type Membership,
+  type SpotKey,
 } from '@hlm/shared';
 import { newId } from '../platform/ids';
 import { useAccount } from './account';
 import { editTeam, openTeamData, useOpenTeam } from './openTeam';
 import { useSync } from './sync';
 
-export const gamesUsing = (games: readonly Game[], lineConfigId: string): Game[] =>
-  games.filter((game) => game.lineConfigId === lineConfigId);
-
-export function addLines(fields: Omit<LineConfigInput, 'id'>): string {
-  const id = newId();
+export function createLineConfig(fields: Omit<LineConfigInput, 'id'>, id = newId()): string {
   editTeam({ type: 'createLineConfig', body: { ...fields, id } });
   return id;
 }
 
-export const changeLines = (id: string, body: LineConfigPatch): void =>
+export const updateLineConfig = (id: string, body: LineConfigPatch): void =>
   editTeam({ type: 'updateLineConfig', id, body });
 
-export const removeLines = (id: string): void => editTeam({ type: 'deleteLineConfig', id });
+export const deleteLineConfig = (id: string): void => editTeam({ type: 'deleteLineConfig', id });
 
-export function duplicateLines(id: string): void {
+const namesIn = (seasonId: string) =>
+  inSeason(openTeamData().lineConfigs, seasonId).map(({ name }) => name);
+
+export function duplicateLineConfig(id: string): void {
   const { lineConfigs } = openTeamData();
   const { seasonId, name, kind, slots, units } = mustFind(lineConfigs, id, 'line configuration');
-  const taken = inSeason(lineConfigs, seasonId).map((other) => other.name);
-  addLines({ seasonId, kind, slots, units, name: freeLinesName(name, ' copy', taken) });
+  const copyName = freeLinesName(name, ' copy', namesIn(seasonId));
+  createLineConfig({ seasonId, kind, slots, units, name: copyName });
 }
 
-export const attachLines = (gameId: string, lineConfigId: string | null): void =>
+export const attachLineConfig = (gameId: string, lineConfigId: string | null): void =>
   editTeam({ type: 'updateGame', id: gameId, body: { lineConfigId } });
 
-/** Answers the new configuration's id, or nothing if `game` is out of date, as on a second tap. */
-export function giveOwnLines(game: Game, name: string, slots?: Slots): string | undefined {
-  const current = openTeamData().games.find(({ id }) => id === game.id);
-  if (current?.lineConfigId !== game.lineConfigId) return undefined;
-  const id = addLines({ seasonId: game.seasonId, name, kind: 'game', slots });
-  attachLines(game.id, id);
+/**
+ * Gives a game a copy of the lines that it has, or empty ones. Returns their id, or nothing if
+ * `game` is out of date, as on a second tap.
+ */
+export function giveOwnLines(game: Game, name: string): string | undefined {
+  const { games, lineConfigs } = openTeamData();
+  if (games.find(({ id }) => id === game.id)?.lineConfigId !== game.lineConfigId) return undefined;
+  const { slots, units } = lineConfigs.find(({ id }) => id === game.lineConfigId) ?? {};
+  const id = createLineConfig(
+    { seasonId: game.seasonId, madeForGameId: game.id, name, kind: 'game', slots, units },
+    ownLinesId(game, idsOf(lineConfigs)),
+  );
+  attachLineConfig(game.id, id);
   return id;
 }
 
+export const editorName = (memberships: readonly Membership[], userId: string): string =>
+  memberships.find((member) => member.userId === userId)?.displayName ?? 'a former colleague';
+
 export interface RemoteEdit {
-  /** The slots that now show something else. */
-  slots: SlotKey[];
-  /** Absent when the last edit was this account's own. */
+  /** The spots that now show something else. */
+  spots: SpotKey[];
+  /** Absent when every new edit was this account's own. */
   colleague?: string;
 }
 
-/** Reports what the server says of a configuration, until the answered function is called. */
+/** On a reconnect, a colleague's edit arrives with this account's waiting ones on top of it. */
+function otherEditorSince(since: string, { updatedBy, earlierEdit }: LineConfig) {
+  if (updatedBy !== useAccount.getState().user?.id) return updatedBy;
+  return earlierEdit && earlierEdit.at > since ? earlierEdit.by : undefined;
+}
+
+/** Reports what the server says of a configuration, until the returned function is called. */
 export function watchRemoteEdits(id: string, report: (edit: RemoteEdit) => void): () => void {
   const teamId = useOpenTeam.getState().teamId ?? '';
   const configIn = (teams: SyncState['teams']) =>
     teams[teamId]?.lineConfigs.find((config) => config.id === id);
 
   return useSync.subscribe((state, previous) => {
-    const [before, after] = [configIn(previous.confirmed), configIn(state.confirmed)];
-    if (!before || !after || before.updatedAt === after.updatedAt) return;
+    const after = configIn(state.confirmed);
+    const since = configIn(previous.confirmed)?.updatedAt ?? '';
+    if (!after || after.updatedAt === since) return;
     const [wasShown, shown] = [configIn(previous.teams), configIn(state.teams)];
-    const slots = wasShown && shown ? changedSlots(wasShown.slots, shown.slots) : [];
-    if (after.updatedBy === useAccount.getState().user?.id) return report({ slots });
-    const author = state.teams[teamId]?.memberships.find(
-      ({ userId }) => userId === after.updatedBy,
-    );
-    report({ slots, colleague: author?.displayName ?? 'a former colleague' });
+    const editorId = otherEditorSince(since, after);
+    report({
+      spots: wasShown && shown ? changedSpots(spotsOf(wasShown), spotsOf(shown)) : [],
+      colleague: editorId && editorName(state.teams[teamId]?.memberships ?? [], editorId),
+    });
   });
 }

@@ -14,6 +14,11 @@ export const palette = {
   red: '#FF7B72',
   purple: '#BC8CFF',
   blue: '#58A6FF',
+  /** The rink: its surface, its painted lines, and writing on it. */
+  ice: '#E4EEF6',
+  iceRed: '#D5303E',
+  iceBlue: '#1F66C9',
+  slate: '#44566B',
   black: '#000000',
   transparent: 'transparent',
 } as const;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {
   candidatesFor,
-  changedSlots,
+  changedSpots,
   changeOfPatch,
   EMPTY_SLOTS,
   fillEmptySlots,
@@ -9,14 +9,21 @@ import {
   isOffPosition,
   LINE_KEYS,
   lineConfigFields,
+  linesLeftBy,
+  linesText,
+  offPositionSlots,
   patchSlots,
+  placeEveryone,
   placePlayer,
   reverseChange,
   SLOT_KEYS,
   slotMark,
   slotTitle,
+  spotsOf,
   tradeLines,
   unassignedPlayers,
+  usualLines,
+  withDistinctNames,
 } from '../src';
 import { playerWith, roster, slots, uuid } from './sample';
 
@@ -129,7 +136,7 @@ describe('over random edits', () => {
         const after = apply(before, made);
         const everyone = [...placed(after), ...unassignedPlayers(after, squad).map(({ id }) => id)];
         expect(everyone.sort()).toEqual(squad.map(({ id }) => id));
-        expect(Object.keys(made(before)).sort()).toEqual(changedSlots(before, after).sort());
+        expect(Object.keys(made(before)).sort()).toEqual(changedSpots(before, after).sort());
         const undone = reverseChange(after, changeOfPatch(before, made(before)), squad);
         expect(patchSlots(after, undone)).toEqual(before);
       }),
@@ -143,7 +150,7 @@ describe('over random edits', () => {
         const afterTheirs = apply(afterMine, theirs);
         const undo = reverseChange(afterTheirs, changeOfPatch(before, mine(before)), squad);
         const undone = patchSlots(afterTheirs, undo);
-        for (const slot of changedSlots(afterMine, afterTheirs))
+        for (const slot of changedSpots(afterMine, afterTheirs))
           expect(undone[slot]).toBe(afterTheirs[slot]);
         expect(new Set(placed(undone)).size).toBe(placed(undone).length);
       }),
@@ -154,7 +161,7 @@ describe('over random edits', () => {
     fc.assert(
       fc.property(anySlots, (before) => {
         const patch = fillEmptySlots(before, squad);
-        for (const slot of changedSlots(before, patchSlots(before, patch))) {
+        for (const slot of changedSpots(before, patchSlots(before, patch))) {
           expect(before[slot]).toBeNull();
           expect(
             isOffPosition(
@@ -179,4 +186,93 @@ test('a copy’s name is free, and fits even when the original is as long as nam
   expect(freeLinesName('Home', ' copy', ['Home copy'])).toBe('Home copy (2)');
   const name = freeLinesName('🏒'.repeat(30), ' copy', []);
   expect(lineConfigFields.shape.name.parse(name)).toBe(`${'🏒'.repeat(27)} copy`);
+});
+
+describe('units', () => {
+  const [ana, leo, max] = [uuid(1), uuid(2), uuid(3)];
+  const units = { PP1F1: ana, PP1F2: leo, PP2F1: max, PP2F2: ana };
+
+  test.each([
+    ['from the drawer, into a second unit', leo, 'PP2F3', undefined, { PP2F3: leo }],
+    ['from the drawer, within their unit', leo, 'PP1F1', undefined, { PP1F1: leo, PP1F2: ana }],
+    ['across units', leo, 'PP2F1', 'PP1F2', { PP1F2: max, PP2F1: leo }],
+    ['across units, onto one who is in both', leo, 'PP2F2', 'PP1F2', { PP1F2: null, PP2F2: leo }],
+    ['out of one unit only', ana, null, 'PP2F2', { PP2F2: null }],
+  ] as const)('a drop %s', (_, playerId, target, from, patch) => {
+    expect(placePlayer({ ...slots, ...units }, playerId, target, from)).toEqual(patch);
+  });
+
+  test('Undo ignores a returning player’s other units', () => {
+    const change = changeOfPatch(units, { PP2F2: null });
+    expect(reverseChange({ ...units, PP2F2: null }, change, squad)).toEqual({ PP2F2: ana });
+  });
+});
+
+describe('a team with no fixed positions', () => {
+  const squadOf = (positions) =>
+    positions.split(' ').map((position, index) => playerWith(index + 1, { position }));
+  const filled = (patch) => SLOT_KEYS.filter((slot) => patch[slot]).join(' ');
+
+  test('is placed as whole fives, and nobody is marked', () => {
+    const team = squadOf('C C C C C C C C C C G');
+    const patch = placeEveryone(EMPTY_SLOTS, team);
+    expect(filled(patch)).toBe('F1LW F1C F1RW F2LW F2C F2RW D1L D1R D2L D2R G1');
+    expect(offPositionSlots(patch, team)).toEqual([]);
+  });
+
+  test('keeps its defence on defence, and marks only a move between groups', () => {
+    const team = squadOf('C C C C C C C C D D D');
+    const patch = placeEveryone(EMPTY_SLOTS, team);
+    expect(filled(patch)).toBe('F1LW F1C F1RW F2LW F2C F2RW F3LW F3C D1L D1R D2L');
+    const swapped = { ...patch, ...placePlayer(patch, patch.F1LW!, 'D1L') };
+    expect(offPositionSlots(swapped, team)).toEqual(['F1LW', 'D1L']);
+  });
+
+  test('a team with positions still has a single winger marked', () => {
+    const swapped = { ...slots, ...placePlayer(slots, slots.F1LW!, 'F1RW') };
+    expect(offPositionSlots(swapped, roster)).toEqual(['F1LW', 'F1RW']);
+  });
+});
+
+describe('in words', () => {
+  const team = ['Novak', 'Roy', 'Lund'].map((lastName, index) =>
+    playerWith(index + 1, { lastName }),
+  );
+  const lines = { slots: { F2LW: uuid(1), F2C: uuid(2), G1: uuid(3) }, units: { '3AD1': uuid(2) } };
+
+  test('shared text leaves out empty lines, and shows holes', () => {
+    expect(linesText('Home', spotsOf(lines), team).split('\n\n')).toEqual([
+      'Home',
+      'FORWARDS\nLine 2: #1 Novak – #2 Roy – (RW open)',
+      'GOALIES\nStarter: #3 Lund',
+      'THREE-ON-THREE\n3A: (F open) – (F open) – #2 Roy',
+    ]);
+  });
+
+  test('archiving can say what a player leaves', () => {
+    const configs = ['A', 'B', 'C'].map((name) => ({ ...lines, name }));
+    expect(linesLeftBy(configs, uuid(2))).toBe(
+      '“A” (Line 2 centre, 3A), “B” (Line 2 centre, 3A) and 1 more',
+    );
+    expect(linesLeftBy(configs, uuid(9))).toBeUndefined();
+  });
+
+  test('configurations of one name are numbered', () => {
+    const named = ['Home', 'home', 'Home (2)'].map((name) => ({ name }));
+    expect(withDistinctNames(named).map(({ name }) => name)).toEqual([
+      'Home',
+      'home (3)',
+      'Home (2)',
+    ]);
+  });
+});
+
+test('a new game never starts with another game’s own lines', () => {
+  const games = [{ opponent: 'Hawks', homeAway: 'home' }];
+  const general = { name: 'Game lines', kind: 'game', madeForGameId: null };
+  const own = { ...general, name: 'Renamed', madeForGameId: uuid(1) };
+  const ownOfFormat1 = { ...general, name: 'vs Hawks, Jan 6, 2027' };
+  expect(usualLines([own], games)).toBeUndefined();
+  expect(usualLines([ownOfFormat1], games)).toBeUndefined();
+  expect(usualLines([own, general, ownOfFormat1], games)).toBe(general);
 });

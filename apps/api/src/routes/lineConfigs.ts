@@ -1,5 +1,5 @@
 import { lineConfigInput, lineConfigPatch } from '@hlm/shared';
-import { addLineConfig, editLineConfig, removeLineConfig } from '../services/lineConfigs';
+import { createLineConfig, updateLineConfig, deleteLineConfig } from '../services/lineConfigs';
 import { bySeasonId, type TeamRouter } from './teamRouter';
 
 export function lineConfigRoutes(team: TeamRouter): void {
@@ -9,7 +9,7 @@ export function lineConfigRoutes(team: TeamRouter): void {
     body: lineConfigInput,
     anchor: ({ body }) => bySeasonId(body),
     status: 201,
-    run: (scope, { body }) => addLineConfig(scope, body),
+    run: (scope, { body }) => createLineConfig(scope, body),
   });
 
   team.write('PATCH', '/line-configs/:id', {
@@ -17,13 +17,13 @@ export function lineConfigRoutes(team: TeamRouter): void {
     needs: 'edit',
     anchor: 'lineConfigs',
     body: lineConfigPatch,
-    run: (scope, { id, body }) => editLineConfig(scope, id, body),
+    run: (scope, { id, body }) => updateLineConfig(scope, id, body),
   });
 
   team.write('DELETE', '/line-configs/:id', {
     summary: 'Delete a line configuration',
     needs: 'edit',
     anchor: 'lineConfigs',
-    run: (scope, { id }) => removeLineConfig(scope, id),
+    run: (scope, { id }) => deleteLineConfig(scope, id),
   });
 }

@@ -1,9 +1,7 @@
+import * as rules from '@hlm/shared';
 import {
-  createLineConfig,
-  deleteLineConfig,
   idsOf,
   spotsOf,
-  updateLineConfig,
   type LineConfigInput,
   type LineConfigPatch,
   type Spots,
@@ -23,28 +21,28 @@ async function loadPlaced({ db, team, load }: TeamScope, spots: Spots) {
   return { players, deletedPlayerIds: idsOf(deleted) };
 }
 
-export async function addLineConfig(scope: TeamScope, input: LineConfigInput) {
+export async function createLineConfig(scope: TeamScope, input: LineConfigInput) {
   const { id, seasonId } = input;
   const data = {
     ...(await loadPlaced(scope, spotsOf(input))),
     seasons: await scope.load('seasons', { id: seasonId }),
     lineConfigs: await scope.load('lineConfigs', { seasonId }, { id }),
   };
-  return createLineConfig(data, input, scope.stamp);
+  return rules.createLineConfig(data, input, scope.stamp);
 }
 
-export async function editLineConfig(scope: TeamScope, id: string, patch: LineConfigPatch) {
+export async function updateLineConfig(scope: TeamScope, id: string, patch: LineConfigPatch) {
   const data = {
     ...(await loadPlaced(scope, spotsOf(patch))),
     lineConfigs: await scope.load('lineConfigs', { id }),
   };
-  return updateLineConfig(data, id, patch, scope.stamp);
+  return rules.updateLineConfig(data, id, patch, scope.stamp);
 }
 
-export async function removeLineConfig({ load }: TeamScope, id: string) {
+export async function deleteLineConfig({ load }: TeamScope, id: string) {
   const data = {
     lineConfigs: await load('lineConfigs', { id }),
     games: await load('games', { lineConfigId: id }),
   };
-  return deleteLineConfig(data, id);
+  return rules.deleteLineConfig(data, id);
 }

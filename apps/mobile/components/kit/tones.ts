@@ -4,6 +4,7 @@ export const TEXT_TONES = {
   soft: 'text-soft',
   muted: 'text-muted',
   page: 'text-page',
+  slate: 'text-slate',
   teal: 'text-teal',
   green: 'text-green',
   amber: 'text-amber',

@@ -1,5 +1,5 @@
 import type { LineConfig } from '@hlm/shared';
-import { Button, Card, formatMoment, Icon, Row, Sheet, Tag } from '../kit';
+import { Button, Card, Icon, Row, Sheet, Tag, useFormatMoment } from '../kit';
 import { KIND_LABELS, KIND_TONES } from './labels';
 
 interface AttachLinesSheetProps {
@@ -13,6 +13,7 @@ const gameLinesFirst = (a: LineConfig, b: LineConfig) =>
   a.kind.localeCompare(b.kind) || b.updatedAt.localeCompare(a.updatedAt);
 
 export function AttachLinesSheet({ configs, attachedId, onPick, onClose }: AttachLinesSheetProps) {
+  const formatMoment = useFormatMoment();
   const pick = (id: string | null) => {
     if (id !== attachedId) onPick(id);
     onClose();

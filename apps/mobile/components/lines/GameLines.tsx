@@ -1,64 +1,95 @@
-import { countOf, freeLinesName, matchup, type Game, type LineConfig } from '@hlm/shared';
+import {
+  countOf,
+  freeLinesName,
+  gamesUsing,
+  linesText,
+  matchup,
+  spotsOf,
+  type Game,
+  type LineConfig,
+} from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useMay, useSeasonRecords } from '../../hooks/useTeam';
-import { askToConfirm, attempt } from '../../stores/feedback';
-import { attachLines, gamesUsing, giveOwnLines } from '../../stores/lines';
-import { Box, Button, Card, formatMoment, Placeholder, SectionLabel, Text } from '../kit';
-import { WhileFocused } from '../shell/WhileFocused';
+import { attempt, share } from '../../stores/feedback';
+import { attachLineConfig, giveOwnLines } from '../../stores/lines';
+import {
+  ActionSheet,
+  Box,
+  Button,
+  Card,
+  useFormatMoment,
+  IconButton,
+  Placeholder,
+  SectionLabel,
+  Text,
+} from '../kit';
 import { AttachLinesSheet } from './AttachLinesSheet';
+import { RINK_PAGES, spotsOnPage } from './board/pages';
+import { placementOf } from './board/placement';
 import { listOfGames } from './labels';
 import { SlotGrid } from './SlotGrid';
+import { useSeasonLines } from './useSeasonLines';
 
-/** A game's lines at a glance, and the ways to attach, change and edit them. */
-export function GameLines({ game }: { game: Game }) {
+interface GameLinesProps {
+  game: Game;
+  /** Their spots are shown as holes. */
+  absentIds?: readonly string[];
+}
+
+function AttachedLines({ game, config, absentIds }: GameLinesProps & { config: LineConfig }) {
+  const spots = spotsOf(config);
+  const placement = placementOf(spots, useSeasonRecords('players', game.seasonId), absentIds);
+  const pages = RINK_PAGES.filter(
+    (page) => page === 'lines' || spotsOnPage(page).some((spot) => spots[spot]),
+  );
+  return pages.map((page) => <SlotGrid key={page} placement={placement} page={page} />);
+}
+
+/** A game's lines at a glance, and the ways to attach, change, edit and share them. */
+export function GameLines({ game, absentIds }: GameLinesProps) {
   const navigation = useNavigation();
   const mayEdit = useMay('edit');
-  const configs = useSeasonRecords('lineConfigs', game.seasonId);
+  const configs = useSeasonLines(game.seasonId);
   const roster = useSeasonRecords('players', game.seasonId);
   const games = useSeasonRecords('games', game.seasonId);
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [opened, setSheet] = useState<'attach' | 'scope'>();
+  const sheet = mayEdit ? opened : undefined;
   const config = configs.find(({ id }) => id === game.lineConfigId);
   const others = config ? gamesUsing(games, config.id).filter(({ id }) => id !== game.id) : [];
 
-  const openEditor = (lineConfigId: string) => navigation.navigate('LineEditor', { lineConfigId });
+  const formatMoment = useFormatMoment();
+  const date = formatMoment(game.startsAt, 'date');
 
-  const nameAmong = (taken: string[]) =>
-    freeLinesName(matchup(game), `, ${formatMoment(game.startsAt, 'date')}`, taken);
-  const isOwn = others.length === 0 && config?.name.startsWith(nameAmong([]));
-  const makeOwn = (source?: LineConfig) =>
+  const close = () => setSheet(undefined);
+  const openEditor = (lineConfigId: string) => navigation.navigate('LineEditor', { lineConfigId });
+  const editOwn = () =>
     attempt(() => {
-      const id = giveOwnLines(game, nameAmong(configs.map(({ name }) => name)), source?.slots);
+      const taken = configs.map(({ name }) => name);
+      const id = giveOwnLines(game, freeLinesName(matchup(game), `, ${date}`, taken));
       if (id) openEditor(id);
     });
-
-  const edit = async ({ id, name }: LineConfig) => {
-    const isMeant =
-      others.length === 0 ||
-      (await askToConfirm({
-        title: `Edit for ${countOf(others.length + 1, 'game')}?`,
-        message: `“${name}” is also used by ${listOfGames(others)}. To change only this game, use “Customise for this game”.`,
-        confirmLabel: 'Edit for all',
-      }));
-    if (isMeant) openEditor(id);
+  const shareLines = (shared: LineConfig) => {
+    const present = roster.filter(({ id }) => !absentIds?.includes(id));
+    return share(linesText(`Lines ${matchup(game)}, ${date}`, spotsOf(shared), present));
   };
 
   return (
-    <WhileFocused>
-      <Box className="gap-2">
-        <SectionLabel label="Lines">
-          {config && mayEdit && (
-            <Button
-              kind="link"
-              label="Change"
-              spokenLabel="Change lines"
-              onPress={() => setIsChoosing(true)}
-            />
-          )}
-        </SectionLabel>
-        {config ? (
-          <Card className="gap-3 p-3">
-            <Box className="gap-0.5">
+    <Box className="gap-2">
+      <SectionLabel label="Lines">
+        {config && mayEdit && (
+          <Button
+            kind="link"
+            label="Change"
+            spokenLabel="Change lines"
+            onPress={() => setSheet('attach')}
+          />
+        )}
+      </SectionLabel>
+      {config ? (
+        <Card className="gap-3 p-3">
+          <Box className="flex-row items-center">
+            <Box className="flex-1 gap-0.5">
               <Text variant="name">{config.name}</Text>
               <Text variant="detail">
                 {others.length > 0
@@ -66,55 +97,69 @@ export function GameLines({ game }: { game: Game }) {
                   : 'Used by this game only'}
               </Text>
             </Box>
-            <SlotGrid lineup={{ slots: config.slots, roster }} />
-            {mayEdit && (
-              <Box className="flex-row flex-wrap gap-2">
-                {!isOwn && (
-                  <Button
-                    kind="secondary"
-                    label="Customise for this game"
-                    onPress={() => makeOwn(config)}
-                    className="grow"
-                  />
-                )}
-                <Button
-                  kind="secondary"
-                  label="Edit lines"
-                  onPress={() => edit(config)}
-                  className="grow"
-                />
-              </Box>
-            )}
-          </Card>
-        ) : (
-          <Placeholder
-            icon="grid"
-            title="No lines attached"
-            message={`Game mode needs lines. ${mayEdit ? 'Attach saved ones, or build them for this game.' : 'A coach can attach them.'}`}
-          >
-            {mayEdit && (
-              <>
-                {configs.length > 0 && (
-                  <Button label="Attach lines" onPress={() => setIsChoosing(true)} />
-                )}
-                <Button
-                  kind={configs.length > 0 ? 'secondary' : 'primary'}
-                  label="Build lines for this game"
-                  onPress={() => makeOwn()}
-                />
-              </>
-            )}
-          </Placeholder>
-        )}
-        {isChoosing && mayEdit && (
-          <AttachLinesSheet
-            configs={configs}
-            attachedId={config?.id}
-            onPick={(id) => attempt(() => attachLines(game.id, id))}
-            onClose={() => setIsChoosing(false)}
-          />
-        )}
-      </Box>
-    </WhileFocused>
+            <IconButton
+              icon="share-outline"
+              label="Share lines"
+              onPress={() => shareLines(config)}
+            />
+          </Box>
+          <AttachedLines game={game} config={config} absentIds={absentIds} />
+          {mayEdit && (
+            <Button
+              kind="secondary"
+              label="Edit lines"
+              onPress={() => (others.length > 0 ? setSheet('scope') : openEditor(config.id))}
+            />
+          )}
+        </Card>
+      ) : (
+        <Placeholder
+          icon="grid"
+          title="No lines attached"
+          message={`Game mode needs lines. ${mayEdit ? 'Attach saved ones, or build them for this game.' : 'A coach can attach them.'}`}
+        >
+          {mayEdit && (
+            <>
+              {configs.length > 0 && (
+                <Button label="Attach lines" onPress={() => setSheet('attach')} />
+              )}
+              <Button
+                kind={configs.length > 0 ? 'secondary' : 'primary'}
+                label="Build lines for this game"
+                onPress={editOwn}
+              />
+            </>
+          )}
+        </Placeholder>
+      )}
+      {sheet === 'attach' && (
+        <AttachLinesSheet
+          configs={configs}
+          attachedId={config?.id}
+          onPick={(id) => attempt(() => attachLineConfig(game.id, id))}
+          onClose={close}
+        />
+      )}
+      {sheet === 'scope' && config && (
+        <ActionSheet
+          title="This game, or all that use them?"
+          onClose={close}
+          actions={[
+            {
+              icon: 'copy-outline',
+              label: 'This game only',
+              detail: `It gets its own copy of “${config.name}”`,
+              onPress: editOwn,
+            },
+            {
+              icon: 'layers-outline',
+              label: `All ${countOf(others.length + 1, 'game')}`,
+              detail: `Also ${listOfGames(others, formatMoment)}`,
+              onPress: () => openEditor(config.id),
+            },
+          ]}
+        />
+      )}
+    </Box>
   );
 }

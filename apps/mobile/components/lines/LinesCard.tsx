@@ -1,5 +1,7 @@
 import { countOf, SLOT_KEYS, type LineConfig } from '@hlm/shared';
-import { Box, Card, formatMoment, IconButton, Tag, Text, Touchable } from '../kit';
+import { useTeam } from '../../hooks/useTeam';
+import { editorName } from '../../stores/lines';
+import { Box, Card, IconButton, Tag, Text, Touchable, useFormatMoment } from '../kit';
 import { KIND_LABELS, KIND_TONES } from './labels';
 
 interface LinesCardProps {
@@ -11,7 +13,9 @@ interface LinesCardProps {
 }
 
 export function LinesCard({ config, gameCount, onOpen, onMenu }: LinesCardProps) {
-  const { name, kind, slots, updatedAt } = config;
+  const { name, kind, slots, updatedAt, updatedBy } = config;
+  const editor = useTeam(({ memberships }) => editorName(memberships, updatedBy));
+  const formatMoment = useFormatMoment();
   const filled = `${SLOT_KEYS.filter((slot) => slots[slot]).length} of ${SLOT_KEYS.length} slots`;
   return (
     <Card stripe={KIND_TONES[kind]} className="flex-row items-center pr-1">
@@ -25,7 +29,9 @@ export function LinesCard({ config, gameCount, onOpen, onMenu }: LinesCardProps)
         <Text variant="detail" tone="soft">
           {gameCount > 0 ? `${filled} · Used by ${countOf(gameCount, 'game')}` : filled}
         </Text>
-        <Text variant="detail">Edited {formatMoment(updatedAt, 'dateAndTime')}</Text>
+        <Text variant="detail">
+          Edited {formatMoment(updatedAt, 'dateAndTime')} by {editor}
+        </Text>
       </Touchable>
       {onMenu && (
         <IconButton icon="ellipsis-horizontal" label={`Options for ${name}`} onPress={onMenu} />

@@ -1,9 +1,15 @@
-import { lineConfigFields, type LineConfig } from '@hlm/shared';
+import { isNameTaken, lineConfigFields, type LineConfig } from '@hlm/shared';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { Button, ChoiceField, ErrorText, optionsOf, Sheet, TextField } from '../kit';
 import { KIND_LABELS } from './labels';
 
-const schema = lineConfigFields.pick({ name: true, kind: true });
+const schemaAmong = (takenNames: readonly string[]) =>
+  lineConfigFields
+    .pick({ name: true, kind: true })
+    .refine(({ name }) => !isNameTaken(name, takenNames), {
+      path: ['name'],
+      error: 'Other lines of this season have that name',
+    });
 
 type Fields = Pick<LineConfig, 'name' | 'kind'>;
 
@@ -11,6 +17,7 @@ interface LinesFormSheetProps {
   title: string;
   submitLabel: string;
   initial: Fields;
+  takenNames: readonly string[];
   onSave: (fields: Fields) => void;
   onClose: () => void;
 }
@@ -20,10 +27,11 @@ export function LinesFormSheet({
   title,
   submitLabel,
   initial,
+  takenNames,
   onSave,
   onClose,
 }: LinesFormSheetProps) {
-  const { control, submit, error, isDirty } = useSchemaForm(schema, initial);
+  const { control, submit, error, isDirty } = useSchemaForm(schemaAmong(takenNames), initial);
   const save = submit((fields) => {
     onSave(fields);
     onClose();
@@ -39,7 +47,7 @@ export function LinesFormSheet({
         control={control}
         name="name"
         label="Name"
-        placeholder="Home lines, Power play…"
+        placeholder="Home lines, Tuesday practice…"
         autoFocus
         selectTextOnFocus
         onSubmitEditing={save}

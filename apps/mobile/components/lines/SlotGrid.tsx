@@ -1,49 +1,57 @@
-import type { SlotKey } from '@hlm/shared';
+import { slotMark, type SpotKey } from '@hlm/shared';
 import { Box, Touchable } from '../kit';
-import { LineHandle } from './board/LineHandle';
-import { spokenSlot, tileOf, type Lineup } from './board/lineup';
-import { SLOT_ROWS } from './board/rows';
-import { Ghost, Tile } from './board/Tile';
+import { LineLabel } from './board/LineLabel';
+import { FORMATIONS, type RinkPage } from './board/pages';
+import { faceAt, spokenSpot, type Placement } from './board/placement';
+import { EmptyTile, Tile } from './board/Tile';
 
 interface SlotGridProps {
-  lineup: Lineup;
-  /** Makes every slot a button. */
-  onPick?: (slot: SlotKey) => void;
-  /** The slot that is being left. */
-  from?: SlotKey;
+  placement: Placement;
+  page: RinkPage;
+  /** Makes every spot a button. */
+  onPick?: (spot: SpotKey) => void;
+  /** The spot that is being left. */
+  from?: SpotKey;
 }
 
-/** All the lines without the rink: to read at a glance, or to pick a slot from. */
-export function SlotGrid({ lineup, onPick, from }: SlotGridProps) {
-  const cell = (slot: SlotKey) => {
-    const tile = tileOf(lineup, lineup.slots[slot]);
-    const label = spokenSlot(slot, tile.player);
-    const face = slot === from ? <Ghost slot={slot} /> : <Tile {...tile} slot={slot} />;
-    const classes = 'h-[52px] w-1/3 px-0.5';
+/** A page of the rink without the ice: to read at a glance, or to pick a spot from. */
+export function SlotGrid({ placement, page, onPick, from }: SlotGridProps) {
+  const cell = (spot: SpotKey) => {
+    const face = faceAt(placement, spot);
+    const label = spokenSpot(spot, face);
+    const tile =
+      spot === from ? <EmptyTile label={slotMark(spot)} isLeft /> : <Tile {...face} spot={spot} />;
+    const classes = 'h-12 w-1/3 px-0.5';
     return onPick ? (
       <Touchable
-        key={slot}
+        key={spot}
         aria-label={`Move to ${label}`}
-        disabled={slot === from}
-        onPress={() => onPick(slot)}
+        disabled={spot === from}
+        onPress={() => onPick(spot)}
         className={classes}
       >
-        {face}
+        {tile}
       </Touchable>
     ) : (
-      <Box key={slot} role="img" aria-label={label} className={classes}>
-        {face}
+      <Box key={spot} role="img" aria-label={label} className={classes}>
+        {tile}
       </Box>
     );
   };
   return (
     <Box className="gap-1">
-      {SLOT_ROWS.map(({ label, slots }) => (
+      {FORMATIONS[page].map(({ label, rows }) => (
         <Box key={label} className="flex-row">
-          <Box className="w-7">
-            <LineHandle label={label} hasGrip={false} />
+          <Box className="w-8">
+            <LineLabel label={label} />
           </Box>
-          <Box className="flex-1 flex-row">{slots.map(cell)}</Box>
+          <Box className="flex-1 gap-1">
+            {rows.map((row) => (
+              <Box key={row[0]} className="flex-row">
+                {row.map(cell)}
+              </Box>
+            ))}
+          </Box>
         </Box>
       ))}
     </Box>

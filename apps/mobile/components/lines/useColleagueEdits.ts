@@ -1,29 +1,29 @@
-import type { SlotKey } from '@hlm/shared';
+import type { SpotKey } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { showToast } from '../../stores/feedback';
 import { watchRemoteEdits } from '../../stores/lines';
 
 const LIT_MS = 2000;
-const NONE: SlotKey[] = [];
+const NONE: SpotKey[] = [];
 
-/** Announces colleagues' edits to a configuration, and answers the slots that they just changed. */
-export function useColleagueEdits(lineConfigId: string): SlotKey[] {
+/** Announces colleagues' edits to a configuration, and returns the spots that they just changed. */
+export function useColleagueEdits(lineConfigId: string): SpotKey[] {
   const navigation = useNavigation();
-  const [litSlots, setLitSlots] = useState(NONE);
+  const [litSpots, setLitSpots] = useState(NONE);
   useEffect(
     () =>
-      watchRemoteEdits(lineConfigId, ({ slots, colleague }) => {
+      watchRemoteEdits(lineConfigId, ({ spots, colleague }) => {
         if (!navigation.isFocused()) return;
         if (colleague) showToast(`Updated by ${colleague}`);
-        if (slots.length > 0) setLitSlots((lit) => [...new Set([...lit, ...slots])]);
+        if (spots.length > 0) setLitSpots((lit) => [...new Set([...lit, ...spots])]);
       }),
     [lineConfigId, navigation],
   );
   useEffect(() => {
-    if (litSlots === NONE) return;
-    const timer = setTimeout(() => setLitSlots(NONE), LIT_MS);
+    if (litSpots === NONE) return;
+    const timer = setTimeout(() => setLitSpots(NONE), LIT_MS);
     return () => clearTimeout(timer);
-  }, [litSlots]);
-  return litSlots;
+  }, [litSpots]);
+  return litSpots;
 }

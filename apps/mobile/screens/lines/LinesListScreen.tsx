@@ -1,16 +1,35 @@
-import { changedFields, countOf, type LineConfig } from '@hlm/shared';
+import {
+  changedFields,
+  countOf,
+  gamesUsing,
+  linesText,
+  spotsOf,
+  type LineConfig,
+} from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
-import { ActionSheet, Button, IconButton, ListTitle, Placeholder } from '../../components/kit';
+import {
+  ActionSheet,
+  Button,
+  IconButton,
+  ListTitle,
+  Placeholder,
+  useFormatMoment,
+} from '../../components/kit';
 import { listOfGames } from '../../components/lines/labels';
 import { LinesCard } from '../../components/lines/LinesCard';
 import { LinesFormSheet } from '../../components/lines/LinesFormSheet';
+import { useSeasonLines } from '../../components/lines/useSeasonLines';
 import { COLUMN, Screen } from '../../components/shell/Screen';
-import { WhileFocused } from '../../components/shell/WhileFocused';
 import { useMay, useSeason, useSeasonRecords } from '../../hooks/useTeam';
-import { askToConfirm, attempt } from '../../stores/feedback';
-import { addLines, changeLines, duplicateLines, gamesUsing, removeLines } from '../../stores/lines';
+import { askToConfirm, attempt, share } from '../../stores/feedback';
+import {
+  createLineConfig,
+  deleteLineConfig,
+  duplicateLineConfig,
+  updateLineConfig,
+} from '../../stores/lines';
 
 const CARDS_IN_VIEW = 7;
 
@@ -19,8 +38,10 @@ type OpenSheet = { type: 'new' } | { type: 'menu' | 'rename'; config: LineConfig
 export function LinesListScreen() {
   const navigation = useNavigation();
   const seasonId = useSeason()?.id;
-  const configs = useSeasonRecords('lineConfigs');
+  const configs = useSeasonLines();
+  const players = useSeasonRecords('players');
   const games = useSeasonRecords('games');
+  const formatMoment = useFormatMoment();
   const mayEdit = useMay('edit');
   const [opened, setSheet] = useState<OpenSheet>();
   const sheet = mayEdit ? opened : undefined;
@@ -31,7 +52,7 @@ export function LinesListScreen() {
 
   const rename = (config: LineConfig, fields: Pick<LineConfig, 'name' | 'kind'>) => {
     const changes = changedFields(config, fields);
-    if (Object.keys(changes).length > 0) changeLines(config.id, changes);
+    if (Object.keys(changes).length > 0) updateLineConfig(config.id, changes);
   };
 
   const remove = async ({ id, name }: LineConfig) => {
@@ -40,57 +61,57 @@ export function LinesListScreen() {
       title: `Delete “${name}”?`,
       message:
         users.length > 0
-          ? `This leaves ${countOf(users.length, 'game')} without lines: ${listOfGames(users)}. Recorded ice time is kept.`
+          ? `This leaves ${countOf(users.length, 'game')} without lines: ${listOfGames(users, formatMoment)}. Recorded ice time is kept.`
           : 'No game uses these lines.',
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (isSure) await attempt(() => removeLines(id));
+    if (isSure) await attempt(() => deleteLineConfig(id));
   };
 
   return (
     <>
-      <WhileFocused>
-        <Screen scrolls={false}>
-          <FlatList
-            data={[...configs].sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))}
-            initialNumToRender={CARDS_IN_VIEW}
-            contentContainerClassName={`${COLUMN} gap-3`}
-            ListHeaderComponent={
-              <ListTitle title="Lines">
-                {mayEdit && <IconButton filled icon="add" label="New lines" onPress={startNew} />}
-              </ListTitle>
-            }
-            ListEmptyComponent={
-              <Placeholder
-                icon="grid"
-                title="No lines yet"
-                message={
-                  mayEdit
-                    ? 'Drag players onto the rink, and keep a set of lines for each game or practice.'
-                    : 'Lines appear here once a coach has built them.'
-                }
-              >
-                {mayEdit && <Button label="Build your first lines" onPress={startNew} />}
-              </Placeholder>
-            }
-            renderItem={({ item: config }) => (
-              <LinesCard
-                config={config}
-                gameCount={gamesUsing(games, config.id).length}
-                onOpen={() => openEditor(config.id)}
-                onMenu={mayEdit ? () => setSheet({ type: 'menu', config }) : undefined}
-              />
-            )}
-          />
-        </Screen>
-      </WhileFocused>
+      <Screen scrolls={false}>
+        <FlatList
+          data={[...configs].sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))}
+          initialNumToRender={CARDS_IN_VIEW}
+          contentContainerClassName={`${COLUMN} gap-3`}
+          ListHeaderComponent={
+            <ListTitle title="Lines">
+              {mayEdit && <IconButton filled icon="add" label="New lines" onPress={startNew} />}
+            </ListTitle>
+          }
+          ListEmptyComponent={
+            <Placeholder
+              icon="grid"
+              title="No lines yet"
+              message={
+                mayEdit
+                  ? 'Drag players onto the rink, and keep a set of lines for each game or practice.'
+                  : 'Lines appear here once a coach has built them.'
+              }
+            >
+              {mayEdit && <Button label="Build your first lines" onPress={startNew} />}
+            </Placeholder>
+          }
+          renderItem={({ item: config }) => (
+            <LinesCard
+              config={config}
+              gameCount={gamesUsing(games, config.id).length}
+              onOpen={() => openEditor(config.id)}
+              onMenu={mayEdit ? () => setSheet({ type: 'menu', config }) : undefined}
+            />
+          )}
+        />
+      </Screen>
+
       {sheet?.type === 'new' && seasonId && (
         <LinesFormSheet
           title="New lines"
           submitLabel="Create lines"
           initial={{ name: '', kind: 'game' }}
-          onSave={(fields) => openEditor(addLines({ ...fields, seasonId }))}
+          takenNames={configs.map(({ name }) => name)}
+          onSave={(fields) => openEditor(createLineConfig({ ...fields, seasonId }))}
           onClose={close}
         />
       )}
@@ -99,6 +120,7 @@ export function LinesListScreen() {
           title="Rename lines"
           submitLabel="Save"
           initial={{ name: sheet.config.name, kind: sheet.config.kind }}
+          takenNames={configs.filter(({ id }) => id !== sheet.config.id).map(({ name }) => name)}
           onSave={(fields) => rename(sheet.config, fields)}
           onClose={close}
         />
@@ -109,9 +131,14 @@ export function LinesListScreen() {
           onClose={close}
           actions={[
             {
+              label: 'Share',
+              icon: 'share-outline',
+              onPress: () => share(linesText(sheet.config.name, spotsOf(sheet.config), players)),
+            },
+            {
               label: 'Duplicate',
               icon: 'copy-outline',
-              onPress: () => attempt(() => duplicateLines(sheet.config.id)),
+              onPress: () => attempt(() => duplicateLineConfig(sheet.config.id)),
             },
             {
               label: 'Rename',

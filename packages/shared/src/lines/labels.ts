@@ -1,5 +1,7 @@
-import { LIMITS } from '../limits';
-import { groupOfLine, type LineKey, type SlotKey } from './slots';
+import { isUnit, type LineOrUnit } from './moves';
+import { groupOfLine, type LineKey } from './slots';
+import { groupOfSpot, isSlot, unitOfSpot, type SpotKey } from './spots';
+import type { UnitKind } from './units';
 
 const GOALIES: Record<string, string> = { G1: 'Starter', G2: 'Backup' };
 const PLACES: Record<string, string> = {
@@ -10,24 +12,27 @@ const PLACES: Record<string, string> = {
   R: 'right defence',
 };
 
-/** "Line 2", "Pair 1", "Backup". */
-export const lineTitle = (line: LineKey): string =>
-  GOALIES[line] ?? `${groupOfLine(line) === 'F' ? 'Line' : 'Pair'} ${line[1]}`;
+export const UNIT_KIND_TITLES: Record<UnitKind, string> = {
+  PP: 'Power play',
+  PK: 'Penalty kill',
+  '3v3': 'Three-on-three',
+};
 
-/** "Line 2 centre", "Pair 1 left defence", "Backup goalie". */
-export const slotTitle = (slot: SlotKey): string =>
-  `${lineTitle(slot.slice(0, 2) as LineKey)} ${PLACES[slot.slice(2)] ?? 'goalie'}`;
+/** "Line 2", "Pair 1", "Backup", "PP1". */
+export function lineTitle(line: LineOrUnit): string {
+  if (isUnit(line)) return line;
+  return GOALIES[line] ?? `${groupOfLine(line) === 'F' ? 'Line' : 'Pair'} ${line[1]}`;
+}
 
-/** What an empty slot shows: "C", "LD", "Backup". */
-export const slotMark = (slot: SlotKey): string =>
-  GOALIES[slot] ?? `${slot.slice(2)}${groupOfLine(slot) === 'D' ? 'D' : ''}`;
+/** "Line 2 centre", "Pair 1 left defence", "Backup goalie", "PP1 forward 2". */
+export function slotTitle(spot: SpotKey): string {
+  if (!isSlot(spot))
+    return `${unitOfSpot(spot)} ${groupOfSpot(spot) === 'F' ? 'forward' : 'defence'} ${spot.at(-1)}`;
+  return `${lineTitle(spot.slice(0, 2) as LineKey)} ${PLACES[spot.slice(2)] ?? 'goalie'}`;
+}
 
-/** `stem` and `ending`, numbered if that is taken, with the stem cut so that the name fits. */
-export function freeLinesName(stem: string, ending: string, taken: readonly string[]): string {
-  for (let serial = 1; ; serial++) {
-    const tail = serial === 1 ? ending : `${ending} (${serial})`;
-    const head = stem.slice(0, LIMITS.nameLength - tail.length).replace(/\p{Cs}$/u, '');
-    const name = head.trimEnd() + tail;
-    if (!taken.includes(name)) return name;
-  }
+/** What an empty spot shows: "C", "LD", "Backup", "F". */
+export function slotMark(spot: SpotKey): string {
+  if (!isSlot(spot)) return groupOfSpot(spot);
+  return GOALIES[spot] ?? `${spot.slice(2)}${groupOfLine(spot) === 'D' ? 'D' : ''}`;
 }

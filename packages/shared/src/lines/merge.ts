@@ -53,7 +53,8 @@ function mergeSet(set: readonly SpotKey[], held: Spots, patch: Spots, was: Spots
 export const mergeSpots = (held: Spots, patch: Spots, was?: Spots): Spots =>
   Object.assign(
     {},
-    ...SPOT_SETS.map((set) =>
+    held,
+    ...SPOT_SETS.filter((set) => set.some((spot) => spot in patch)).map((set) =>
       was ? mergeSet(set, held, patch, was) : overwrite(set, held, patch, {}),
     ),
   );

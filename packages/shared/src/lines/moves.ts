@@ -1,65 +1,69 @@
-import { sortByJersey } from '../roster/jerseys';
-import type { Player } from '../schemas/player';
-import {
-  groupOfLine,
-  LINE_KEYS,
-  LINE_SLOTS,
-  positionOfSlot,
-  SLOT_KEYS,
-  slotOfPlayer,
-  type LineKey,
-  type SlotKey,
-  type Slots,
-  type SlotsPatch,
-} from './slots';
+import { groupOfLine, LINE_KEYS, LINE_SLOTS, SLOT_KEYS, type LineKey } from './slots';
+import { setOfSpot, SPOT_KEYS, spotsOfUnit, type SpotKey, type Spots } from './spots';
+import { UNIT_KINDS, UNIT_SPOTS, type UnitKey } from './units';
 
-/** The slots to which a patch, or another set of slots, gives a different player. */
-export const changedSlots = (slots: Slots, next: SlotsPatch): SlotKey[] =>
-  SLOT_KEYS.filter((key) => next[key] !== undefined && next[key] !== slots[key]);
+/** Players who go on together, and so can trade places as one. */
+export type LineOrUnit = LineKey | UnitKey;
 
-export const pickSlots = (slots: SlotsPatch, keys: readonly SlotKey[]): SlotsPatch =>
-  Object.fromEntries(keys.map((key) => [key, slots[key]]));
+export const isUnit = (line: LineOrUnit): line is UnitKey => line in UNIT_SPOTS;
 
-/** Last write wins per slot, so naming a slot that stays the same could revert a colleague's edit. */
-const onlyChanges = (slots: Slots, patch: SlotsPatch) =>
-  pickSlots(patch, changedSlots(slots, patch));
+export const spotsOfLine = (line: LineOrUnit): readonly SpotKey[] =>
+  isUnit(line) ? spotsOfUnit(line) : LINE_SLOTS[line];
 
-/** Sends a player to a slot, or out of the lines. The slot's occupant goes where the player was. */
-export function placePlayer(slots: Slots, playerId: string, target: SlotKey | null): SlotsPatch {
-  const origin = slotOfPlayer(slots, playerId);
-  const patch: SlotsPatch = {};
-  if (origin) patch[origin] = target && slots[target];
+export const spotOfPlayer = (
+  spots: Spots,
+  playerId: string,
+  set: readonly SpotKey[] = SLOT_KEYS,
+): SpotKey | undefined => set.find((spot) => spots[spot] === playerId);
+
+export const changedSpots = (before: Spots, after: Spots): SpotKey[] =>
+  SPOT_KEYS.filter((spot) => (before[spot] ?? null) !== (after[spot] ?? null));
+
+export const pickSpots = (spots: Spots, keys: readonly SpotKey[]): Spots =>
+  Object.fromEntries(keys.map((spot) => [spot, spots[spot] ?? null]));
+
+/** Last write wins per spot, so naming a spot that stays the same could revert a colleague's edit. */
+const onlyChanges = (spots: Spots, patch: Spots) =>
+  pickSpots(patch, changedSpots(spots, { ...spots, ...patch }));
+
+/**
+ * Sends a player to a spot, or with none takes them off. The spot's holder goes where the player
+ * was. `from` tells which of a player's units is meant.
+ */
+export function placePlayer(
+  spots: Spots,
+  playerId: string,
+  target: SpotKey | null,
+  from?: SpotKey,
+): Spots {
+  const sets = [target, from].flatMap((spot) => (spot ? setOfSpot(spot) : []));
+  const origin = spotOfPlayer(spots, playerId, sets.length > 0 ? sets : SLOT_KEYS);
+  const holder = (target && spots[target]) ?? null;
+  const patch: Spots = {};
+  if (origin) {
+    const holderAt = holder && spotOfPlayer(spots, holder, setOfSpot(origin));
+    patch[origin] = holderAt && holderAt !== target ? null : holder;
+  }
   if (target) patch[target] = playerId;
-  return onlyChanges(slots, patch);
+  return onlyChanges(spots, patch);
 }
 
-/** The other lines, or pairs, that one can trade places with. */
-export const siblingLines = (line: LineKey): LineKey[] =>
-  LINE_KEYS.filter((other) => other !== line && groupOfLine(other) === groupOfLine(line));
+/** The other lines, pairs or units that one can trade places with. */
+export function siblingLines(line: LineOrUnit): LineOrUnit[] {
+  const kinds: (readonly LineOrUnit[])[] = Object.values(UNIT_KINDS);
+  const family = isUnit(line)
+    ? kinds.filter((units) => units.includes(line)).flat()
+    : LINE_KEYS.filter((other) => groupOfLine(other) === groupOfLine(line));
+  return family.filter((other) => other !== line);
+}
 
-export function tradeLines(slots: Slots, line: LineKey, other: LineKey): SlotsPatch {
+export function tradeLines(spots: Spots, line: LineOrUnit, other: LineOrUnit): Spots {
   if (!siblingLines(line).includes(other)) return {};
-  const patch: SlotsPatch = {};
-  LINE_SLOTS[line].forEach((slot, index) => {
-    const opposite = LINE_SLOTS[other][index] as SlotKey;
-    patch[slot] = slots[opposite];
-    patch[opposite] = slots[slot];
+  const patch: Spots = {};
+  spotsOfLine(line).forEach((spot, index) => {
+    const opposite = spotsOfLine(other)[index] as SpotKey;
+    patch[spot] = spots[opposite];
+    patch[opposite] = spots[spot];
   });
-  return onlyChanges(slots, patch);
-}
-
-export const unassignedPlayers = (slots: Slots, roster: readonly Player[]): Player[] =>
-  sortByJersey(roster.filter(({ id, archived }) => !archived && !slotOfPlayer(slots, id)));
-
-export const isOffPosition = ({ position }: Player, slot: SlotKey): boolean =>
-  position !== positionOfSlot(slot);
-
-/** Who could take a slot: those of its position, then the rest, and in each the unassigned first. */
-export function candidatesFor(slot: SlotKey, slots: Slots, roster: readonly Player[]) {
-  const placed = roster.filter(({ id, archived }) => !archived && slotOfPlayer(slots, id));
-  const ordered = [...unassignedPlayers(slots, roster), ...sortByJersey(placed)];
-  return {
-    ofPosition: ordered.filter((player) => !isOffPosition(player, slot)),
-    others: ordered.filter((player) => isOffPosition(player, slot)),
-  };
+  return onlyChanges(spots, patch);
 }

@@ -1,4 +1,12 @@
-import { groupOfLine, SLOT_KEYS, type Group, type SlotKey, type Slots } from './slots';
+import {
+  EMPTY_SLOTS,
+  groupOfLine,
+  SLOT_KEYS,
+  type Group,
+  type SlotKey,
+  type Slots,
+  type SlotsPatch,
+} from './slots';
 import { UNIT_KEYS, UNIT_SPOTS, type UnitKey, type Units, type UnitSpotKey } from './units';
 
 /** One of the 20 slots, or a place in a unit. */
@@ -25,7 +33,7 @@ export const SPOT_KEYS: SpotKey[] = SPOT_SETS.flat();
 export const unitOfSpot = (spot: SpotKey): UnitKey | undefined =>
   UNIT_KEYS.find((unit) => spot.startsWith(unit));
 
-export const isSlot = (spot: SpotKey): spot is SlotKey => !unitOfSpot(spot);
+export const isSlot = (spot: SpotKey): spot is SlotKey => spot in EMPTY_SLOTS;
 
 export const setOfSpot = (spot: SpotKey): SpotKey[] =>
   SPOT_SETS.find((set) => set.includes(spot)) ?? [];
@@ -55,4 +63,13 @@ export function withoutPlayer(lineup: Lineup, playerId: string): Lineup {
   const spots = spotsOf(lineup);
   for (const spot of spotsHeldBy(lineup, playerId)) spots[spot] = null;
   return lineupOf(spots);
+}
+
+/** A patch as it is written: the slots apart from the units. */
+export function splitSpots(patch: Spots): { slots: SlotsPatch; units: Units } {
+  const entries = Object.entries(patch) as [SpotKey, string | null][];
+  return {
+    slots: Object.fromEntries(entries.filter(([spot]) => isSlot(spot))),
+    units: Object.fromEntries(entries.filter(([spot]) => !isSlot(spot))),
+  };
 }

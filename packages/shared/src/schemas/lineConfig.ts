@@ -16,7 +16,11 @@ const placesNobodyTwice = (spots: Spots) =>
     return new Set(placed).size === placed.length;
   });
 
-export const slotsSchema = z.record(z.enum(SLOT_KEYS), holder);
+/** Unlike an input, a stored record may name spots that only a later release knows. */
+const knownSpots = <Key extends string, Value extends z.ZodType>(keys: Key[], value: Value) =>
+  z.object(Object.fromEntries(keys.map((key) => [key, value])) as Record<Key, Value>);
+
+export const slotsSchema = knownSpots(SLOT_KEYS, holder.default(null));
 
 export const unitsSchema = z
   .partialRecord(z.enum(UNIT_SPOT_KEYS), holder, {
@@ -30,11 +34,13 @@ export const lineConfigSchema = z.object({
   name: z.string(),
   kind: z.enum(LINE_KINDS),
   slots: slotsSchema,
-  units: unitsSchema.default({}),
+  units: knownSpots(UNIT_SPOT_KEYS, holder.optional()).default({}),
   /** Set on lines that were built or customised for one game. */
   madeForGameId: z.string().nullable().default(null),
   updatedAt: z.string(),
   updatedBy: z.string(),
+  /** The latest edit by anyone but `updatedBy`, for a device whose own edit came after it. */
+  earlierEdit: z.object({ at: z.string(), by: z.string() }).nullable().default(null),
 });
 export type LineConfig = z.infer<typeof lineConfigSchema>;
 

@@ -1,6 +1,15 @@
 import { LIMITS } from '../limits';
+import { gamesUsing } from '../lines/gameLines';
 import { mergeSpots } from '../lines/merge';
-import { isSlot, lineupOf, SPOT_KEYS, spotsOf, type Spots } from '../lines/spots';
+import {
+  isSlot,
+  lineupOf,
+  SPOT_KEYS,
+  spotsHeldBy,
+  spotsOf,
+  withoutPlayer,
+  type Spots,
+} from '../lines/spots';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
 import type { LineConfig, LineConfigInput, LineConfigPatch } from '../schemas/lineConfig';
 import type { Changes, TeamData } from '../schemas/sync';
@@ -32,9 +41,25 @@ function withoutDeparted(data: Lines, seasonId: string, patch: Spots): Spots {
   return kept;
 }
 
+const edited = (config: LineConfig, { now, userId }: Stamp): LineConfig => ({
+  ...config,
+  updatedAt: now,
+  updatedBy: userId,
+  earlierEdit:
+    config.updatedBy === userId
+      ? config.earlierEdit
+      : { at: config.updatedAt, by: config.updatedBy },
+});
+
+/** The configurations that a departing player leaves. */
+export const linesWithout = (configs: readonly LineConfig[], playerId: string, stamp: Stamp) =>
+  configs
+    .filter((config) => spotsHeldBy(config, playerId).length > 0)
+    .map((config) => edited({ ...config, ...withoutPlayer(config, playerId) }, stamp));
+
 function saveLineConfig(
   data: Lines,
-  before: Omit<LineConfig, 'updatedAt' | 'updatedBy'>,
+  before: LineConfig,
   { slots, units, was, ...fields }: LineConfigPatch,
   stamp: Stamp,
 ): Changes {
@@ -42,10 +67,8 @@ function saveLineConfig(
   const config = {
     ...patched(before, fields),
     ...lineupOf(mergeSpots(spotsOf(before), patch, was)),
-    updatedAt: stamp.now,
-    updatedBy: stamp.userId,
   };
-  return { changed: { lineConfigs: [config] } };
+  return { changed: { lineConfigs: [edited(config, stamp)] } };
 }
 
 export function createLineConfig(
@@ -64,9 +87,10 @@ export function createLineConfig(
     LIMITS.lineConfigsPerSeason,
     'line configurations in a season',
   );
+  const made = { updatedAt: stamp.now, updatedBy: stamp.userId, earlierEdit: null };
   return saveLineConfig(
     data,
-    { ...fields, madeForGameId, ...lineupOf({}) },
+    { ...fields, ...made, madeForGameId, ...lineupOf({}) },
     { slots, units },
     stamp,
   );
@@ -85,8 +109,7 @@ export function deleteLineConfig(
   id: string,
 ): Changes {
   mustFind(data.lineConfigs, id, 'line configuration');
-  const games = data.games
-    .filter((game) => game.lineConfigId === id)
-    .map((game) => ({ ...game, lineConfigId: null }));
+  const users = gamesUsing(data.games, id);
+  const games = users.map((game) => ({ ...game, lineConfigId: null }));
   return { changed: { games }, removed: { lineConfigs: [id] } };
 }

@@ -1,104 +1,108 @@
-import { lineTitle, type SlotKey } from '@hlm/shared';
-import { Fragment, memo } from 'react';
+import { lineTitle, type SpotKey } from '@hlm/shared';
+import { Fragment } from 'react';
 import { View } from 'react-native';
-import { Box } from '../../kit';
-import { Draggable, type PieceProps } from '../drag/Draggable';
-import { slotsOfLifted } from '../drag/pieces';
-import type { Carried, DragControls } from '../drag/useDrag';
-import type { Frame, RinkLayout } from './layout';
-import { LineHandle } from './LineHandle';
-import { spokenSlot, tileOf, type Lineup } from './lineup';
+import { Box, Touchable } from '../../kit';
+import type { Piece } from '../drag/pieces';
+import type { Frame } from './frames';
+import { LineLabel } from './LineLabel';
+import { Magnet } from './Magnet';
+import { faceAt, spokenSpot, type Face, type Placement } from './placement';
 import { RinkDrawing } from './RinkDrawing';
-import { Ghost, Tile, type TileProps } from './Tile';
-import { Viewport } from './Viewport';
+import type { PlacedFormation, RinkLayout } from './rinkLayout';
 
-interface SlotProps extends PieceProps, TileProps {
-  slot: SlotKey;
-  frame: Frame;
-  /** A drag that began here goes on even if a colleague empties the slot. */
-  isEmpty: boolean;
+interface Pressing {
+  readOnly: boolean;
+  onPress: (piece: Piece) => void;
 }
 
-const Slot = memo(function Slot({ slot, frame, player, name, ...piece }: SlotProps) {
+interface SpotProps extends Face, Pressing {
+  spot: SpotKey;
+  frame: Frame;
+  discSize: number;
+  isLeft: boolean;
+}
+
+function Spot(props: SpotProps) {
+  const { spot, frame, discSize, isLeft, readOnly, onPress } = props;
+  // Named one by one, so that the compiler redraws only the spots whose face has changed.
+  const { player, name, isOffPosition, isOut } = props;
+  const face = { player, name, isOffPosition, isOut };
   return (
-    <Draggable {...piece} kind="slot" id={slot} label={spokenSlot(slot, player)} style={frame}>
-      <Tile slot={slot} player={player} name={name} />
-    </Draggable>
+    <Touchable
+      testID={`slot-${spot}`}
+      aria-label={spokenSpot(spot, face)}
+      disabled={readOnly && !player}
+      onPress={() => onPress({ kind: 'spot', spot })}
+      className="absolute items-center justify-center"
+      style={frame}
+    >
+      <Magnet {...face} spot={spot} discSize={discSize} isLeft={isLeft} />
+    </Touchable>
   );
-});
+}
 
-type HandleProps = PieceProps & { row: RinkLayout['rows'][number] };
-
-const Handle = memo(function Handle({ row: { label, line, handle }, ...piece }: HandleProps) {
-  if (!line || piece.readOnly)
+function Handle({ formation, readOnly, onPress }: Pressing & { formation: PlacedFormation }) {
+  const { label, line, handle } = formation;
+  if (!line || readOnly)
     return (
       <Box className="absolute" style={handle}>
-        <LineHandle label={label} hasGrip={false} />
+        <LineLabel label={label} isOnIce />
       </Box>
     );
   return (
-    <Draggable {...piece} kind="line" id={line} label={`Move ${lineTitle(line)}`} style={handle}>
-      <LineHandle label={label} hasGrip />
-    </Draggable>
+    <Touchable
+      testID={`line-${line}`}
+      aria-label={`Move ${lineTitle(line)}`}
+      onPress={() => onPress({ kind: 'line', line })}
+      className="absolute"
+      style={handle}
+    >
+      <LineLabel label={label} isOnIce isHandle />
+    </Touchable>
   );
-});
-
-interface RinkProps {
-  layout: RinkLayout;
-  lineup: Lineup;
-  drag: DragControls;
-  carried: Carried | undefined;
-  litSlots: readonly SlotKey[];
-  readOnly: boolean;
 }
 
-export function Rink({ layout, lineup, drag, carried, litSlots, readOnly }: RinkProps) {
-  const scrollAxis = layout.contentHeight > layout.viewport.height ? ('y' as const) : undefined;
-  const piece = { drag, scrollAxis, readOnly };
-  const ghosts = carried ? slotsOfLifted(carried.lifted, lineup.slots) : [];
+interface RinkProps extends Pressing {
+  layout: RinkLayout;
+  placement: Placement;
+  /** The spots whose players are being dragged. */
+  leftSpots: readonly SpotKey[];
+  litSpots: readonly SpotKey[];
+}
 
-  const drawSlot = (slot: SlotKey) => {
-    const tile = tileOf(lineup, lineup.slots[slot]);
-    const isEmpty = !tile.player && carried?.piece.id !== slot;
-    return (
-      <Slot
-        key={slot}
-        {...piece}
-        {...tile}
-        slot={slot}
-        frame={layout.slots[slot]}
-        isEmpty={isEmpty}
-      />
-    );
-  };
+export function Rink({ layout, placement, leftSpots, litSpots, readOnly, onPress }: RinkProps) {
+  const { formations, discSize } = layout;
+  const lit = formations
+    .flatMap(({ spots }) => spots)
+    .filter(({ spot }) => litSpots.includes(spot));
   return (
-    <Viewport
-      testID="rink"
-      scroller={drag.rink}
-      frame={layout.viewport}
-      content={{ height: layout.contentHeight }}
-      axis="y"
-      overflows={!!scrollAxis}
-    >
-      <RinkDrawing layout={layout} />
-      {layout.rows.map((row) => (
-        <Fragment key={row.label}>
-          <Handle {...piece} row={row} />
-          {row.slots.map(drawSlot)}
-        </Fragment>
-      ))}
-      {ghosts.map((slot) => (
-        <Ghost key={slot} slot={slot} frame={layout.slots[slot]} />
-      ))}
-      {litSlots.map((slot) => (
+    <>
+      <RinkDrawing ice={layout.ice} rowHeight={layout.rowHeight} />
+      {lit.map(({ spot, frame }) => (
         <View
-          key={slot}
-          testID={`lit-${slot}`}
-          pointerEvents="none"
-          className="absolute rounded-md border-2 border-purple bg-purple/20"
-          style={layout.slots[slot]}
+          key={spot}
+          testID={`lit-${spot}`}
+          className="absolute rounded-lg border-2 border-purple bg-purple/40"
+          style={frame}
         />
       ))}
-    </Viewport>
+      {formations.map((formation) => (
+        <Fragment key={formation.label}>
+          <Handle formation={formation} readOnly={readOnly} onPress={onPress} />
+          {formation.spots.map(({ spot, frame }) => (
+            <Spot
+              key={spot}
+              {...faceAt(placement, spot)}
+              spot={spot}
+              frame={frame}
+              discSize={discSize}
+              isLeft={leftSpots.includes(spot)}
+              readOnly={readOnly}
+              onPress={onPress}
+            />
+          ))}
+        </Fragment>
+      ))}
+    </>
   );
 }

@@ -2,68 +2,66 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 import { MOVING_LAYER } from '../../../platform/dragGuard';
 import { Box } from '../../kit';
-import { contains, distance, SLOP, zoneAt } from './aim';
-import { LiftedCopy } from './LiftedCopy';
-import { targetsOf, type Scene } from './pieces';
-import type { Carried, DragControls } from './useDrag';
+import { contains, type Area } from '../board/frames';
+import { LiftedCopy, shapeOf } from './LiftedCopy';
+import { frameAimedAt, targetsOf, type Scene } from './pieces';
+import type { BoardTouch } from './touch';
+import type { Carried } from './useDrag';
 import { useEdgeScroll } from './useEdgeScroll';
+import type { Scroller } from './useScroller';
 
 const MOVING = { position: 'absolute', left: 0, top: 0, ...MOVING_LAYER } as const;
 
 interface DragLayerProps {
-  drag: DragControls;
+  touch: BoardTouch;
+  scroller: Scroller;
   carried: Carried;
   scene: Scene;
 }
 
 /** Lies over the board during a drag: the lifted copy, and the light on its target. */
-export function DragLayer({ drag, carried, scene }: DragLayerProps) {
-  const { origin } = drag;
-  const { holding, finger } = drag.hand;
-  const { offset } = drag.rink;
-  const { at, grip, lifted, size } = carried;
-  const { viewport } = scene.layout.rink;
-  const { zones, drawer } = targetsOf(lifted, scene);
+export function DragLayer({ touch, scroller, carried, scene }: DragLayerProps) {
+  const { active, finger } = touch;
+  const { offset } = scroller;
+  const { lifted } = carried;
+  const { viewport, axis, maxScroll } = scene.rink;
+  const rink: Area = { viewport, axis, maxScroll };
+  const frames = targetsOf(lifted, scene).map(({ frame }) => frame);
+  const drawer = scene.drawer.frame;
+  const mayTakeOff = lifted.kind === 'player' && !!lifted.from;
+  const { x, y, ...size } = shapeOf(lifted);
 
-  // A piece that is only held aims at nothing, so lifting one near an edge scrolls nothing.
-  const aim = useDerivedValue(() => {
-    const { x, y } = finger.get();
-    const isAiming = holding.get() !== null && distance(at, { x, y }) >= SLOP;
-    return isAiming ? { x: x - origin.get().x, y: y - origin.get().y } : null;
-  });
-  useEdgeScroll(aim, drag.rink, scene.layout.rink);
+  const aim = useDerivedValue(() => (active.get() ? finger.get() : null));
+  useEdgeScroll(aim, carried.from, scroller, rink);
 
-  const onZone = useAnimatedStyle(() => {
+  const onTarget = useAnimatedStyle(() => {
     const point = aim.get();
-    const frame = point && zoneAt(zones, viewport, offset.get(), point)?.frame;
+    const frame = point && frames[frameAimedAt(frames, rink, offset.get(), point)];
     if (!frame) return { opacity: 0 };
     const transform = [{ translateX: frame.left }, { translateY: frame.top - offset.get() }];
     return { opacity: 1, transform };
   });
   const onDrawer = useAnimatedStyle(() => {
     const point = aim.get();
-    return { opacity: point && drawer && contains(drawer, point) ? 1 : 0 };
+    return { opacity: point && mayTakeOff && contains(drawer, point) ? 1 : 0 };
   });
   const underFinger = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: finger.get().x - origin.get().x - grip.x },
-      { translateY: finger.get().y - origin.get().y - grip.y },
-    ],
+    transform: [{ translateX: finger.get().x - x }, { translateY: finger.get().y - y }],
   }));
 
-  const { width, height } = zones[0]?.frame ?? size;
+  const { width, height } = frames[0] ?? size;
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0">
       <View className="absolute overflow-hidden" style={viewport}>
-        <Animated.View testID="target-light" style={[MOVING, { width, height }, onZone]}>
-          <Box className="absolute -inset-1 rounded-lg border-2 border-teal bg-teal/25" />
+        <Animated.View testID="target-light" style={[MOVING, { width, height }, onTarget]}>
+          <Box className="absolute -inset-1.5 rounded-xl border-[3px] border-teal bg-teal/30" />
         </Animated.View>
       </View>
-      <Animated.View testID="drawer-light" style={[MOVING, scene.layout.drawer.frame, onDrawer]}>
+      <Animated.View testID="drawer-light" style={[MOVING, drawer, onDrawer]}>
         <Box className="flex-1 rounded-xl border-2 border-teal bg-teal/15" />
       </Animated.View>
       <Animated.View testID="lifted" style={[MOVING, size, underFinger]}>
-        <LiftedCopy lifted={lifted} lineup={scene.lineup} />
+        <LiftedCopy lifted={lifted} placement={scene.placement} />
       </Animated.View>
     </View>
   );

@@ -1,103 +1,121 @@
 import {
-  LINE_SLOTS,
   placePlayer,
+  setOfSpot,
   siblingLines,
-  SLOT_KEYS,
-  slotOfPlayer,
+  spotOfPlayer,
+  spotsOfLine,
   tradeLines,
-  type LineKey,
+  type LineOrUnit,
   type Player,
-  type SlotKey,
-  type Slots,
-  type SlotsPatch,
+  type SpotKey,
+  type Spots,
 } from '@hlm/shared';
-import { drawerTileFrame, TILE_GAP, type BoardLayout, type Frame } from '../board/layout';
-import type { Lineup } from '../board/lineup';
-import { contains, zoneAt, type Point, type Zone } from './aim';
+import { drawerTileFrame, type DrawerLayout } from '../board/drawerLayout';
+import { contains, inContent, onBoard, type Area, type Frame, type Point } from '../board/frames';
+import type { Placement } from '../board/placement';
+import type { RinkLayout } from '../board/rinkLayout';
+import type { AreaName } from './touch';
 
-/** What a finger can land on: a slot, an unassigned player, or a line's label. */
+/** What a finger can land on: a spot, a player in the drawer, or a line's handle. */
 export type Piece =
-  { kind: 'slot'; id: SlotKey } | { kind: 'spare'; id: string } | { kind: 'line'; id: LineKey };
+  | { kind: 'spot'; spot: SpotKey }
+  | { kind: 'drawer'; playerId: string }
+  | { kind: 'line'; line: LineOrUnit };
 
-/** What it carries. A player is held by id, whatever a colleague does to the slot meanwhile. */
-export type Lifted = { kind: 'player'; id: string } | { kind: 'line'; id: LineKey };
+/** What it carries. A player is held by id, whatever a colleague does to their spot meanwhile. */
+export type Lifted =
+  { kind: 'player'; playerId: string; from?: SpotKey } | { kind: 'line'; line: LineOrUnit };
 
 /** The board as it stands. */
 export interface Scene {
-  layout: BoardLayout;
-  lineup: Lineup;
-  spares: readonly Player[];
+  rink: RinkLayout;
+  drawer: DrawerLayout;
+  placement: Placement;
+  inDrawer: readonly Player[];
 }
 
-export interface Scrolled {
-  rink: number;
-  drawer: number;
+/** Each piece of an area, with its frame in the area's content. */
+export function piecesIn(area: AreaName, { rink, drawer, inDrawer }: Scene) {
+  type Placed = { piece: Piece; frame: Frame };
+  if (area === 'drawer')
+    return inDrawer.map(({ id }, index): Placed => ({
+      piece: { kind: 'drawer', playerId: id },
+      frame: drawerTileFrame(drawer, index, inDrawer.length),
+    }));
+  return rink.formations.flatMap(({ line, handle, spots }): Placed[] => [
+    ...(line ? [{ piece: { kind: 'line', line } as const, frame: handle }] : []),
+    ...spots.map(({ spot, frame }): Placed => ({ piece: { kind: 'spot', spot }, frame })),
+  ]);
 }
 
-export function liftedFrom(piece: Piece, slots: Slots): Lifted | undefined {
+export function liftedFrom(piece: Piece, spots: Spots): Lifted | undefined {
   if (piece.kind === 'line') return piece;
-  const id = piece.kind === 'slot' ? slots[piece.id] : piece.id;
-  return id ? { kind: 'player', id } : undefined;
+  if (piece.kind === 'drawer') return { kind: 'player', playerId: piece.playerId };
+  const playerId = spots[piece.spot];
+  return playerId ? { kind: 'player', playerId, from: piece.spot } : undefined;
 }
 
-/** The slots that it leaves. */
-export const slotsOfLifted = (lifted: Lifted, slots: Slots): readonly SlotKey[] =>
-  lifted.kind === 'line'
-    ? LINE_SLOTS[lifted.id]
-    : SLOT_KEYS.filter((slot) => slots[slot] === lifted.id);
-
-const shifted = (frame: Frame, x: number, y: number): Frame => ({
-  ...frame,
-  left: frame.left + x,
-  top: frame.top + y,
-});
+/** The spots on the ice that it leaves. */
+export function spotsLeftBy(lifted: Lifted, spots: Spots): readonly SpotKey[] {
+  if (lifted.kind === 'line') return spotsOfLine(lifted.line);
+  const spot = lifted.from && spotOfPlayer(spots, lifted.playerId, setOfSpot(lifted.from));
+  return spot ? [spot] : [];
+}
 
 /** Where it rests, on the board. Nowhere, if the player has left the roster. */
-export function homeOf(lifted: Lifted, scene: Scene, scrolled: Scrolled): Frame | undefined {
-  const { rink, drawer } = scene.layout;
-  const slot = slotOfPlayer(scene.lineup.slots, lifted.id);
-  const onIce = slot ? rink.slots[slot] : rink.rows.find(({ line }) => line === lifted.id)?.frame;
-  if (onIce) return shifted(onIce, 0, -scrolled.rink);
-  const index = scene.spares.findIndex(({ id }) => id === lifted.id);
-  if (index < 0) return undefined;
-  const [x, y] = drawer.axis === 'x' ? [scrolled.drawer, 0] : [0, scrolled.drawer];
-  const inDrawer = drawerTileFrame(drawer, index, scene.spares.length);
-  return shifted(inDrawer, drawer.viewport.left - x, drawer.viewport.top - y);
-}
-
-function zonesOf<Key extends string>(frames: [Key, Frame][], x: number, y: number): Zone<Key>[] {
-  return frames.map(([key, frame]) => ({
-    key,
-    frame,
-    reach: { ...shifted(frame, -x, -y), width: frame.width + 2 * x, height: frame.height + 2 * y },
-  }));
-}
-
-/** Everywhere that a drop would change something. */
-export function targetsOf(lifted: Lifted, { layout: { rink, drawer }, lineup }: Scene) {
-  if (lifted.kind === 'line') {
-    const rows = rink.rows.flatMap(({ line, frame }): [LineKey, Frame][] =>
-      line && siblingLines(lifted.id).includes(line) ? [[line, frame]] : [],
-    );
-    return { zones: zonesOf<LineKey | SlotKey>(rows, rink.viewport.width, rink.rowGap / 2) };
-  }
-  const origin = slotOfPlayer(lineup.slots, lifted.id);
-  const slots = SLOT_KEYS.filter((slot) => slot !== origin);
-  const frames = slots.map((slot): [SlotKey, Frame] => [slot, rink.slots[slot]]);
-  return {
-    zones: zonesOf<LineKey | SlotKey>(frames, TILE_GAP / 2, rink.rowGap / 2),
-    drawer: origin && drawer.frame,
+export function homeOf(lifted: Lifted, scene: Scene, scrolled: Record<AreaName, number>) {
+  const [left] = spotsLeftBy(lifted, scene.placement.spots);
+  const isHome = ({ piece }: { piece: Piece }) => {
+    if (lifted.kind === 'line') return piece.kind === 'line' && piece.line === lifted.line;
+    if (left) return piece.kind === 'spot' && piece.spot === left;
+    return piece.kind === 'drawer' && piece.playerId === lifted.playerId;
   };
+  const area = left ? 'rink' : 'drawer';
+  const home = piecesIn(area, scene).find(isHome);
+  return home && onBoard(scene[area], scrolled[area], home.frame);
+}
+
+/** Somewhere on the rink to drop, and what that would change. */
+export interface Target {
+  frame: Frame;
+  patch: () => Spots;
+}
+
+export function targetsOf(lifted: Lifted, { rink, placement: { spots } }: Scene): Target[] {
+  if (lifted.kind === 'line')
+    return rink.formations.flatMap(({ line, frame }) =>
+      line && siblingLines(lifted.line).includes(line)
+        ? { frame, patch: () => tradeLines(spots, lifted.line, line) }
+        : [],
+    );
+  return rink.formations
+    .flatMap((formation) => formation.spots)
+    .map(({ spot, frame }) => ({
+      frame,
+      patch: () => placePlayer(spots, lifted.playerId, spot, lifted.from),
+    }));
+}
+
+/** A drop this near a target still lands on it. */
+const REACH = 16;
+
+/** Which of the rink's frames a point of the board aims at, or -1. What is out of view catches nothing. */
+export function frameAimedAt(frames: Frame[], rink: Area, scrolled: number, point: Point): number {
+  'worklet';
+  if (!contains(rink.viewport, point)) return -1;
+  const { x, y } = inContent(rink, scrolled, point);
+  const gaps = frames.map(({ left, top, width, height }) =>
+    Math.max(left - x, x - left - width, top - y, y - top - height),
+  );
+  const least = Math.min(...gaps);
+  return least <= REACH ? gaps.indexOf(least) : -1;
 }
 
 /** What letting go at a point of the board changes. Off every target, nothing. */
-export function dropAt(point: Point, lifted: Lifted, scene: Scene, scrolled: Scrolled): SlotsPatch {
-  const { slots } = scene.lineup;
-  const { zones, drawer } = targetsOf(lifted, scene);
-  if (drawer && contains(drawer, point)) return placePlayer(slots, lifted.id, null);
-  const zone = zoneAt(zones, scene.layout.rink.viewport, scrolled.rink, point);
-  if (!zone) return {};
-  return lifted.kind === 'line'
-    ? tradeLines(slots, lifted.id, zone.key as LineKey)
-    : placePlayer(slots, lifted.id, zone.key as SlotKey);
+export function dropAt(point: Point, lifted: Lifted, scene: Scene, scrolled: number): Spots {
+  if (lifted.kind === 'player' && lifted.from && contains(scene.drawer.frame, point))
+    return placePlayer(scene.placement.spots, lifted.playerId, null, lifted.from);
+  const targets = targetsOf(lifted, scene);
+  const frames = targets.map(({ frame }) => frame);
+  return targets[frameAimedAt(frames, scene.rink, scrolled, point)]?.patch() ?? {};
 }

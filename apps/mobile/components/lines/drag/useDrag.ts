@@ -1,141 +1,118 @@
-import type { SlotsPatch } from '@hlm/shared';
-import { useCallback, useEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import type { Spots } from '@hlm/shared';
+import { useEffect, useRef, useState } from 'react';
 import type { View } from 'react-native';
-import { useSharedValue, withSpring, type SharedValue } from 'react-native-reanimated';
+import { useSharedValue, withSpring } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useLatest } from '../../../hooks/useLatest';
+import { createPressGuard, DOUBLE_TAP_MS } from '../../../platform/doubleTaps';
 import { useDragGuard } from '../../../platform/dragGuard';
 import { hapticTick } from '../../../platform/haptics';
-import type { Size } from '../board/layout';
-import { useScroller, type Scroller } from '../board/Viewport';
-import { distance, SLOP, type Point } from './aim';
-import type { Hand, Touchdown } from './gesture';
-import { dropAt, homeOf, liftedFrom, type Lifted, type Piece, type Scene } from './pieces';
+import { centreOf, contains, distance, type Point } from '../board/frames';
+import {
+  dropAt,
+  homeOf,
+  liftedFrom,
+  piecesIn,
+  type Lifted,
+  type Piece,
+  type Scene,
+} from './pieces';
+import type { ActiveTouch, BoardTouch, Touchdown } from './touch';
+import { useScroller } from './useScroller';
 
-/** A slow or shaky tap lifts its piece. Let go this soon and this near, it is still a tap. */
-const TAP = { withinMs: 300, withinDistance: 2 * SLOP };
+/** A slow or shaky tap starts a drag. Let go this soon and this near, it is still a tap. */
+const TAP = { withinMs: 300, withinDistance: 16 };
 const SPRING_BACK = { duration: 180, dampingRatio: 0.9 };
-const NOWHERE = { x: 0, y: 0 };
 
-export interface Carried extends Touchdown {
-  piece: Piece;
+export interface Carried {
   lifted: Lifted;
-  size: Size;
+  /** Where the finger came down, on the board. */
+  from: Point;
   liftedAt: number;
 }
 
-/** The same object for the board's whole life, so that pieces needn't redraw. */
-export interface DragControls {
-  hand: Hand;
-  rink: Scroller;
-  drawer: Scroller;
-  /** The board's top left in the window. */
-  origin: SharedValue<Point>;
-  press: (piece: Piece) => void;
-  /** Sends the piece home, if it is the one that is held. */
-  abandon: (pieceId: string | null) => void;
-}
-
 interface DragOptions {
-  board: RefObject<View | null>;
   scene: Scene;
-  onDrop: (patch: SlotsPatch) => void;
+  readOnly: boolean;
+  onDrop: (patch: Spots) => void;
   onTap: (piece: Piece) => void;
 }
 
+const pieceUnder = ({ area, within }: Touchdown, scene: Scene) =>
+  piecesIn(area, scene).find(({ frame }) => contains(frame, within))?.piece;
+
 /** React hears of a lift and a release. All between them happens on the UI thread. */
-export function useDrag({ board, ...options }: DragOptions) {
+export function useDrag(options: DragOptions) {
   const latest = useLatest(options);
-  const claimPointer = useDragGuard(board);
-  const rink = useScroller();
-  const drawer = useScroller();
-  const holding = useSharedValue<string | null>(null);
-  const touchdown = useSharedValue<Touchdown>({ at: NOWHERE, grip: NOWHERE });
-  const finger = useSharedValue(NOWHERE);
-  const origin = useSharedValue(NOWHERE);
+  const rinkScroller = useScroller('y');
+  const drawerScroller = useScroller(options.scene.drawer.axis);
+  const active = useSharedValue<ActiveTouch | null>(null);
+  const finger = useSharedValue({ x: 0, y: 0 });
+  const boardRef = useRef<View>(null);
+  const claimPointer = useDragGuard(boardRef);
+  const [pressCounts] = useState(createPressGuard);
   const [carried, setCarried] = useState<Carried>();
+  /** Unlike `carried`, this is up to date at once, and empty while a piece springs back. */
   const held = useRef<Carried>(undefined);
-  const boardTop = useRef(0);
 
-  const putDown = useCallback(() => setCarried(held.current), []);
+  const showHeld = () => setCarried(held.current);
 
-  const drag = useMemo((): DragControls => {
-    const scrolled = () => ({ rink: rink.offset.get(), drawer: drawer.offset.get() });
+  const onLift: BoardTouch['onLift'] = (down) => {
+    const { scene } = latest.current;
+    const piece = pieceUnder(down, scene);
+    const lifted = piece && liftedFrom(piece, scene.placement.spots);
+    if (!lifted) return;
+    claimPointer();
+    hapticTick();
+    held.current = { lifted, from: down.at, liftedAt: Date.now() };
+    showHeld();
+  };
 
-    const onLift: Hand['onLift'] = (piece, corner, down) => {
-      const { scene } = latest.current;
-      const lifted = liftedFrom(piece, scene.lineup.slots);
-      const home = lifted && homeOf(lifted, scene, scrolled());
-      if (!home) return;
-      claimPointer();
+  const onRelease: BoardTouch['onRelease'] = (down, point) => {
+    const { scene, onDrop, onTap } = latest.current;
+    claimPointer();
+    const released = held.current;
+    held.current = undefined;
+    const isBrief = !released || Date.now() - released.liftedAt < TAP.withinMs;
+    if (point && isBrief && distance(down.at, point) < TAP.withinDistance) {
+      showHeld();
+      const piece = pieceUnder(down, scene);
+      return piece && pressCounts(DOUBLE_TAP_MS) && onTap(piece);
+    }
+    if (!released) return;
+    const scrolled = { rink: rinkScroller.offset.get(), drawer: drawerScroller.offset.get() };
+    const patch = point ? dropAt(point, released.lifted, scene, scrolled.rink) : {};
+    if (Object.keys(patch).length > 0) {
+      showHeld();
       hapticTick();
-      // Taken from the touch itself, since gestures and views can disagree about the status bar.
-      origin.set({ x: corner.x - home.left, y: corner.y - home.top });
-      board.current?.measureInWindow((_, top) => (boardTop.current = top));
-      const size = { width: home.width, height: home.height };
-      held.current = { ...down, piece, lifted, size, liftedAt: Date.now() };
-      setCarried(held.current);
-    };
+      return onDrop(patch);
+    }
+    const home = homeOf(released.lifted, scene, scrolled);
+    if (!home) return showHeld();
+    finger.set(withSpring(centreOf(home), SPRING_BACK, () => scheduleOnRN(showHeld)));
+  };
 
-    const onRelease: Hand['onRelease'] = (point) => {
-      const released = held.current;
-      if (!released) return;
+  const press = (piece: Piece) => {
+    if (!held.current) latest.current.onTap(piece);
+  };
+
+  // A drag ends when the device turns, the page or the role changes, or its player leaves the roster.
+  const { scene, readOnly } = options;
+  const { viewport, formations } = scene.rink;
+  const firstLabel = formations[0]?.label;
+  const lifted = carried?.lifted;
+  const hasLeft =
+    lifted?.kind === 'player' &&
+    !scene.placement.roster.some(({ id, archived }) => id === lifted.playerId && !archived);
+  useEffect(
+    () => () => {
+      active.set(null);
       held.current = undefined;
-      const { piece, lifted, at, grip, liftedAt } = released;
-      const { scene, onDrop, onTap } = latest.current;
-      const home = homeOf(lifted, scene, scrolled());
-      if (!home) return putDown();
-      if (
-        point &&
-        distance(at, point) < TAP.withinDistance &&
-        Date.now() - liftedAt < TAP.withinMs
-      ) {
-        putDown();
-        return onTap(piece);
-      }
-      const { x, y } = origin.get();
-      const patch = point
-        ? dropAt({ x: point.x - x, y: point.y - y }, lifted, scene, scrolled())
-        : {};
-      if (Object.keys(patch).length > 0) {
-        putDown();
-        hapticTick();
-        return onDrop(patch);
-      }
-      const rest = { x: x + home.left + grip.x, y: y + home.top + grip.y };
-      finger.set(withSpring(rest, SPRING_BACK, () => scheduleOnRN(putDown)));
-    };
+      setCarried(undefined);
+    },
+    [active, viewport.width, firstLabel, readOnly, hasLeft],
+  );
 
-    return {
-      hand: { holding, touchdown, finger, onLift, onRelease },
-      rink,
-      drawer,
-      origin,
-      press(piece) {
-        if (!held.current) latest.current.onTap(piece);
-      },
-      abandon(pieceId) {
-        if (held.current?.piece.id !== pieceId) return;
-        holding.set(null);
-        onRelease();
-      },
-    };
-  }, [board, claimPointer, drawer, finger, holding, latest, origin, putDown, rink, touchdown]);
-
-  // Once the device has turned, the finger is no longer over what it was aiming at.
-  const { layout } = options.scene;
-  const { width } = layout.rink.viewport;
-  useEffect(() => drag.abandon(holding.get()), [drag, holding, width]);
-
-  // A notice that appears mid-drag pushes the board down.
-  useEffect(() => {
-    if (!held.current) return;
-    board.current?.measureInWindow((_, top) => {
-      const { x, y } = origin.get();
-      origin.set({ x, y: y + top - boardTop.current });
-      boardTop.current = top;
-    });
-  }, [board, layout, origin]);
-
-  return { drag, carried };
+  const touch: BoardTouch = { active, finger, onLift, onRelease };
+  return { boardRef, touch, rinkScroller, drawerScroller, carried, press };
 }

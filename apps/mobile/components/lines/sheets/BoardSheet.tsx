@@ -1,31 +1,46 @@
-import type { SlotKey, SlotsPatch } from '@hlm/shared';
+import { numberAndName, type SpotKey } from '@hlm/shared';
+import { showToast } from '../../../stores/feedback';
+import { CallUpSheet } from '../../roster/CallUpSheet';
 import { PlayerSheet } from '../../roster/PlayerSheet';
-import type { Lineup } from '../board/lineup';
+import type { RinkPage } from '../board/pages';
 import type { Lifted } from '../drag/pieces';
 import { CandidatesSheet } from './CandidatesSheet';
+import type { EditingProps } from './editingProps';
+import { FillSheet } from './FillSheet';
 import { PlayerMoves } from './PlayerMoves';
 import { TradeLineSheet } from './TradeLineSheet';
 
-/** What was tapped: a player, a line's label, or an empty slot. */
-export type Subject = Lifted | { kind: 'vacancy'; id: SlotKey };
+/** What was tapped: a player, a line's handle, an empty spot, or a button of the drawer. */
+export type BoardSubject =
+  Lifted | { kind: 'spot'; spot: SpotKey } | { kind: 'fill' } | { kind: 'callUp' };
 
-export interface EditingProps {
-  lineup: Lineup;
-  onChange: (patch: SlotsPatch) => void;
-  onClose: () => void;
+interface BoardSheetProps extends EditingProps {
+  subject: BoardSubject;
+  seasonId: string;
+  page: RinkPage;
+  readOnly: boolean;
 }
 
-type BoardSheetProps = EditingProps & { subject: Subject; readOnly: boolean };
-
 /** Between them, these sheets do all that a drag does, for gloves and screen readers. */
-export function BoardSheet({ subject, readOnly, ...editing }: BoardSheetProps) {
+export function BoardSheet({ subject, seasonId, page, readOnly, ...editing }: BoardSheetProps) {
   if (subject.kind === 'player')
     return (
-      <PlayerSheet playerId={subject.id} onClose={editing.onClose}>
-        {!readOnly && <PlayerMoves playerId={subject.id} {...editing} />}
+      <PlayerSheet playerId={subject.playerId} onClose={editing.onClose}>
+        {!readOnly && (
+          <PlayerMoves playerId={subject.playerId} from={subject.from} page={page} {...editing} />
+        )}
       </PlayerSheet>
     );
   if (readOnly) return null;
-  if (subject.kind === 'line') return <TradeLineSheet line={subject.id} {...editing} />;
-  return <CandidatesSheet slot={subject.id} {...editing} />;
+  if (subject.kind === 'line') return <TradeLineSheet line={subject.line} {...editing} />;
+  if (subject.kind === 'fill') return <FillSheet {...editing} />;
+  if (subject.kind === 'callUp')
+    return (
+      <CallUpSheet
+        seasonId={seasonId}
+        onAdded={(player) => showToast(`${numberAndName(player)} is in the drawer`)}
+        onClose={editing.onClose}
+      />
+    );
+  return <CandidatesSheet spot={subject.spot} {...editing} />;
 }

@@ -4,16 +4,20 @@ import {
   placePlayer,
   playerName,
   positionOfSlot,
-  slotOfPlayer,
+  groupOfSpot,
+  isSlot,
+  setOfSpot,
+  spotOfPlayer,
   slotTitle,
   type Player,
   type Position,
-  type SlotKey,
+  type SpotKey,
 } from '@hlm/shared';
 import { Card, JerseyCircle, PositionChip, Row, SectionLabel, Sheet, Text } from '../../kit';
-import type { EditingProps } from './BoardSheet';
+import type { EditingProps } from './editingProps';
 
-const HEADINGS: Record<Position, string> = {
+const HEADINGS: Record<Position | 'F', string> = {
+  F: 'Forwards',
   LW: 'Left wings',
   C: 'Centres',
   RW: 'Right wings',
@@ -21,17 +25,17 @@ const HEADINGS: Record<Position, string> = {
   G: 'Goalies',
 };
 
-/** Who to put in an empty slot. */
+/** Who to put in an empty spot. */
 export function CandidatesSheet({
-  slot,
-  lineup,
+  spot,
+  placement: { spots, roster },
   onChange,
   onClose,
-}: EditingProps & { slot: SlotKey }) {
-  const { ofPosition, others } = candidatesFor(slot, lineup.slots, lineup.roster);
+}: EditingProps & { spot: SpotKey }) {
+  const { ofPosition, others } = candidatesFor(spot, spots, roster);
 
   const row = (player: Player, index: number) => {
-    const held = slotOfPlayer(lineup.slots, player.id);
+    const held = spotOfPlayer(spots, player.id, setOfSpot(spot)) ?? spotOfPlayer(spots, player.id);
     const whereabouts = held ? slotTitle(held) : 'Unassigned';
     return (
       <Row
@@ -44,7 +48,7 @@ export function CandidatesSheet({
         detailTone={held ? 'muted' : 'teal'}
         spokenLabel={`${numberAndName(player)}, ${player.position}, ${whereabouts}`}
         onPress={() => {
-          onChange(placePlayer(lineup.slots, player.id, slot));
+          onChange(placePlayer(spots, player.id, spot));
           onClose();
         }}
       />
@@ -59,8 +63,8 @@ export function CandidatesSheet({
     );
 
   return (
-    <Sheet title={slotTitle(slot)} onClose={onClose}>
-      {section(HEADINGS[positionOfSlot(slot)], ofPosition)}
+    <Sheet title={slotTitle(spot)} onClose={onClose}>
+      {section(HEADINGS[isSlot(spot) ? positionOfSlot(spot) : groupOfSpot(spot)], ofPosition)}
       {section('Other positions', others)}
       {ofPosition.length + others.length === 0 && (
         <Text tone="muted">This season has no players yet. Add them on the Roster tab.</Text>

@@ -1,34 +1,59 @@
-import { isOffPosition, placePlayer, slotOfPlayer, slotTitle, type SlotKey } from '@hlm/shared';
+import {
+  isOffPosition,
+  isSlot,
+  placePlayer,
+  setOfSpot,
+  slotTitle,
+  spotOfPlayer,
+  unitOfSpot,
+  type SpotKey,
+} from '@hlm/shared';
 import { use, useState } from 'react';
 import { Box, Button, SheetIsDirty, Tag, Text } from '../../kit';
-import { tileOf } from '../board/lineup';
+import type { RinkPage } from '../board/pages';
+import { faceOf } from '../board/placement';
 import { SlotGrid } from '../SlotGrid';
-import type { EditingProps } from './BoardSheet';
+import type { EditingProps } from './editingProps';
+
+interface PlayerMovesProps extends EditingProps {
+  playerId: string;
+  /** The spot that was tapped. Absent for the drawer. */
+  from: SpotKey | undefined;
+  page: RinkPage;
+}
 
 /** The top of the player editor: where the player is, and where else they can go. */
 export function PlayerMoves({
   playerId,
-  lineup,
+  from,
+  page,
+  placement,
   onChange,
   onClose,
-}: EditingProps & { playerId: string }) {
+}: PlayerMovesProps) {
   const hasTypedText = use(SheetIsDirty);
   const [isChoosing, setIsChoosing] = useState(false);
-  const { player } = tileOf(lineup, playerId);
-  const slot = slotOfPlayer(lineup.slots, playerId);
-  if (!player || (player.archived && !slot)) return null;
+  const [lastSpot, setLastSpot] = useState(from);
+  const { player } = faceOf(placement, playerId);
+  const spot = lastSpot && spotOfPlayer(placement.spots, playerId, setOfSpot(lastSpot));
+  if (!player || (player.archived && !spot)) return null;
 
-  const moveTo = (target: SlotKey | null) => {
-    onChange(placePlayer(lineup.slots, playerId, target));
+  const moveTo = (target: SpotKey | null) => {
+    onChange(placePlayer(placement.spots, playerId, target, spot));
+    setLastSpot(target ?? undefined);
     if (hasTypedText) setIsChoosing(false);
     else onClose();
   };
   return (
     <Box className="gap-2 border-b border-raised pb-4">
-      <Box className="flex-row flex-wrap items-center gap-2">
-        <Text>{slot ? slotTitle(slot) : 'Unassigned'}</Text>
-        {slot && isOffPosition(player, slot) && <Tag tone="amber" label="Off position" />}
-      </Box>
+      {(spot || page === 'lines') && (
+        <Box className="flex-row flex-wrap items-center gap-2">
+          <Text>{spot ? slotTitle(spot) : 'Unassigned'}</Text>
+          {spot && isSlot(spot) && isOffPosition(player, spot) && (
+            <Tag tone="amber" label="Off position" />
+          )}
+        </Box>
+      )}
       <Box className="flex-row flex-wrap gap-2">
         <Button
           kind="secondary"
@@ -36,16 +61,16 @@ export function PlayerMoves({
           onPress={() => setIsChoosing(!isChoosing)}
           className="grow"
         />
-        {slot && (
+        {spot && (
           <Button
             kind="secondary"
-            label="Remove from lines"
+            label={`Remove from ${unitOfSpot(spot) ?? 'lines'}`}
             onPress={() => moveTo(null)}
             className="grow"
           />
         )}
       </Box>
-      {isChoosing && <SlotGrid lineup={lineup} from={slot} onPick={moveTo} />}
+      {isChoosing && <SlotGrid placement={placement} page={page} from={spot} onPick={moveTo} />}
     </Box>
   );
 }

@@ -1,16 +1,18 @@
-import { LINE_SLOTS, lineTitle, siblingLines, tradeLines, type LineKey } from '@hlm/shared';
+import { lineTitle, siblingLines, spotsOfLine, tradeLines, type LineOrUnit } from '@hlm/shared';
 import { ActionSheet } from '../../kit';
-import { tileOf } from '../board/lineup';
-import type { EditingProps } from './BoardSheet';
+import { faceAt } from '../board/placement';
+import type { EditingProps } from './editingProps';
 
 export function TradeLineSheet({
   line,
-  lineup,
+  placement,
   onChange,
   onClose,
-}: EditingProps & { line: LineKey }) {
-  const namesOn = (other: LineKey) =>
-    LINE_SLOTS[other].flatMap((slot) => tileOf(lineup, lineup.slots[slot]).name ?? []).join(' · ');
+}: EditingProps & { line: LineOrUnit }) {
+  const namesOn = (other: LineOrUnit) =>
+    spotsOfLine(other)
+      .flatMap((spot) => faceAt(placement, spot).name ?? [])
+      .join(' · ');
   return (
     <ActionSheet
       title={lineTitle(line)}
@@ -19,7 +21,7 @@ export function TradeLineSheet({
         icon: 'swap-vertical',
         label: `Swap with ${lineTitle(other)}`,
         detail: namesOn(other) || 'Empty',
-        onPress: () => onChange(tradeLines(lineup.slots, line, other)),
+        onPress: () => onChange(tradeLines(placement.spots, line, other)),
       }))}
     />
   );

@@ -1,0 +1,87 @@
+import { numberAndName, spotOfPlayer, type Player } from '@hlm/shared';
+import { View } from 'react-native';
+import { Touchable } from '../../kit';
+import type { Piece } from '../drag/pieces';
+import { DRAWER_PADDING, fillsColumns, TILE_GAP, type DrawerLayout } from './drawerLayout';
+import type { Size } from './frames';
+import { spotsOnPage, type RinkPage } from './pages';
+import { faceOf, type Face, type Placement } from './placement';
+import { EmptyTile, Tile } from './Tile';
+
+interface DrawerTileProps extends Face {
+  player: Player;
+  page: RinkPage;
+  size: Size;
+  isLeft: boolean;
+  isPlaced: boolean;
+  onPress: (piece: Piece) => void;
+}
+
+function DrawerTile({
+  player,
+  name,
+  isOut,
+  page,
+  size,
+  isLeft,
+  isPlaced,
+  onPress,
+}: DrawerTileProps) {
+  const standing = page === 'lines' ? 'Unassigned' : isPlaced ? 'In a unit' : 'Skater';
+  return (
+    <Touchable
+      testID={`spare-${player.id}`}
+      aria-label={`${standing}: ${numberAndName(player)}, ${player.position}${isOut ? ', out' : ''}`}
+      onPress={() => onPress({ kind: 'drawer', playerId: player.id })}
+      style={size}
+    >
+      {isLeft ? (
+        <EmptyTile isLeft />
+      ) : (
+        <Tile player={player} name={name} isOut={isOut} isPlaced={isPlaced} />
+      )}
+    </Touchable>
+  );
+}
+
+interface DrawerTilesProps {
+  layout: DrawerLayout;
+  page: RinkPage;
+  players: readonly Player[];
+  placement: Placement;
+  /** The player whose tile is being dragged. */
+  leftId: string | undefined;
+  onPress: (piece: Piece) => void;
+}
+
+/** They flow into the frames of `drawerTileFrame`, so that one leaving redraws none of the rest. */
+export function DrawerTiles({
+  layout,
+  page,
+  players,
+  placement,
+  leftId,
+  onPress,
+}: DrawerTilesProps) {
+  const direction = fillsColumns(layout, players.length) ? 'flex-col' : 'flex-row';
+  const onPage = spotsOnPage(page);
+  return (
+    <View
+      className={`flex-1 flex-wrap content-start ${direction}`}
+      style={{ gap: TILE_GAP, paddingLeft: DRAWER_PADDING }}
+    >
+      {players.map((player) => (
+        <DrawerTile
+          key={player.id}
+          {...faceOf(placement, player.id)}
+          player={player}
+          page={page}
+          size={layout.tile}
+          isLeft={player.id === leftId}
+          isPlaced={!!spotOfPlayer(placement.spots, player.id, onPage)}
+          onPress={onPress}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,100 @@
+import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
+import { useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { clamp, contains, inContent, type Area, type Frame, type Point } from '../board/frames';
+import type { AreaName, BoardTouch, Touchdown } from './touch';
+import type { Scroller } from './useScroller';
+
+const HOLD_MS = 250;
+/** Less than a phone's scroll view waits for, so that this gesture always gets the touch. */
+const SLOP = 5;
+/** A swipe along the drawer may stray this far out of it and still be a swipe. */
+const STRAY = 44;
+const { KEY } = PointerType;
+const NOWHERE = { x: 0, y: 0 };
+
+export interface AreaGestureOptions {
+  name: AreaName;
+  area: Area;
+  scroller: Scroller;
+  touch: BoardTouch;
+  /** Where something can be picked up, in the area's content. */
+  movable: SharedValue<Frame[]>;
+}
+
+/**
+ * Takes every drag in an area. One that starts on a player or a handle carries it, in any
+ * direction, and any other scrolls. The drawer has no bare ground, so a swipe along it scrolls,
+ * and picks its player up if it then heads for the rink.
+ */
+export function useAreaGesture({ name, area, scroller, touch, movable }: AreaGestureOptions) {
+  const { active, finger, onLift, onRelease } = touch;
+  const { offset, goal } = scroller;
+  const { viewport, axis, maxScroll } = area;
+  const down = useSharedValue<Touchdown>({ area: name, at: NOWHERE, within: NOWHERE });
+  const scrolledFrom = useSharedValue(0);
+
+  const pointOf = ({ x, y }: Point): Point => {
+    'worklet';
+    return { x: viewport.left + x, y: viewport.top + y };
+  };
+  const isOnPiece = () => {
+    'worklet';
+    return movable.get().some((frame) => contains(frame, down.get().within));
+  };
+  const lift = () => {
+    'worklet';
+    active.set({ area: name, mode: 'carrying' });
+    scheduleOnRN(onLift, down.get());
+  };
+
+  const follow = (pan: PanGesture, isHold: boolean) =>
+    pan
+      .maxPointers(1)
+      .onBegin((event) => {
+        'worklet';
+        if (active.get()?.area === name) return;
+        const at = pointOf(event);
+        // This also stops a fling.
+        goal.set(offset.get());
+        scrolledFrom.set(offset.get());
+        down.set({ area: name, at, within: inContent(area, offset.get(), at) });
+      })
+      .onStart((event) => {
+        'worklet';
+        if (active.get() || event.pointerType === KEY) return;
+        const [from, to] = [down.get().at, pointOf(event)];
+        const heading = Math.abs(to.x - from.x) > Math.abs(to.y - from.y) ? 'x' : 'y';
+        const isSwipe = name === 'drawer' && maxScroll > 0 && !isHold && heading === axis;
+        finger.set(to);
+        if (isOnPiece() && !isSwipe) lift();
+        else active.set({ area: name, mode: 'scrolling' });
+      })
+      .onUpdate((event) => {
+        'worklet';
+        const current = active.get();
+        if (current?.area !== name) return;
+        const point = pointOf(event);
+        finger.set(point);
+        if (current.mode === 'carrying') return;
+        if (event[axis === 'x' ? 'y' : 'x'] < -STRAY && isOnPiece()) return lift();
+        goal.set(clamp(scrolledFrom.get() + down.get().at[axis] - point[axis], 0, maxScroll));
+      })
+      .onEnd((event, wasLetGo) => {
+        'worklet';
+        const current = active.get();
+        if (current?.area !== name) return;
+        active.set(null);
+        const velocity = -(axis === 'x' ? event.velocityX : event.velocityY);
+        if (current.mode === 'scrolling') goal.set(withDecay({ velocity, clamp: [0, maxScroll] }));
+        scheduleOnRN(onRelease, down.get(), wasLetGo ? pointOf(event) : undefined);
+      });
+
+  const hold = Gesture.Pan()
+    .withTestId(`hold-${name}`)
+    .activateAfterLongPress(HOLD_MS)
+    .failOffsetX([-SLOP, SLOP])
+    .failOffsetY([-SLOP, SLOP]);
+  const slide = Gesture.Pan().withTestId(`slide-${name}`).minDistance(SLOP);
+  return Gesture.Race(follow(hold, true), follow(slide, false));
+}
