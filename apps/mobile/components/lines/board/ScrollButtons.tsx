@@ -4,7 +4,9 @@ import type { Scroller } from '../drag/useScroller';
 import { clamp, type Area } from './frames';
 
 const BUTTON = 44;
-const MARGIN = 6;
+const MARGIN = 4;
+/** Clears the backup goalie, who can't be scrolled out from under them. */
+const ABOVE_END = 62;
 
 /** A drag that starts on a player never scrolls, so a rink that doesn't fit has these. */
 export function ScrollButtons({ area, scroller }: { area: Area; scroller: Scroller }) {
@@ -17,7 +19,7 @@ export function ScrollButtons({ area, scroller }: { area: Area; scroller: Scroll
   return (
     <Box
       className="absolute rounded-full bg-page"
-      style={{ left: viewport.width - BUTTON - MARGIN, top: viewport.height - 2 * BUTTON - MARGIN }}
+      style={{ left: viewport.width - BUTTON - MARGIN, top: viewport.height - 2 * BUTTON - ABOVE_END }}
     >
       <IconButton icon="chevron-up" label="Scroll the rink up" onPress={() => scrollBy(-0.7)} />
       <IconButton icon="chevron-down" label="Scroll the rink down" onPress={() => scrollBy(0.7)} />

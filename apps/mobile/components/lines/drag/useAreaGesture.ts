@@ -1,5 +1,5 @@
 import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
-import { useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
+import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { clamp, contains, inContent, type Area, type Frame, type Point } from '../board/frames';
 import type { AreaName, BoardTouch, Touchdown } from './touch';
@@ -55,8 +55,7 @@ export function useAreaGesture({ name, area, scroller, touch, movable }: AreaGes
         'worklet';
         if (active.get()?.area === name) return;
         const at = pointOf(event);
-        // This also stops a fling.
-        goal.set(offset.get());
+        cancelAnimation(goal);
         scrolledFrom.set(offset.get());
         down.set({ area: name, at, within: inContent(area, offset.get(), at) });
       })
@@ -86,7 +85,9 @@ export function useAreaGesture({ name, area, scroller, touch, movable }: AreaGes
         if (current?.area !== name) return;
         active.set(null);
         const velocity = -(axis === 'x' ? event.velocityX : event.velocityY);
-        if (current.mode === 'scrolling') goal.set(withDecay({ velocity, clamp: [0, maxScroll] }));
+        // A finger that stops as it lifts can report a speed in the other direction.
+        const isFling = current.mode === 'scrolling' && velocity * (goal.get() - scrolledFrom.get()) > 0;
+        if (isFling) goal.set(withDecay({ velocity, clamp: [0, maxScroll] }));
         scheduleOnRN(onRelease, down.get(), wasLetGo ? pointOf(event) : undefined);
       });
 
