@@ -1,37 +1,51 @@
-import { formatClock, periodName } from '@hlm/shared';
-import { useLive } from '../../components/bench/benchContext';
+import { formatClock, isAvailable, periodShortName } from '@hlm/shared';
+import { useLive, useLiveValues } from '../../components/bench/benchContext';
 import { Text } from '../../components/kit';
 import { LineBoard } from '../../components/lines/LineBoard';
 import { useUndo } from '../../components/lines/useUndo';
 import { Screen } from '../../components/shell/Screen';
 import { useHeader } from '../../hooks/useHeader';
+import { useSeasonRecords } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
 import { tapBench } from '../../stores/gameMode';
 import { useLiveGame } from '../../stores/liveGame';
 
-function ClockLine() {
+function GameTime() {
   const reading = useLive(
     ({ clock, bench }) =>
-      `${formatClock(clock.clockMs)} · ${periodName(bench.format, clock.period)}`,
+      `${periodShortName(bench.format, clock.period)} ${formatClock(clock.clockMs)}`,
   );
   return (
-    <Text variant="detail" tabular testID="tonight-clock" className="px-4 pt-1 text-center">
-      {`${reading} · For this game only`}
+    <Text variant="heading" tabular testID="tonight-clock" className="px-2">
+      {reading}
     </Text>
   );
 }
 
 function TonightLines() {
   const seasonId = useLive(({ game }) => game.seasonId);
-  const slots = useLive(({ bench }) => bench.lineup.slots);
-  const { change, undoButton } = useUndo(slots, (patch) =>
-    tapBench([{ type: 'lineup', slots: patch }]),
+  const players = useSeasonRecords('players', seasonId);
+  const lineup = useLive(({ bench }) => bench.lineup);
+  const sittingIds = useLiveValues(({ bench }) =>
+    Object.keys(bench.lineup.players).filter((playerId) => !isAvailable(bench, playerId)),
+  );
+  const { change, undone, undoButton } = useUndo(lineup, ({ slots, units }) =>
+    tapBench([{ type: 'lineup', slots, units }]),
   );
   useHeader('Tonight’s lines', undoButton);
   return (
     <Screen scrolls={false}>
-      <ClockLine />
-      <LineBoard seasonId={seasonId} slots={slots} onChange={change} />
+      <LineBoard
+        seasonId={seasonId}
+        players={players}
+        slots={lineup.slots}
+        units={lineup.units}
+        sittingIds={sittingIds}
+        undone={undone}
+        onChange={change}
+      >
+        <GameTime />
+      </LineBoard>
     </Screen>
   );
 }
