@@ -163,6 +163,20 @@ describe('refusals', () => {
     expect(await device.upload([])).toMatchObject(refusal(400, 'Send an entry', 'entries'));
   });
 
+  test('a flood of fits or mends is refused before it is replayed', async () => {
+    const device = playPeriod(newDevice());
+    const end = device.entries().at(-1);
+    const flood = (count, action) =>
+      Array.from({ length: count }, () => ({ ...end, id: randomUUID(), ...action }));
+    const moves = Array(200).fill({ entryId: end.id, earlierMs: 1 });
+    expect(await device.upload(flood(501, { type: 'fit', clockMs: 0 }))).toMatchObject(
+      refusal(422, /limit is 500 fits/),
+    );
+    expect(await device.upload(flood(26, { type: 'retime', moves }))).toMatchObject(
+      refusal(422, /limit is 5000 mends/),
+    );
+  });
+
   test('a session and a game each have a limit, and a full one still takes repeats', async () => {
     const device = newDevice();
     const { format: _, lineup: __, absentIds: ___, ...stamp } = device.opening;

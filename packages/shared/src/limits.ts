@@ -21,5 +21,7 @@ export const LIMITS = {
   sessionsPerGame: 50,
   shiftsPerSession: 5000,
   entriesPerSession: 20_000,
+  fitsPerSession: 500,
+  mendsPerSession: 5000,
   tapsPerChange: 30,
 } as const;

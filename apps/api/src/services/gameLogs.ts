@@ -15,6 +15,7 @@ import {
 import { loadLog, storeEntries } from '../db/logs';
 import { storeShiftIds } from '../db/shiftIds';
 import { batchesOf } from '../db/upsert';
+import { mustFitInSession } from './logLimits';
 import { sessionRecordOf } from './sessionRecords';
 import type { TeamScope } from './teamAccess';
 import type { Outcome } from './teamWrites';
@@ -99,8 +100,7 @@ export async function addToLog(
 ): Promise<Outcome> {
   const { db, team, stamp } = scope;
   const before = stored.log.sessions[sessionId];
-  const count = (before?.entries.length ?? 0) + added.length;
-  mustFit(count, LIMITS.entriesPerSession, 'entries in a recording');
+  mustFitInSession(before?.entries ?? [], added);
   const log = withEntries(stored.log, added);
   const session = log.sessions[sessionId] as SessionLog;
   const opening = session.replay?.opening;
