@@ -1,4 +1,4 @@
-import { matchup } from '../game/results';
+import { matchup } from '../game/text/results';
 import type { Game } from '../schemas/game';
 import type { LineConfig } from '../schemas/lineConfig';
 
