@@ -1,6 +1,7 @@
-import { withNumbersWorn, type GameLineup } from '@hlm/shared';
+import { spotsOf, withNumbersWorn, type GameLineup } from '@hlm/shared';
 import { useSeasonRecords } from '../../hooks/useTeam';
 import { Card, SectionLabel } from '../kit';
+import { placementOf } from '../lines/board/placement';
 import { SlotGrid } from '../lines/SlotGrid';
 
 /** The lines and numbers in a game's log, whatever has become of the saved ones since. */
@@ -10,7 +11,7 @@ export function PlayedLines({ seasonId, lineup }: { seasonId: string; lineup: Ga
     <>
       <SectionLabel label="Lines as played" />
       <Card className="p-3">
-        <SlotGrid lineup={{ slots: lineup.slots, roster }} />
+        <SlotGrid placement={placementOf(spotsOf(lineup), roster)} page="lines" />
       </Card>
     </>
   );
