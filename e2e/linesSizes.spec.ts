@@ -1,9 +1,9 @@
 import { clientOf } from '../apps/api/test/support/client';
-import { OFFLINE_BANNER, text } from './support/app';
+import { text } from './support/app';
 import { TABLET } from './support/browser';
 import { centreOf, drawer, pointerOn, slot, spare } from './support/drag';
 import { expect, test } from './support/fixtures';
-import { addTryouts, expectChanges, openLines, shownLines } from './support/lines';
+import { addTryouts, expectChanges, goOffline, openLines, shownLines } from './support/lines';
 
 /** Width, height, and the safe areas at the top and bottom. */
 const PHONES = [
@@ -18,12 +18,6 @@ async function resize(page, [width, height, top, bottom]: number[]) {
   await page.setViewportSize({ width, height });
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top, bottom } });
-}
-
-async function goOffline(page, server) {
-  await page.context().setOffline(true);
-  server.switchboard.dropSockets();
-  await expect(text(page, OFFLINE_BANNER)).toBeVisible();
 }
 
 const hiddenHeight = (page) =>

@@ -1,8 +1,17 @@
 import { clientOf } from '../apps/api/test/support/client';
-import { button, expectAccessible, queueEmptied, readyForOffline, tap, text } from './support/app';
+import {
+  button,
+  goBack,
+  openSampleTeam,
+  expectAccessible,
+  queueEmptied,
+  readyForOffline,
+  tap,
+  text,
+} from './support/app';
 import { drag, drawer, pointerOn, slot, spare } from './support/drag';
 import { expect, test } from './support/fixtures';
-import { expectChanges, openLines } from './support/lines';
+import { expectChanges, goOffline, openLines } from './support/lines';
 
 const colleagueSets = ({ url }, { assistant, practiceLinesId }, slots) =>
   clientOf(url, assistant.token).patch(`/line-configs/${practiceLinesId}`, { slots });
@@ -136,4 +145,79 @@ test('the editor follows a change of role, and a deletion', async ({ page, serve
   await tap(page, 'Go back');
   await expect(button(page, /^Game lines/)).toBeVisible();
   await expect(button(page, /^(New lines|Options for .*)$/)).toHaveCount(0);
+});
+
+test('a colleague is named after a reconnect, also under my own waiting moves', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openLines(page, server.url, sample.coach);
+  await goOffline(page, server);
+  await drag(page, slot(page, 'F1C'), slot(page, 'F2C'));
+  await colleagueSets(server, sample, { F1C: null, F3C: sample.slots.F1C, G1: null });
+  await page.context().setOffline(false);
+  await expect(text(page, 'Updated by Alex Morgan')).toBeVisible();
+  await expectChanges(page, { F1C: 19, F2C: 17, G1: null });
+
+  await goBack(page);
+  await expect(button(page, /^Power play practice/)).toContainText('by Sam Rivera');
+  await colleagueSets(server, sample, { D1L: null });
+  await expect(button(page, /^Power play practice/)).toContainText('by Alex Morgan');
+});
+
+test('moves in lines that a colleague deleted are one card, and can be kept as a copy', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openLines(page, server.url, sample.coach);
+  await goOffline(page, server);
+  await drag(page, slot(page, 'F1C'), slot(page, 'F2C'));
+  await drag(page, spare(page, 3), slot(page, 'D2L'));
+  await drag(page, slot(page, 'G1'), drawer(page));
+  await clientOf(server.url, sample.assistant.token).delete(
+    `/line-configs/${sample.practiceLinesId}`,
+  );
+  await page.context().setOffline(false);
+  await tap(page, /1 change didn’t sync/);
+  await tap(page, 'Keep as a copy: Move players in the lines “Power play practice”');
+  await queueEmptied(page);
+  await goBack(page);
+  await expect(page.getByRole('heading', { name: 'Power play practice copy' })).toBeVisible();
+  await expectChanges(page, { F1C: 19, F2C: 17, D2L: 3, G1: null });
+  await expect(text(page, 'Saved')).toBeVisible();
+});
+
+test('the tag doesn’t say Saved for a move that was set aside', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openLines(page, server.url, sample.assistant);
+  await goOffline(page, server);
+  await drag(page, slot(page, 'F1C'), slot(page, 'F2C'));
+  const owner = clientOf(server.url, sample.coach.token);
+  const members = await owner.get(`/memberships?teamId=${sample.teamId}`);
+  const path = `/memberships/${members.find(({ role }) => role === 'editor').id}`;
+  await owner.patch(path, { role: 'viewer' });
+  await page.context().setOffline(false);
+  await expect(button(page, /1 change didn’t sync/)).toBeVisible();
+  await owner.patch(path, { role: 'editor' });
+  await expect(text(page, 'Not saved')).toBeVisible();
+});
+
+test('the editor says when its changes won’t reach a live game', async ({
+  page,
+  server,
+  sample,
+  newDevice,
+}) => {
+  await openLines(page, server.url, sample.assistant, 'Game lines');
+  const bench = await newDevice();
+  await openSampleTeam(bench, server.url, sample.coach, 'Schedule');
+  await tap(bench, /Hawks/);
+  await tap(bench, 'Start game mode');
+  await tap(bench, /^Start( the)?( clock)?$/);
+  await expect(text(page, /won’t reach the bench of the live Hawks game/)).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { POSITIONS, SLOT_KEYS } from '@hlm/shared';
 import { expect, type Page } from '@playwright/test';
 import { clientOf } from '../../apps/api/test/support/client';
-import { openSampleTeam, tap } from './app';
+import { OFFLINE_BANNER, openSampleTeam, tap, text } from './app';
 import { slot } from './drag';
 
 /** The sample's half-filled configuration: F1, F2, D1 and the starter. */
@@ -70,4 +70,10 @@ export async function addTryouts(url: string, { coach, seasonId }, count: number
       position: POSITIONS[index % POSITIONS.length],
     });
   }
+}
+
+export async function goOffline(page: Page, server) {
+  await page.context().setOffline(true);
+  server.switchboard.dropSockets();
+  await expect(text(page, OFFLINE_BANNER)).toBeVisible();
 }

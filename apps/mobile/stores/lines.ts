@@ -1,4 +1,4 @@
-import type { SyncState } from '@hlm/api-client';
+import type { RefusedWrite, SyncState } from '@hlm/api-client';
 import {
   changedSpots,
   freeLinesName,
@@ -6,7 +6,9 @@ import {
   inSeason,
   mustFind,
   ownLinesId,
+  playerIdResolver,
   spotsOf,
+  withPlacedIds,
   type Game,
   type LineConfig,
   type LineConfigInput,
@@ -17,24 +19,30 @@ import {
 import { newId } from '../platform/ids';
 import { useAccount } from './account';
 import { editTeam, openTeamData, useOpenTeam } from './openTeam';
-import { useSync } from './sync';
+import { syncClient, useSync } from './sync';
 
 export function createLineConfig(fields: Omit<LineConfigInput, 'id'>, id = newId()): string {
   editTeam({ type: 'createLineConfig', body: { ...fields, id } });
   return id;
 }
 
-export const updateLineConfig = (id: string, body: LineConfigPatch): void =>
-  editTeam({ type: 'updateLineConfig', id, body });
+const shownConfig = (id: string) => mustFind(openTeamData().lineConfigs, id, 'line configuration');
 
-export const deleteLineConfig = (id: string): void => editTeam({ type: 'deleteLineConfig', id });
+export function updateLineConfig(id: string, body: LineConfigPatch): void {
+  const { seasonId, name, kind, slots, units } = shownConfig(id);
+  const before = { id, seasonId, name, kind, slots, units };
+  editTeam({ type: 'updateLineConfig', id, body, before });
+}
+
+/** `gameIds` are the games that the coach agreed to leave without lines. */
+export const deleteLineConfig = (id: string, gameIds: string[]): void =>
+  editTeam({ type: 'deleteLineConfig', id, covers: gameIds });
 
 const namesIn = (seasonId: string) =>
   inSeason(openTeamData().lineConfigs, seasonId).map(({ name }) => name);
 
 export function duplicateLineConfig(id: string): void {
-  const { lineConfigs } = openTeamData();
-  const { seasonId, name, kind, slots, units } = mustFind(lineConfigs, id, 'line configuration');
+  const { seasonId, name, kind, slots, units } = shownConfig(id);
   const copyName = freeLinesName(name, ' copy', namesIn(seasonId));
   createLineConfig({ seasonId, kind, slots, units, name: copyName });
 }
@@ -91,4 +99,18 @@ export function watchRemoteEdits(id: string, report: (edit: RemoteEdit) => void)
       colleague: editorId && editorName(state.teams[teamId]?.memberships ?? [], editorId),
     });
   });
+}
+
+/** Makes deleted lines again as they stood before a refused edit, and sends the edits after them. */
+export function keepAsCopy({ key, teamId }: RefusedWrite, before: LineConfigInput): void {
+  const { players = [], lineConfigs = [] } = useSync.getState().teams[teamId] ?? {};
+  const currentId = playerIdResolver(players);
+  const body = withPlacedIds(
+    before,
+    (id) => idsOf(players).find((known) => known === currentId(id)) ?? null,
+  );
+  const taken = inSeason(lineConfigs, before.seasonId).map(({ name }) => name);
+  const name = freeLinesName(before.name, ' copy', taken);
+  syncClient().edit(teamId, { type: 'createLineConfig', body: { ...body, name } });
+  syncClient().retryRefused(key);
 }

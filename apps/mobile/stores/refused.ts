@@ -13,12 +13,14 @@ import {
   allIdsOf,
   contentsOfSeason,
   gameInput,
+  gamesUsing,
   idsOf,
   importedFieldsOf,
   inSeason,
   sortSeasons,
   type GameInput,
   type ImportPick,
+  type LineConfigInput,
   type Season,
   type TeamData,
 } from '@hlm/shared';
@@ -33,6 +35,7 @@ export type Remedy =
   | { type: 'retry' }
   | { type: 'moveToSeason'; seasons: Season[] }
   | { type: 'addAsNew' | 'deleteAnyway'; fixed: Edit }
+  | { type: 'keepAsCopy'; before: LineConfigInput }
   | { type: 'restoreGame'; game: GameInput };
 
 type Shown = Pick<SyncState, 'teams' | 'recordings'>;
@@ -59,6 +62,8 @@ function gameToRestore(write: Write, data: TeamData, { recordings }: Shown): Gam
 function coveringAll(write: Write, data: TeamData): Edit | undefined {
   if (write.type === 'deleteSeason')
     return { ...write, covers: Object.values(contentsOfSeason(data, write.id)).flat() };
+  if (write.type === 'deleteLineConfig')
+    return { ...write, covers: idsOf(gamesUsing(data.games, write.id)) };
   if (write.type !== 'deletePlayer') return undefined;
   const player = data.players.find((other) => allIdsOf(other).includes(write.id));
   return player && { ...write, covers: allIdsOf(player) };
@@ -84,6 +89,11 @@ export function remedyFor(entry: RefusedWrite, shown: Shown, user: Author): Reme
     const seasonId = seasonAddedTo(write);
     if (seasonId && !idsOf(data.seasons).includes(seasonId))
       return { type: 'moveToSeason', seasons: sortSeasons(data.seasons).reverse() };
+    const before = write.type === 'updateLineConfig' && write.before;
+    if (before && !idsOf(data.lineConfigs).includes(before.id))
+      return idsOf(data.seasons).includes(before.seasonId)
+        ? { type: 'keepAsCopy', before }
+        : undefined;
     const deletion = field === 'covers' && coveringAll(write, data);
     if (deletion) return { type: 'deleteAnyway', fixed: deletion };
     if ('gameId' in write && !idsOf(data.games).includes(write.gameId)) return undefined;

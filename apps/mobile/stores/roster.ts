@@ -5,7 +5,8 @@ import {
   numberAndName,
   spotsHeldBy,
   spotsOf,
-  isSlot,
+  linesLeftBy,
+  splitSpots,
   type ImportInput,
   type Player,
   type PlayerFields,
@@ -47,11 +48,13 @@ export function archivePlayer(player: Player, changes: PlayerPatch = {}): void {
       const before = linesBefore.find((other) => other.id === config.id);
       const open = before ? spotsHeldBy(before, id).filter((spot) => !spotsOf(config)[spot]) : [];
       if (open.length === 0) continue;
-      const body = { slots: Object.fromEntries(open.filter(isSlot).map((spot) => [spot, id])) };
+      const body = splitSpots(Object.fromEntries(open.map((spot) => [spot, id])));
       syncClient().edit(team.id, { type: 'updateLineConfig', id: config.id, body });
     }
   };
-  showToast(`Archived ${numberAndName({ ...player, ...changes })}`, {
+  const archived = `Archived ${numberAndName({ ...player, ...changes })}`;
+  const left = linesLeftBy(linesBefore, id);
+  showToast(left ? `${archived}. Taken off ${left}` : archived, {
     label: 'Undo',
     onPress: () => attempt(undo),
   });

@@ -46,7 +46,7 @@ test('a long swipe archives, and Undo puts the player back in their slot', async
   expect(row('2 Ida Berg')).toBeOnTheScreen();
 
   await swipe(-160);
-  await screen.findByText('Archived 2 Ida Berg');
+  await screen.findByText(/^Archived 2 Ida Berg. Taken off “Game lines” \(Pair 1 left defence\)/);
   expect(row('2 Ida Berg')).toBeNull();
   expect(openTeamData().lineConfigs[0].slots.D1L).toBeNull();
 

@@ -11,6 +11,8 @@ import {
   lineConfigFields,
   linesLeftBy,
   linesText,
+  lineupPatch,
+  mergeSpots,
   offPositionSlots,
   patchSlots,
   placeEveryone,
@@ -275,4 +277,34 @@ test('a new game never starts with another game’s own lines', () => {
   expect(usualLines([own], games)).toBeUndefined();
   expect(usualLines([ownOfFormat1], games)).toBeUndefined();
   expect(usualLines([own, general, ownOfFormat1], games)).toBe(general);
+});
+
+test('whatever its writer saw, a patch drops nobody whom it did not take off while there is room', () => {
+  const forwards = SLOT_KEYS.slice(0, 12);
+  const ids = forwards.slice(0, 10).map((slot) => slots[slot]!);
+  const anyLines = fc
+    .tuple(fc.shuffledSubarray(ids), fc.shuffledSubarray(forwards, { minLength: 12 }))
+    .map(([placed, order]) => Object.fromEntries(placed.map((id, index) => [order[index], id])));
+  const placedIn = (spots) => Object.values(spots).filter(Boolean);
+  fc.assert(
+    fc.property(
+      anyLines,
+      anyLines,
+      fc.constantFrom(...ids),
+      fc.option(fc.constantFrom(...forwards)),
+      (seen, held, id, target) => {
+        const patch = placePlayer(seen, id, target);
+        const { was } = lineupPatch(seen, patch);
+        const takenOff = placedIn(was).filter((other) => !placedIn(patch).includes(other));
+        const merged = mergeSpots(held, patch, was);
+        const placed = placedIn(merged);
+        expect(new Set(placed).size).toBe(placed.length);
+        for (const other of placedIn(held))
+          expect(placed.includes(other)).toBe(!takenOff.includes(other));
+        // A device lays a waiting write over a copy that may already hold it.
+        expect(mergeSpots(merged, patch, was)).toEqual(merged);
+      },
+    ),
+    { numRuns: 2000 },
+  );
 });

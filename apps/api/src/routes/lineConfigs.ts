@@ -1,4 +1,4 @@
-import { lineConfigInput, lineConfigPatch } from '@hlm/shared';
+import { deleteInput, lineConfigInput, lineConfigPatch } from '@hlm/shared';
 import { createLineConfig, updateLineConfig, deleteLineConfig } from '../services/lineConfigs';
 import { bySeasonId, type TeamRouter } from './teamRouter';
 
@@ -24,6 +24,7 @@ export function lineConfigRoutes(team: TeamRouter): void {
     summary: 'Delete a line configuration',
     needs: 'edit',
     anchor: 'lineConfigs',
-    run: (scope, { id }) => deleteLineConfig(scope, id),
+    body: deleteInput,
+    run: (scope, { id, body }) => deleteLineConfig(scope, id, body?.covers),
   });
 }

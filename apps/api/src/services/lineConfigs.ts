@@ -1,48 +1,65 @@
 import * as rules from '@hlm/shared';
 import {
   idsOf,
+  playerIdResolver,
   spotsOf,
+  withPlacedIds,
   type LineConfigInput,
   type LineConfigPatch,
-  type Spots,
 } from '@hlm/shared';
 import type { TeamScope } from './teamAccess';
 
-async function loadPlaced({ db, team, load }: TeamScope, spots: Spots) {
-  const placedIds = [...new Set(Object.values(spots).filter((id) => id !== null))];
-  const players = await load('players', { id: placedIds });
-  if (players.length === placedIds.length) return { players, deletedPlayerIds: [] };
+const placedIn = (lines: LineConfigPatch) => [
+  ...new Set(
+    [...Object.values(spotsOf(lines)), ...Object.values(lines.was ?? {})].filter(
+      (id) => id !== null,
+    ),
+  ),
+];
+
+/** The players that a write names, any of whom may have been deleted or merged while it waited. */
+async function loadPlaced<Lines extends LineConfigPatch>(
+  { db, team, load }: TeamScope,
+  lines: Lines,
+) {
+  const ids = placedIn(lines);
+  const found = await load('players', { id: ids });
+  if (found.length === ids.length) return { lines, players: found, deletedPlayerIds: [] };
+  const players = await load('players');
   const deleted = await db
     .selectFrom('deletedPlayers')
     .select('id')
     .where('teamId', '=', team.id)
-    .where('id', 'in', placedIds)
+    .where('id', 'in', ids)
     .execute();
-  return { players, deletedPlayerIds: idsOf(deleted) };
+  return {
+    lines: withPlacedIds(lines, playerIdResolver(players)),
+    players,
+    deletedPlayerIds: idsOf(deleted),
+  };
 }
 
 export async function createLineConfig(scope: TeamScope, input: LineConfigInput) {
   const { id, seasonId } = input;
+  const { lines, ...placed } = await loadPlaced(scope, input);
   const data = {
-    ...(await loadPlaced(scope, spotsOf(input))),
+    ...placed,
     seasons: await scope.load('seasons', { id: seasonId }),
     lineConfigs: await scope.load('lineConfigs', { seasonId }, { id }),
   };
-  return rules.createLineConfig(data, input, scope.stamp);
+  return rules.createLineConfig(data, lines, scope.stamp);
 }
 
 export async function updateLineConfig(scope: TeamScope, id: string, patch: LineConfigPatch) {
-  const data = {
-    ...(await loadPlaced(scope, spotsOf(patch))),
-    lineConfigs: await scope.load('lineConfigs', { id }),
-  };
-  return rules.updateLineConfig(data, id, patch, scope.stamp);
+  const { lines, ...placed } = await loadPlaced(scope, patch);
+  const data = { ...placed, lineConfigs: await scope.load('lineConfigs', { id }) };
+  return rules.updateLineConfig(data, id, lines, scope.stamp);
 }
 
-export async function deleteLineConfig({ load }: TeamScope, id: string) {
+export async function deleteLineConfig({ load }: TeamScope, id: string, covers?: string[]) {
   const data = {
     lineConfigs: await load('lineConfigs', { id }),
     games: await load('games', { lineConfigId: id }),
   };
-  return rules.deleteLineConfig(data, id);
+  return rules.deleteLineConfig(data, id, covers);
 }

@@ -1,11 +1,10 @@
 import {
   changeOfPatch,
-  pickSpots,
+  lineupPatch,
   reverseChange,
-  splitSpots,
   spotsOf,
   type Lineup,
-  type SpotKey,
+  type LineupPatch,
   type Spots,
   type SpotsChange,
 } from '@hlm/shared';
@@ -15,9 +14,6 @@ import { useRecords } from '../../hooks/useTeam';
 import { attempt, showToast } from '../../stores/feedback';
 import { Button } from '../kit';
 
-/** The spots that change, and who was in them. */
-export type LineupPatch = ReturnType<typeof splitSpots> & { was: Spots };
-
 /** Remembers the changes made on this screen, and takes them back one at a time. */
 export function useUndo(lineup: Lineup, save: (patch: LineupPatch) => void) {
   const latest = useLatest({ lineup, save, players: useRecords('players') });
@@ -25,14 +21,9 @@ export function useUndo(lineup: Lineup, save: (patch: LineupPatch) => void) {
   const [mayUndo, setMayUndo] = useState(false);
   const [undone, setUndone] = useState<Spots>();
 
-  const apply = (spots: Spots, patch: Spots) => {
-    const was = pickSpots(spots, Object.keys(patch) as SpotKey[]);
-    latest.current.save({ ...splitSpots(patch), was });
-  };
-
   const change = (patch: Spots) => {
     const spots = spotsOf(latest.current.lineup);
-    apply(spots, patch);
+    latest.current.save(lineupPatch(spots, patch));
     history.current.push(changeOfPatch(spots, patch));
     setMayUndo(true);
   };
@@ -43,7 +34,7 @@ export function useUndo(lineup: Lineup, save: (patch: LineupPatch) => void) {
     const spots = spotsOf(latest.current.lineup);
     const patch = reverseChange(spots, last, latest.current.players);
     const count = Object.keys(patch).length;
-    if (count > 0) apply(spots, patch);
+    if (count > 0) latest.current.save(lineupPatch(spots, patch));
     history.current.pop();
     setMayUndo(history.current.length > 0);
     if (count === 0) return showToast('Not undone: those players or slots have changed since');

@@ -1,6 +1,7 @@
 import type { Season } from '@hlm/shared';
 import { useState } from 'react';
 import { askToConfirm, attempt, showToast } from '../../stores/feedback';
+import { keepAsCopy } from '../../stores/lines';
 import {
   moveToSeason,
   restoreGame,
@@ -74,6 +75,13 @@ export function RemedyControls({ entry, title, remedy }: CardProps & { remedy: R
           run={() => retryRefused(entry, remedy.fixed)}
         />
       );
+    case 'keepAsCopy': {
+      const keep = () => {
+        keepAsCopy(entry, remedy.before);
+        showToast('The copy is on the Lines tab');
+      };
+      return <Action label="Keep as a copy" title={title} run={keep} />;
+    }
     case 'deleteAnyway': {
       const confirm = async () => {
         const isSure = await askToConfirm({

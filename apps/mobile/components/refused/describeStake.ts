@@ -1,6 +1,14 @@
-import { spotsOf, statsLine, type GamePatch, type PlayerPatch, type TeamData } from '@hlm/shared';
+import {
+  gamesUsing,
+  spotsOf,
+  statsLine,
+  type GamePatch,
+  type PlayerPatch,
+  type TeamData,
+} from '@hlm/shared';
 import type { Write } from '../../stores/refused';
 import type { FormatMoment } from '../kit';
+import { listOfGames } from '../lines/labels';
 import { describeContents } from '../seasons/describeContents';
 import type { NameOf } from './describeWrite';
 
@@ -52,6 +60,10 @@ export function describeStake(
     case 'deleteSeason': {
       const contents = data && describeContents(data, write.id);
       return contents && `It now has ${contents}.`;
+    }
+    case 'deleteLineConfig': {
+      const games = gamesUsing(data?.games ?? [], write.id);
+      return games.length > 0 && `Now used by ${listOfGames(games, formatMoment)}.`;
     }
     case 'deletePlayer': {
       const player = data?.players.find(({ id }) => id === write.id);

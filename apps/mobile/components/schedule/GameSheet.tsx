@@ -1,12 +1,13 @@
-import { gameForm, matchup, type Game, type LineConfig } from '@hlm/shared';
+import { gameForm, matchup, usualLines, type Game, type LineConfig } from '@hlm/shared';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useMay, useSeasonRecords } from '../../hooks/useTeam';
+import { useMay } from '../../hooks/useTeam';
 import { askToConfirm, attempt } from '../../stores/feedback';
 import { openTeamData } from '../../stores/openTeam';
 import { addGame, changeGame, removeGame } from '../../stores/schedule';
 import { Button, ChoiceField, ErrorText, MomentField, optionsOf, Sheet, TextField } from '../kit';
+import { useSeasonLines } from '../lines/useSeasonLines';
 import { FormatRow } from './FormatRow';
 import { ScoreFields } from './ScoreFields';
 import { VENUE_LABELS } from './venues';
@@ -14,13 +15,12 @@ import { VENUE_LABELS } from './venues';
 const USUAL_START_HOUR = 19;
 
 function newGameValues(lineConfigs: readonly LineConfig[]) {
-  const gameLines = lineConfigs.filter(({ kind }) => kind === 'game');
   return {
     opponent: '',
     startsAt: new Date(new Date().setHours(USUAL_START_HOUR, 0, 0, 0)).toISOString(),
     homeAway: 'home',
     location: '',
-    lineConfigId: gameLines.length === 1 ? gameLines[0]?.id : null,
+    lineConfigId: usualLines(lineConfigs, openTeamData().games)?.id ?? null,
     format: openTeamData().team.lastFormat,
   };
 }
@@ -35,7 +35,7 @@ interface GameSheetProps {
 }
 
 export function GameSheet({ seasonId, game, onClose, onAdded, onDeleted }: GameSheetProps) {
-  const lineConfigs = useSeasonRecords('lineConfigs', seasonId);
+  const lineConfigs = useSeasonLines(seasonId);
   const canEdit = useMay('edit');
   const [before] = useState(game);
   const [values] = useState(() => before ?? newGameValues(lineConfigs));

@@ -2,6 +2,7 @@ import {
   changedFields,
   countOf,
   gamesUsing,
+  idsOf,
   linesText,
   spotsOf,
   type LineConfig,
@@ -66,7 +67,7 @@ export function LinesListScreen() {
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (isSure) await attempt(() => deleteLineConfig(id));
+    if (isSure) await attempt(() => deleteLineConfig(id, idsOf(users)));
   };
 
   return (

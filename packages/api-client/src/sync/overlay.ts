@@ -63,7 +63,7 @@ function changesOf(
     case 'updateLineConfig':
       return rules.updateLineConfig(data, write.id, write.body, stamp);
     case 'deleteLineConfig':
-      return rules.deleteLineConfig(data, write.id);
+      return rules.deleteLineConfig(data, write.id, write.covers);
     case 'createGame':
       return rules.createGame(data, write.body);
     case 'updateGame':

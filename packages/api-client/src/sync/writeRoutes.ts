@@ -37,7 +37,7 @@ export function requestOf(edit: Edit): AxiosRequestConfig {
     case 'updateLineConfig':
       return { method: 'PATCH', url: `/line-configs/${edit.id}`, data: edit.body };
     case 'deleteLineConfig':
-      return { method: 'DELETE', url: `/line-configs/${edit.id}` };
+      return { method: 'DELETE', url: `/line-configs/${edit.id}`, data: { covers: edit.covers } };
     case 'createGame':
       return { method: 'POST', url: '/games', data: edit.body };
     case 'updateGame':

@@ -34,8 +34,9 @@ export const writeSchema = z.discriminatedUnion('type', [
   write('deletePlayer', { id, covers }),
   write('mergePlayers', { id, body: mergeInput }),
   write('createLineConfig', { body: lineConfigInput }),
-  write('updateLineConfig', { id, body: lineConfigPatch }),
-  write('deleteLineConfig', { id }),
+  // `before` is not sent. It brings the lines back if a colleague has deleted them.
+  write('updateLineConfig', { id, body: lineConfigPatch, before: lineConfigInput.optional() }),
+  write('deleteLineConfig', { id, covers }),
   write('createGame', { body: gameInput }),
   write('updateGame', { id, body: gamePatch }),
   write('deleteGame', { id }),

@@ -1,5 +1,5 @@
 import { groupOfLine, LINE_KEYS, LINE_SLOTS, SLOT_KEYS, type LineKey } from './slots';
-import { setOfSpot, SPOT_KEYS, spotsOfUnit, type SpotKey, type Spots } from './spots';
+import { setOfSpot, splitSpots, SPOT_KEYS, spotsOfUnit, type SpotKey, type Spots } from './spots';
 import { UNIT_KINDS, UNIT_SPOTS, type UnitKey } from './units';
 
 /** Players who go on together, and so can trade places as one. */
@@ -67,3 +67,10 @@ export function tradeLines(spots: Spots, line: LineOrUnit, other: LineOrUnit): S
   });
   return onlyChanges(spots, patch);
 }
+
+/** A move as it is saved: the spots that change, and who was in them. */
+export const lineupPatch = (spots: Spots, patch: Spots) => ({
+  ...splitSpots(patch),
+  was: pickSpots(spots, Object.keys(patch) as SpotKey[]),
+});
+export type LineupPatch = ReturnType<typeof lineupPatch>;

@@ -59,12 +59,6 @@ export const spotsHeldBy = (lineup: Lineup, playerId: string): SpotKey[] => {
   return SPOT_KEYS.filter((spot) => spots[spot] === playerId);
 };
 
-export function withoutPlayer(lineup: Lineup, playerId: string): Lineup {
-  const spots = spotsOf(lineup);
-  for (const spot of spotsHeldBy(lineup, playerId)) spots[spot] = null;
-  return lineupOf(spots);
-}
-
 /** A patch as it is written: the slots apart from the units. */
 export function splitSpots(patch: Spots): { slots: SlotsPatch; units: Units } {
   const entries = Object.entries(patch) as [SpotKey, string | null][];

@@ -1,19 +1,11 @@
 import { LIMITS } from '../limits';
 import { gamesUsing } from '../lines/gameLines';
 import { mergeSpots } from '../lines/merge';
-import {
-  isSlot,
-  lineupOf,
-  SPOT_KEYS,
-  spotsHeldBy,
-  spotsOf,
-  withoutPlayer,
-  type Spots,
-} from '../lines/spots';
+import { isSlot, lineupOf, SPOT_KEYS, spotsOf, type Spots } from '../lines/spots';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
 import type { LineConfig, LineConfigInput, LineConfigPatch } from '../schemas/lineConfig';
 import type { Changes, TeamData } from '../schemas/sync';
-import { inSeason, patched, type Stamp } from './changes';
+import { idsOf, inSeason, mustBeCovered, patched, type Stamp } from './changes';
 
 type Lines = Pick<TeamData, 'players' | 'lineConfigs'> & {
   /** Only the server can tell a deleted player from a stranger. A device assumes the first. */
@@ -41,7 +33,7 @@ function withoutDeparted(data: Lines, seasonId: string, patch: Spots): Spots {
   return kept;
 }
 
-const edited = (config: LineConfig, { now, userId }: Stamp): LineConfig => ({
+export const stampLineConfig = (config: LineConfig, { now, userId }: Stamp): LineConfig => ({
   ...config,
   updatedAt: now,
   updatedBy: userId,
@@ -50,12 +42,6 @@ const edited = (config: LineConfig, { now, userId }: Stamp): LineConfig => ({
       ? config.earlierEdit
       : { at: config.updatedAt, by: config.updatedBy },
 });
-
-/** The configurations that a departing player leaves. */
-export const linesWithout = (configs: readonly LineConfig[], playerId: string, stamp: Stamp) =>
-  configs
-    .filter((config) => spotsHeldBy(config, playerId).length > 0)
-    .map((config) => edited({ ...config, ...withoutPlayer(config, playerId) }, stamp));
 
 function saveLineConfig(
   data: Lines,
@@ -68,7 +54,7 @@ function saveLineConfig(
     ...patched(before, fields),
     ...lineupOf(mergeSpots(spotsOf(before), patch, was)),
   };
-  return { changed: { lineConfigs: [edited(config, stamp)] } };
+  return { changed: { lineConfigs: [stampLineConfig(config, stamp)] } };
 }
 
 export function createLineConfig(
@@ -107,9 +93,11 @@ export const updateLineConfig = (
 export function deleteLineConfig(
   data: Pick<TeamData, 'lineConfigs' | 'games'>,
   id: string,
+  covers?: readonly string[],
 ): Changes {
   mustFind(data.lineConfigs, id, 'line configuration');
   const users = gamesUsing(data.games, id);
+  mustBeCovered(idsOf(users), covers, 'A colleague has since attached these lines to a game');
   const games = users.map((game) => ({ ...game, lineConfigId: null }));
   return { changed: { games }, removed: { lineConfigs: [id] } };
 }

@@ -15,6 +15,7 @@ import {
 } from '../schemas/player';
 import type { Changes, TeamData } from '../schemas/sync';
 import { inSeason, mustBeCovered, patched, type Stamp } from './changes';
+import { stampLineConfig } from './lineConfigs';
 
 type RostersAndLines = Pick<TeamData, 'players' | 'lineConfigs'>;
 
@@ -44,10 +45,8 @@ const linesReplacing = (
   lineConfigs
     .filter((config) => spotsHeldBy(config, playerId).length > 0)
     .map((config) => ({
-      ...config,
+      ...stampLineConfig(config, stamp),
       ...lineupOf(spotsOf(withPlacedIds(config, (id) => (id === playerId ? replacementId : id)))),
-      updatedAt: stamp.now,
-      updatedBy: stamp.userId,
     }));
 
 export function createPlayer(
