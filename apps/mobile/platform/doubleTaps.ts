@@ -13,7 +13,7 @@ export interface Touch {
   at: number;
 }
 
-let newest: (Touch & { hasPressed: boolean }) | undefined;
+let newest: (Touch & { isRepeat: boolean; hasPressed?: boolean }) | undefined;
 /** The last touch that pressed a guarded control, or repeated one that did. */
 let guarded: Touch | undefined;
 
@@ -23,13 +23,17 @@ export function touchLanded({ x, y, at }: Touch): boolean {
     guarded !== undefined &&
     at - guarded.at < DOUBLE_TAP_MS &&
     Math.hypot(x - guarded.x, y - guarded.y) < DOUBLE_TAP_REACH;
-  newest = { x, y, at, hasPressed: isRepeat };
+  newest = { x, y, at, isRepeat };
   if (isRepeat) guarded = newest;
   return isRepeat;
 }
 
 export function touchLifted(at: number): void {
   if (newest) newest.at = at;
+}
+
+export function keyPressed(): void {
+  newest = undefined;
 }
 
 /** Makes the guard of one control, which says whether a press of it counts. */
@@ -40,7 +44,7 @@ export function createPressGuard(): (guardMs: number) => boolean {
     // A keyboard or a screen reader presses with no touch.
     if (!touch || touch.hasPressed) return true;
     touch.hasPressed = true;
-    if (lastPress && touch.at - lastPress.at < guardMs) return false;
+    if (touch.isRepeat || (lastPress && touch.at - lastPress.at < guardMs)) return false;
     lastPress = touch;
     guarded = guardMs > 0 ? touch : undefined;
     return true;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { Switch } from 'react-native';
 import { useAction } from '../../hooks/useAction';
+import { useGuardedPress } from '../../hooks/useGuardedPress';
 import { useAccount } from '../../stores/account';
 import { setNotifications } from '../../stores/push';
 import { palette } from '../../theme/tokens';
@@ -18,11 +19,12 @@ export function NotificationsRow() {
   const isOn = useAccount(({ user }) => !!user?.pushToken);
   const { run, isBusy } = useAction();
   const [wanted, setWanted] = useState(isOn);
-  const toggle = (value: boolean) =>
+  const toggle = useGuardedPress(() =>
     run(() => {
-      setWanted(value);
-      return setNotifications(value);
-    });
+      setWanted(!isOn);
+      return setNotifications(!isOn);
+    }),
+  );
   return (
     <Row
       divided

@@ -57,7 +57,7 @@ export function Touchable({
   const press = useGuardedPress(onPress, guardMs);
   // As on a phone, a thumb that slides still taps, if it is within a `still` area.
   const pressAtOnce = (event: TouchEvent) => {
-    if (rest.disabled || wasScrolled || event.defaultPrevented) return;
+    if (rest.disabled || wasScrolled) return;
     if (!event.currentTarget.closest('.still') || !isLiftedInside(event)) return;
     if (event.cancelable) event.preventDefault();
     press();

@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { touchLanded, touchLifted } from '../../platform/doubleTaps';
+import { keyPressed, touchLanded, touchLifted } from '../../platform/doubleTaps';
 
 /** Sees every touch first. The second of a double tap can scroll or drag, but not click or focus. */
 export function TouchWatcher({ children }: { children: ReactNode }) {
@@ -10,7 +10,6 @@ export function TouchWatcher({ children }: { children: ReactNode }) {
     const land = ({ clientX, clientY, timeStamp }: PointerEvent) => {
       isRepeat = touchLanded({ x: clientX, y: clientY, at: timeStamp });
     };
-    const cancel = (event: Event) => isRepeat && event.cancelable && event.preventDefault();
     const swallow = (event: MouseEvent) => {
       // A click from a keyboard or a screen reader has no count.
       if (!isRepeat || event.detail === 0) return;
@@ -19,7 +18,7 @@ export function TouchWatcher({ children }: { children: ReactNode }) {
     };
     addEventListener('pointerdown', land, options);
     addEventListener('pointerup', ({ timeStamp }) => touchLifted(timeStamp), options);
-    addEventListener('touchend', cancel, options);
+    addEventListener('keydown', keyPressed, options);
     addEventListener('mousedown', swallow, options);
     addEventListener('click', swallow, options);
     return () => listening.abort();
