@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { setFlagsFromString } from 'node:v8';
 import { version } from '../package.json';
 import { backUp, finishRestore, restore } from './db/backup';
+import { directionsForPhones } from './networkAddress';
 import { exitWithError, stopOnSignal } from './process';
 import { startServer } from './server';
 import { readSettings, type Settings } from './settings';
@@ -31,6 +32,8 @@ async function serve(settings: Settings) {
   console.log(`Hockey Lineup Manager is running at ${server.url}`);
   console.log(`Its data is in ${settings.databaseUrl ? 'PostgreSQL' : resolve(settings.dataDir)}`);
   if (server.isDatabaseNew) console.log('No database was there, so a new, empty one was made');
+  for (const line of directionsForPhones(settings.host, new URL(server.url).port))
+    console.log(line);
 }
 
 async function main([command, file, ...extra]: string[]) {
