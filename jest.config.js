@@ -12,7 +12,11 @@ const phoneProject = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  setupFilesAfterEnv: ['<rootDir>/test/support/nativeModules.ts'],
+  globalSetup: '<rootDir>/test/support/compileStyles.js',
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/nativeModules.ts',
+    '<rootDir>/test/support/realStyles.ts',
+  ],
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',

@@ -15,7 +15,7 @@ export function TextBox({
       aria-invalid={invalid}
       placeholderTextColor={palette.muted}
       keyboardAppearance="dark"
-      className={`${INPUT_BOX} py-2 text-16 text-white outline-none ${invalid ? 'border-red' : 'border-edge focus:border-teal'} ${className}`}
+      className={`${INPUT_BOX} py-2 text-16 text-white web:outline-none ${invalid ? 'border-red' : 'border-edge focus:border-teal'} ${className}`}
       {...rest}
     />
   );

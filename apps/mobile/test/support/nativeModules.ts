@@ -29,7 +29,8 @@ jest.mock('expo-secure-store', () => {
 // The phone has no signal.
 jest.mock('axios', () => {
   const axios = jest.requireActual('axios/dist/node/axios.cjs');
-  axios.defaults.adapter = () => Promise.reject(new Error('Network Error'));
+  axios.defaults.adapter = () =>
+    Promise.reject(new axios.AxiosError('Network Error', 'ERR_NETWORK'));
   return axios;
 });
 jest.mock('../../platform/serverAddress', () => ({
