@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { useTeam } from '../hooks/useTeam';
+import { keepDataForOffline } from '../platform/offlineShell';
 import { LineEditorScreen } from '../screens/lines/LineEditorScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { RefusedChangesScreen } from '../screens/refused/RefusedChangesScreen';
@@ -54,6 +55,7 @@ function openingStack() {
 
 export function AppNavigator() {
   const [initialState] = useState(openingStack);
+  useEffect(keepDataForOffline, []);
   const navigation = useNavigationContainerRef<StackRoutes>();
   const teamId = useTeam(({ team }) => team.id);
   // A team made offline has no socket until the server knows of it.

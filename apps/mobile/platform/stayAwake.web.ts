@@ -1,18 +1,26 @@
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect } from 'react';
 
-// A browser refuses on plain http or a low battery, and the game goes on without it.
-const ignore = () => undefined;
+// A browser drops the lock whenever the page is hidden, and Safari grants it only during a gesture.
+const CHANCES = ['visibilitychange', 'touchend', 'click'];
 
-/** A browser drops the lock whenever the page is hidden, so it is asked for again. */
+/** Asks at every chance until it has the lock. On plain http or a low battery, it never does. */
 export function useStayAwake(): void {
   useEffect(() => {
-    const request = () => document.hidden || activateKeepAwakeAsync().catch(ignore);
+    let isWanted = true;
+    let lock: WakeLockSentinel | undefined;
+    const isHeld = () => lock?.released === false;
+    const request = async () => {
+      if (document.hidden || isHeld()) return;
+      const granted = await navigator.wakeLock?.request().catch(() => undefined);
+      if (isWanted && !isHeld()) lock = granted;
+      else void granted?.release();
+    };
     void request();
-    document.addEventListener('visibilitychange', request);
+    CHANCES.forEach((event) => addEventListener(event, request, true));
     return () => {
-      document.removeEventListener('visibilitychange', request);
-      deactivateKeepAwake().catch(ignore);
+      isWanted = false;
+      CHANCES.forEach((event) => removeEventListener(event, request, true));
+      void lock?.release();
     };
   }, []);
 }

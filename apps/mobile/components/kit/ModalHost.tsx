@@ -1,8 +1,9 @@
 import { FiberProvider } from 'its-fine';
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useFeedback } from '../../stores/feedback';
 import { useOverlays } from '../../stores/overlays';
+import { AboveKeyboard } from './AboveKeyboard';
 import { ToastBar } from './ToastBar';
 
 function OpenOverlays() {
@@ -20,7 +21,7 @@ function OpenOverlays() {
       onRequestClose={top.onClose}
       aria-label={top.label}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <AboveKeyboard>
         <View className="flex-1">
           {overlays.map(({ id, content }) => (
             <View
@@ -33,7 +34,7 @@ function OpenOverlays() {
             </View>
           ))}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       {toast && <ToastBar toast={toast} isOverSheet />}
     </Modal>
   );

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AboveKeyboard } from '../kit/AboveKeyboard';
 
 /** A page outside the navigator, with one narrow column in its middle. */
 export function CentredPage({ children }: { children: ReactNode }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <AboveKeyboard>
       <ScrollView
         contentContainerClassName="grow justify-center p-6"
         keyboardShouldPersistTaps="handled"
@@ -18,6 +19,6 @@ export function CentredPage({ children }: { children: ReactNode }) {
           {children}
         </View>
       </ScrollView>
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }

@@ -9,6 +9,7 @@ import { PasswordForm } from '../../components/account/PasswordForm';
 import type { SignInStep } from '../../components/account/signInSteps';
 import { Box, Callout, Text } from '../../components/kit';
 import { CentredPage } from '../../components/shell/CentredPage';
+import { OfflineAdvice } from '../../components/shell/OfflineAdvice';
 import { clearAddress } from '../../navigation/addressBar';
 import { selectUnsentCount, useAccount } from '../../stores/account';
 import { useSync } from '../../stores/sync';
@@ -51,6 +52,7 @@ export function SignInScreen() {
       </Box>
       {step.name === 'password' && (
         <>
+          <OfflineAdvice />
           <WhySignedOut />
           <PasswordForm step={step} goTo={goTo} />
         </>
