@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Locator, type Page } from '@playwright/test';
-import { tapInAHurry } from './phone';
+import { touchTwice } from './phone';
 
 // Screens beneath the top one stay in the page, hidden, so these find only what is shown.
 export const button = (page, name: string | RegExp) =>
@@ -18,8 +18,7 @@ export async function doubleTap(page: Page, target: string | RegExp | Locator, g
   await control.scrollIntoViewIfNeeded();
   await expect(control).toBeEnabled();
   const { x, y, width, height } = (await control.boundingBox())!;
-  const middle = { x: x + width / 2, y: y + height / 2 };
-  await tapInAHurry(page, [middle, middle], gapMs);
+  await touchTwice(page, { x: x + width / 2, y: y + height / 2 }, { gapMs });
 }
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).tap();
 export const goBack = (page: Page) => tap(page, 'Back');

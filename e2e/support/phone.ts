@@ -1,4 +1,5 @@
 import type { BrowserContext, Page } from '@playwright/test';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 /** What the status bar, notch and home bar take from a screen of each size. */
 const SAFE_AREAS = {
@@ -45,22 +46,29 @@ const PAUSE_BEFORE_EACH_TOUCH = `{
 export const tapDeliberately = (context: BrowserContext) =>
   context.addInitScript(PAUSE_BEFORE_EACH_TOUCH);
 
-/** Real touches at these points, each landing `gapMs` after the last lifted. */
-export async function tapInAHurry(page: Page, points: { x: number; y: number }[], gapMs = 150) {
-  const CONTACT_MS = 60;
+const CONTACT_MS = 60;
+
+/**
+ * Two real touches at one point, the second landing `gapMs` after the first lifted. Each carries its
+ * own time, so neither a busy machine nor `between` can part them.
+ */
+export async function touchTwice(
+  page: Page,
+  point: { x: number; y: number },
+  { gapMs = 150, between = () => sleep(gapMs) as Promise<unknown> } = {},
+) {
   const devtools = await page.context().newCDPSession(page);
-  // Each touch carries its own time, so that a busy machine can't part them.
-  let at = Date.now();
-  const touch = (type, touchPoints) =>
-    devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: at / 1000 });
-  for (const point of points) {
-    await touch('touchStart', [point]);
-    at += CONTACT_MS;
-    await touch('touchEnd', []);
-    at += gapMs;
-    await page.evaluate('window.isHurried = true');
-    await new Promise((resolve) => setTimeout(resolve, at - Date.now()));
+  async function touch(atMs: number) {
+    const send = (type, touchPoints, ms) =>
+      devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: ms / 1000 });
+    await send('touchStart', [point], atMs);
+    await send('touchEnd', [], atMs + CONTACT_MS);
   }
+  const startMs = Date.now() - CONTACT_MS;
+  await touch(startMs);
+  await between();
+  await page.evaluate('window.isHurried = true');
+  await touch(startMs + CONTACT_MS + gapMs);
   await page.evaluate('window.isHurried = false');
   await devtools.detach();
 }
