@@ -1,50 +1,69 @@
 import { useContextBridge } from 'its-fine';
 import { useId, useLayoutEffect, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Animated, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGuardedPress } from '../../hooks/useGuardedPress';
 import { removeOverlay, showOverlay } from '../../stores/overlays';
 import { Box } from './primitives';
+import { useDragToClose } from './useDragToClose';
 
 interface OverlayProps {
   label: string;
   centred: boolean;
   onClose: () => void;
+  /** On a sheet that rises from the bottom, dragging this down closes it. */
+  heading?: ReactNode;
   children: ReactNode;
 }
 
-function Panel({ centred, onClose, children }: Omit<OverlayProps, 'label'>) {
+const DIALOG_WIDTH = { width: '100%', maxWidth: 480 } as const;
+
+function Panel({ centred, onClose, heading, children }: Omit<OverlayProps, 'label'>) {
   const { top, bottom } = useSafeAreaInsets();
   const close = useGuardedPress(onClose);
+  const { offset, handle } = useDragToClose(onClose);
   return (
     <Box
       className={`flex-1 bg-black/70 ${centred ? 'items-center justify-center px-6 pb-4' : 'justify-end'}`}
       style={{ paddingTop: top + 16 }}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={close} className="absolute inset-0" />
-      <Box
-        className={`shrink border-edge bg-card ${centred ? 'w-full max-w-[480px] rounded-xl border' : 'rounded-t-xl border-t'}`}
-        style={{ paddingBottom: centred ? 0 : bottom }}
+      <Animated.View
+        style={[
+          { flexShrink: 1 },
+          centred ? DIALOG_WIDTH : { transform: [{ translateY: offset }] },
+        ]}
       >
-        {children}
-      </Box>
+        <Box
+          className={`shrink border-edge bg-card ${centred ? 'rounded-xl border' : 'rounded-t-xl border-t'}`}
+          style={{ paddingBottom: centred ? 0 : bottom }}
+        >
+          <View
+            testID="sheet-handle"
+            className="web:touch-none web:select-none"
+            {...(!centred && handle)}
+          >
+            {!centred && <Box className="mt-2 h-1 w-10 self-center rounded-full bg-edge" />}
+            {heading}
+          </View>
+          {children}
+        </Box>
+      </Animated.View>
     </Box>
   );
 }
 
 /** The scrim and panel of a sheet or dialog. `ModalHost` draws it, with the contexts of this place. */
-export function Overlay({ label, centred, onClose, children }: OverlayProps) {
+export function Overlay({ label, ...panel }: OverlayProps) {
   const id = useId();
   const Contexts = useContextBridge();
   useLayoutEffect(() => {
     const content = (
       <Contexts>
-        <Panel centred={centred} onClose={onClose}>
-          {children}
-        </Panel>
+        <Panel {...panel} />{' '}
       </Contexts>
     );
-    showOverlay({ id, label, content, onClose });
+    showOverlay({ id, label, content, onClose: panel.onClose });
   });
   useLayoutEffect(() => () => removeOverlay(id), [id]);
   return null;

@@ -32,15 +32,16 @@ export function Sheet({ title, onClose, isDirty, children, footer }: SheetProps)
     };
     if (!isDirty || (await askToConfirm(question))) onClose();
   };
+  const heading = (
+    <Box className="flex-row items-center py-1 pl-4 pr-2">
+      <Text variant="heading" role="heading" className="flex-1" numberOfLines={2}>
+        {title}
+      </Text>
+      <IconButton label="Close" icon="close" onPress={close} />
+    </Box>
+  );
   return (
-    <Overlay label={title} centred={centred} onClose={close}>
-      {!centred && <Box className="mt-2 h-1 w-10 self-center rounded-full bg-edge" />}
-      <Box className="flex-row items-center py-1 pl-4 pr-2">
-        <Text variant="heading" role="heading" className="flex-1" numberOfLines={2}>
-          {title}
-        </Text>
-        <IconButton label="Close" icon="close" onPress={close} />
-      </Box>
+    <Overlay label={title} centred={centred} onClose={close} heading={heading}>
       <ScrollView
         className="shrink grow-0"
         contentContainerClassName="gap-3 px-4 pb-4"
