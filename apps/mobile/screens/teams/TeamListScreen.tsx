@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Button, IconButton, ListTitle, Loading, Placeholder } from '../../components/kit';
+import { OfflineAdvice } from '../../components/shell/OfflineAdvice';
 import { Screen } from '../../components/shell/Screen';
 import { JoinTeamSheet } from '../../components/teams/JoinTeamSheet';
 import { LostTeams } from '../../components/teams/LostTeams';
@@ -78,6 +79,7 @@ export function TeamListScreen({ navigation }: ScreenProps<'TeamList'>) {
       <ListTitle title="Teams">
         <IconButton filled icon="add" label="New team" onPress={() => setSheet('new')} />
       </ListTitle>
+      <OfflineAdvice />
       <LostTeams />
       {teamIds.map((teamId) => (
         <TeamCard key={teamId} teamId={teamId} onPress={() => open(teamId)} />
