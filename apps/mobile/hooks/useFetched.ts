@@ -1,5 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { reasonOf } from '../stores/feedback';
 import { useSync } from '../stores/sync';
 
@@ -14,27 +14,26 @@ export interface Fetched<Value> {
 
 /**
  * Something that only the server holds. It loads when the screen comes into view, when the
- * connection changes, when `load` or `version` does, and a while after a failure.
+ * connection changes, when `version` does, and a while after a failure.
  */
 export function useFetched<Value>(load: () => Promise<Value>, version?: unknown): Fetched<Value> {
   const [state, setState] = useState<Omit<Fetched<Value>, 'reload'>>({});
   const isOffline = useSync(({ connection }) => connection === 'offline');
   const latest = useRef(0);
-  const reload = useCallback(async () => {
+  const reload = async () => {
     const turn = ++latest.current;
     const outcome = await load().then(
       (value) => ({ value, error: undefined }),
       (error: unknown) => ({ error: reasonOf(error) }),
     );
     if (turn === latest.current) setState((before) => ({ ...before, ...outcome }));
-  }, [load]);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- the last two are reasons to load again
-  useFocusEffect(useCallback(() => void reload(), [reload, isOffline, version]));
-  useFocusEffect(
-    useCallback(() => {
-      const retry = state.error ? setTimeout(reload, RETRY_MS) : undefined;
-      return () => clearTimeout(retry);
-    }, [state, reload]),
-  );
+  };
+  const isFocused = useIsFocused();
+  const loadIfInView = useEffectEvent(() => isFocused && void reload());
+  useEffect(() => void loadIfInView(), [isFocused, isOffline, version]);
+  useEffect(() => {
+    const retry = state.error ? setTimeout(() => loadIfInView(), RETRY_MS) : undefined;
+    return () => clearTimeout(retry);
+  }, [state]);
   return { ...state, reload };
 }

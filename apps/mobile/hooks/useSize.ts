@@ -1,4 +1,4 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
@@ -11,14 +11,14 @@ export interface Size {
 export function useSize() {
   const ref = useRef<View & Pick<HTMLElement, 'offsetWidth' | 'offsetHeight'>>(null);
   const [size, setSize] = useState<Size>();
-  const keep = useCallback(({ width = 0, height = 0 }: Partial<Size>) => {
+  const keep = ({ width = 0, height = 0 }: Partial<Size>) => {
     const now = { width, height };
     // A screen that another covers has no size in a browser.
     if (width > 0 && height > 0) setSize((before) => (shallow(before, now) ? before : now));
-  }, []);
+  };
   useLayoutEffect(
     () => keep({ width: ref.current?.offsetWidth, height: ref.current?.offsetHeight }),
-    [keep],
+    [],
   );
   const onLayout = ({ nativeEvent }: LayoutChangeEvent) => keep(nativeEvent.layout);
   return { size, measured: { ref, onLayout } };

@@ -38,7 +38,8 @@ const THEME = {
   },
 };
 
-const HEADER = {
+const SCREEN_OPTIONS = {
+  freezeOnBlur: true,
   headerTintColor: palette.teal,
   headerTitleStyle: { color: palette.white, fontWeight: '700' },
   headerBackButtonDisplayMode: 'minimal',
@@ -79,7 +80,7 @@ export function AppNavigator() {
       onReady={leaveLostTeam}
       onStateChange={leaveLostTeam}
     >
-      <Stack.Navigator screenOptions={HEADER}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen
           name="TeamList"
           component={TeamListScreen}

@@ -11,7 +11,8 @@ enableScreens();
 /** With its border it is the 64 px that the navigator assumes, so no screen is drawn twice. */
 function Header({ back, options, route, navigation }: NativeStackHeaderProps) {
   const { top, left, right } = useSafeAreaInsets();
-  const { title = route.name, headerTitle, headerRight } = options;
+  const { headerTitle, headerRight } = options;
+  const title = options.title ?? route.name;
   return (
     <Box
       className="border-b border-raised bg-card"
@@ -39,14 +40,13 @@ export const drawHeader = (props: NativeStackHeaderProps) => <Header {...props} 
 export const drawTabBar = ({ state, descriptors, navigation, insets }: BottomTabBarProps) => (
   <Box
     role="tablist"
-    className="flex-row border-t border-raised bg-card"
+    className="still flex-row border-t border-raised bg-card"
     style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
   >
     {state.routes.map(({ key, name }, index) => {
       const focused = index === state.index;
       return (
         <Touchable
-          eager
           key={key}
           role="tab"
           aria-selected={focused}

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, type RefObject } from 'react';
+import { useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 /** Gesture Handler skips the move that leaves a view, so a quick drag could end short of its target. */
@@ -44,7 +44,7 @@ export function useDragGuard(area: RefObject<View | null>): () => void {
       element.addEventListener(type, cancel, options);
     return () => listening.abort();
   }, [area]);
-  return useCallback(() => void (isClaimed.current = true), []);
+  return () => void (isClaimed.current = true);
 }
 
 /** Moves a view without repainting what lies beneath it. */

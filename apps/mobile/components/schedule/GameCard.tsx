@@ -1,5 +1,4 @@
 import { matchup, resultOf, type Game } from '@hlm/shared';
-import { memo } from 'react';
 import { Box, Card, Tag, Text, useFormatMoment } from '../kit';
 import { describeVenue } from './venues';
 
@@ -22,13 +21,7 @@ function Standing({ game }: { game: Game }) {
   return game.status === 'live' ? <Tag label="Live" /> : <Tag label="Final" tone="muted" />;
 }
 
-export const GameCard = memo(function GameCard({
-  game,
-  onOpen,
-}: {
-  game: Game;
-  onOpen?: (gameId: string) => void;
-}) {
+export function GameCard({ game, onOpen }: { game: Game; onOpen?: (gameId: string) => void }) {
   const formatMoment = useFormatMoment();
   const stripe =
     game.status === 'live' ? 'teal' : game.status === 'final' || resultOf(game) ? 'muted' : 'blue';
@@ -51,4 +44,4 @@ export const GameCard = memo(function GameCard({
       <Standing game={game} />
     </Card>
   );
-});
+}

@@ -1,5 +1,5 @@
 import type { Invite, Team } from '@hlm/shared';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useFetched } from '../../hooks/useFetched';
 import { useRecords } from '../../hooks/useTeam';
 import { listOpenInvites } from '../../stores/staff';
@@ -14,9 +14,8 @@ const LABEL = 'Open invites';
 
 function OpenInvites({ team }: { team: Team }) {
   const formatMoment = useFormatMoment();
-  const load = useCallback(() => listOpenInvites(team.id), [team.id]);
   // Invites are never pushed, but a new member means that one was used.
-  const fetched = useFetched(load, useRecords('memberships').length);
+  const fetched = useFetched(() => listOpenInvites(team.id), useRecords('memberships').length);
   const [sheet, setSheet] = useState<'new' | { invite: Invite; listBefore?: Invite[] }>();
   const show = (invite?: Invite) => {
     setSheet(invite && { invite, listBefore: fetched.value });

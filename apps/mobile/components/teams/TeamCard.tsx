@@ -9,14 +9,16 @@ import { LEVEL_LABELS, ROLE_TAGS } from './labels';
 export function TeamCard({ teamId, onPress }: { teamId: string; onPress: () => void }) {
   const userId = useAccount(({ user }) => user?.id);
   const card = useSync(
-    useShallow(
-      ({ teams: { [teamId]: data } }) =>
+    useShallow(({ teams }) => {
+      const data = teams[teamId];
+      return (
         data && {
           name: data.team.name,
           detail: `${LEVEL_LABELS[data.team.level]} · ${seasonShown(data.seasons)?.label}`,
           role: ROLE_TAGS[roleOf(data, userId)],
-        },
-    ),
+        }
+      );
+    }),
   );
   if (!card) return null;
   return (
