@@ -82,6 +82,9 @@ test('the first code sign-in voids the password, says why, and asks for a new on
   await tap(page, 'Use an email code');
   await tap(page, 'Send code');
   await enterCode(page, server, email);
+  await expect(text(page, /the code ends the old password/)).toBeVisible();
+  expect(await loginStatus(server, email, password)).toBe(200);
+  await tap(page, 'Replace');
   await expect(text(page, /the old password no longer works/)).toBeVisible();
   await expect(text(squatter, /^You were signed out/)).toBeVisible();
   await expectAccessible(page);
@@ -116,4 +119,39 @@ test('a forgotten password is reset with a code', async ({ page, server }) => {
   await expect(button(page, 'Create your first team')).toBeVisible();
   expect(await loginStatus(server, email, 'long forgotten')).toBe(401);
   expect(await loginStatus(server, email, 'a fresh password')).toBe(200);
+});
+
+test('a coach who declines the first code keeps their password', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await page.goto(server.url);
+  await field(page, 'Email').fill(sample.coach.email);
+  await tap(page, 'Use an email code');
+  await tap(page, 'Send code');
+  await enterCode(page, server, sample.coach.email);
+  await tap(page, 'Keep password');
+  await signIn(page, sample.coach);
+  await expect(button(page, /^Wolves U14/)).toBeVisible();
+});
+
+test('a reset for an unknown address asks before it makes an account', async ({ page, server }) => {
+  const email = 'jo@example.com';
+  const users = () => server.context.storage.db.selectFrom('users').select('displayName').execute();
+  await page.goto(server.url);
+  await field(page, 'Email').fill(email);
+  await tap(page, 'Forgot password?');
+  await tap(page, 'Send code');
+  await enterCode(page, server, email);
+  await expect(text(page, 'No account has this address')).toBeVisible();
+  await expectAccessible(page);
+  expect(await users()).toEqual([]);
+
+  await field(page, 'Your name').fill('Jo Park');
+  await tap(page, 'Create account');
+  await field(page, 'New password').fill('a fresh password');
+  await tap(page, 'Save password');
+  await expect(button(page, 'Create your first team')).toBeVisible();
+  expect(await users()).toEqual([{ displayName: 'Jo Park' }]);
 });

@@ -1,4 +1,4 @@
-import { accountEndpoints, type SyncState } from '@hlm/api-client';
+import { accountEndpoints, heldAccounts, type SyncState } from '@hlm/api-client';
 import {
   userSchema,
   type Account,
@@ -11,6 +11,7 @@ import {
   type User,
 } from '@hlm/shared';
 import { create } from 'zustand';
+import { deviceStorage } from '../platform/deviceStorage';
 import { tokenVault } from '../platform/tokenVault';
 import { deviceValues } from './device';
 import { clearOpenTeam } from './openTeam';
@@ -39,12 +40,18 @@ export async function restoreAccount(): Promise<void> {
 /** The latest sign-out's clearing up, which the next sign-in waits for. */
 let leaving: Promise<unknown> = Promise.resolve();
 
+export const whenSignedOut = (): Promise<unknown> => leaving;
+
 async function leaveAccount(forget: 'cache' | 'everything'): Promise<void> {
+  const { user } = useAccount.getState();
   useAccount.setState({ user: undefined });
   useToken.setState({ token: undefined });
   clearOpenTeam();
-  const steps = [closeSyncClient(forget), deviceValues.remove(STORED_USER), tokenVault.clear()];
-  leaving = Promise.allSettled(steps);
+  const closing = closeSyncClient(forget).then(
+    () => user && heldAccounts(deviceStorage).label(user),
+  );
+  const steps = [closing, deviceValues.remove(STORED_USER), tokenVault.clear()];
+  leaving = Promise.allSettled([leaving, ...steps]);
   await Promise.all(steps);
 }
 
@@ -107,7 +114,13 @@ export async function signOut(): Promise<void> {
   if (token) await retireToken(token);
 }
 
-export async function deleteAccount(): Promise<void> {
-  await endpoints().delete();
+/** Removes all that the device holds of an account, unsent work included. */
+export const forgetAccount = (id: string): Promise<void> =>
+  useAccount.getState().user?.id === id
+    ? leaveAccount('everything')
+    : heldAccounts(deviceStorage).erase(id);
+
+export async function deleteAccount(ownedTeamIds: string[]): Promise<void> {
+  await endpoints().delete(ownedTeamIds);
   await leaveAccount('everything');
 }

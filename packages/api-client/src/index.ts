@@ -1,4 +1,5 @@
 export { accountEndpoints } from './endpoints/account';
+export { heldAccounts, hintOf, type HeldAccount } from './storage/heldAccounts';
 export { staffEndpoints } from './endpoints/staff';
 export { isRefusal, Unreachable } from './errors';
 export { createHttp, type Http } from './http';

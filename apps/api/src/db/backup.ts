@@ -11,6 +11,7 @@ import { sql } from 'kysely';
 import Libsql from 'libsql';
 import { OWNER_ONLY, sqliteFileIn } from './dataDir';
 import { openStorage, type StoragePlace } from './open';
+import type { Storage } from './storage';
 
 /** Past any revision that a device saw after the backup, so that none mistakes its copy for current. */
 const REVISION_LEAP = 1_000_000;
@@ -83,15 +84,18 @@ export function restore(file: string, dataDir: string): void {
   });
 }
 
+export const finishRestoreIn = (storage: Storage): Promise<void> =>
+  storage.transact(async ({ db }) => {
+    for (const statement of AFTER_RESTORE) await sql.raw(statement).execute(db);
+  });
+
 /** Does what `restore` does last, for a database that was put back by other means. */
 export async function finishRestore(place: StoragePlace): Promise<void> {
   if (!place.databaseUrl) mustExist(sqliteFileIn(place.dataDir));
   const storage = await openStorage(place);
   try {
     if (storage.isNew) throw new Error('This database was empty, so no backup is in it');
-    await storage.transact(async ({ db }) => {
-      for (const statement of AFTER_RESTORE) await sql.raw(statement).execute(db);
-    });
+    await finishRestoreIn(storage);
   } finally {
     await storage.close();
   }

@@ -1,22 +1,38 @@
-import { codeSignInInput } from '@hlm/shared';
+import { codeSignInInput, Refusal } from '@hlm/shared';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { enterAccount, requestCode, verifyCode } from '../../stores/account';
-import { showToast } from '../../stores/feedback';
+import { requestCode, verifyCode } from '../../stores/account';
+import { askToConfirm, showToast } from '../../stores/feedback';
 import { Box, Button, ErrorText, TextField } from '../kit';
-import type { StepProps } from './signInSteps';
+import { finishCodeSignIn, type StepProps } from './signInSteps';
 import { StepHeading } from './StepHeading';
 
 const schema = codeSignInInput.pick({ code: true });
 
+const VOIDING = {
+  title: 'Replace your password?',
+  message:
+    'This is the first code for this account, and anyone could have signed up with its address. So the code ends the old password and signs out other devices. You then choose a password, which can be the same one.',
+  confirmLabel: 'Replace',
+  cancelLabel: 'Keep password',
+};
+
 export function CodeForm({ step: { typed, purpose, delivery }, goTo }: StepProps<'code'>) {
   const { control, submit, error, isSubmitting, reset } = useSchemaForm(schema, { code: '' });
   const { run, isBusy } = useAction();
-  const verify = submit(async ({ code }) => {
-    const signIn = await verifyCode({ ...typed, code });
-    if (signIn.passwordVoided || purpose === 'reset') goTo({ name: 'newPassword', signIn });
-    else await enterAccount(signIn);
-  });
+  async function signIn(code: string, mayVoidPassword: boolean): Promise<void> {
+    const input = { ...typed, code, mayVoidPassword, mayCreateAccount: purpose === 'signUp' };
+    try {
+      await finishCodeSignIn(await verifyCode(input), purpose, goTo);
+    } catch (error) {
+      const lacking = error instanceof Refusal && error.field;
+      if (lacking === 'mayCreateAccount') goTo({ name: 'newAccount', typed, purpose, code });
+      else if (lacking !== 'mayVoidPassword') throw error;
+      else if (await askToConfirm(VOIDING)) await signIn(code, true);
+      else goTo({ name: 'password', typed });
+    }
+  }
+  const verify = submit(({ code }) => signIn(code, purpose === 'reset'));
   const resend = async () => {
     await requestCode(typed.email);
     reset();

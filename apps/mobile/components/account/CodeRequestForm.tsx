@@ -15,7 +15,8 @@ const HEADINGS = {
   },
   reset: {
     title: 'Reset your password',
-    message: 'We’ll send a 6-digit code to your email. Enter it, then choose a new password.',
+    message:
+      'We’ll send a 6-digit code to your email. Enter it, then choose a new password. Your other devices will be signed out.',
   },
 };
 

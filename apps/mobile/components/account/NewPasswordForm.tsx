@@ -9,7 +9,7 @@ import { StepHeading } from './StepHeading';
 const schema = signUpInput.pick({ password: true });
 
 const WHY_VOIDED =
-  'The code proved that this address is yours. Anyone could have signed up with it before, so the old password no longer works and other devices are signed out. You can choose the same one again.';
+  'The code proved that this address is yours, so the old password no longer works and other devices are signed out. You can choose the same one again.';
 
 export function NewPasswordForm({ signIn }: { signIn: SignIn }) {
   const { control, submit, error, isSubmitting } = useSchemaForm(schema, { password: '' });

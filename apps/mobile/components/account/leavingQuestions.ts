@@ -50,6 +50,6 @@ export async function confirmAccountDeletion(): Promise<void> {
     destructive: true,
   };
   if (!(await askToConfirm(question))) return;
-  await deleteAccount();
+  await deleteAccount(owned.map(({ team }) => team.id));
   showToast('Your account was deleted');
 }

@@ -1,4 +1,5 @@
 import {
+  accountFateSchema,
   accountSchema,
   codeSentSchema,
   signInSchema,
@@ -48,5 +49,9 @@ export const accountEndpoints = ({ request }: Http) => ({
   read: () => request(accountSchema, { url: '/account' }),
   update: (data: AccountPatch) =>
     request(accountSchema, { method: 'PATCH', url: '/account', data }),
-  delete: () => request(emptyAnswer, { method: 'DELETE', url: '/account' }),
+  /** Refused if the account owns any other team. */
+  delete: (ownedTeamIds: string[]) =>
+    request(emptyAnswer, { method: 'DELETE', url: `/account?ownedTeamIds=${ownedTeamIds.join()}` }),
+  wasDeleted: async (userId: string) =>
+    (await request(accountFateSchema, { url: `/accounts/${userId}/deleted` })).deleted,
 });

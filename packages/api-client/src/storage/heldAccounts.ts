@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { outboxSchema } from '../sync/writes';
+import { STORED } from './names';
+import { VersionedStorage, type KeyValueStorage } from './versionedStorage';
+
+/** An account whose teams or unsent work a device holds. */
+export interface HeldAccount {
+  id: string;
+  /** Enough of its email for its owner to know it by. Format 1 kept none. */
+  hint?: string;
+}
+
+const ACCOUNTS = 'hlm/user/';
+const EMAIL = 'email';
+
+/** "co•••@example.com". */
+export const hintOf = (email: string): string => email.replace(/^([^@]{1,2})[^@]*/u, '$1•••');
+
+async function holdsAnything(account: VersionedStorage): Promise<boolean> {
+  const outbox = await account.read(STORED.outbox, outboxSchema);
+  if (outbox?.queue.length || outbox?.refused.length) return true;
+  // Teams and games lie in folders. The rest is bookkeeping, which stays behind after a sign-out.
+  return (await account.names()).some((name) => name.includes('/'));
+}
+
+export function heldAccounts(storage: KeyValueStorage) {
+  const storageOf = (id: string) => new VersionedStorage(storage, `${ACCOUNTS}${id}/`);
+  return {
+    async list(): Promise<HeldAccount[]> {
+      const names = await new VersionedStorage(storage, ACCOUNTS).names();
+      const held: HeldAccount[] = [];
+      for (const id of new Set(names.map((name) => name.slice(0, name.indexOf('/'))))) {
+        const account = storageOf(id);
+        if (!(await holdsAnything(account))) continue;
+        const email = await account.readCache(EMAIL, z.string());
+        held.push({ id, hint: email && hintOf(email) });
+      }
+      return held;
+    },
+
+    /** After a sign-out, says whose work was left behind, if any was. */
+    async label({ id, email }: { id: string; email: string }): Promise<void> {
+      const account = storageOf(id);
+      if (await holdsAnything(account)) await account.write(EMAIL, email);
+      else await account.remove(EMAIL);
+    },
+
+    /** The account must not be open. */
+    async erase(id: string): Promise<void> {
+      const account = storageOf(id);
+      for (const name of await account.names()) await account.remove(name);
+    },
+  };
+}
