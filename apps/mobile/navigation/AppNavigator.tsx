@@ -6,6 +6,7 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 import { useTeam } from '../hooks/useTeam';
+import { keepDataForOffline } from '../platform/offlineShell';
 import { LineEditorScreen } from '../screens/lines/LineEditorScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { RefusedChangesScreen } from '../screens/refused/RefusedChangesScreen';
@@ -39,7 +40,8 @@ const THEME = {
   },
 };
 
-const HEADER = {
+const SCREEN_OPTIONS = {
+  freezeOnBlur: true,
   headerTintColor: palette.teal,
   headerTitleStyle: { color: palette.white, fontWeight: '700' },
   headerBackButtonDisplayMode: 'minimal',
@@ -56,6 +58,7 @@ function openingStack() {
 
 export function AppNavigator() {
   const [initialState] = useState(openingStack);
+  useEffect(keepDataForOffline, []);
   const navigation = useNavigationContainerRef<StackRoutes>();
   const teamId = useTeam(({ team }) => team.id);
   // A team made offline has no socket until the server knows of it.
@@ -79,7 +82,7 @@ export function AppNavigator() {
       onReady={leaveLostTeam}
       onStateChange={leaveLostTeam}
     >
-      <Stack.Navigator screenOptions={HEADER}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen
           name="TeamList"
           component={TeamListScreen}

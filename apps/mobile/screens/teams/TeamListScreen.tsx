@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Button, IconButton, ListTitle, Loading, Placeholder } from '../../components/kit';
 import { KeptGames } from '../../components/refused/KeptGames';
+import { OfflineAdvice } from '../../components/shell/OfflineAdvice';
 import { Screen } from '../../components/shell/Screen';
 import { JoinTeamSheet } from '../../components/teams/JoinTeamSheet';
 import { LostTeams } from '../../components/teams/LostTeams';
@@ -79,6 +80,7 @@ export function TeamListScreen({ navigation }: ScreenProps<'TeamList'>) {
       <ListTitle title="Teams">
         <IconButton filled icon="add" label="New team" onPress={() => setSheet('new')} />
       </ListTitle>
+      <OfflineAdvice />
       <LostTeams />
       <KeptGames />
       {teamIds.map((teamId) => (

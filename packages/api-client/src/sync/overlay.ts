@@ -37,7 +37,7 @@ function changesOf(data: TeamData, write: Write, stamp: Stamp): Changes {
     case 'updateLineConfig':
       return rules.updateLineConfig(data, write.id, write.body, stamp);
     case 'deleteLineConfig':
-      return rules.deleteLineConfig(data, write.id);
+      return rules.deleteLineConfig(data, write.id, write.covers);
     case 'createGame':
       return rules.createGame(data, write.body);
     case 'updateGame':
