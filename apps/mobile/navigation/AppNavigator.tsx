@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTeam } from '../hooks/useTeam';
 import { keepDataForOffline } from '../platform/offlineShell';
 import { LineEditorScreen } from '../screens/lines/LineEditorScreen';
@@ -24,6 +24,7 @@ import { palette } from '../theme/tokens';
 import { linking, stackFromAddress } from './addressBar';
 import { drawHeader } from './bars';
 import { stackTo, type StackRoutes } from './routes';
+import { putPageBeneath } from './systemBack';
 import { TeamTabs } from './TeamTabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -58,6 +59,9 @@ function openingStack() {
 
 export function AppNavigator() {
   const [initialState] = useState(openingStack);
+  useLayoutEffect(() => {
+    if (initialState.routes.at(-1)?.name === 'GameMode') putPageBeneath();
+  }, [initialState]);
   useEffect(keepDataForOffline, []);
   const navigation = useNavigationContainerRef<StackRoutes>();
   const teamId = useTeam(({ team }) => team.id);

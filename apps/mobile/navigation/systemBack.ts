@@ -9,3 +9,6 @@ export function holdSystemBack(_screen: RouteName, onBack: () => void): () => vo
   });
   return () => subscription.remove();
 }
+
+/** A phone hears of every back gesture, whatever lies beneath. */
+export function putPageBeneath(): void {}

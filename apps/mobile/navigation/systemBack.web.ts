@@ -13,12 +13,14 @@ addEventListener('popstate', (event) => {
 
 /** Calls back instead of leaving the screen on the browser's Back. Returns the way to stop. */
 export function holdSystemBack(screen: RouteName, onBack: () => void): () => void {
-  // An app that opened on this screen has no page beneath it, so Back would close the app.
-  if (history.state === null) {
-    const { href } = location;
-    history.replaceState(null, '', '/');
-    history.pushState(null, '', href);
-  }
   held = { screen, onBack };
   return () => (held = undefined);
+}
+
+/** An app that opens on the bench has no page beneath it, so Back would close it unheard. */
+export function putPageBeneath(): void {
+  if (history.state !== null) return;
+  const { href } = location;
+  history.replaceState(null, '', '/');
+  history.pushState(null, '', href);
 }
