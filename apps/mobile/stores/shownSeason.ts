@@ -16,7 +16,7 @@ export const holdShownSeason = (): (() => void) =>
     const held = shown && sameSeasonIn(seasons, shown);
     const next = seasonShown(seasons, seasonId);
     if (!held || !next || held.id === next.id) return;
-    if (seasonId) return openSeason(held.id);
+    if (seasonId === shown.id) return openSeason(held.id);
     // Not stored, so the next launch opens on the current season.
     useOpenTeam.setState({ seasonId: held.id });
     showToast(`${next.label} is now the current season`, {
