@@ -289,11 +289,14 @@ test('deleting one’s own copy asks before it takes a colleague’s', async () 
 
 test('edits to a player whom a colleague has since merged reach the one who remains', async () => {
   const [merged, kept] = coach.roster(fromId);
+  const linesId = coach.data().lineConfigs[0].id;
   coach.changePlayer(merged.id, { notes: 'Captain' });
+  coach.place(linesId, { G2: merged.id });
   colleague.merge({ player: merged, namesake: kept });
   await reconnect();
   await expectSettled();
   expect((await savedPlayer(kept.id)).notes).toBe('Captain');
+  expect(await savedSlots(linesId)).toMatchObject({ F1LW: null, F1C: null, G2: kept.id });
 });
 
 test('edits queued offline follow a colleague’s copies, after a lost answer and a restart', async () => {

@@ -1,5 +1,4 @@
 import { numberAndName, playerName, statsLine, type Player } from '@hlm/shared';
-import { type ReactNode } from 'react';
 import { JerseyCircle, PositionChip, Row } from '../kit';
 import { CardSlice, type SlicePlace } from './CardSlice';
 import { RestoreButton } from './RestoreButton';
@@ -20,9 +19,8 @@ export function RosterRow({ player, mayEdit, onOpen, ...place }: RosterRowProps)
   ]
     .filter(Boolean)
     .join(' · ');
-  const drawRow = (grip?: ReactNode) => (
+  const row = (
     <Row
-      grip={grip}
       title={playerName(player)}
       titleTone={player.archived ? 'muted' : 'white'}
       tag={<PositionChip position={player.position} />}
@@ -36,11 +34,7 @@ export function RosterRow({ player, mayEdit, onOpen, ...place }: RosterRowProps)
   );
   return (
     <CardSlice {...place}>
-      {mayEdit && !player.archived ? (
-        <SwipeToArchive player={player} drawRow={drawRow} />
-      ) : (
-        drawRow()
-      )}
+      {mayEdit && !player.archived ? <SwipeToArchive player={player}>{row}</SwipeToArchive> : row}
     </CardSlice>
   );
 }
