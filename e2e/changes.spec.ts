@@ -20,12 +20,12 @@ import { expect, test } from './support/fixtures';
 const openChanges = (page: Page) => tap(page, /^Fix/);
 const choose = (page: Page, name: string | RegExp) =>
   page.getByRole('checkbox', { name, exact: true }).tap();
-const expectList = (page: Page, rows: (string | RegExp)[]) =>
+const expectList = (page: Page, rows: string[]) =>
   expect
     .poll(() => page.getByTestId('period-event').evaluateAll((all) => all.map((b) => b.ariaLabel)))
-    .toEqual(rows.map((row) => (typeof row === 'string' ? row : expect.stringMatching(row))));
+    .toEqual(rows);
 
-/** Sends each line after its number of seconds. */
+/** A number is seconds to wait, and a name a line to send. */
 async function play(page: Page, ...steps: (number | string)[]) {
   for (const step of steps)
     await (typeof step === 'number' ? wait(page, step) : sendLine(page, step));
@@ -56,6 +56,9 @@ for (const isOffline of [false, true]) {
     }) => {
       await play(page, 40, 'F2', 20, 'D2', 60, 'D3', 50, 'F4', 10, 'D1', 50, 'F1', 10, 'D2');
       await play(page, 50, 'F2', 10, 'D3', 50, 'F3', 10, 'D1', 40);
+      await tap(page, 'Pause clock');
+      // The list draws its later rows on a timer.
+      await page.clock.resume();
       await openChanges(page);
       await expect(button(page, '19:20 F2 on for 2:10. Missed one?')).toBeAttached();
       await tap(page, 'Add a change after 19:20');

@@ -28,7 +28,7 @@ test('three absences take 4 taps offline, merge with a colleague’s, and start 
   await tap(page, /^Who’s here/);
   for (const jersey of [9, 19, 2]) await presenceOf(page, jersey).tap();
   await expect(text(page, '3 absent')).toBeVisible();
-  await expect(page.getByRole('img', { name: /^Line 1 left wing: .*absent/ })).toBeAttached();
+  await expect(page.getByRole('img', { name: /^Line 1 left wing: .*, out$/ })).toBeAttached();
   await expectAccessible(page);
 
   await api.patch(`/games/${sample.todayGameId}`, { absent: { [F4C]: true } });

@@ -49,7 +49,10 @@ export interface ShownGame {
 
 /** `shown` is the whole game, or with `sessionId` a recording that doesn't count. */
 export function useShownGame(game: Game, sessionId?: string) {
-  const { log, isLoading, error } = useLogOf(game);
+  const { log: latest, isLoading, error } = useLogOf(game);
+  // A screen that another covers stays mounted, and needn't add the game up at each entry.
+  const [log, setLog] = useState(latest);
+  if (useIsFocused() && log !== latest) setLog(latest);
   const { replays, isCounted } = shownReplays(log, game.sessionId, sessionId);
   const now = useClockTime(replays.some(({ timeline }) => timeline.marks.at(-1)?.running));
   const played = joinSessions(replays, now);

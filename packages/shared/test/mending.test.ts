@@ -65,7 +65,7 @@ describe('a period’s list', () => {
         [160, line('D1')],
         [190, line('F4')],
       );
-    expect(listOf(phone, 200).at(-1)).toBe('19:20 F2 and D2 on 4 5 6 on for 2:30. Missed one?');
+    expect(listOf(phone, 200).at(-1)).toBe('19:20 F2 and D2 on: 4 5 6 on for 2:30. Missed one?');
     const moment = momentToMend(eventsOf(phone, 200).at(-1)!.mistake);
     expect(formatClock(moment.clockMs)).toBe('18:05');
     phone.play([200, missedChange(STANDARD_FORMAT, moment, line('F3').taps)]);
@@ -75,7 +75,7 @@ describe('a period’s list', () => {
   test('names a wrong head count at the change that caused it', () => {
     const phone = new Phone().open();
     phone.play([0, start], [10, tap({ type: 'on', playerId: slots.F2C, group: 'F' })]);
-    expect(listOf(phone, 55)).toEqual(['19:50 5 on 6 skaters for 0:45. Right?']);
+    expect(listOf(phone, 55)).toEqual(['19:50 5 on: 6 skaters for 0:45. Right?']);
   });
 
   test('leaves out a second device’s changes where the counted recording has the game', () => {
@@ -123,6 +123,7 @@ describe('editing a change', () => {
     const [mend] = latestMends([phone.replay], phone.deviceId);
     phone.play([115, undoOf(phone.replay, mend)]);
     expect(phone.times(120, 'F1C', 'F2C')).toEqual([50, 50]);
+    expect(listOf(phone, 120)).toEqual(['18:10 F1 on', '18:30 F3 and D3 on', '19:20 F2 and D2 on']);
   });
 });
 

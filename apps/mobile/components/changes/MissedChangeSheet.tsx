@@ -35,15 +35,18 @@ interface MissedChangeSheetProps {
 /** A change that nobody tapped: a moment, and who went on. */
 export function MissedChangeSheet(props: MissedChangeSheetProps) {
   const { shown, period, clockMs: pointedMs, players, onClose } = props;
-  const { format, lineup, shifts } = shown.played;
+  const { format, lineup, periods, shifts } = shown.played;
   const [chosen, setChosen] = useState<Partial<Record<Group | 'unit', Tap | null>>>({});
   const form = useSchemaForm(schema, {
     clockMs: pointedMs === undefined ? '' : formatClock(pointedMs),
   });
   const typedMs = parseClock(useWatch({ control: form.control, name: 'clockMs' }));
-  const onIceIds = shiftsAt(shifts, { period, clockMs: typedMs ?? -1 }).map(
-    ({ playerId }) => playerId,
-  );
+  // No shift runs on from the latest reading yet, so there it is those that reach it.
+  const reachedMs = periods[period - 1]?.endClockMs;
+  const lookMs = typedMs === reachedMs ? typedMs + 1 : (typedMs ?? -1);
+  const onIceIds = shiftsAt(shifts, { period, clockMs: lookMs })
+    .sort((a, b) => Number(a.inNet) - Number(b.inNet))
+    .map(({ playerId }) => playerId);
   const taps = Object.values(chosen).filter((tap) => tap !== null);
   const add = form.submit(({ clockMs }) => {
     if (taps.length === 0) throw new Error('Choose who went on');

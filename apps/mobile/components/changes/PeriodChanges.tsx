@@ -37,7 +37,7 @@ export function PeriodChanges({ shown, period, onLateTap }: PeriodChangesProps) 
   const { game, replays, played } = shown;
   const canEdit = useMay('edit');
   const [sheet, setSheet] = useState<MendSheet>();
-  const mistakes = likelyMistakes(played);
+  const mistakes = likelyMistakes({ ...played, periods: played.periods.slice(period - 1, period) });
   const events = periodEvents(replays, played, mistakes, period);
   const leading = leadingReplay(replays);
   const isUnderWay = played.isLive && leading?.bench.period === period;

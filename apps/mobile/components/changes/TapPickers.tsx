@@ -1,9 +1,9 @@
 import {
   filledLines,
-  groupInLineup,
   groupOfLine,
   jerseysOf,
   numberAndName,
+  ownGroup,
   playersIn,
   playersOfLine,
   UNIT_KEYS,
@@ -51,7 +51,7 @@ function PlayerChoices({ players, chosenIds, onPress }: PlayerChoicesProps) {
 /** One of a group's lines, or any players, starting from `onIceIds`. */
 export function LinePicker(props: PickerProps & { group: Group; onIceIds: readonly string[] }) {
   const { lineup, players, group, onIceIds, tap, onChange } = props;
-  const isOwn = (playerId: string) => groupInLineup(lineup, playerId) === group;
+  const isOwn = (playerId: string) => ownGroup(lineup, playerId) === group;
   const sentIds = tap?.type === 'send' ? playersIn(tap.spots) : undefined;
   const sendPlayers = (spots: string[]) =>
     group !== 'G' && onChange({ type: 'send', group, spots });

@@ -8,9 +8,10 @@ import {
 } from '@hlm/shared';
 import { useState } from 'react';
 import { useMay, useSeasonRecords } from '../../hooks/useTeam';
+import { addCallUpToLines } from '../../stores/callUps';
 import { attempt } from '../../stores/feedback';
 import { changeGame } from '../../stores/schedule';
-import { Box, Button, Card, Icon, Row, Text, Touchable } from '../kit';
+import { Box, Button, Card, Icon, Row, Text, Touchable, useFormatMoment } from '../kit';
 import { CallUpSheet } from '../roster/CallUpSheet';
 
 const CALL_UPS: [Group, string][] = [
@@ -67,6 +68,7 @@ function PlayerTick({ player, name, isHere, disabled, onPress }: PlayerTickProps
 export function WhosHere({ game }: { game: Game }) {
   const canEdit = useMay('edit');
   const everyone = useSeasonRecords('players', game.seasonId);
+  const date = useFormatMoment()(game.startsAt, 'date');
   const [isOpen, setIsOpen] = useState(false);
   const [callUpGroup, setCallUpGroup] = useState<Group>();
   const roster = sortByJersey(everyone.filter(({ archived }) => !archived));
@@ -120,7 +122,7 @@ export function WhosHere({ game }: { game: Game }) {
         <CallUpSheet
           seasonId={game.seasonId}
           group={callUpGroup}
-          onAdded={() => undefined}
+          onAdded={({ id }) => attempt(() => addCallUpToLines(game, date, id, callUpGroup))}
           onClose={() => setCallUpGroup(undefined)}
         />
       )}

@@ -57,7 +57,9 @@ function RunningGameNotice() {
   const navigation = useNavigation();
   const game = useSync((state) => selectRunningGame(state)?.game);
   const teamId = useSync((state) => selectRunningGame(state)?.teamId);
-  if (!game || !teamId) return null;
+  const { name, params = {} } = useRoute();
+  const isMendingIt = name === 'Changes' && 'gameId' in params && params.gameId === game?.id;
+  if (!game || !teamId || isMendingIt) return null;
   const returnToBench = () => {
     openTeam(teamId, game.seasonId);
     (navigation.getParent() ?? navigation).reset(stackTo('GameMode', { gameId: game.id }));

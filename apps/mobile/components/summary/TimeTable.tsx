@@ -47,7 +47,7 @@ const capitalised = (label: string) => label.charAt(0).toUpperCase() + label.sli
 export function TimeRow(props: TimeRowProps) {
   const { jersey, name, labels, figures, bar, mark, isUnder, spokenLabel, divided, onPress } =
     props;
-  const toneOf = (label: string): Tone => (isUnder && label === labels.at(-1) ? 'amber' : 'muted');
+  const toneOf = (label: string): Tone => (isUnder && label === labels.at(-1) ? 'purple' : 'muted');
   return (
     <Touchable
       aria-label={spokenLabel}
@@ -79,7 +79,7 @@ export function TimeRow(props: TimeRowProps) {
       </Box>
       <Box className="h-2 rounded-full bg-raised">
         <Box
-          className={`h-2 rounded-full ${isUnder ? 'bg-amber' : 'bg-teal'}`}
+          className={`h-2 rounded-full ${isUnder ? 'bg-purple' : 'bg-teal'}`}
           style={{ width: percentOf(bar) }}
         />
         {mark !== undefined && (

@@ -32,7 +32,7 @@ function BeforeTheGame({ game }: { game: Game }) {
       />
       {canEdit && <ScoreRow game={game} />}
       <RecordingList game={game} log={log} />
-      <GameLines game={game} />
+      <GameLines game={game} absentIds={game.absentIds} />
     </>
   );
 }

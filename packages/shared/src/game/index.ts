@@ -8,6 +8,7 @@ export {
   canSkate,
   headCount,
   isAvailable,
+  ownGroup,
   playersOfLine,
   runningPenalties,
   strengthOf,

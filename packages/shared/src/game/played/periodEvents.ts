@@ -38,12 +38,12 @@ function eventsOfSession(replay: Replay, period: number): (ChangeEvent | ClockEv
     changesOf(replay)
       .filter((change) => change.period === period)
       .filter(({ taps }) => taps.some(({ type }) => type !== 'lineup'))
-      .map((change) => [change.moves[0]?.mark, change]),
+      .map((change) => [change.moves[0]?.mark.entry.id, change]),
   );
   return replay.timeline.marks
     .filter((mark) => mark.period === period)
     .flatMap((mark) => {
-      const change = changes.get(mark);
+      const change = changes.get(mark.entry.id);
       if (!change) return clockEvent(replay, mark) ?? [];
       const { clockMs } = change;
       return { kind: 'change' as const, key: mark.entry.id, period, clockMs, replay, change };

@@ -1,21 +1,8 @@
-import {
-  groupOfLine,
-  groupOfPosition,
-  GROUPS,
-  SLOT_KEYS,
-  slotOfPlayer,
-  type Group,
-} from '../../lines/slots';
-import type { GameLineup } from '../../schemas/tap';
+import { GROUPS, SLOT_KEYS, type Group } from '../../lines/slots';
+import { ownGroup } from '../bench/availability';
 import type { PlayedShift } from '../bench/benchState';
 import type { ClockReading } from '../spans';
 import type { PlayedGame } from './playedGame';
-
-/** By the player's slot, or without one by their position. */
-export function groupInLineup({ slots, players }: GameLineup, playerId: string): Group {
-  const slot = slotOfPlayer(slots, playerId);
-  return slot ? groupOfLine(slot) : groupOfPosition(players[playerId]?.position ?? 'C');
-}
 
 export interface ChartRow {
   playerId: string;
@@ -40,7 +27,7 @@ export function chartRowsOf({ lineup, shifts }: PlayedGame): ChartRow[] {
         ? {
             playerId,
             jersey: lineup.players[playerId]?.jersey,
-            group: groupInLineup(lineup, playerId),
+            group: ownGroup(lineup, playerId),
             shifts: own,
           }
         : [],

@@ -17,21 +17,16 @@ function describeClockEntry(entry: Entry): string {
     : 'Period ended';
 }
 
-function describeMistake(
-  mistake: LikelyMistake,
-  players: Dressed,
-  sentIds: readonly string[] = [],
-) {
+function describeMistake(mistake: LikelyMistake, players: Dressed): string {
   const length = formatDuration(lengthOf(mistake));
   if (mistake.kind === 'unrecorded') return `Nobody recorded for ${length}`;
   if (mistake.kind === 'headCount')
     return `${countOf(mistake.skaters, 'skater')} for ${length}. Right?`;
   const playerIds = mistake.shifts.map(({ playerId }) => playerId);
-  const areAllSent = sentIds.length > 0 && sentIds.every((id) => playerIds.includes(id));
-  return `${areAllSent ? '' : `${jerseysOf(playerIds, players)} on `}for ${length}. Missed one?`;
+  return `${jerseysOf(playerIds, players)} on for ${length}. Missed one?`;
 }
 
-/** What happened, and what looks wrong about it. */
+/** What happened, and after it whatever looks wrong. */
 export function describeEvent(
   event: PeriodEvent,
   players: Dressed,
@@ -39,8 +34,9 @@ export function describeEvent(
   if (event.kind === 'clock') return { text: describeClockEntry(event.entry) };
   if (event.kind === 'mistake') return { doubt: describeMistake(event.mistake, players) };
   const { change, mistake } = event;
-  return {
-    text: describeTaps(change.taps, players),
-    doubt: mistake && describeMistake(mistake, players, change.incoming),
-  };
+  const text = describeTaps(change.taps, players);
+  if (!mistake) return { text };
+  return mistake.kind === 'longShift' && mistake.shifts.length === change.incoming.length
+    ? { text, doubt: `for ${formatDuration(lengthOf(mistake))}. Missed one?` }
+    : { text: `${text}:`, doubt: describeMistake(mistake, players) };
 }
