@@ -1,16 +1,9 @@
-import {
-  recordedByDevice,
-  Refusal,
-  type ChangeSet,
-  type Entry,
-  type Game,
-  type SocketPush,
-} from '@hlm/shared';
+import { type ChangeSet, type Entry, type Game, type SocketPush } from '@hlm/shared';
 import type { StoreApi } from 'zustand/vanilla';
 import type { Http } from './http';
 import { GameLogs } from './logs/gameLogs';
 import { LogSync } from './logs/logSync';
-import { gameInputFor, matchByJersey, movedEntries } from './logs/movedLog';
+import { moveLog } from './logs/movedLog';
 import { inheritStorage, prefixOfAccount } from './storage/accounts';
 import { cachesYieldingTo, type StorageUse } from './storage/eviction';
 import { migrateFormat1 } from './storage/format1/migrate';
@@ -74,17 +67,11 @@ export class SyncClient {
     });
     const isClosed = () => this.isClosing;
     const context = { store, storage, http, user, deviceId, newId, retryDelayMs, isClosed };
-    const isRecording = () =>
-      this.logs
-        .all()
-        .some(
-          ({ log, refusal }) => refusal?.cause !== 'teamGone' && recordedByDevice(log, deviceId),
-        );
     const fetchTeams = () => void this.loops.teams.run();
     this.context = context;
     this.queue = new WriteQueue(context);
     this.logs = new GameLogs(context);
-    this.clock = new ServerClock(storage, isRecording, wallClock);
+    this.clock = new ServerClock(storage, () => this.logs.isRecording(), wallClock);
     this.confirmed = new ConfirmedCopy(context, {
       onTeamLeft: (teamId) => this.logs.removeCached((held) => held.teamId === teamId),
       onBehind: fetchTeams,
@@ -115,9 +102,8 @@ export class SyncClient {
   edit(teamId: string, edit: Edit): void {
     this.queue.add(teamId, edit);
     if (edit.type === 'deleteGame') this.discardLog(edit.id);
-    const held = edit.type === 'updateGame' && this.logs.get(edit.id);
     // Which session counts decides the game's status and totals.
-    if (held) setAndOverlay(this.context, {});
+    if (edit.type === 'updateGame' && edit.body.sessionId) setAndOverlay(this.context, {});
     this.loops.writes.runIn(PAINT_FIRST_MS);
   }
 
@@ -149,27 +135,15 @@ export class SyncClient {
     if (!held) return;
     held.usedAt = Date.now();
     await this.logs.load(held);
-    await this.logSync.fetchIfDifferent(held);
-    if (held.shown.hasUnsent) this.loops.logs.runAfterLull();
+    await this.logSync.catchUp(held);
+    this.loops.logs.runAfterLull();
   }
 
   /** Schedules a kept game again: in its own team, or in another, whose players take it by number. */
   moveLogToTeam(gameId: string, teamId: string): void {
-    const { store, newId } = this.context;
-    const held = this.logs.get(gameId);
-    const data = store.getState().teams[teamId];
-    if (!held || !data) throw new Refusal(404, 'This game is no longer on this device');
-    const isOwnTeam = teamId === held.teamId;
-    const body = { ...gameInputFor(data, held.game), id: isOwnTeam ? gameId : newId() };
-    this.edit(teamId, { type: 'createGame', body });
-    if (isOwnTeam) {
-      held.refusal = undefined;
-      return this.logs.publish(held);
-    }
-    const entries = movedEntries(held.log, matchByJersey(held.log, data, body.seasonId), newId);
-    const game = store.getState().teams[teamId]?.games.find(({ id }) => id === body.id) as Game;
-    this.addEntries(teamId, game, entries);
-    void this.logs.removeOnceSaved(held);
+    moveLog(this.context, this.logs, gameId, teamId, (body) =>
+      this.edit(teamId, { type: 'createGame', body }),
+    );
   }
 
   /** Erases this device's copy, sent or not. */
@@ -223,19 +197,11 @@ export class SyncClient {
   /** `cache` keeps the queue and unsent games for this account. `everything` keeps nothing. */
   async close(forget?: 'cache' | 'everything'): Promise<void> {
     const { storage, store } = this.context;
-    const { confirmed, connection, queue, refused } = store.getState();
     this.isClosing = true;
     this.unsubscribe?.();
     for (const loop of Object.values(this.loops)) loop.stop();
     this.watchTeam(undefined);
-    if (forget) {
-      for (const teamId of Object.keys(confirmed)) await this.confirmed.forget(teamId);
-      // A server that is down, or ended the sign-in, may have lost the games recorded here.
-      await this.logs.removeCached(({ isOwn }) => !isOwn || connection === 'online');
-      const holdsNothing =
-        queue.length + refused.length === 0 && this.logs.all().every(({ isEmpty }) => isEmpty);
-      if (holdsNothing) await storage.remove(STORED.email);
-    }
+    if (forget) await this.clearCaches();
     if (forget === 'everything')
       for (const name of await storage.names()) await storage.remove(name);
     store.setState(EMPTY_SYNC_STATE);
@@ -256,6 +222,15 @@ export class SyncClient {
       if (state.confirmed !== before.confirmed || state.refused !== before.refused)
         void this.loops.logs.run();
     });
+  }
+
+  private async clearCaches(): Promise<void> {
+    const { confirmed, connection, queue, refused } = this.context.store.getState();
+    for (const teamId of Object.keys(confirmed)) await this.confirmed.forget(teamId);
+    // A server that is down, or ended the sign-in, may have lost the games recorded here.
+    await this.logs.removeCached(({ isOwn }) => !isOwn || connection === 'online');
+    const kept = [...queue, ...refused, ...this.logs.all().filter(({ isEmpty }) => !isEmpty)];
+    if (kept.length === 0) await this.context.storage.remove(STORED.email);
   }
 
   private async receive(teamId: string, push: SocketPush): Promise<void> {

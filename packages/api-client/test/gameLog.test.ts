@@ -68,6 +68,18 @@ describe('one phone', () => {
     expect([await serverIceSec(), bySlot(phone.bench.iceSec())]).toEqual([played, played]);
   });
 
+  test('opening a log offline fails only if the server is known to have more', async () => {
+    const [coach, assistant] = [await day.phone(), await day.phone(await day.team.addStaff())];
+    const load = ({ device }) => device.syncClient.loadLog(day.team.id, day.gameId);
+    assistant.device.syncClient.discardLog(day.gameId);
+    faceOff(coach);
+    for (const phone of [coach, assistant]) await phone.sync();
+    coach.isOffline = assistant.isOffline = true;
+    roll(coach, 'F2');
+    await expect(load(coach)).resolves.toBeUndefined();
+    await expect(load(assistant)).rejects.toThrow('Can’t reach the server');
+  });
+
   test('looking at a game leaves nothing behind', async () => {
     const phone = await day.phone();
     expect([...phone.device.items.keys()].filter((key) => key.includes(day.gameId))).toEqual([]);

@@ -27,5 +27,14 @@ export const gameDigestOf = (sessions: readonly { id: string; digest: string }[]
     .sort()
     .join();
 
+/** Whether the server's session has entries that the log can't have. A digest begins with their count. */
+export function isMissingFrom(
+  log: GameLog,
+  { id, digest }: { id: string; digest: string },
+): boolean {
+  const held = log.sessions[id];
+  return !held || (held.digest !== digest && held.entries.length <= parseInt(digest, 16));
+}
+
 export const digestOfLog = ({ sessions }: GameLog): string =>
   gameDigestOf(Object.entries(sessions).map(([id, { digest }]) => ({ id, digest })));

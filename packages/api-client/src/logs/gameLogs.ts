@@ -1,4 +1,11 @@
-import { gameFromLog, mergedIdsOf, withMergedPlayers, type Entry, type Game } from '@hlm/shared';
+import {
+  gameFromLog,
+  mergedIdsOf,
+  recordedByDevice,
+  withMergedPlayers,
+  type Entry,
+  type Game,
+} from '@hlm/shared';
 import { STORED } from '../storage/names';
 import { setAndOverlay } from '../sync/overlay';
 import { omit, type SyncContext } from '../sync/state';
@@ -29,6 +36,13 @@ export class GameLogs {
 
   get(gameId: string): HeldLog | undefined {
     return this.held.get(gameId);
+  }
+
+  isRecording(): boolean {
+    return this.all().some(
+      ({ log, refusal }) =>
+        refusal?.cause !== 'teamGone' && recordedByDevice(log, this.context.deviceId),
+    );
   }
 
   /** The game's log, begun empty if the device has none. */
@@ -90,13 +104,6 @@ export class GameLogs {
     if (held.isCache) store.setState(change);
     else setAndOverlay(this.context, change);
     return held.remove();
-  }
-
-  /** For a log that was copied: it leaves storage only if the copy got there. */
-  async removeOnceSaved(held: HeldLog): Promise<void> {
-    const { storage, store } = this.context;
-    await storage.saved();
-    if (store.getState().unsaved.length === 0) await this.remove(held);
   }
 
   async removeCached(shouldGo: (held: HeldLog) => boolean): Promise<void> {

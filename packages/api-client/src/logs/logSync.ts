@@ -11,7 +11,7 @@ import { isFinal, isRefusal } from '../errors';
 import type { ConfirmedCopy } from '../sync/confirmedCopy';
 import { tryEach } from '../sync/retryLoop';
 import type { SyncContext } from '../sync/state';
-import { gameDigestOf, type LogRefusal } from './deviceLog';
+import { gameDigestOf, isMissingFrom, type LogRefusal } from './deviceLog';
 import type { GameLogs } from './gameLogs';
 import type { HeldLog } from './heldLog';
 import { creationOf, REFUSALS } from './logStatus';
@@ -53,8 +53,14 @@ export class LogSync {
     void this.logs.add(held, entries.added, 'server');
   }
 
-  /** Fetches the server's log if its digest shows that the two differ. */
-  async fetchIfDifferent(held: HeldLog): Promise<void> {
+  /** Rejects only if the server is known to have more, and it can't be fetched. */
+  async catchUp(held: HeldLog): Promise<void> {
+    const { sessions } = this.standingOf(held);
+    if (sessions.some((session) => isMissingFrom(held.log, session)))
+      await this.fetchIfDifferent(held);
+  }
+
+  private async fetchIfDifferent(held: HeldLog): Promise<void> {
     const { digest, isListed } = this.standingOf(held);
     if (!isListed || digest === held.digest || digest === this.compared.get(held.game.id)) return;
     await this.fetch(held);
@@ -72,11 +78,13 @@ export class LogSync {
     const data = this.context.store.getState().confirmed[teamId];
     const role = data?.memberships.find(({ userId }) => userId === this.context.user.id)?.role;
     const isListed = !!data?.games.some(({ id }) => id === game.id);
+    const sessions = data?.sessions.filter(({ gameId }) => gameId === game.id) ?? [];
     return {
       data,
+      sessions,
       isListed,
       mayEdit: !!role && may(role, 'edit'),
-      digest: gameDigestOf(data?.sessions.filter(({ gameId }) => gameId === game.id) ?? []),
+      digest: gameDigestOf(sessions),
       key: `${role}/${isListed}`,
     };
   }

@@ -3,6 +3,7 @@ import {
   gameInput,
   idsOf,
   inSeason,
+  Refusal,
   replaysOf,
   type Entry,
   type Game,
@@ -10,6 +11,8 @@ import {
   type GameLog,
   type TeamData,
 } from '@hlm/shared';
+import type { SyncContext } from '../sync/state';
+import type { GameLogs } from './gameLogs';
 
 /** The game as `data`'s team can take it: without lines that it lacks, and in a season that it has. */
 export function gameInputFor(data: TeamData, game: Game | GameInput): GameInput {
@@ -41,7 +44,7 @@ export function matchByJersey(log: GameLog, data: TeamData, seasonId: string) {
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
 /** A log's entries for another team: new sessions, and that team's players. */
-export function movedEntries(
+function movedEntries(
   log: GameLog,
   matches: ReturnType<typeof matchByJersey>,
   newId: () => string,
@@ -60,4 +63,30 @@ export function movedEntries(
     return `${head}-${middles.get(middle) ?? middle}${id.slice(18)}`;
   };
   return JSON.parse(JSON.stringify(entriesOf(log)).replace(UUID, moved));
+}
+
+/** Queues the game's creation in a team, and gives it the log. The log is sent once the game lands. */
+export function moveLog(
+  { store, storage, newId }: SyncContext,
+  logs: GameLogs,
+  gameId: string,
+  teamId: string,
+  createGame: (input: GameInput) => void,
+): void {
+  const held = logs.get(gameId);
+  const data = store.getState().teams[teamId];
+  if (!held || !data) throw new Refusal(404, 'This game is no longer on this device');
+  const isOwnTeam = teamId === held.teamId;
+  const input = { ...gameInputFor(data, held.game), id: isOwnTeam ? gameId : newId() };
+  createGame(input);
+  if (isOwnTeam) {
+    held.refusal = undefined;
+    return logs.publish(held);
+  }
+  const entries = movedEntries(held.log, matchByJersey(held.log, data, input.seasonId), newId);
+  void logs.add(logs.hold(teamId, { ...held.game, ...input }), entries, 'device');
+  // The original leaves storage only if the copy got there.
+  void storage.saved().then(async () => {
+    if (store.getState().unsaved.length === 0) await logs.remove(held);
+  });
 }

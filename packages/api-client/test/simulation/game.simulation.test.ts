@@ -51,6 +51,7 @@ test.each(SEEDS)(
 
     function giveDefenceTo(phone: Phone) {
       if (!phone.bench.replay()) return;
+      play(2);
       phone.bench.enter({ type: 'claim', duties: ['D'] });
       phone.bench.line(ice.D);
       defence = phone;
