@@ -131,7 +131,7 @@ test('a coach who declines the first code keeps their password', async ({
   await tap(page, 'Use an email code');
   await tap(page, 'Send code');
   await enterCode(page, server, sample.coach.email);
-  await tap(page, 'Keep password');
+  await tap(page, 'Keep it');
   await signIn(page, sample.coach);
   await expect(button(page, /^Wolves U14/)).toBeVisible();
 });

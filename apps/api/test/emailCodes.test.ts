@@ -75,6 +75,11 @@ test('an emailed code creates an account that has no password', async () => {
   expect((await server.anonymous.send('POST', '/auth/login', login)).status).toBe(200);
 });
 
+test('an address with nothing to see before its @ gives no invisible name', async () => {
+  const coach = await signInByCode('\u3164@example.com');
+  expect((await coach.get('/account')).displayName).toBe('Coach');
+});
+
 test('a code works once, even when sent twice at once', async () => {
   const email = newEmail();
   const code = await codeFor(email);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { passwordSignInInput, redeemInput } from '../src';
+import { passwordSignInInput, redeemInput, scoreFields } from '../src';
 import { moment, optionalLine, optionalParagraphs, requiredLine } from '../src/schemas/fields';
 
 const name = requiredLine('Name', 60);
@@ -50,4 +50,13 @@ test('whatever a field takes, it takes again unchanged', () => {
     if (success) expect(schema.parse(data)).toBe(data);
   });
   fc.assert(property, { seed: 2999, numRuns: 1000 });
+});
+
+test.each([
+  ['3', '', 'scoreAgainst'],
+  [' ', '0', 'scoreFor'],
+  ['', '', undefined],
+  ['0', '0', undefined],
+])('the score %j to %j lacks %s', (scoreFor, scoreAgainst, lacking) => {
+  expect(scoreFields.safeParse({ scoreFor, scoreAgainst }).error?.issues[0].path[0]).toBe(lacking);
 });

@@ -14,7 +14,7 @@ const VOIDING = {
   message:
     'This is the first code for this account, and anyone could have signed up with its address. So the code ends the old password and signs out other devices. You then choose a password, which can be the same one.',
   confirmLabel: 'Replace',
-  cancelLabel: 'Keep password',
+  cancelLabel: 'Keep it',
 };
 
 export function CodeForm({ step: { typed, purpose, delivery }, goTo }: StepProps<'code'>) {

@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { formatMoment } from './dates';
+import { useFormatMoment } from './dates';
 import { INPUT_BOX } from './FieldFrame';
 import type { MomentInputProps } from './momentProps';
 import { Text } from './Text';
@@ -7,6 +7,7 @@ import { Box, Touchable } from './primitives';
 
 /** Android has one dialog for the date and another for the time. */
 export function MomentInput({ value, onChange }: MomentInputProps) {
+  const formatMoment = useFormatMoment();
   const choose = (mode: 'date' | 'time') =>
     DateTimePickerAndroid.open({
       mode,
