@@ -1,4 +1,6 @@
 import { seasonLabelOn } from '@hlm/shared';
+import { randomUUID } from 'node:crypto';
+import { uploadOf } from '../apps/api/test/support/team';
 import { button, expectAccessible, field, openSampleTeam, tap, text } from './support/app';
 import { SMALL_PHONE } from './support/browser';
 import { expect, test } from './support/fixtures';
@@ -76,10 +78,12 @@ test('deleting says what goes too, and the last season offers to add another', a
   server,
   sample,
 }) => {
+  await rosterApi(server, sample).put(`/sessions/${randomUUID()}`, uploadOf(sample.todayGameId));
   await openSampleTeam(page, server.url, sample.coach);
   await openSeasons(page);
   await tap(page, `Options for ${labelIn(0)}`);
   await tap(page, 'Delete season');
+  await expect(text(page, /^The Hawks game is being tracked right now/)).toBeVisible();
   await expect(text(page, /20 players, 2 line configurations and 3 games/)).toBeVisible();
   await expect(text(page, new RegExp(`${labelIn(-1)} becomes the current season`))).toBeVisible();
   await tap(page, 'Delete');

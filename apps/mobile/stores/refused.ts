@@ -35,8 +35,6 @@ export type Remedy =
   | { type: 'keepAsCopy'; before: LineConfigInput }
   | { type: 'restoreGame'; game: GameInput };
 
-type Shown = Pick<SyncState, 'teams'>;
-
 function gameToRestore(write: Write, data: TeamData): GameInput | undefined {
   if (write.type !== 'createGame') return undefined;
   const { seasonId, lineConfigId = null } = write.body;
@@ -66,9 +64,13 @@ function withoutSources(write: Write, data: TeamData): Edit | undefined {
 }
 
 /** Sending a write again as it is counts only where it can work. */
-export function remedyFor(entry: RefusedWrite, shown: Shown, user: Author): Remedy | undefined {
+export function remedyFor(
+  entry: RefusedWrite,
+  { teams, confirmed }: Pick<SyncState, 'teams' | 'confirmed'>,
+  user: Author,
+): Remedy | undefined {
   const { teamId, write, field } = entry;
-  const data = shown.teams[teamId];
+  const data = teams[teamId];
   if (data) {
     const game = gameToRestore(write, data);
     if (game) return { type: 'restoreGame', game };
@@ -83,11 +85,13 @@ export function remedyFor(entry: RefusedWrite, shown: Shown, user: Author): Reme
     const deletion = field === 'covers' && coveringAll(write, data);
     if (deletion) return { type: 'deleteAnyway', fixed: deletion };
   }
+  // Not what is shown, which holds set-aside players already.
+  const wouldLand = (sent: Write) =>
+    wouldBeAccepted({ teams: confirmed }, { ...entry, write: sent }, user);
   const isFieldAtFault = field !== undefined && field !== 'jersey';
-  if (!isFieldAtFault && wouldBeAccepted(shown, entry, user)) return { type: 'retry' };
+  if (!isFieldAtFault && wouldLand(write)) return { type: 'retry' };
   const addition = data && withoutSources(write, data);
-  if (addition && wouldBeAccepted(shown, { ...entry, write: addition }, user))
-    return { type: 'addAsNew', fixed: addition };
+  if (addition && wouldLand(addition)) return { type: 'addAsNew', fixed: addition };
 }
 
 export const retryRefused = ({ key }: RefusedWrite, fixed?: Edit): void =>

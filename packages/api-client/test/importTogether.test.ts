@@ -335,6 +335,25 @@ test('a queued import gives the number that was shown, though the source has cha
   expect(numbersOf(await savedRoster())).toEqual(ONE_TO_15);
 });
 
+test('a player who is set aside stays in view and in use until they can be sent', async () => {
+  const setRole = (role) => team.owner.patch(`/memberships/${account.membershipId}`, { role });
+  const linesId = coach.data().lineConfigs[0].id;
+  const id = coach.addPlayer(fromId, { ...ROOKIE, jersey: 40 });
+  coach.place(linesId, { G2: id });
+  await setRole('viewer');
+  await reconnect();
+  await setRole('editor');
+  coach.changePlayer(id, { notes: 'Call-up' });
+  await coach.sync();
+
+  expect(coach.roster(fromId).at(-1)).toMatchObject({ ...ROOKIE, notes: 'Call-up' });
+  expect(coach.data().lineConfigs[0].slots.G2).toBe(id);
+  expect(coach.refused()).toMatchObject([{ dependants: [{}, {}] }]);
+  coach.syncClient.retryRefused(coach.refused()[0].key);
+  await expectSettled();
+  expect([(await savedPlayer(id)).notes, (await savedSlots(linesId)).G2]).toEqual(['Call-up', id]);
+});
+
 test('a team made offline gets another team’s roster and lines, though that team is then deleted', async () => {
   const [id, seasonId] = [randomUUID(), randomUUID()];
   const body = { id, name: 'Wolves U15', level: 'youth', seasonId, seasonLabel: '2026–27' };

@@ -13,13 +13,14 @@ export function RefusedCard({ entry }: { entry: RefusedWrite }) {
   const { teamId, write, at, reason, dependants } = entry;
   const user = useAccount((account) => account.user);
   const teams = useSync((state) => state.teams);
+  const confirmed = useSync((state) => state.confirmed);
   const formatMoment = useFormatMoment();
   const data = teams[teamId];
   const nameOf = namesIn(data, [entry, ...dependants]);
   const title = describeWrite(write, nameOf);
   const stake = describeStake(write, data, nameOf, formatMoment);
   const mayEdit = data ? may(roleOf(data, user?.id), 'edit') : write.type === 'createTeam';
-  const remedy = user && mayEdit ? remedyFor(entry, { teams }, user) : undefined;
+  const remedy = user && mayEdit ? remedyFor(entry, { teams, confirmed }, user) : undefined;
   const waiting = new Set(dependants.map((queued) => describeWrite(queued.write, nameOf)));
   const discardLabel = remedy?.type === 'deleteAnyway' ? 'Keep' : 'Discard';
   return (

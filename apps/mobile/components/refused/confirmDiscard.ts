@@ -2,9 +2,15 @@ import { countOf } from '@hlm/shared';
 import { askToConfirm } from '../../stores/feedback';
 import { discardRefused, type RefusedWrite } from '../../stores/refused';
 
-function consequenceOf(entry: RefusedWrite): string {
-  const waiting = entry.dependants.length;
-  return waiting > 0 ? `It takes ${countOf(waiting, 'later change')} with it. ` : '';
+function consequencesOf({ write, dependants }: RefusedWrite): string {
+  const addsPlayers = write.type === 'createPlayer' || write.type === 'importPlayers';
+  return [
+    dependants.length > 0 && `It takes ${countOf(dependants.length, 'later change')} with it.`,
+    addsPlayers && 'Any ice time of those it adds will show as “Removed player”.',
+    'This can’t be undone.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export async function confirmDiscard(entry: RefusedWrite): Promise<void> {
@@ -12,7 +18,7 @@ export async function confirmDiscard(entry: RefusedWrite): Promise<void> {
   if (entry.field === 'covers') return discardRefused(entry);
   const confirmed = await askToConfirm({
     title: 'Discard this change?',
-    message: `${consequenceOf(entry)}This can’t be undone.`,
+    message: consequencesOf(entry),
     confirmLabel: 'Discard',
     cancelLabel: 'Keep',
     destructive: true,

@@ -46,7 +46,7 @@ export function describeStake(
 ) {
   switch (write.type) {
     case 'createPlayer':
-      return listed([write.body.position, write.body.notes]);
+      return listed([`For ${nameOf(write.body.seasonId) ?? 'a former season'}`, write.body.notes]);
     case 'updatePlayer':
       return playerValues(write.body);
     case 'importPlayers':

@@ -10,7 +10,7 @@ import {
 import type { DeviceLog } from '../logs/deviceLog';
 import type { Author, SyncContext, SyncState } from './state';
 import { withNeededIds } from './writeIds';
-import type { QueuedWrite, Write } from './writes';
+import type { QueuedWrite, RefusedWrite, Write } from './writes';
 
 function changesOf(data: TeamData, write: Write, stamp: Stamp): Changes {
   switch (write.type) {
@@ -89,6 +89,15 @@ export function wouldBeAccepted(shown: Shown, queued: QueuedWrite, user: Author)
   }
 }
 
+/** Players who are set aside stay in view and in use, for as long as their season is there. */
+export const staysInView = (
+  entry: RefusedWrite,
+  confirmed: SyncState['confirmed'],
+  user: Author,
+): boolean =>
+  (entry.write.type === 'createPlayer' || entry.write.type === 'importPlayers') &&
+  wouldBeAccepted({ teams: confirmed }, entry, user);
+
 /** The write, aimed at the records that stand in place of skipped ones. */
 export const redirected = <Queued extends QueuedWrite>(
   queued: Queued,
@@ -113,10 +122,13 @@ function withLog(
 
 /** Changes the state, and lays the queue and the logs over the confirmed copy afresh. */
 export function setAndOverlay({ store, user }: SyncContext, change: Partial<SyncState>): void {
-  const { confirmed, queue, logs } = { ...store.getState(), ...change };
+  const { confirmed, queue, refused, logs } = { ...store.getState(), ...change };
+  const setAside = refused
+    .filter((entry) => staysInView(entry, confirmed, user))
+    .flatMap((entry) => [entry, ...entry.dependants]);
   const skipped: Record<string, string> = {};
   let teams = confirmed;
-  for (const queued of queue) {
+  for (const queued of [...setAside, ...queue]) {
     try {
       const { data, changes } = outcomeOf({ teams }, redirected(queued, skipped), user);
       teams = { ...teams, [queued.teamId]: applyChanges(data, changes) };

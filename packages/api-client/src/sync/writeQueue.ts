@@ -1,7 +1,7 @@
 import type { Refusal } from '@hlm/shared';
 import { STORED } from '../storage/names';
 import { movedToSeason, splitOffDependants } from './dependants';
-import { mustFitWhatIsShown, redirected, setAndOverlay, withWrite } from './overlay';
+import { mustFitWhatIsShown, redirected, setAndOverlay, staysInView, withWrite } from './overlay';
 import type { SyncContext } from './state';
 import { nameOfRecord } from './recordNames';
 import { idsCreatedBy, seasonAddedTo, subjectIdOf } from './writeIds';
@@ -21,7 +21,7 @@ export class WriteQueue {
     mustFitWhatIsShown(store.getState(), queued, user);
     store.setState({
       teams: withWrite(store.getState(), queued, user),
-      queue: [...this.outbox.queue, queued],
+      ...this.outboxWith(queued),
     });
     this.save();
   }
@@ -60,7 +60,6 @@ export class WriteQueue {
     const entry = this.outbox.refused.find((other) => other.key === key);
     if (!entry) return;
     const queued = this.stamp(entry.teamId, fixed ?? entry.write);
-    if (fixed) withWrite(this.context.store.getState(), queued, this.context.user);
     const [from, to] = [seasonAddedTo(entry.write), seasonAddedTo(queued.write)];
     const dependants = from && to ? movedToSeason(entry.dependants, from, to) : entry.dependants;
     this.update({
@@ -76,6 +75,22 @@ export class WriteQueue {
   private get outbox(): Outbox {
     const { queue, refused } = this.context.store.getState();
     return { queue, refused };
+  }
+
+  /** A write that needs a set-aside player waits with them. Any other joins the queue. */
+  private outboxWith(queued: QueuedWrite): Outbox {
+    const { store, user, newId } = this.context;
+    const { queue, confirmed } = store.getState();
+    let { refused } = this.outbox;
+    let sendable = [queued];
+    for (const entry of refused.filter((other) => staysInView(other, confirmed, user))) {
+      const heldIds = [entry, ...entry.dependants].flatMap(({ write }) => idsCreatedBy(write));
+      const { dependants, rest } = splitOffDependants(sendable, heldIds, newId);
+      const extended = { ...entry, dependants: [...entry.dependants, ...dependants] };
+      refused = refused.map((other) => (other === entry ? extended : other));
+      sendable = rest;
+    }
+    return { queue: [...queue, ...sendable], refused };
   }
 
   private stamp(teamId: string, write: Write): QueuedWrite {
