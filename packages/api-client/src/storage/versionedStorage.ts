@@ -14,6 +14,8 @@ export const DEVICE_FORMAT = 2;
 
 /** Browsers give an app about 5 MB and Android 6. Caches leave the rest free for unsent data. */
 const CACHE_CEILING_CHARS = 3_000_000;
+/** Android can't read back a value of about 2 MB. */
+const LARGEST_CACHE_CHARS = 1_500_000;
 const READ_RETRY_DELAYS_MS = [20, 100, 400];
 const UNREADABLE = 'unreadable/';
 const envelopeSchema = z.object({ format: z.int(), value: z.unknown() });
@@ -37,6 +39,8 @@ interface Save {
   isCache?: boolean;
 }
 
+const isOversized = ({ text, isCache }: Save) =>
+  isCache && (text?.length ?? 0) > LARGEST_CACHE_CHARS;
 const envelop = (value: unknown) => JSON.stringify({ format: DEVICE_FORMAT, value });
 
 /** Versioned values under one prefix, saved in order. A save never rejects. */
@@ -148,7 +152,7 @@ export class VersionedStorage {
   /** Tries once more as things are, since not every failure is a full disk, and then evicts. */
   private async attemptWithRoom(name: string, save: Save): Promise<boolean> {
     if (await this.attempt(name, save)) return true;
-    if (save.text === null) return false;
+    if (save.text === null || isOversized(save)) return false;
     for (const cache of this.options.yieldingTo?.(name, await this.storedNames()) ?? []) {
       await this.attempt(cache, { text: null });
       if (await this.attempt(name, save)) return true;
@@ -156,7 +160,9 @@ export class VersionedStorage {
     return false;
   }
 
-  private async attempt(name: string, { text, isCache }: Save): Promise<boolean> {
+  private async attempt(name: string, save: Save): Promise<boolean> {
+    if (isOversized(save)) return false;
+    const { text, isCache } = save;
     const size = text?.length ?? 0;
     if (isCache && this.sizeWithout(name) + size > CACHE_CEILING_CHARS) return false;
     const key = this.prefix + name;
