@@ -43,14 +43,10 @@ let leaving: Promise<unknown> = Promise.resolve();
 export const whenSignedOut = (): Promise<unknown> => leaving;
 
 async function leaveAccount(forget: 'cache' | 'everything'): Promise<void> {
-  const { user } = useAccount.getState();
   useAccount.setState({ user: undefined });
   useToken.setState({ token: undefined });
   clearOpenTeam();
-  const closing = closeSyncClient(forget).then(
-    () => user && heldAccounts(deviceStorage).label(user),
-  );
-  const steps = [closing, deviceValues.remove(STORED_USER), tokenVault.clear()];
+  const steps = [closeSyncClient(forget), deviceValues.remove(STORED_USER), tokenVault.clear()];
   leaving = Promise.allSettled([leaving, ...steps]);
   await Promise.all(steps);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { STORED } from './names';
 import { VersionedStorage, type KeyValueStorage } from './versionedStorage';
 
-const ACCOUNTS = 'hlm/user/';
+export const ACCOUNTS = 'hlm/user/';
 
 export const prefixOfAccount = (userId: string): string => `${ACCOUNTS}${userId}/`;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { outboxSchema } from '../sync/writes';
+import { ACCOUNTS, prefixOfAccount } from './accounts';
 import { STORED } from './names';
 import { VersionedStorage, type KeyValueStorage } from './versionedStorage';
 
@@ -9,9 +10,6 @@ export interface HeldAccount {
   /** Enough of its email for its owner to know it by. Format 1 kept none. */
   hint?: string;
 }
-
-const ACCOUNTS = 'hlm/user/';
-const EMAIL = 'email';
 
 /** "co•••@example.com". */
 export const hintOf = (email: string): string => email.replace(/^([^@]{1,2})[^@]*/u, '$1•••');
@@ -24,7 +22,7 @@ async function holdsAnything(account: VersionedStorage): Promise<boolean> {
 }
 
 export function heldAccounts(storage: KeyValueStorage) {
-  const storageOf = (id: string) => new VersionedStorage(storage, `${ACCOUNTS}${id}/`);
+  const storageOf = (id: string) => new VersionedStorage(storage, prefixOfAccount(id));
   return {
     async list(): Promise<HeldAccount[]> {
       const names = await new VersionedStorage(storage, ACCOUNTS).names();
@@ -32,17 +30,10 @@ export function heldAccounts(storage: KeyValueStorage) {
       for (const id of new Set(names.map((name) => name.slice(0, name.indexOf('/'))))) {
         const account = storageOf(id);
         if (!(await holdsAnything(account))) continue;
-        const email = await account.readCache(EMAIL, z.string());
+        const email = await account.readCache(STORED.email, z.string());
         held.push({ id, hint: email && hintOf(email) });
       }
       return held;
-    },
-
-    /** After a sign-out, says whose work was left behind, if any was. */
-    async label({ id, email }: { id: string; email: string }): Promise<void> {
-      const account = storageOf(id);
-      if (await holdsAnything(account)) await account.write(EMAIL, email);
-      else await account.remove(EMAIL);
     },
 
     /** The account must not be open. */
