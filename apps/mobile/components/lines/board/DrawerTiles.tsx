@@ -1,8 +1,7 @@
 import { numberAndName, spotOfPlayer, type Player } from '@hlm/shared';
-import { View } from 'react-native';
-import { Touchable } from '../../kit';
+import { Box, Touchable } from '../../kit';
 import type { Piece } from '../drag/pieces';
-import { DRAWER_PADDING, fillsColumns, TILE_GAP, type DrawerLayout } from './drawerLayout';
+import { fillsColumns, type DrawerLayout } from './drawerLayout';
 import type { Size } from './frames';
 import { spotsOnPage, type RinkPage } from './pages';
 import { faceOf, type Face, type Placement } from './placement';
@@ -33,6 +32,7 @@ function DrawerTile({
       testID={`spare-${player.id}`}
       aria-label={`${standing}: ${numberAndName(player)}, ${player.position}${isOut ? ', out' : ''}`}
       onPress={() => onPress({ kind: 'drawer', playerId: player.id })}
+      className="web:[content-visibility:auto]"
       style={size}
     >
       {isLeft ? (
@@ -66,10 +66,7 @@ export function DrawerTiles({
   const direction = fillsColumns(layout, players.length) ? 'flex-col' : 'flex-row';
   const onPage = spotsOnPage(page);
   return (
-    <View
-      className={`flex-1 flex-wrap content-start ${direction}`}
-      style={{ gap: TILE_GAP, paddingLeft: DRAWER_PADDING }}
-    >
+    <Box className={`flex-1 flex-wrap content-start gap-1.5 pl-3 ${direction}`}>
       {players.map((player) => (
         <DrawerTile
           key={player.id}
@@ -82,6 +79,6 @@ export function DrawerTiles({
           onPress={onPress}
         />
       ))}
-    </View>
+    </Box>
   );
 }

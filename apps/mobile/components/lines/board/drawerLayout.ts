@@ -17,7 +17,7 @@ export interface DrawerLayout {
 
 export const DRAWER_HEADING = 44;
 export const TILE_GAP = 6;
-export const DRAWER_PADDING = 12;
+const DRAWER_PADDING = 12;
 const TILE = { width: 92, height: 48 };
 const ROW = TILE.height + TILE_GAP;
 /** The part of the next tile that shows there are more. */
@@ -78,12 +78,13 @@ export function drawerTileFrame(drawer: DrawerLayout, index: number, count: numb
   return { left: DRAWER_PADDING + column * (tile.width + TILE_GAP), top: row * ROW, ...tile };
 }
 
-export function drawerArea(drawer: DrawerLayout, count: number): Area {
+/** The furthest that a drawer of `count` tiles scrolls. */
+export function drawerScrollRange(drawer: DrawerLayout, count: number): number {
   const { viewport, axis } = drawer;
   const last = drawerTileFrame(drawer, count - 1, count);
   const beyond =
     axis === 'x'
       ? last.left + last.width + DRAWER_PADDING - viewport.width
       : last.top + ROW - viewport.height;
-  return { viewport, axis, maxScroll: Math.max(0, beyond) };
+  return Math.max(0, beyond);
 }

@@ -33,12 +33,22 @@ export function contains(frame: Frame, { x, y }: Point): boolean {
   return x >= frame.left && x < right && y >= frame.top && y < bottom;
 }
 
+/** The index of the frame that holds a point or is nearest to it, or -1 if none is within `reach`. */
+export function nearestFrame(frames: Frame[], { x, y }: Point, reach: number): number {
+  'worklet';
+  const gaps = frames.map(({ left, top, width, height }) =>
+    Math.max(left - x, x - left - width, top - y, y - top - height),
+  );
+  const least = Math.min(...gaps);
+  return least <= reach ? gaps.indexOf(least) : -1;
+}
+
 export function distance(from: Point, to: Point): number {
   'worklet';
   return Math.hypot(to.x - from.x, to.y - from.y);
 }
 
-type Viewport = Pick<Area, 'viewport' | 'axis'>;
+export type Viewport = Pick<Area, 'viewport' | 'axis'>;
 
 function originOf({ viewport, axis }: Viewport, scrolled: number): Point {
   'worklet';

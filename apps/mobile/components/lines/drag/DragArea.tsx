@@ -1,12 +1,40 @@
-import { useEffect, type ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useSharedValue } from 'react-native-reanimated';
-import type { Frame } from '../board/frames';
+import { Box } from '../../kit';
+import type { Area, Frame } from '../board/frames';
 import { useAreaGesture, type AreaGestureOptions } from './useAreaGesture';
 
-interface DragAreaProps extends Omit<AreaGestureOptions, 'movable'> {
+/** Content goes round the gesture and the scroll view, so that a drop sets neither up again. */
+const Content = createContext<ReactNode>(null);
+const Outlet = () => use(Content);
+
+function Scrolling({
+  testID,
+  name,
+  viewport,
+  axis,
+  scroller,
+  touch,
+  contents,
+}: AreaGestureOptions & { testID: string }) {
+  const { ref } = scroller;
+  const gesture = useAreaGesture({ name, viewport, axis, scroller, touch, contents });
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} className="absolute" style={viewport}>
+        <Animated.ScrollView ref={ref} testID={testID} horizontal={axis === 'x'} bounces={false}>
+          <Outlet />
+        </Animated.ScrollView>
+      </View>
+    </GestureDetector>
+  );
+}
+
+interface DragAreaProps extends Pick<AreaGestureOptions, 'name' | 'scroller' | 'touch'> {
   testID: string;
+  area: Area;
   movable: Frame[];
   children: ReactNode;
 }
@@ -22,27 +50,26 @@ export function DragArea({
   children,
 }: DragAreaProps) {
   const { viewport, axis, maxScroll } = area;
-  const { ref } = scroller;
-  const movableFrames = useSharedValue(movable);
-  useEffect(() => movableFrames.set(movable), [movable, movableFrames]);
-  const gesture = useAreaGesture({ name, area, scroller, touch, movable: movableFrames });
+  const contents = useSharedValue({ movable, maxScroll });
+  useEffect(() => contents.set({ movable, maxScroll }), [movable, maxScroll, contents]);
   const width = viewport.width + (axis === 'x' ? maxScroll : 0);
   const height = viewport.height + (axis === 'y' ? maxScroll : 0);
+  const content = (
+    <Box className="web:touch-none" style={{ width, height }}>
+      {children}
+    </Box>
+  );
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} className="absolute" style={viewport}>
-        <Animated.ScrollView
-          ref={ref}
-          testID={testID}
-          horizontal={axis === 'x'}
-          scrollEnabled={maxScroll > 0}
-          bounces={false}
-        >
-          <View className="web:touch-none" style={{ width, height }}>
-            {children}
-          </View>
-        </Animated.ScrollView>
-      </View>
-    </GestureDetector>
+    <Content value={content}>
+      <Scrolling
+        testID={testID}
+        name={name}
+        viewport={viewport}
+        axis={axis}
+        scroller={scroller}
+        touch={touch}
+        contents={contents}
+      />
+    </Content>
   );
 }

@@ -11,7 +11,15 @@ import {
   type Spots,
 } from '@hlm/shared';
 import { drawerTileFrame, type DrawerLayout } from '../board/drawerLayout';
-import { contains, inContent, onBoard, type Area, type Frame, type Point } from '../board/frames';
+import {
+  contains,
+  inContent,
+  nearestFrame,
+  onBoard,
+  type Area,
+  type Frame,
+  type Point,
+} from '../board/frames';
 import type { Placement } from '../board/placement';
 import type { RinkLayout } from '../board/rinkLayout';
 import type { AreaName } from './touch';
@@ -103,12 +111,7 @@ const REACH = 16;
 export function frameAimedAt(frames: Frame[], rink: Area, scrolled: number, point: Point): number {
   'worklet';
   if (!contains(rink.viewport, point)) return -1;
-  const { x, y } = inContent(rink, scrolled, point);
-  const gaps = frames.map(({ left, top, width, height }) =>
-    Math.max(left - x, x - left - width, top - y, y - top - height),
-  );
-  const least = Math.min(...gaps);
-  return least <= REACH ? gaps.indexOf(least) : -1;
+  return nearestFrame(frames, inContent(rink, scrolled, point), REACH);
 }
 
 /** What letting go at a point of the board changes. Off every target, nothing. */

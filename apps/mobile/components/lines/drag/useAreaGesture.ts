@@ -1,7 +1,12 @@
 import { Gesture, PointerType, type PanGesture } from 'react-native-gesture-handler';
-import { cancelAnimation, useSharedValue, withDecay, type SharedValue } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  useSharedValue,
+  withDecay,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clamp, contains, inContent, type Area, type Frame, type Point } from '../board/frames';
+import { clamp, contains, inContent, type Frame, type Point, type Viewport } from '../board/frames';
 import type { AreaName, BoardTouch, Touchdown } from './touch';
 import type { Scroller } from './useScroller';
 
@@ -13,13 +18,12 @@ const STRAY = 44;
 const { KEY } = PointerType;
 const NOWHERE = { x: 0, y: 0 };
 
-export interface AreaGestureOptions {
+export interface AreaGestureOptions extends Viewport {
   name: AreaName;
-  area: Area;
   scroller: Scroller;
   touch: BoardTouch;
-  /** Where something can be picked up, in the area's content. */
-  movable: SharedValue<Frame[]>;
+  /** Where in the area's content something can be picked up, and the furthest that it scrolls. */
+  contents: SharedValue<{ movable: Frame[]; maxScroll: number }>;
 }
 
 /**
@@ -27,10 +31,10 @@ export interface AreaGestureOptions {
  * direction, and any other scrolls. The drawer has no bare ground, so a swipe along it scrolls,
  * and picks its player up if it then heads for the rink.
  */
-export function useAreaGesture({ name, area, scroller, touch, movable }: AreaGestureOptions) {
+export function useAreaGesture(options: AreaGestureOptions) {
+  const { name, viewport, axis, scroller, touch, contents } = options;
   const { active, finger, onLift, onRelease } = touch;
   const { offset, goal } = scroller;
-  const { viewport, axis, maxScroll } = area;
   const down = useSharedValue<Touchdown>({ area: name, at: NOWHERE, within: NOWHERE });
   const scrolledFrom = useSharedValue(0);
 
@@ -40,7 +44,7 @@ export function useAreaGesture({ name, area, scroller, touch, movable }: AreaGes
   };
   const isOnPiece = () => {
     'worklet';
-    return movable.get().some((frame) => contains(frame, down.get().within));
+    return contents.get().movable.some((frame) => contains(frame, down.get().within));
   };
   const lift = () => {
     'worklet';
@@ -57,14 +61,15 @@ export function useAreaGesture({ name, area, scroller, touch, movable }: AreaGes
         const at = pointOf(event);
         cancelAnimation(goal);
         scrolledFrom.set(offset.get());
-        down.set({ area: name, at, within: inContent(area, offset.get(), at) });
+        down.set({ area: name, at, within: inContent({ viewport, axis }, offset.get(), at) });
       })
       .onStart((event) => {
         'worklet';
         if (active.get() || event.pointerType === KEY) return;
         const [from, to] = [down.get().at, pointOf(event)];
         const heading = Math.abs(to.x - from.x) > Math.abs(to.y - from.y) ? 'x' : 'y';
-        const isSwipe = name === 'drawer' && maxScroll > 0 && !isHold && heading === axis;
+        const isSwipe =
+          name === 'drawer' && contents.get().maxScroll > 0 && !isHold && heading === axis;
         finger.set(to);
         if (isOnPiece() && !isSwipe) lift();
         else active.set({ area: name, mode: 'scrolling' });
@@ -77,7 +82,8 @@ export function useAreaGesture({ name, area, scroller, touch, movable }: AreaGes
         finger.set(point);
         if (current.mode === 'carrying') return;
         if (event[axis === 'x' ? 'y' : 'x'] < -STRAY && isOnPiece()) return lift();
-        goal.set(clamp(scrolledFrom.get() + down.get().at[axis] - point[axis], 0, maxScroll));
+        const wanted = scrolledFrom.get() + down.get().at[axis] - point[axis];
+        goal.set(clamp(wanted, 0, contents.get().maxScroll));
       })
       .onEnd((event, wasLetGo) => {
         'worklet';
@@ -86,8 +92,9 @@ export function useAreaGesture({ name, area, scroller, touch, movable }: AreaGes
         active.set(null);
         const velocity = -(axis === 'x' ? event.velocityX : event.velocityY);
         // A finger that stops as it lifts can report a speed in the other direction.
-        const isFling = current.mode === 'scrolling' && velocity * (goal.get() - scrolledFrom.get()) > 0;
-        if (isFling) goal.set(withDecay({ velocity, clamp: [0, maxScroll] }));
+        const isFling =
+          current.mode === 'scrolling' && velocity * (goal.get() - scrolledFrom.get()) > 0;
+        if (isFling) goal.set(withDecay({ velocity, clamp: [0, contents.get().maxScroll] }));
         scheduleOnRN(onRelease, down.get(), wasLetGo ? pointOf(event) : undefined);
       });
 

@@ -7,7 +7,8 @@ import { useLatest } from '../../../hooks/useLatest';
 import { createPressGuard, DOUBLE_TAP_MS } from '../../../platform/doubleTaps';
 import { useDragGuard } from '../../../platform/dragGuard';
 import { hapticTick } from '../../../platform/haptics';
-import { centreOf, contains, distance, type Point } from '../board/frames';
+import { TILE_GAP } from '../board/drawerLayout';
+import { centreOf, distance, nearestFrame, type Point } from '../board/frames';
 import {
   dropAt,
   homeOf,
@@ -38,8 +39,11 @@ interface DragOptions {
   onTap: (piece: Piece) => void;
 }
 
-const pieceUnder = ({ area, within }: Touchdown, scene: Scene) =>
-  piecesIn(area, scene).find(({ frame }) => contains(frame, within))?.piece;
+function pieceUnder({ area, within }: Touchdown, scene: Scene): Piece | undefined {
+  const pieces = piecesIn(area, scene);
+  const frames = pieces.map(({ frame }) => frame);
+  return pieces[nearestFrame(frames, within, TILE_GAP)]?.piece;
+}
 
 /** React hears of a lift and a release. All between them happens on the UI thread. */
 export function useDrag(options: DragOptions) {
