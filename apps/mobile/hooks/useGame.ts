@@ -1,4 +1,4 @@
-import { joinSessions, shownReplays, type Game, type PlayedGame, type Replay } from '@hlm/shared';
+import { joinSessions, shownReplays, type Game, type ShownGame } from '@hlm/shared';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { gameNow, useGameLog } from '../stores/gameLog';
@@ -37,14 +37,6 @@ function useClockTime(isRunning: boolean): number {
     return () => clearInterval(timer);
   }, [isTicking]);
   return now;
-}
-
-/** A game as far as it has been played, and the sessions that it is made of. */
-export interface ShownGame {
-  game: Game;
-  replays: Replay[];
-  played: PlayedGame;
-  isCounted: boolean;
 }
 
 /** `shown` is the whole game, or with `sessionId` a recording that doesn't count. */

@@ -21,8 +21,8 @@ import {
   type Replay,
   type Span,
   type Tap,
+  type ShownGame,
 } from '@hlm/shared';
-import type { ShownGame } from '../hooks/useGame';
 import { newId } from '../platform/ids';
 import { deviceId } from './device';
 import { enter, gameNow, logOf } from './gameLog';

@@ -7,10 +7,10 @@ import {
   type ChangeEvent,
   type Player,
   type Tap,
+  type ShownGame,
 } from '@hlm/shared';
 import { useState } from 'react';
 import { z } from 'zod';
-import type { ShownGame } from '../../hooks/useGame';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { attempt } from '../../stores/feedback';
 import { editChange, mend } from '../../stores/mends';

@@ -1,5 +1,4 @@
-import { describeEntry, latestMends } from '@hlm/shared';
-import type { ShownGame } from '../../hooks/useGame';
+import { describeEntry, latestMends, type ShownGame } from '@hlm/shared';
 import { deviceId } from '../../stores/device';
 import { attempt } from '../../stores/feedback';
 import { takeBack } from '../../stores/mends';

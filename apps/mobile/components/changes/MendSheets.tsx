@@ -7,8 +7,8 @@ import {
   withNumbersWorn,
   type ChangeEvent,
   type ClockEvent,
+  type ShownGame,
 } from '@hlm/shared';
-import type { ShownGame } from '../../hooks/useGame';
 import { useSeasonRecords } from '../../hooks/useTeam';
 import { attempt } from '../../stores/feedback';
 import { changePeriodLengths, mend } from '../../stores/mends';

@@ -10,11 +10,11 @@ import {
   type Group,
   type Player,
   type Tap,
+  type ShownGame,
 } from '@hlm/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import type { ShownGame } from '../../hooks/useGame';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { addMissedChange } from '../../stores/mends';
 import { Button, ErrorText, Sheet, Text } from '../kit';

@@ -9,10 +9,10 @@ import {
   periodName,
   recordsTaps,
   type PeriodEvent,
+  type ShownGame,
 } from '@hlm/shared';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
-import type { ShownGame } from '../../hooks/useGame';
 import { useMay } from '../../hooks/useTeam';
 import { Box, Button, Callout, Text } from '../kit';
 import { CardSlice, placeIn } from '../roster/CardSlice';

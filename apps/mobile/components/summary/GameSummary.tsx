@@ -9,9 +9,9 @@ import {
   summaryText,
   withNumbersWorn,
   type GameLog,
+  type ShownGame,
 } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
-import type { ShownGame } from '../../hooks/useGame';
 import { useHeader } from '../../hooks/useHeader';
 import { useLatest } from '../../hooks/useLatest';
 import { useMay, useSeasonRecords, useTeam } from '../../hooks/useTeam';

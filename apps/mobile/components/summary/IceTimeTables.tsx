@@ -4,9 +4,9 @@ import {
   sortByJersey,
   type IceTimeSummary,
   type Player,
+  type ShownGame,
 } from '@hlm/shared';
 import { useState } from 'react';
-import type { ShownGame } from '../../hooks/useGame';
 import { useMay } from '../../hooks/useTeam';
 import { ActionSheet, Button, Text } from '../kit';
 import { GroupTable } from './GroupTable';

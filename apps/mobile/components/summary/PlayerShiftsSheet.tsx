@@ -5,9 +5,9 @@ import {
   periodName,
   shiftsLengthMs,
   type PlayedShift,
+  type ShownGame,
 } from '@hlm/shared';
 import { Fragment, useState } from 'react';
-import type { ShownGame } from '../../hooks/useGame';
 import { Button, Card, Icon, Row, SectionLabel, Sheet, Text } from '../kit';
 import { ShiftSheet } from './ShiftSheet';
 

@@ -1,6 +1,6 @@
-import { ownEnd, type Game, type Replay } from '@hlm/shared';
+import { ownEnd, type Game, type Replay, type ShownGame } from '@hlm/shared';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useStaffName, type ShownGame } from '../../hooks/useGame';
+import { useStaffName } from '../../hooks/useGame';
 import { useMay } from '../../hooks/useTeam';
 import { deviceId } from '../../stores/device';
 import { attempt } from '../../stores/feedback';

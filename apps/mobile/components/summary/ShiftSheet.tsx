@@ -1,6 +1,12 @@
-import { clockField, formatClock, lengthOf, periodOptions, type PlayedShift } from '@hlm/shared';
+import {
+  clockField,
+  formatClock,
+  lengthOf,
+  periodOptions,
+  type PlayedShift,
+  type ShownGame,
+} from '@hlm/shared';
 import { z } from 'zod';
-import type { ShownGame } from '../../hooks/useGame';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { askToConfirm, attempt } from '../../stores/feedback';
 import { deleteShift, saveShift } from '../../stores/mends';
