@@ -16,6 +16,7 @@ import {
   wait,
 } from './support/bench';
 import { expect, test } from './support/fixtures';
+import { scrollDownTo } from './support/lists';
 
 const openChanges = (page: Page) => tap(page, /^Fix/);
 const choose = (page: Page, name: string | RegExp) =>
@@ -60,7 +61,7 @@ for (const isOffline of [false, true]) {
       // The list draws its later rows on a timer.
       await page.clock.resume();
       await openChanges(page);
-      await expect(button(page, '19:20 F2 on for 2:10. Missed one?')).toBeAttached();
+      await scrollDownTo(button(page, '19:20 F2 on for 2:10. Missed one?'));
       await tap(page, 'Add a change after 19:20');
       await expect(field(page, 'Time on the clock')).toHaveValue('18:15');
       await tap(page, 'Add change');

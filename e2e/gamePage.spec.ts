@@ -11,6 +11,7 @@ import {
   wait,
 } from './support/bench';
 import { expect, test } from './support/fixtures';
+import { scrollDownTo } from './support/lists';
 import { apiAs } from './support/staff';
 
 const presenceOf = (page: Page, jersey: number) =>
@@ -119,7 +120,6 @@ test('a stray recording is discarded offline, frees the device, and can be resto
   await expect.poll(statusOnServer).toBe('live');
   await goOffline(page);
   await goBack(page);
-  await tap(page, 'Leave');
   await discard();
   await tap(page, 'Undo');
   await expect(button(page, 'Return to game mode')).toBeVisible();
@@ -164,6 +164,7 @@ test('the season’s table works offline, and a player’s text names no other c
   await tap(page, 'Season ice time');
   await expect(text(page, /^6 games tracked/)).toBeVisible();
   await expectAccessible(page);
+  await scrollDownTo(button(page, /^11 Emil/));
   await tap(page, new RegExp(`^11 Emil Larsen: 5 games, average ${average} a game, \\d+% of`));
   await expectAccessible(page);
   await tap(page, 'Share these games');

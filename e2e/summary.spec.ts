@@ -104,7 +104,11 @@ test('an editor retimes, adds and deletes shifts offline, and overlaps are refus
   await expectTotals(colleague, [9], '1:10');
 });
 
-test('the end of a game can be undone, ten minutes later', async ({ page, server, sample }) => {
+test('the end of a game can be undone ten minutes later, or the game resumed', async ({
+  page,
+  server,
+  sample,
+}) => {
   await playShortGame(page, server.url, sample.coach);
   await wait(page, 600);
   await tap(page, 'Undo end of game');
@@ -113,6 +117,10 @@ test('the end of a game can be undone, ten minutes later', async ({ page, server
   await wait(page, 10);
   await endGame(page);
   await expectSummaryRow(page, 11, '0:40, 1 shift, average 0:40');
+  await goBack(page);
+  await tap(page, 'Resume the game');
+  await tap(page, 'Resume');
+  await expect(gameClock(page)).toHaveText('18:20');
 });
 
 test('a deleted player is a removed player, on the screen and in the shared text', async ({

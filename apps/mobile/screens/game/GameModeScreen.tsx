@@ -9,6 +9,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useStayAwake } from '../../platform/stayAwake';
 import { selectBenchSources } from '../../stores/benchSession';
 import { useLogLoading } from '../../stores/gameLog';
+import { liveGame } from '../../stores/gameMode';
 import { followGame, useLiveGame } from '../../stores/liveGame';
 import { useSync } from '../../stores/sync';
 
@@ -24,7 +25,9 @@ function Bench({ route, navigation }: Props) {
   useStayAwake();
   useStayOnScreen('Use the arrow at the top to leave game mode', isRecording);
   useEffect(() => {
-    if (hasEnded && isFocused) navigation.replace('Summary', { gameId });
+    // The first draw may be of the bench as it was last left, before an end was undone.
+    const isOver = hasEnded && liveGame().replay.timeline.endedAt !== null;
+    if (isOver && isFocused) navigation.replace('Summary', { gameId });
   }, [hasEnded, isFocused, navigation, gameId]);
   return <BenchLayout gameId={gameId} roster={roster} />;
 }

@@ -1,4 +1,5 @@
 import type { Game } from '@hlm/shared';
+import { Callout } from '../../components/kit';
 import { GameGone } from '../../components/schedule/GameGone';
 import { RecordingNotice } from '../../components/shell/Notices';
 import { Screen } from '../../components/shell/Screen';
@@ -12,6 +13,12 @@ function Summary({ game, sessionId }: { game: Game; sessionId?: string }) {
   return (
     <Screen>
       <RecordingNotice gameId={game.id} />
+      {shown && error && (
+        <Callout
+          stripe="amber"
+          message="The server has more of this game. It will show when you’re connected."
+        />
+      )}
       {shown ? (
         <GameSummary shown={shown} log={log} />
       ) : (
