@@ -133,7 +133,7 @@ test('a full game with every kind of step and a reload gives a colleague the rig
       `${formatDuration(toiSec * 1000)}, ${countOf(shifts, 'shift')}, average ${formatDuration(avgShiftSec * 1000)}`,
     );
   }
-  await expectSummaryRow(colleague, 16, '0:00, 0 shifts, average –, Did not play');
+  await expectSummaryRow(colleague, 16, '0:00, 0 shifts, average –, did not play');
 });
 
 test('an extra attacker is flagged, moves no target, and leaves with the next line', async ({
@@ -144,7 +144,7 @@ test('an extra attacker is flagged, moves no target, and leaves with the next li
   await openBench(page, server.url, sample.coach);
   const targets = () =>
     Promise.all(
-      [/^Send F3:/, /^Send D3:/, /^On ice: 2 /, 'Start clock'].map((name) =>
+      [/^Send F3:/, /^Send D3:/, 'Next both', 'Start clock'].map((name) =>
         button(page, name).boundingBox(),
       ),
     );

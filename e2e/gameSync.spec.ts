@@ -74,6 +74,8 @@ test('two devices record one game offline: one counts, both are kept, and an edi
   ] as const) {
     await goOfflineAndStart(device);
     await wait(device, seconds);
+    await sendLine(device, 'F2');
+    await wait(device, 90 - seconds);
     await endGame(device);
   }
   for (const device of [page, second]) {
@@ -110,6 +112,7 @@ test('a 401, a failing server and a full disk never interrupt a game', async ({
   await sendLine(page, 'F2');
   await expect(text(page, 'Not saved')).toBeVisible();
   await page.evaluate(() => dispatchEvent(new Event('freed')));
+  await sendLine(page, 'D2');
   await wait(page, 20);
   await expect(text(page, 'On device')).toBeVisible();
 

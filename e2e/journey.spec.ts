@@ -80,7 +80,7 @@ test('a coach goes from sign-up to summary, and it is all there after the server
     await tap(fresh, /^Wolves U14/);
     await openTab(fresh, 'Schedule');
     await tap(fresh, /vs Hawks/);
-    await expect(fresh.getByText('Used by this game only')).toBeVisible();
+    await expect(fresh.getByText('Lines as played')).toBeVisible();
     await tap(fresh, 'Ice time summary');
     for (const device of [page, fresh]) {
       await expectSummaryRow(device, 9, '1:00, 1 shift, average 1:00');
