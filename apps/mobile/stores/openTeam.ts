@@ -1,4 +1,4 @@
-import type { Edit } from '@hlm/api-client';
+import type { Write } from '@hlm/api-client';
 import type { Season, TeamData } from '@hlm/shared';
 import { z } from 'zod';
 import { create } from 'zustand';
@@ -38,4 +38,4 @@ export function openTeamData(): TeamData {
 }
 
 /** Shows the edit at once and queues it, or throws the `Refusal` of the rule it breaks. */
-export const editTeam = (edit: Edit): void => syncClient().edit(openTeamData().team.id, edit);
+export const editTeam = (edit: Write): void => syncClient().edit(openTeamData().team.id, edit);

@@ -3,7 +3,6 @@ import {
   seasonAddedTo,
   wouldBeAccepted,
   type Author,
-  type Edit,
   type QueuedWrite,
   type RefusedWrite,
   type SyncState,
@@ -31,7 +30,7 @@ export type { QueuedWrite, RefusedWrite, Write };
 export type Remedy =
   | { type: 'retry' }
   | { type: 'moveToSeason'; seasons: Season[] }
-  | { type: 'addAsNew' | 'deleteAnyway'; fixed: Edit }
+  | { type: 'addAsNew' | 'deleteAnyway'; fixed: Write }
   | { type: 'keepAsCopy'; before: LineConfigInput }
   | { type: 'restoreGame'; game: GameInput };
 
@@ -43,7 +42,7 @@ function gameToRestore(write: Write, data: TeamData): GameInput | undefined {
 }
 
 /** The delete, covering all that would go with it now. */
-function coveringAll(write: Write, data: TeamData): Edit | undefined {
+function coveringAll(write: Write, data: TeamData): Write | undefined {
   if (write.type === 'deleteSeason')
     return { ...write, covers: Object.values(contentsOfSeason(data, write.id)).flat() };
   if (write.type === 'deleteLineConfig')
@@ -54,7 +53,7 @@ function coveringAll(write: Write, data: TeamData): Edit | undefined {
 }
 
 /** The import as if its players had been typed in, which needs nothing of their former team. */
-function withoutSources(write: Write, data: TeamData): Edit | undefined {
+function withoutSources(write: Write, data: TeamData): Write | undefined {
   if (write.type !== 'importPlayers') return undefined;
   const players = write.body.players.flatMap(({ sourcePlayerId, ...pick }): ImportPick[] => {
     const source = pick.source ?? data.players.find(({ id }) => id === sourcePlayerId);
@@ -94,7 +93,7 @@ export function remedyFor(
   if (addition && wouldLand(addition)) return { type: 'addAsNew', fixed: addition };
 }
 
-export const retryRefused = ({ key }: RefusedWrite, fixed?: Edit): void =>
+export const retryRefused = ({ key }: RefusedWrite, fixed?: Write): void =>
   syncClient().retryRefused(key, fixed);
 
 /** Adds what a deleted season would have held to another, with whatever was waiting behind it. */

@@ -18,7 +18,7 @@ import { ServerClock } from './sync/serverClock';
 import { EMPTY_SYNC_STATE, type Author, type SyncContext, type SyncState } from './sync/state';
 import { TeamSocket } from './sync/teamSocket';
 import { WriteQueue } from './sync/writeQueue';
-import type { Edit } from './sync/writes';
+import type { Write } from './sync/writes';
 
 export interface SyncClientOptions {
   http: Http;
@@ -99,7 +99,7 @@ export class SyncClient {
   }
 
   /** Shows the edit at once and queues it, or throws the `Refusal` of the rule it breaks. */
-  edit(teamId: string, edit: Edit): void {
+  edit(teamId: string, edit: Write): void {
     this.queue.add(teamId, edit);
     if (edit.type === 'deleteGame') this.discardLog(edit.id);
     // Which session counts decides the game's status and totals.
@@ -107,7 +107,7 @@ export class SyncClient {
     this.loops.writes.runIn(PAINT_FIRST_MS);
   }
 
-  retryRefused(key: string, fixed?: Edit): void {
+  retryRefused(key: string, fixed?: Write): void {
     this.queue.retry(key, fixed);
     void this.loops.writes.run();
   }

@@ -1,5 +1,4 @@
 import { entriesOf, undoOf } from '@hlm/shared';
-import { selectIsLogUnsaved } from '../src';
 import { benchOf } from './support/bench';
 import { until } from './support/device';
 import { gameDay } from './support/gameDay';
@@ -52,7 +51,7 @@ describe('one phone', () => {
     await phone.sync();
     phone.isFull = true;
     roll(phone, 'F3');
-    await until(() => selectIsLogUnsaved(phone.device.state(), day.gameId));
+    await until(() => phone.device.state().unsaved.length > 0);
     expect(phone.status().state).toBe('unsaved');
     roll(phone, 'F1', 'F2');
     end(phone);
@@ -66,6 +65,17 @@ describe('one phone', () => {
     phone.isOffline = false;
     await phone.sync();
     expect([await serverIceSec(), bySlot(phone.bench.iceSec())]).toEqual([played, played]);
+  });
+
+  test('a save that failed is made after the next lull, and the warning goes', async () => {
+    const phone = await day.phone();
+    phone.isOffline = phone.isFull = true;
+    faceOff(phone);
+    await until(() => phone.status().state === 'unsaved');
+    phone.isFull = false;
+    await until(() => phone.status().state === 'onDevice');
+    await phone.launch();
+    expect(phone.bench.game().status).toBe('live');
   });
 
   test('opening a log offline fails only if the server is known to have more', async () => {

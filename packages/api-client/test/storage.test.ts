@@ -6,6 +6,7 @@ import { seedSampleTeam } from '../../../apps/api/src/demo/sampleTeam';
 import { clientOf } from '../../../apps/api/test/support/client';
 import { startStandIn } from '../../../apps/api/test/support/standIn';
 import { GAME } from '../../../apps/api/test/support/team';
+import { heldAccounts } from '../src';
 import { benchOf } from './support/bench';
 import { openDevice, type Device } from './support/device';
 
@@ -83,6 +84,17 @@ test.each([1, 2])(
     expect([...items.keys()].filter((key) => /\/(recording\/|shift)/.test(key))).toEqual([]);
   },
 );
+
+test('listing the accounts on a device leaves a format 1 queue as it is', async () => {
+  const items = formatOne();
+  const accounts = await heldAccounts({
+    getAllKeys: async () => [...items.keys()],
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, text) => void items.set(key, text),
+    removeItem: async (key) => void items.delete(key),
+  }).list();
+  expect([accounts.length, items]).toEqual([1, formatOne()]);
+});
 
 test('a format 1 game that was running and unsent runs on', async () => {
   const items = formatOne();

@@ -212,5 +212,6 @@ test('a failed save is reported, the edit still reaches the server, and the save
   isFull = false;
   await sync();
   await until(() => device.state().unsaved.length === 0);
+  await device.syncClient.close();
   expect([...device.items.values()].join()).toContain('sent anyway');
 });

@@ -10,7 +10,6 @@ import { selectRunningGame } from '../../stores/runningGame';
 import {
   dismissUnreadable,
   OFFLINE_NOTICE,
-  selectIsLogUnsaved,
   selectLogStatus,
   SIGN_IN_LATER_NOTICE,
   useSync,
@@ -79,7 +78,7 @@ const CANT_SAVE =
 
 /** Says so if a game's taps can't be saved, or the server won't take them. */
 export function RecordingNotice({ gameId }: { gameId: string }) {
-  const isUnsaved = useSync((state) => selectIsLogUnsaved(state, gameId));
+  const isUnsaved = useSync(({ unsaved }) => unsaved.length > 0);
   const reason = useSync((state) => selectLogStatus(state, gameId).reason);
   const isDeleted = useSync(({ logs }) => logs[gameId]?.refusal?.cause === 'gameDeleted');
   if (isUnsaved) return <Notice tone="red" icon="warning" message={CANT_SAVE} />;
@@ -112,7 +111,10 @@ export function Notices() {
       {isSignedOut && <Notice tone="amber" icon="key" message={SIGN_IN_LATER_NOTICE} />}
       {isOffline && <Notice tone="amber" icon="cloud-offline" message={OFFLINE_NOTICE} />}
       {problem && !isOffline && <Notice tone="red" icon="warning" message={problem} />}
-      {isUnsaved && <Notice tone="red" icon="warning" message={CANT_SAVE} />}
+      {/* The summary has a `RecordingNotice`, which says the same. */}
+      {isUnsaved && screen !== 'Summary' && (
+        <Notice tone="red" icon="warning" message={CANT_SAVE} />
+      )}
       {hasUnreadable && (
         <Notice
           tone="red"

@@ -38,7 +38,7 @@ export function creationOf({ queue, refused }: SyncState, gameId: string) {
 }
 
 /** Some of the log is not in this device's storage, whether or not the server has it. */
-export const selectIsLogUnsaved = ({ unsaved }: SyncState, gameId: string): boolean =>
+const selectIsLogUnsaved = ({ unsaved }: SyncState, gameId: string): boolean =>
   unsaved.some((name) => isOfLog(name, gameId));
 
 /** An unchanged status keeps its identity, so it can be selected from a store. */

@@ -34,6 +34,7 @@ export class LogSync {
   ) {}
 
   syncAll(watchedTeamId: string | undefined): Promise<void> {
+    this.context.storage.retryUnsaved({ withCaches: false });
     if (watchedTeamId) this.followLiveGames(watchedTeamId);
     const unsentFirst = this.logs.all().sort((a, b) => Number(a.isCache) - Number(b.isCache));
     for (const held of unsentFirst) this.logs.publish(held);

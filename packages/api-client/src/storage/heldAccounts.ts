@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { outboxSchema } from '../sync/writes';
 import { ACCOUNTS, prefixOfAccount } from './accounts';
 import { STORED } from './names';
 import { VersionedStorage, type KeyValueStorage } from './versionedStorage';
@@ -14,8 +13,11 @@ export interface HeldAccount {
 /** "co•••@example.com". */
 export const hintOf = (email: string): string => email.replace(/^([^@]{1,2})[^@]*/u, '$1•••');
 
+/** It only counts, since an account's outbox is migrated when that account opens. */
+const anyOutboxSchema = z.object({ queue: z.unknown().array(), refused: z.unknown().array() });
+
 async function holdsAnything(account: VersionedStorage): Promise<boolean> {
-  const outbox = await account.read(STORED.outbox, outboxSchema);
+  const outbox = await account.read(STORED.outbox, anyOutboxSchema);
   if (outbox?.queue.length || outbox?.refused.length) return true;
   // Teams and games lie in folders. The rest is bookkeeping, which stays behind after a sign-out.
   return (await account.names()).some((name) => name.includes('/'));

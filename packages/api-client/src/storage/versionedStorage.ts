@@ -104,8 +104,8 @@ export class VersionedStorage {
     return this.put(name, { text: null });
   }
 
-  retryUnsaved(): void {
-    for (const name of this.failed.keys()) {
+  retryUnsaved({ withCaches = true } = {}): void {
+    for (const name of withCaches ? this.failed.keys() : this.unsaved()) {
       void this.inOrder(async () => {
         const save = this.failed.get(name);
         if (save) await this.save(name, save);

@@ -1,11 +1,11 @@
 import type { AxiosRequestConfig } from 'axios';
-import type { Edit } from './writes';
+import type { Write } from './writes';
 
 /** A queued write was checked when it was made, so it never waits on a clash with a colleague's. */
 const SETTLING = { settleClashes: true };
 
 /** The request that sends a write. */
-export function requestOf(edit: Edit): AxiosRequestConfig {
+export function requestOf(edit: Write): AxiosRequestConfig {
   switch (edit.type) {
     case 'createTeam':
       return { method: 'POST', url: '/teams', data: edit.body };

@@ -41,7 +41,6 @@ export const writeSchema = z.discriminatedUnion('type', [
   write('deleteGame', { id }),
 ]);
 export type Write = z.infer<typeof writeSchema>;
-export type Edit = Write;
 
 const queuedWriteSchema = z.object({
   /** Sent as the Idempotency-Key. */
