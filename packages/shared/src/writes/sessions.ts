@@ -48,10 +48,6 @@ export function format1SnapshotId(sessionId: string, version: number): string {
   return mixed(sessionId.slice(0, 8)) + sessionId.slice(8, -8) + mixed(sessionId.slice(-8));
 }
 
-/** Format 1 took a moment that its zone carried out of these years. */
-const withinYears = (moment: string) =>
-  ['1900-01-01T00:00:00.000Z', moment, '2999-12-31T23:59:59.999Z'].sort()[1] as string;
-
 /** A format 1 session as its log's one entry. The server and a device each make it from their copy. */
 export function format1Snapshot(
   session: Omit<SessionDetail, 'gameId' | 'digest'>,
@@ -72,8 +68,8 @@ export function format1Snapshot(
     running,
     onIceForward: session.onIceForward,
     onIceDefense: session.onIceDefense,
-    startedAt: withinYears(session.startedAt),
-    endedAt: session.endedAt && withinYears(session.endedAt),
+    startedAt: session.startedAt,
+    endedAt: session.endedAt,
     continues,
     bench,
     players: dressedFor(session, roster),
