@@ -25,8 +25,6 @@ export interface ButtonProps extends Pressing {
   busy?: boolean;
   /** For screen readers, where the label alone is not enough. */
   spokenLabel?: string;
-  /** For a button that doesn't scroll: it acts a frame sooner. */
-  eager?: boolean;
   className?: string;
 }
 
@@ -39,7 +37,6 @@ export function Button({
   guardMs,
   busy,
   spokenLabel,
-  eager,
   className = '',
 }: ButtonProps) {
   const { classes, tone } = KINDS[kind];
@@ -47,7 +44,6 @@ export function Button({
     <Touchable
       aria-label={spokenLabel ?? label}
       disabled={disabled || busy}
-      eager={eager}
       guardMs={guardMs}
       onPress={onPress}
       className={`flex-row items-center justify-center gap-2 rounded-md py-2 ${classes} ${disabled ? 'opacity-40' : ''} ${className}`}

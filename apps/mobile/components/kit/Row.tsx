@@ -15,8 +15,6 @@ export interface RowProps {
   trailing?: ReactNode;
   /** A control of its own at the end, outside the tappable area. */
   control?: ReactNode;
-  /** Lies over the tappable area, to take a gesture. */
-  grip?: ReactNode;
   onPress?: () => void;
   spokenLabel?: string;
   /** A line above, for every row of a card but the first. */
@@ -32,7 +30,6 @@ export function Row({
   leading,
   trailing,
   control,
-  grip,
   onPress,
   spokenLabel,
   divided,
@@ -60,14 +57,8 @@ export function Row({
   return (
     <Box className={`flex-row items-center bg-card ${divided ? 'border-t border-raised' : ''}`}>
       {onPress ? (
-        <Touchable
-          aria-label={spokenLabel}
-          onPress={onPress}
-          holdsGesture={!!grip}
-          className={classes}
-        >
+        <Touchable aria-label={spokenLabel} onPress={onPress} className={classes}>
           {content}
-          {grip}
         </Touchable>
       ) : (
         <Box className={classes}>{content}</Box>

@@ -56,10 +56,6 @@ export interface TouchableProps extends BoxProps {
   disabled?: boolean;
   /** How long a second tap is ignored, if not the usual time. 0 is for a key that is tapped in runs. */
   guardMs?: number;
-  /** For what stays still: acts as the finger lifts, even if it slid sideways. A phone always does. */
-  eager?: boolean;
-  /** Lets a touch reach a gesture within it. */
-  holdsGesture?: boolean;
   'aria-checked'?: boolean;
   'aria-selected'?: boolean;
   'aria-expanded'?: boolean;

@@ -24,20 +24,13 @@ export function BareText({ tabular, fixedSize, ...rest }: BareTextProps) {
 }
 
 /** Anything tappable: a button to screen readers, and dimmed while pressed. */
-export function Touchable({
-  className = '',
-  onPress,
-  guardMs,
-  eager,
-  holdsGesture,
-  ...rest
-}: TouchableProps) {
+export function Touchable({ className = '', onPress, guardMs, ...rest }: TouchableProps) {
   const press = useGuardedPress(onPress, guardMs);
   return (
     <Pressable
       role="button"
       // The button keeps a touch when its content is redrawn under the finger.
-      pointerEvents={holdsGesture ? 'auto' : 'box-only'}
+      pointerEvents="box-only"
       onPress={press}
       className={`active:opacity-70 ${className}`}
       {...rest}

@@ -45,15 +45,7 @@ let wasScrolled = false;
 addEventListener('pointerdown', () => (wasScrolled = false), true);
 addEventListener('pointercancel', () => (wasScrolled = true), true);
 
-export function Touchable({
-  className = '',
-  onPress,
-  guardMs,
-  eager,
-  holdsGesture,
-  testID,
-  ...rest
-}: TouchableProps) {
+export function Touchable({ className = '', onPress, guardMs, testID, ...rest }: TouchableProps) {
   const press = useGuardedPress(onPress, guardMs);
   // As on a phone, a thumb that slides still taps, if it is within a `still` area.
   const pressAtOnce = (event: TouchEvent) => {
@@ -68,7 +60,7 @@ export function Touchable({
       data-testid={testID}
       onClick={press}
       onTouchEnd={pressAtOnce}
-      className={`box ${eager ? 'still' : 'touch-manipulation'} ${holdsGesture ? '' : 'whole'} select-none text-left enabled:active:opacity-70 ${className}`}
+      className={`box whole touch-manipulation select-none text-left enabled:active:opacity-70 ${className}`}
       {...rest}
     />
   );
