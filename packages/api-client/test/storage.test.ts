@@ -55,9 +55,10 @@ test.each([1, 2])(
       const { teams, queue, refused, unreadable } = device.state();
       const [data] = Object.values(teams);
       expect(unreadable).toEqual([]);
+      // The players include the one who is set aside.
       expect([data.team.name, data.players.length, data.games.length]).toEqual([
         'Wolves U15',
-        41,
+        42,
         3,
       ]);
       expect(new Set(queue.map(({ write }) => write.type)).size).toBe(15);
