@@ -266,7 +266,8 @@ test('leaving a team warns of its game that is being tracked', async ({ page, se
   await tap(page, /vs Hawks/);
   await tap(page, 'Start game mode');
   await tap(page, /^Start clock/);
-  await page.goBack();
+  await goBack(page);
+  await expect(button(page, 'Return to game mode')).toBeVisible();
   await goBack(page);
   await openTab(page, 'Staff');
   await tap(page, 'Leave team');
