@@ -25,7 +25,6 @@ import {
   Text,
 } from '../kit';
 import { AttachLinesSheet } from './AttachLinesSheet';
-import { RINK_PAGES, spotsOnPage } from './board/pages';
 import { placementOf } from './board/placement';
 import { listOfGames } from './labels';
 import { SlotGrid } from './SlotGrid';
@@ -35,15 +34,6 @@ interface GameLinesProps {
   game: Game;
   /** Their spots are shown as holes. */
   absentIds?: readonly string[];
-}
-
-function AttachedLines({ game, config, absentIds }: GameLinesProps & { config: LineConfig }) {
-  const spots = spotsOf(config);
-  const placement = placementOf(spots, useSeasonRecords('players', game.seasonId), absentIds);
-  const pages = RINK_PAGES.filter(
-    (page) => page === 'lines' || spotsOnPage(page).some((spot) => spots[spot]),
-  );
-  return pages.map((page) => <SlotGrid key={page} placement={placement} page={page} />);
 }
 
 /** A game's lines at a glance, and the ways to attach, change, edit and share them. */
@@ -103,7 +93,7 @@ export function GameLines({ game, absentIds }: GameLinesProps) {
               onPress={() => shareLines(config)}
             />
           </Box>
-          <AttachedLines game={game} config={config} absentIds={absentIds} />
+          <SlotGrid placement={placementOf(spotsOf(config), roster, absentIds)} />
           {mayEdit && (
             <Button
               kind="secondary"

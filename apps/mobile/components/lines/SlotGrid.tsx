@@ -1,21 +1,22 @@
 import { slotMark, type SpotKey } from '@hlm/shared';
 import { Box, Touchable } from '../kit';
 import { LineLabel } from './board/LineLabel';
-import { FORMATIONS, type RinkPage } from './board/pages';
+import { formationsInUse, type Formation } from './board/pages';
 import { faceAt, spokenSpot, type Placement } from './board/placement';
 import { EmptyTile, Tile } from './board/Tile';
 
 interface SlotGridProps {
   placement: Placement;
-  page: RinkPage;
+  /** By default, the lines and the units that are in use. */
+  formations?: readonly Formation[];
   /** Makes every spot a button. */
   onPick?: (spot: SpotKey) => void;
   /** The spot that is being left. */
   from?: SpotKey;
 }
 
-/** A page of the rink without the ice: to read at a glance, or to pick a spot from. */
-export function SlotGrid({ placement, page, onPick, from }: SlotGridProps) {
+/** Lines and units without the ice: to read at a glance, or to pick a spot from. */
+export function SlotGrid({ placement, formations, onPick, from }: SlotGridProps) {
   const cell = (spot: SpotKey) => {
     const face = faceAt(placement, spot);
     const label = spokenSpot(spot, face);
@@ -40,7 +41,7 @@ export function SlotGrid({ placement, page, onPick, from }: SlotGridProps) {
   };
   return (
     <Box className="gap-1">
-      {FORMATIONS[page].map(({ label, rows }) => (
+      {(formations ?? formationsInUse(placement.spots)).map(({ label, rows }) => (
         <Box key={label} className="flex-row">
           <Box className="w-8">
             <LineLabel label={label} />

@@ -11,7 +11,7 @@ export function PlayedLines({ seasonId, lineup }: { seasonId: string; lineup: Ga
     <>
       <SectionLabel label="Lines as played" />
       <Card className="p-3">
-        <SlotGrid placement={placementOf(spotsOf(lineup), roster)} page="lines" />
+        <SlotGrid placement={placementOf(spotsOf(lineup), roster)} />
       </Card>
     </>
   );

@@ -20,6 +20,7 @@ import type { Frame, Size } from './frames';
 import type { RinkPage } from './pages';
 import type { Placement } from './placement';
 import { Rink } from './Rink';
+import { ICE_END } from './rinkLayout';
 import { ScrollButtons } from './ScrollButtons';
 import { useScene } from './useScene';
 
@@ -63,7 +64,7 @@ function RinkArea(props: AreaProps & { litSpots: readonly SpotKey[] }) {
           onPress={onPress}
         />
       </DragArea>
-      {rink.maxScroll > 0 && <ScrollButtons area={rink} scroller={scroller} />}
+      {rink.maxScroll > ICE_END && <ScrollButtons area={rink} scroller={scroller} />}
     </>
   );
 }

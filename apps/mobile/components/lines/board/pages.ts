@@ -6,6 +6,7 @@ import {
   UNIT_SPOTS,
   type LineOrUnit,
   type SpotKey,
+  type Spots,
   type UnitKind,
 } from '@hlm/shared';
 
@@ -50,3 +51,11 @@ export const spotsOnPage = (page: RinkPage): SpotKey[] =>
 
 export const pageOfSpot = (spot: SpotKey): RinkPage =>
   RINK_PAGES.find((page) => spotsOnPage(page).includes(spot)) ?? 'lines';
+
+/** Every line, and the units that have anyone in them. */
+export const formationsInUse = (spots: Spots): Formation[] =>
+  RINK_PAGES.flatMap((page) =>
+    FORMATIONS[page].filter(
+      ({ rows }) => page === 'lines' || rows.flat().some((spot) => spots[spot]),
+    ),
+  );

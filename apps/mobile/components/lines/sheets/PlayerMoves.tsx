@@ -10,7 +10,7 @@ import {
 } from '@hlm/shared';
 import { use, useState } from 'react';
 import { Box, Button, SheetIsDirty, Tag, Text } from '../../kit';
-import type { RinkPage } from '../board/pages';
+import { FORMATIONS, type RinkPage } from '../board/pages';
 import { faceOf } from '../board/placement';
 import { SlotGrid } from '../SlotGrid';
 import type { EditingProps } from './editingProps';
@@ -70,7 +70,9 @@ export function PlayerMoves({
           />
         )}
       </Box>
-      {isChoosing && <SlotGrid placement={placement} page={page} from={spot} onPick={moveTo} />}
+      {isChoosing && (
+        <SlotGrid placement={placement} formations={FORMATIONS[page]} from={spot} onPick={moveTo} />
+      )}
     </Box>
   );
 }
