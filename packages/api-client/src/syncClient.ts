@@ -6,7 +6,7 @@ import { LogSync } from './logs/logSync';
 import { moveLog } from './logs/movedLog';
 import { inheritStorage, prefixOfAccount } from './storage/accounts';
 import { cachesYieldingTo, type StorageUse } from './storage/eviction';
-import { migrateFormat1 } from './storage/format1/migrate';
+import { Format1Migration } from './storage/format1/migrate';
 import { STORED } from './storage/names';
 import { loadTeams } from './storage/storedTeams';
 import { VersionedStorage, type KeyValueStorage } from './storage/versionedStorage';
@@ -44,6 +44,7 @@ export class SyncClient {
   private readonly context: SyncContext;
   private readonly queue: WriteQueue;
   private readonly logs: GameLogs;
+  private readonly migration: Format1Migration;
   private readonly clock: ServerClock;
   private readonly confirmed: ConfirmedCopy;
   private readonly logSync: LogSync;
@@ -71,6 +72,7 @@ export class SyncClient {
     this.context = context;
     this.queue = new WriteQueue(context);
     this.logs = new GameLogs(context);
+    this.migration = new Format1Migration(context, this.logs);
     this.clock = new ServerClock(storage, () => this.logs.isRecording(), wallClock);
     this.confirmed = new ConfirmedCopy(context, {
       onTeamLeft: (teamId) => this.logs.removeCached((held) => held.teamId === teamId),
@@ -83,9 +85,10 @@ export class SyncClient {
     this.loops = {
       writes: new RetryLoop(context, () => sender.sendQueue().finally(fetchIfOffline)),
       teams: new RetryLoop(context, () => this.confirmed.refresh(this.clock.beginMeasuring())),
-      logs: new RetryLoop(context, () =>
-        this.logSync.syncAll(this.socket?.options.teamId).finally(fetchIfOffline),
-      ),
+      logs: new RetryLoop(context, async () => {
+        await this.migration.takeCorrections();
+        await this.logSync.syncAll(this.socket?.options.teamId).finally(fetchIfOffline);
+      }),
     };
   }
 
@@ -215,7 +218,7 @@ export class SyncClient {
     const [confirmed] = await Promise.all([loadTeams(storage), this.clock.load()]);
     setAndOverlay(this.context, { confirmed });
     await this.logs.open();
-    const outbox = await migrateFormat1(this.context, this.logs);
+    const outbox = await this.migration.run();
     setAndOverlay(this.context, { ...outbox });
     void storage.writeCache(STORED.email, this.options.user.email);
     this.unsubscribe = store.subscribe((state, before) => {

@@ -86,6 +86,23 @@ test.each([1, 2])(
   },
 );
 
+test('a format 1 correction left by a sign-out is sent once its game has been fetched', async () => {
+  const { coach, teamId, finishedGameId: gameId } = await seedSampleTeam(server.url);
+  const shifts = async () =>
+    (await clientOf(server.url, coach.token).get(`/games/${gameId}/sessions`))[0].shifts;
+  const [{ id, sessionId }, ...rest] = await shifts();
+  const write = { type: 'deleteShift', gameId, sessionId, id };
+  const queue = [{ key: randomUUID(), teamId, at: new Date().toISOString(), write }];
+  const outbox = JSON.stringify({ format: 1, value: { queue, refused: [] } });
+  const items = new Map([[`hlm/user/${coach.user.id}/outbox`, outbox]]);
+  await (await openOffline(items)).syncClient.close();
+  server.switchboard.clear();
+  device = await openDevice(server.url, coach, { items });
+  await device.syncClient.refresh();
+  expect(await shifts()).toEqual(rest);
+  expect(keyOf(items, '/format1/')).toBeUndefined();
+});
+
 test('listing the accounts on a device leaves a format 1 queue as it is', async () => {
   const items = formatOne();
   const accounts = await heldAccounts({
