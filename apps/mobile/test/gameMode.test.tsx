@@ -25,7 +25,11 @@ test('a game is tracked through a locked phone, ended and shared', async () => {
   await press(/vs Hawks/);
   await press('Start game mode');
   await press('Start clock');
-  await unlockAfter(60);
+  await unlockAfter(59);
+  expect(impactAsync).toHaveBeenCalledTimes(1);
+  await unlockAfter(1);
+  // Both groups reach the shift length together, which is felt once.
+  expect(impactAsync).toHaveBeenCalledTimes(2);
   await press(/^Send F2/);
   await press('On ice: 19 Chen');
   await press('Put on 10 Singh');
@@ -33,7 +37,7 @@ test('a game is tracked through a locked phone, ended and shared', async () => {
   expect(screen.getByTestId('game-clock')).toHaveTextContent('18:30');
   expect(screen.getByText('On device')).toBeOnTheScreen();
   expect(useKeepAwake).toHaveBeenCalled();
-  expect(impactAsync).toHaveBeenCalledTimes(4);
+  expect(impactAsync).toHaveBeenCalledTimes(5);
 
   await press('End game');
   await type('Our goals', '2');
