@@ -102,7 +102,7 @@ export function AppNavigator() {
         <Stack.Screen
           name="GameMode"
           component={GameModeScreen}
-          options={{ gestureEnabled: false }}
+          options={{ headerShown: false, gestureEnabled: false }}
         />
         <Stack.Screen name="TonightLines" component={TonightLinesScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
