@@ -9,6 +9,7 @@ import {
   tap,
   text,
 } from './support/app';
+import { endGame, openBench, wait } from './support/bench';
 import { expect, test } from './support/fixtures';
 import { addPlayerByHand, openSeasons, rosterApi, rosterRow, rosterRows } from './support/roster';
 
@@ -167,4 +168,24 @@ test('an import from a team where the role was lost is refused, and its players 
   await queueEmptied(page);
   await expect(rosterRow(page, '2 Ida Berg')).toBeVisible();
   await expect(button(page, ONE_REFUSED)).toHaveCount(0);
+});
+
+test('a player who is made one with another during a game keeps their ice time', async ({
+  page,
+  context,
+  server,
+  sample,
+}) => {
+  const api = rosterApi(server, sample);
+  await openBench(page, server.url, sample.coach, { isOffline: true });
+  await tap(page, 'Start clock');
+  await wait(page, 60);
+  const intoId = await api.addPlayer(sample.seasonId, 60, 'Ida Berg', { position: 'D' });
+  await api.post(`/players/${sample.slots.D1L}/merge`, { intoId });
+  await context.setOffline(false);
+  await expect(button(page, /^On ice: 60 /)).toBeVisible();
+  await wait(page, 30);
+  await endGame(page);
+  await expect(button(page, /^60 Ida Berg/)).toContainText('1:30');
+  await expect(text(page, /Removed/)).toHaveCount(0);
 });
