@@ -335,6 +335,16 @@ test('a queued import gives the number that was shown, though the source has cha
   expect(numbersOf(await savedRoster())).toEqual(ONE_TO_15);
 });
 
+test('an edit to a player whom a colleague deleted doesn’t hold up the import after it', async () => {
+  const [player] = coach.roster(fromId);
+  coach.changePlayer(player.id, { notes: 'Captain' });
+  const { idsInGame } = importAndPlace();
+  colleague.deletePlayer(player);
+  await reconnect();
+  expect(coach.refused()).toMatchObject([{ subjectName: '1 First1 Last1', dependants: [] }]);
+  expectAllNamed(idsInGame);
+});
+
 test('a player who is set aside stays in view and in use until they can be sent', async () => {
   const setRole = (role) => team.owner.patch(`/memberships/${account.membershipId}`, { role });
   const linesId = coach.data().lineConfigs[0].id;

@@ -40,10 +40,12 @@ export class WriteQueue {
     });
   }
 
-  /** All the writes to a record that has been deleted are set aside together. */
+  /** All the writes to a deleted season, game or set of lines are set aside together. */
   setAside(queued: QueuedWrite, { status, message: reason, field }: Refusal): void {
     const { queue, refused } = this.outbox;
-    const isSubjectGone = status === 404 && !field;
+    // A deleted player holds up nothing: lines leave a hole, and an import carries what it copies.
+    const isAboutPlayer = ['updatePlayer', 'mergePlayers'].includes(queued.write.type);
+    const isSubjectGone = status === 404 && !field && !isAboutPlayer;
     const { dependants, rest } = splitOffDependants(
       queue.filter(({ key }) => key !== queued.key),
       [...idsCreatedBy(queued.write), ...(isSubjectGone ? [subjectIdOf(queued.write)] : [])],
