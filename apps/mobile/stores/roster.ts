@@ -65,6 +65,7 @@ export function importRoster(seasonId: string, body: ImportInput): void {
   // The checklist showed these namesakes, and ticking them said that they are other people.
   const copyIds = idsOf(body.players);
   for (const { id, namesakeId } of openTeamData().players) {
-    if (namesakeId && copyIds.includes(id)) changePlayer(id, { namesakeId: null });
+    if (namesakeId && copyIds.includes(id) && !copyIds.includes(namesakeId))
+      changePlayer(id, { namesakeId: null });
   }
 }

@@ -24,13 +24,20 @@ export function withStandInJersey(
 
 const isAlike = (one: string, other: string) => looseSpelling(one) === looseSpelling(other);
 
+/** An import compares every name with every other. */
+const looseNames = new WeakMap<Player, string>();
+
+function looseNameOf(player: Player): string {
+  const name = looseNames.get(player) ?? looseSpelling(playerName(player));
+  looseNames.set(player, name);
+  return name;
+}
+
 function sameNameIn(players: readonly Player[], player: Player): Player | undefined {
-  const name = looseSpelling(playerName(player));
+  const name = looseNameOf(player);
   return players.find(
     (other) =>
-      other !== player &&
-      other.seasonId === player.seasonId &&
-      looseSpelling(playerName(other)) === name,
+      other !== player && other.seasonId === player.seasonId && looseNameOf(other) === name,
   );
 }
 

@@ -15,10 +15,14 @@ import { mustHaveRoomForPlayers } from './players';
 
 function settled({ copies, clashes }: ImportPlan, roster: readonly Player[]): Player[] {
   const taken = takenJerseys([...roster, ...copies]);
+  // A season that has someone twice passes the question on with them.
+  const earlier = [...roster];
   return copies.map((copy) => {
     const player = clashes.includes(copy) ? withStandInJersey(copy, taken) : copy;
     taken.add(player.jersey);
-    return withNamesake(player, roster);
+    const marked = withNamesake(player, earlier);
+    earlier.push(player);
+    return marked;
   });
 }
 
