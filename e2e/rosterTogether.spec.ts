@@ -186,6 +186,6 @@ test('a player who is made one with another during a game keeps their ice time',
   await expect(button(page, /^On ice: 60 /)).toBeVisible();
   await wait(page, 30);
   await endGame(page);
-  await expect(button(page, /^60 Ida Berg/)).toContainText('1:30');
+  await expect(button(page, /Ida Berg: /)).toHaveText([/1:30/]);
   await expect(text(page, /Removed/)).toHaveCount(0);
 });
