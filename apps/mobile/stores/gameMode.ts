@@ -13,7 +13,7 @@ import {
   type Tap,
 } from '@hlm/shared';
 import { hapticTick } from '../platform/haptics';
-import { clearPicked, openBenchSheet } from './benchView';
+import { clearPicked } from './benchView';
 import { attempt } from './feedback';
 import { addEntries, signature } from './gameLog';
 import { useLiveGame, type LiveGame } from './liveGame';
@@ -32,13 +32,11 @@ export function mustBeFreeToRecord(game: Game): void {
 }
 
 /** Call it before going to the bench. It records nothing, and throws if the game can't be played. */
-export function openGameMode(game: Game, sheet?: 'takeover'): void {
-  if (game.status === 'scheduled') {
-    const lines = openTeamData().lineConfigs.find(({ id }) => id === game.lineConfigId);
-    if (!hasPlayers(lines)) throw new Error('Attach lines with players in them first');
-  }
-  if (game.status === 'scheduled' || sheet) mustBeFreeToRecord(game);
-  if (sheet) openBenchSheet({ name: sheet });
+export function openGameMode(game: Game): void {
+  if (game.status !== 'scheduled') return;
+  const lines = openTeamData().lineConfigs.find(({ id }) => id === game.lineConfigId);
+  if (!hasPlayers(lines)) throw new Error('Attach lines with players in them first');
+  mustBeFreeToRecord(game);
 }
 
 /** For actions. Components select from `useLiveGame`. */
@@ -47,7 +45,7 @@ export const liveGame = () => useLiveGame.getState().live as LiveGame;
 /** Adds to the bench's session, and throws what the log refuses. `at` is the moment meant. */
 export function enterOnBench(action: Action, at?: number): Entry | undefined {
   const { teamId, game, log, replay, draft } = liveGame();
-  if (action.type === 'claim') mustBeFreeToRecord(game);
+  if (action.type === 'claim' || !replay.hasBegun) mustBeFreeToRecord(game);
   clearPicked();
   const entry = entryFor(log, replay.sessionId, action, signature(at));
   if (!entry) return undefined;

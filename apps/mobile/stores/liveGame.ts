@@ -3,6 +3,7 @@ import {
   benchTally,
   clockAt,
   entryToUndo,
+  playersOnIce,
   settingsOf,
   shiftTimerMs,
   SKATER_GROUPS,
@@ -35,14 +36,15 @@ export interface LiveGame extends BenchSession {
   at: number;
   bench: BenchState;
   clock: Clock;
+  onIceIds: ReadonlySet<string>;
   tally: Tally;
   undoable: Entry | undefined;
   /** How much clock ran while the app was last away for long, until the next entry. */
   ranUnseenMs: number;
 }
 
-/** The game on the bench, as of its latest entry or second. It keeps its last value afterwards. */
-export const useLiveGame = create<{ live?: LiveGame }>(() => ({}));
+/** The game on the bench, as of its latest entry or second. `live` is stale unless it is followed. */
+export const useLiveGame = create<{ live?: LiveGame; followedId?: string }>(() => ({}));
 
 export const isLongShift = (bench: BenchState, group: Group): boolean =>
   shiftTimerMs(bench, group) >= settingsOf(bench.format).shiftSec * 1000;
@@ -59,6 +61,7 @@ function readSession(session: BenchSession, before: LiveGame | undefined): LiveG
     at,
     bench,
     clock,
+    onIceIds: new Set(playersOnIce(bench.onIce)),
     tally: benchTally(log, game.sessionId, replay, bench, at),
     undoable: entryToUndo(replay, deviceId(), at),
     ranUnseenMs: ranMs >= LONG_ABSENCE_MS ? ranMs : isUnchanged ? before.ranUnseenMs : 0,
@@ -78,7 +81,7 @@ function announce(live: LiveGame, before: LiveGame | undefined): void {
 }
 
 /** Keeps `useLiveGame` on a game, and returns the function that stops it. */
-export function followGame(gameId: string): () => void {
+function followGame(gameId: string): () => void {
   const openedAt = gameNow();
   let sources: BenchSources | undefined;
   let live: LiveGame | undefined;
@@ -90,7 +93,7 @@ export function followGame(gameId: string): () => void {
     const before = live;
     live = readSession(session, before);
     announce(live, before);
-    useLiveGame.setState({ live });
+    useLiveGame.setState({ live, followedId: gameId });
     // Timers only say when to redraw. The reading always comes from the time of day.
     const { running, clockMs, overrunMs } = live.clock;
     if (running) timer = setTimeout(() => publish(), clockMs % 1000 || 1000 - (overrunMs % 1000));
@@ -109,5 +112,23 @@ export function followGame(gameId: string): () => void {
     clearTimeout(timer);
     stops.forEach((stop) => stop());
     resetBenchView();
+    useLiveGame.setState({ followedId: undefined });
+  };
+}
+
+let followed: { gameId: string; screens: number; stop: () => void } | undefined;
+
+/** Follows the game for as long as any screen holds it. Returns the release. */
+export function holdLiveGame(gameId: string): () => void {
+  if (followed?.gameId !== gameId) {
+    followed?.stop();
+    followed = { gameId, screens: 0, stop: followGame(gameId) };
+  }
+  const own = followed;
+  own.screens += 1;
+  return () => {
+    if (--own.screens > 0 || followed !== own) return;
+    followed = undefined;
+    own.stop();
   };
 }

@@ -1,16 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect } from 'react';
 import { useLive } from '../../components/bench/benchContext';
 import { BenchLayout } from '../../components/bench/BenchLayout';
 import { GameGone } from '../../components/schedule/GameGone';
+import { useLiveGameOf } from '../../hooks/useLiveGameOf';
 import { useStayOnScreen } from '../../hooks/useStayOnScreen';
-import { useSeasonRecords, useTeam } from '../../hooks/useTeam';
+import { useSeasonRecords } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStayAwake } from '../../platform/stayAwake';
 import { selectBenchSources } from '../../stores/benchSession';
-import { useLogLoading } from '../../stores/gameLog';
-import { liveGame } from '../../stores/gameMode';
-import { followGame, useLiveGame } from '../../stores/liveGame';
 import { useSync } from '../../stores/sync';
 
 type Props = ScreenProps<'GameMode'>;
@@ -25,20 +23,15 @@ function Bench({ route, navigation }: Props) {
   useStayAwake();
   useStayOnScreen('Use the arrow at the top to leave game mode', isRecording);
   useEffect(() => {
-    // The first draw may be of the bench as it was last left, before an end was undone.
-    const isOver = hasEnded && liveGame().replay.timeline.endedAt !== null;
-    if (isOver && isFocused) navigation.replace('Summary', { gameId });
+    if (hasEnded && isFocused) navigation.replace('Summary', { gameId });
   }, [hasEnded, isFocused, navigation, gameId]);
   return <BenchLayout gameId={gameId} roster={roster} />;
 }
 
 export function GameModeScreen(props: Props) {
   const { gameId } = props.route.params;
-  useLogLoading(useTeam(({ team }) => team.id) ?? '', gameId);
-  useLayoutEffect(() => followGame(gameId), [gameId]);
-  const isShown = useLiveGame(({ live }) => live?.game.id === gameId);
+  const isShown = useLiveGameOf(gameId);
   const exists = useSync((state) => selectBenchSources(state, gameId) !== undefined);
-  useLayoutEffect(() => props.navigation.setOptions({ headerShown: false }), [props.navigation]);
   if (!exists) return <GameGone />;
   return isShown ? <Bench {...props} /> : null;
 }

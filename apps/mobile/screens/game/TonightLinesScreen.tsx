@@ -5,10 +5,10 @@ import { LineBoard } from '../../components/lines/LineBoard';
 import { useUndo } from '../../components/lines/useUndo';
 import { Screen } from '../../components/shell/Screen';
 import { useHeader } from '../../hooks/useHeader';
+import { useLiveGameOf } from '../../hooks/useLiveGameOf';
 import { useSeasonRecords } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
 import { tapBench } from '../../stores/gameMode';
-import { useLiveGame } from '../../stores/liveGame';
 
 function GameTime() {
   const reading = useLive(
@@ -50,8 +50,7 @@ function TonightLines() {
   );
 }
 
-/** The line editor on the game's own copy of the lines. The bench beneath it follows the game. */
+/** The line editor on the game's own copy of the lines. */
 export function TonightLinesScreen({ route }: ScreenProps<'TonightLines'>) {
-  const isShown = useLiveGame(({ live }) => live?.game.id === route.params.gameId);
-  return isShown ? <TonightLines /> : null;
+  return useLiveGameOf(route.params.gameId) ? <TonightLines /> : null;
 }

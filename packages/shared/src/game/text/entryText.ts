@@ -77,6 +77,8 @@ const ENTRY_NAMES: Record<Entry['type'], string> = {
 /** What Undo will take back, short enough for its button. */
 export function describeEntry(entry: Entry, players: Dressed): string {
   if (entry.type === 'change') return describeTaps(entry.taps, players);
+  if (entry.type === 'claim' && !entry.duties.includes('clock'))
+    return entry.duties.includes('F') ? 'forwards' : 'defence';
   const name = ENTRY_NAMES[entry.type];
   if (entry.type === 'nudge')
     return `${name} ${entry.byMs < 0 ? '−' : '+'}${Math.abs(entry.byMs) / 1000}s`;
