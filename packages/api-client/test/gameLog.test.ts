@@ -157,6 +157,21 @@ describe('two phones', () => {
     expect(await serverIceSec()).toEqual({ F1C: 30, F2C: 60, D1L: 60, D2L: 30, G1: 90 });
   });
 
+  test('whoever takes a door can say which pair is on, though their phone already shows it', async () => {
+    const coach = await day.phone();
+    faceOff(coach);
+    await coach.sync();
+    const assistant = await day.phone(await day.team.addStaff());
+    assistant.isOffline = true;
+    roll(coach, 'D2');
+    day.rink.wait(10);
+    assistant.bench.enter({ type: 'claim', duties: ['D'] });
+    roll(assistant, 'D1');
+    end(coach);
+    for (const phone of [coach, assistant]) await Object.assign(phone, { isOffline: false }).sync();
+    expect(await serverIceSec()).toMatchObject({ D1L: 60, D2L: 40 });
+  });
+
   test.each([
     ['that saw the start', true],
     ['that never had a signal', false],

@@ -49,8 +49,12 @@ test.each(SEEDS)(
     let [lead, defence] = [coach, coach];
     const isAlive = (phone: Phone) => phone !== coach || lead === coach;
 
+    /** A restore to before the game takes it off the schedule until a phone puts it back. */
+    const knowsGame = ({ device }: Phone) =>
+      device.state().teams[team.id].games.some(({ id }) => id === day.gameId);
+
     function giveDefenceTo(phone: Phone) {
-      if (!phone.bench.replay()) return;
+      if (!knowsGame(phone) || !phone.bench.replay()) return;
       play(2);
       phone.bench.enter({ type: 'claim', duties: ['D'] });
       phone.bench.line(ice.D);
@@ -97,7 +101,7 @@ test.each(SEEDS)(
       lead.bench.enter({ type: 'start' });
       while (ice.leftSec > 25) {
         play(6 + below(15));
-        if (lead === coach && chance(3)) takeOver();
+        if (lead === coach && chance(3) && knowsGame(assistant)) takeOver();
         else if (chance(20)) {
           lead.bench.enter({ type: 'pause' });
           rink.wait(1 + below(40));

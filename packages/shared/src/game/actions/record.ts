@@ -1,4 +1,4 @@
-import type { Action, Entry } from '../../schemas/entry';
+import { DUTIES, type Action, type Entry } from '../../schemas/entry';
 import { periodLengthMs, type GameFormat } from '../../schemas/format';
 import type { Player } from '../../schemas/player';
 import type { Dressed, Tap } from '../../schemas/tap';
@@ -44,6 +44,10 @@ function changesNothing(replay: Replay, action: Action, { id, deviceId, at }: Si
     case 'next':
       return !hasNextPeriod(replay.bench);
     case 'change': {
+      // A colleague's taps may still be on their way, so the line on show may not be the one on.
+      const hasSharedDoor = () =>
+        replay.standing.some((e) => e.type === 'claim' && e.duties.length < DUTIES.length);
+      if (action.taps.some(({ type }) => type === 'line') && hasSharedDoor()) return false;
       const before = benchAt(replay, at);
       return action.taps.every((tap) => applyTap(before, tap, id, duties) === before);
     }
