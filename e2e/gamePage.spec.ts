@@ -130,8 +130,15 @@ test('a stray recording is discarded offline, frees the device, and can be resto
   await goBack(page);
   await tap(page, /at Lynx/);
   await tap(page, 'Start game mode');
-  await expect(button(page, 'Start clock')).toBeVisible();
+  await tap(page, 'Start clock');
   await goBack(page);
+  await goBack(page);
+  await tap(page, /vs Hawks/);
+  await tap(page, 'Restore recording');
+  await expect(text(page, 'End or discard the Lynx game first')).toBeVisible();
+  await goBack(page);
+  await tap(page, /at Lynx/);
+  await discard();
   await goBack(page);
   await tap(page, /vs Hawks/);
   await tap(page, 'Restore recording');

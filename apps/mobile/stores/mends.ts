@@ -1,5 +1,6 @@
 import {
   DUTIES,
+  dutiesOf,
   isInForce,
   joinedReplays,
   latestChange,
@@ -84,11 +85,33 @@ export function saveShift(
 export const deleteShift = (game: Game, { id, sessionId }: PlayedShift): Entry | undefined =>
   mend(game, sessionId, { type: 'deleteShift', shiftId: id });
 
-/** Discards one recording, or all of the game's. Returns the entries that `takeBack` restores them by. */
-export const discardRecordings = (game: Game, sessionId?: string): Entry[] =>
-  replaysOf(logOf(game.id))
-    .filter((replay) => isInForce(replay) && (sessionId ?? replay.sessionId) === replay.sessionId)
-    .flatMap((replay) => mend(game, replay.sessionId, { type: 'discard' }) ?? []);
+/** Discards one recording, or all of the game's, and returns their ids. */
+export function discardRecordings(game: Game, sessionId?: string): string[] {
+  const sessionIds = sessionId
+    ? [sessionId]
+    : replaysOf(logOf(game.id))
+        .filter(isInForce)
+        .map((replay) => replay.sessionId);
+  for (const id of sessionIds) mend(game, id, { type: 'discard' });
+  return sessionIds;
+}
+
+/** Undoes every discard, since two coaches may each have made one. */
+export function restoreRecordings(game: Game, sessionIds: readonly string[]): void {
+  const replays = replaysOf(logOf(game.id)).filter(({ sessionId }) =>
+    sessionIds.includes(sessionId),
+  );
+  if (
+    replays.some(
+      ({ timeline }) => timeline.endedAt === null && dutiesOf(timeline, deviceId()).length > 0,
+    )
+  )
+    mustBeFreeToRecord(game);
+  takeBack(
+    game,
+    replays.flatMap(({ standing }) => standing.filter(({ type }) => type === 'discard')),
+  );
+}
 
 export function undoEnd(game: Game, end: Entry): void {
   mustBeFreeToRecord(game);

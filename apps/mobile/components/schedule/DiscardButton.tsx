@@ -1,6 +1,6 @@
 import type { Game } from '@hlm/shared';
 import { askToConfirm, attempt, showToast } from '../../stores/feedback';
-import { discardRecordings, takeBack } from '../../stores/mends';
+import { discardRecordings, restoreRecordings } from '../../stores/mends';
 import { Button } from '../kit';
 
 interface DiscardButtonProps {
@@ -22,11 +22,11 @@ export function DiscardButton({ game, sessionId, onDiscarded }: DiscardButtonPro
       destructive: true,
     });
     if (!isMeant) return;
-    const discards = discardRecordings(game, sessionId);
+    const discardedIds = discardRecordings(game, sessionId);
     onDiscarded?.();
     showToast('Recording discarded', {
       label: 'Undo',
-      onPress: () => void attempt(() => takeBack(game, discards)),
+      onPress: () => void attempt(() => restoreRecordings(game, discardedIds)),
     });
   };
   return <Button kind="danger" label="Discard recording" onPress={() => attempt(discard)} />;

@@ -88,11 +88,8 @@ export function FormatSheet({ format, lengthsOnly, onSave, onClose }: FormatShee
   const [periods, overtimes] = useWatch({ control, name: ['periods', 'overtimes'] }).map(Number);
   const shown = range(periods ?? 0);
   const save = submit(({ settings, lengths, overtimes: count, overtimeLength = 0 }) => {
-    onSave({
-      ...settings,
-      periodsSec: lengths,
-      overtimesSec: range(count).map(() => overtimeLength),
-    });
+    const overtimesSec = range(count).map(() => overtimeLength);
+    if (isDirty) onSave({ ...settings, periodsSec: lengths, overtimesSec });
     onClose();
   });
   /** Later periods of the same length follow the one being typed, so 15, 15, 15 is typed once. */

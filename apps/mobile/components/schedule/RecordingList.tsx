@@ -9,7 +9,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useMay } from '../../hooks/useTeam';
 import { attempt } from '../../stores/feedback';
-import { takeBack } from '../../stores/mends';
+import { restoreRecordings } from '../../stores/mends';
 import { Button, Card, Icon, Row, SectionLabel, Tag } from '../kit';
 import { useRecorders } from './useRecorders';
 
@@ -47,7 +47,7 @@ function RecordingRow({ game, replay, standing, isOneOfMany, divided }: Recordin
             kind="link"
             label="Restore"
             spokenLabel="Restore recording"
-            onPress={() => attempt(() => takeBack(game, [discard]))}
+            onPress={() => attempt(() => restoreRecordings(game, [sessionId]))}
           />
         )
       }

@@ -4,7 +4,7 @@ import { useStaffName } from '../../hooks/useGame';
 import { useMay } from '../../hooks/useTeam';
 import { deviceId } from '../../stores/device';
 import { attempt } from '../../stores/feedback';
-import { takeBack, undoEnd } from '../../stores/mends';
+import { restoreRecordings, undoEnd } from '../../stores/mends';
 import { changeGame } from '../../stores/schedule';
 import { Box, Button, Card, Text } from '../kit';
 import { useRecorders } from '../schedule/useRecorders';
@@ -35,7 +35,9 @@ export function NotCounted({ game, replay, fillsIn }: NotCountedProps) {
           kind="secondary"
           label={discard ? 'Restore this recording' : 'Count this recording instead'}
           onPress={() =>
-            attempt(() => (discard ? takeBack(game, [discard]) : changeGame(game, { sessionId })))
+            attempt(() =>
+              discard ? restoreRecordings(game, [sessionId]) : changeGame(game, { sessionId }),
+            )
           }
         />
       )}
