@@ -78,3 +78,24 @@ test('once signed in, the browser is asked to keep what the app stores', async (
   await openSampleTeam(page, server.url, sample.coach);
   expect(await page.evaluate('window.wasAsked')).toBe(true);
 });
+
+test('Back stays on the bench when the app was opened straight into a running game', async ({
+  page,
+  context,
+  server,
+  sample,
+}) => {
+  await openBench(page, server.url, sample.coach);
+  await tap(page, 'Start clock');
+  await page.clock.resume();
+  await page.close();
+  const reopened = await context.newPage();
+  await reopened.goto(server.url);
+  await expect(button(reopened, 'Pause clock')).toBeVisible();
+
+  await reopened.goBack();
+  await expect(reopened.getByText(/to leave game mode/)).toBeVisible();
+  await expect(reopened).toHaveURL(/screen=GameMode/);
+  await tap(reopened, 'Back');
+  await expect(button(reopened, 'Return to game mode')).toBeVisible();
+});
