@@ -37,8 +37,8 @@
   .whole * {
     pointer-events: none;
   }
-  /* An area that a sideways slide doesn't scroll, such as the bench. */
-  .still {
+  /* An area that a sideways slide doesn't scroll, such as the bench. A phone has no div, and skips it. */
+  div.still {
     touch-action: pan-y;
   }
   .copy {
