@@ -12,7 +12,7 @@ module.exports = () => {
   for (const platform of ['ios', 'android']) {
     const css = execFileSync(
       process.execPath,
-      [require.resolve('tailwindcss/lib/cli'), '--input', 'global.css'],
+      [require.resolve('tailwindcss/lib/cli'), '--input', 'global.css', '--no-autoprefixer'],
       {
         cwd: APP_DIR,
         env: { ...process.env, NATIVEWIND_OS: platform },
