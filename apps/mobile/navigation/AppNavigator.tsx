@@ -42,7 +42,6 @@ const THEME = {
 };
 
 const SCREEN_OPTIONS = {
-  freezeOnBlur: true,
   headerTintColor: palette.teal,
   headerTitleStyle: { color: palette.white, fontWeight: '700' },
   headerBackButtonDisplayMode: 'minimal',

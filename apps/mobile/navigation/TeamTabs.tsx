@@ -37,7 +37,6 @@ export function TeamTabs() {
         tabBar={drawTabBar}
         screenOptions={({ route }) => ({
           headerShown: false,
-          freezeOnBlur: true,
           tabBarInactiveTintColor: palette.muted,
           tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
           tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
