@@ -1,4 +1,11 @@
-import { clockAt, hornOf, periodName, type Entry, type Finish, type Replay } from '@hlm/shared';
+import {
+  clockAt,
+  likelyEnding,
+  periodName,
+  type Entry,
+  type Finish,
+  type Replay,
+} from '@hlm/shared';
 import { openBenchSheet } from './benchView';
 import { attempt, showToast } from './feedback';
 import { gameNow } from './gameLog';
@@ -14,10 +21,8 @@ export function isOffTheHorn(replay: Replay, at: number): boolean {
 }
 
 /** Ends the period, or the game, as of when its button was tapped. */
-export function finishPeriod(type: 'next' | 'end', finish: Finish, tappedAt: number) {
-  const at = finish === 'fit' ? hornOf(liveGame().replay, tappedAt).at : tappedAt;
-  return enterOnBench({ type, finish }, at);
-}
+export const finishPeriod = (type: 'next' | 'end', finish: Finish, tappedAt: number) =>
+  enterOnBench({ type, finish }, tappedAt);
 
 /** The tap that began the present period. */
 export function periodStartOf(replay: Replay): Entry | undefined {
@@ -30,7 +35,7 @@ export function periodStartOf(replay: Replay): Entry | undefined {
 export function nextPeriod(): void {
   const { replay, bench } = liveGame();
   const at = gameNow();
-  const { likely } = hornOf(replay, at);
+  const likely = clockAt(replay, at).clockMs === 0 ? likelyEnding(replay, at) : undefined;
   const matters = isOffTheHorn(replay, at);
   if (matters && !likely) return openBenchSheet({ name: 'next' });
   const isFit = likely === 'fit';

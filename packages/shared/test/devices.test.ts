@@ -1,4 +1,12 @@
-import { entryToUndo, gameStatusOf, lateTap, LINE_SLOTS, undoOf, withMergedPlayers } from '../src';
+import {
+  entryToUndo,
+  gameStatusOf,
+  lateTap,
+  LINE_SLOTS,
+  recordedByDevice,
+  undoOf,
+  withMergedPlayers,
+} from '../src';
 import { slots, uuid } from './sample';
 import { at, end, line, next, pause, Phone, start } from './sampleGame';
 
@@ -110,6 +118,40 @@ describe('a device that didn’t know the game had started', () => {
     ]);
   });
 
+  describe('when the first phone comes back to life', () => {
+    const second = () =>
+      new Phone('assistant')
+        .open(110)
+        .play(
+          [120, takeOver(1, 1080, 'F3')],
+          [120, start],
+          [150, line('F4')],
+          [1100, line('F1')],
+          [1200, end],
+        );
+
+    test('it is no longer recording the game that the other finished', () => {
+      const revived = first();
+      expect(recordedByDevice(revived.log, 'phone')).toBeDefined();
+      expect(recordedByDevice(revived.hear(second()).log, 'phone')).toBeUndefined();
+    });
+
+    test.each([
+      ['ending the game', [[5000, end]]],
+      ['pausing', [[700, pause]]],
+    ])('%s there gives its last line nothing', (_, steps) => {
+      const both = first()
+        .play(...steps)
+        .hear(second());
+      expect(both.times(9999, 'F1C', 'F2C', 'F3C', 'F4C')).toEqual([160, 40, 50, 950]);
+    });
+  });
+
+  test('doesn’t stop the first by ending its own recording', () => {
+    const second = new Phone('assistant').open(5).play([5, start], [110, end]);
+    expect(recordedByDevice(first().hear(second).log, 'phone')).toBeDefined();
+  });
+
   test('keeps its part when a shift is added there through the first', () => {
     const second = new Phone('assistant')
       .open(110)
@@ -155,6 +197,27 @@ describe('a stray tap', () => {
     const phone = new Phone().open().play([0, start], [30, end], [40, { type: 'discard' }]);
     expect(statusOf(phone)).toBe('scheduled');
     expect(statusOf(phone.play([50, (replay) => undoOf(replay, replay.discard)]))).toBe('final');
+  });
+
+  test('restored beside the real recording is not what the device records', () => {
+    const phone = new Phone().open().play([0, start], [20, { type: 'discard' }]);
+    const strayId = phone.sessionId;
+    const realId = phone.open(100).play([100, start], [200, line('F2')]).sessionId;
+    phone.sessionId = strayId;
+    phone.play([210, (replay) => undoOf(replay, replay.discard)]);
+    expect(recordedByDevice(phone.log, 'phone')?.sessionId).toBe(realId);
+    phone.sessionId = realId;
+    expect(recordedByDevice(phone.play([240, end]).log, 'phone')).toBeUndefined();
+  });
+
+  test('after a mistaken discard gives way to the restored recording', () => {
+    const phone = new Phone()
+      .open()
+      .play([0, start], [100, line('F2')], [110, { type: 'discard' }]);
+    const realId = phone.sessionId;
+    phone.open(120).play([120, line('F3')]).sessionId = realId;
+    phone.play([130, (replay) => undoOf(replay, replay.discard)]);
+    expect(recordedByDevice(phone.log, 'phone')?.sessionId).toBe(realId);
   });
 
   test('discarded by a colleague doesn’t hide a game that is still being recorded', () => {

@@ -1,12 +1,12 @@
 import { dequal } from 'dequal/lite';
 import type { Action } from '../../schemas/entry';
-import { periodLengthMs, settingsOf, type GameFormat } from '../../schemas/format';
+import { periodLengthMs, type GameFormat } from '../../schemas/format';
 import { withEntries, type GameLog } from '../log/gameLog';
 import { benchAt, clockAt } from '../log/liveBench';
 import type { Replay } from '../log/replay';
 import { joinSessions } from '../played/playedGame';
 import { lengthOf, sum } from '../spans';
-import { changesOf } from './changes';
+import { changesOf, type Change } from './changes';
 import { entryFor, type Signature } from './record';
 
 /** The session as an action would leave it. It throws what entering the action would. */
@@ -52,29 +52,34 @@ export function shorterFormat(replay: Replay, clockMs: number, now: number) {
 
 export type Finish = Extract<Action, { type: 'next' }>['finish'];
 
-export interface Horn {
-  /** The moment to fit the period to. */
-  at: number;
-  /** How the period ends, when the taps leave no doubt. */
-  likely: 'fit' | 'asItStands' | undefined;
+/** Anything shorter is a wrong line put right. */
+const SHORTEST_SHIFT_MS = 15_000;
+
+/** Someone went on in one of the changes, and came off in a later one. */
+function holdsWholeShift(changes: readonly Change[]): boolean {
+  const moves = changes.flatMap((change) => change.moves);
+  return moves.some((on) =>
+    moves.some(
+      (off) =>
+        off.mark.at - on.mark.at >= SHORTEST_SHIFT_MS &&
+        off.outgoing.some((playerId) => on.incoming.includes(playerId)),
+    ),
+  );
 }
 
 /**
- * What ending the period at `now` means. Changes past 0:00 show that the rink was still playing,
- * though one alone may be the next period's starters. With none, the clock was right.
+ * How the period ends at `now`, when the taps leave no doubt. A whole shift tapped at the present
+ * reading shows that the rink played on, whereas changes alone may be the next period's starters.
+ * With none past 0:00, the clock was right.
  */
-export function hornOf(replay: Replay, now: number): Horn {
-  const { period, clockMs } = clockAt(replay, now);
-  if (clockMs > 0) return { at: now, likely: undefined };
-  const late = changesOf(replay).filter(
-    (change) => change.period === period && change.clockMs === 0 && change.incoming.length > 0,
+export function likelyEnding(replay: Replay, now: number): 'fit' | 'asItStands' | undefined {
+  const { period, clockMs } = benchAt(replay, now);
+  const untimed = changesOf(replay).filter(
+    (change) =>
+      change.period === period && change.clockMs === clockMs && change.incoming.length > 0,
   );
-  const lastAt = late.at(-1)?.moves[0]?.mark.at;
-  if (lastAt === undefined) return { at: now, likely: 'asItStands' };
-  // A tap long after the last change was made in the intermission, which is nobody's shift.
-  const shiftMs = settingsOf(replay.timeline.format).shiftSec * 1000;
-  const at = now - lastAt > 3 * shiftMs ? lastAt + shiftMs : now;
-  return { at, likely: late.length > 1 ? 'fit' : undefined };
+  if (holdsWholeShift(untimed)) return 'fit';
+  return clockMs === 0 && untimed.length === 0 ? 'asItStands' : undefined;
 }
 
 /** What a takeover does to the clock time recorded so far. */

@@ -39,9 +39,11 @@ function hadRunOut({ timeline: { marks, format } }: Replay, next: Entry): boolea
 
 /** Takes back an entry, and any starts and pauses that make no sense without it. */
 export function undoOf(replay: Replay, entry: Entry): Action {
-  const takesClockAlong =
-    entry.type === 'start' || (entry.type === 'next' && hadRunOut(replay, entry));
   const later = replay.standing.slice(replay.standing.indexOf(entry) + 1);
+  // Changes tapped since show that the rink played on, and a fit needs the time between them.
+  const hasPlayedOn = later.some(({ type }) => type === 'change');
+  const takesClockAlong =
+    entry.type === 'start' || (entry.type === 'next' && !hasPlayedOn && hadRunOut(replay, entry));
   const along = takesClockAlong ? later.filter(isStartOrPause) : [];
   return { type: 'undo', entryIds: [entry, ...along].map(({ id }) => id) };
 }

@@ -3,6 +3,7 @@ import { periodLengthMs, settingsOf, type GameFormat } from '../../schemas/forma
 import { EMPTY_ICE } from '../bench/ice';
 import { fit } from './fit';
 import { lastOf, markOf, rewind, type Mark } from './marks';
+import { hornAt } from './quiet';
 
 /** The period lengths that the game turned out to have, and those shown when an entry was made. */
 export interface Formats {
@@ -44,9 +45,13 @@ export function matchRink(
 
 export function closePeriod(marks: Mark[], entry: EntryOf<'next' | 'end'>, format: GameFormat) {
   const now = { ...markOf(marks, entry), running: false };
-  const lengthMs = periodLengthMs(format, now.period);
-  if (entry.finish) match(marks, now, lengthMs, format, entry.finish === 'fit');
-  else marks.push(now);
+  if (!entry.finish) return void marks.push(now);
+  const isFit = entry.finish === 'fit';
+  const at = isFit ? hornAt(marks, now, format) : now.at;
+  marks.forEach((mark, index) => {
+    if (mark.at > at) marks[index] = { ...mark, at };
+  });
+  match(marks, { ...now, at }, periodLengthMs(format, now.period), format, isFit);
 }
 
 export function beginNextPeriod(marks: Mark[], entry: Mark['entry']): void {

@@ -1,5 +1,10 @@
 import type { Game } from '../../schemas/game';
 import { periodLengthMs, settingsOf } from '../../schemas/format';
+import type { BenchState } from '../bench/benchState';
+import { replayBench } from '../bench/replayBench';
+import { lastOf } from '../clock/marks';
+import { attendedMarks, quietMs } from '../clock/quiet';
+import { dutiesOf } from '../clock/timeline';
 import { sum } from '../spans';
 import type { GameLog } from './gameLog';
 import type { Replay } from './replay';
@@ -30,8 +35,13 @@ export function joinedReplays(log: GameLog, countedId: string | null): Replay[] 
   ];
 }
 
-/** How far into the game a session's last entry lies. */
-function reachMs({ bench: { format, period, clockMs } }: Replay): number {
+/** Where a session stopped following the play. Ending it on a phone that had died adds nothing. */
+export const lastAttendedBench = (replay: Replay): BenchState =>
+  replayBench(replay, attendedMarks(replay.timeline.marks, replay.timeline.format)).bench;
+
+/** How far into the game a session got. */
+function reachMs(replay: Replay): number {
+  const { format, period, clockMs } = lastAttendedBench(replay);
   const lengthsMs = Array.from({ length: period }, (_, index) => periodLengthMs(format, index + 1));
   return sum(lengthsMs) - clockMs;
 }
@@ -70,16 +80,24 @@ export function replayForDevice(
   return recordedByDevice(log, deviceId) ?? leadingReplay(joinedReplays(log, countedId));
 }
 
-/** The running session in which the device holds a duty. */
-export const recordedByDevice = (log: GameLog, deviceId: string): Replay | undefined =>
-  replaysOf(log)
-    .filter(
-      (replay) =>
-        isInForce(replay) &&
-        replay.timeline.endedAt === null &&
-        Object.values(replay.timeline.holders).some((holder) => holder.deviceId === deviceId),
-    )
-    .at(-1);
+/** The session fell silent, and the other carried the game on to its end. */
+function isFinishedBy(replay: Replay, other: Replay): boolean {
+  const { marks, format } = replay.timeline;
+  const silentMs = (other.timeline.endedAt ?? 0) - lastOf(marks).at;
+  return silentMs > quietMs(format) && reachMs(other) > reachMs(replay) + quietMs(format);
+}
+
+/**
+ * The running session in which the device holds a duty. Of several, such as a false start that was
+ * restored, only the one that got furthest is still being recorded.
+ */
+export function recordedByDevice(log: GameLog, deviceId: string): Replay | undefined {
+  const inForce = replaysOf(log).filter(isInForce);
+  const held = inForce.filter(({ timeline }) => dutiesOf(timeline, deviceId).length > 0);
+  const own = leadingReplay(held.reverse());
+  if (own?.timeline.endedAt !== null) return undefined;
+  return inForce.some((other) => isFinishedBy(own, other)) ? undefined : own;
+}
 
 /** A session that the device has made ready, with tonight's lines or a sit, but not begun. */
 export const preparedByDevice = (log: GameLog, deviceId: string): Replay | undefined =>

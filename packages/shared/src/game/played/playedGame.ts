@@ -8,7 +8,7 @@ import type { Mark } from '../clock/marks';
 import type { GameLog } from '../log/gameLog';
 import { benchAt } from '../log/liveBench';
 import type { Replay } from '../log/replay';
-import { joinedReplays, leadingReplay } from '../log/sessions';
+import { joinedReplays, lastAttendedBench, leadingReplay } from '../log/sessions';
 import { inPlayingOrder, lengthOf, unionOf, without, type Span } from '../spans';
 import { cutShift, withCorrections } from './corrections';
 
@@ -42,11 +42,12 @@ const isFit = ({ entry, playedMs }: Mark) =>
 
 /** A session that stopped short goes on to where another begins, if that is within one shift. */
 function benchUpTo(replay: Replay, others: readonly Span[]): BenchState {
-  const { bench, timeline } = replay;
+  const bench = lastAttendedBench(replay);
   const { format, period, clockMs } = bench;
   const next = others.find((span) => span.period === period && span.endClockMs < clockMs);
   const gapMs = clockMs - (next?.startClockMs ?? -Infinity);
-  if (timeline.endedAt !== null || gapMs > settingsOf(format).shiftSec * 1000) return bench;
+  const wasEndedThere = replay.timeline.endedAt !== null && bench === replay.bench;
+  if (wasEndedThere || gapMs > settingsOf(format).shiftSec * 1000) return bench;
   return passTime(bench, period, periodLengthMs(format, period) - clockMs + gapMs);
 }
 
