@@ -1,6 +1,7 @@
 import {
   dressedOf,
   entryFor,
+  recordedByDevice,
   settingsOf,
   undoOf,
   type Action,
@@ -14,6 +15,7 @@ import {
 } from '@hlm/shared';
 import { hapticTick } from '../platform/haptics';
 import { clearPicked } from './benchView';
+import { deviceId } from './device';
 import { attempt } from './feedback';
 import { addEntries, signature } from './gameLog';
 import { useLiveGame, type LiveGame } from './liveGame';
@@ -25,10 +27,12 @@ import { useSync } from './sync';
 export const hasPlayers = (lines: LineConfig | undefined): lines is LineConfig =>
   !!lines && Object.values(lines.slots).some(Boolean);
 
+/** Running one door holds nothing up: that game is a colleague's to end, and word may not have come. */
 export function mustBeFreeToRecord(game: Game): void {
-  const running = selectRunningGame(useSync.getState())?.game;
-  if (running && running.id !== game.id)
-    throw new Error(`End or discard the ${running.opponent} game first`);
+  const running = selectRunningGame(useSync.getState());
+  if (!running || running.game.id === game.id) return;
+  if (recordedByDevice(running.log, deviceId())?.timeline.holders.clock.deviceId === deviceId())
+    throw new Error(`End or discard the ${running.game.opponent} game first`);
 }
 
 /** Call it before going to the bench. It records nothing, and throws if the game can't be played. */

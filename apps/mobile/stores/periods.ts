@@ -9,7 +9,7 @@ import {
 import { openBenchSheet } from './benchView';
 import { attempt, showToast } from './feedback';
 import { gameNow } from './gameLog';
-import { enterOnBench, liveGame, takeBack } from './gameMode';
+import { actOnBench, enterOnBench, liveGame, takeBack } from './gameMode';
 
 /** A clock this near the horn was right either way. */
 const CLOSE_ENOUGH_MS = 5000;
@@ -23,6 +23,14 @@ export function isOffTheHorn(replay: Replay, at: number): boolean {
 /** Ends the period, or the game, as of when its button was tapped. */
 export const finishPeriod = (type: 'next' | 'end', finish: Finish, tappedAt: number) =>
   enterOnBench({ type, finish }, tappedAt);
+
+/** Once shifts have been tapped past 0:00, a nudge would wipe them out, so it asks for the reading. */
+export function nudgeClock(byMs: number): void {
+  const { replay, clock } = liveGame();
+  if (clock.clockMs === 0 && likelyEnding(replay, gameNow()) === 'fit')
+    openBenchSheet({ name: 'clock' });
+  else actOnBench({ type: 'nudge', byMs });
+}
 
 /** The tap that began the present period. */
 export function periodStartOf(replay: Replay): Entry | undefined {

@@ -6,11 +6,15 @@ import { useSync } from './sync';
 // Every screen that is mounted asks at each tap, so the answer is worked out once.
 const recorded = new WeakMap<SyncState['logs'], DeviceLog[]>();
 
-/** The game in which this device holds a duty, if any. */
+const openedAt = ({ log }: DeviceLog) => recordedByDevice(log, deviceId())?.opening.at ?? 0;
+
+/** The latest game in which this device holds a duty, if any. */
 export function selectRunningGame({ logs, teams }: SyncState): DeviceLog | undefined {
   const running =
     recorded.get(logs) ??
-    Object.values(logs).filter(({ log }) => recordedByDevice(log, deviceId()));
+    Object.values(logs)
+      .filter(({ log }) => recordedByDevice(log, deviceId()))
+      .sort((a, b) => openedAt(b) - openedAt(a));
   recorded.set(logs, running);
   return running.find(({ teamId }) => teamId in teams);
 }

@@ -210,6 +210,17 @@ describe('a stray tap', () => {
     expect(recordedByDevice(phone.play([240, end]).log, 'phone')).toBeUndefined();
   });
 
+  test('that was ended doesn’t end the real recording when it is restored', () => {
+    const phone = new Phone()
+      .open()
+      .play([0, start], [5, next], [9, end], [20, { type: 'discard' }]);
+    const strayId = phone.sessionId;
+    const realId = phone.open(100).play([100, start]).sessionId;
+    phone.sessionId = strayId;
+    phone.play([110, (replay) => undoOf(replay, replay.discard)]);
+    expect(recordedByDevice(phone.log, 'phone')?.sessionId).toBe(realId);
+  });
+
   test('after a mistaken discard gives way to the restored recording', () => {
     const phone = new Phone()
       .open()

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useLive } from '../../components/bench/benchContext';
 import { BenchLayout } from '../../components/bench/BenchLayout';
+import { useDiscardWarning } from '../../components/bench/useDiscardWarning';
 import { GameGone } from '../../components/schedule/GameGone';
 import { useLiveGameOf } from '../../hooks/useLiveGameOf';
 import { useStayOnScreen } from '../../hooks/useStayOnScreen';
@@ -21,6 +22,7 @@ function Bench({ route, navigation }: Props) {
   const isRecording = useLive(({ replay, duties }) => replay.hasBegun && duties.length > 0);
   const isFocused = useIsFocused();
   useStayAwake();
+  useDiscardWarning();
   useStayOnScreen('Use the arrow at the top to leave game mode', isRecording);
   useEffect(() => {
     if (hasEnded && isFocused) navigation.replace('Summary', { gameId });

@@ -89,14 +89,16 @@ function isFinishedBy(replay: Replay, other: Replay): boolean {
 
 /**
  * The running session in which the device holds a duty. Of several, such as a false start that was
- * restored, only the one that got furthest is still being recorded.
+ * restored, it is the one that got furthest, and ending that ends them all.
  */
 export function recordedByDevice(log: GameLog, deviceId: string): Replay | undefined {
   const inForce = replaysOf(log).filter(isInForce);
   const held = inForce.filter(({ timeline }) => dutiesOf(timeline, deviceId).length > 0);
-  const own = leadingReplay(held.reverse());
-  if (own?.timeline.endedAt !== null) return undefined;
-  return inForce.some((other) => isFinishedBy(own, other)) ? undefined : own;
+  const lastEndAt = Math.max(...held.map(({ timeline }) => timeline.endedAt ?? -Infinity));
+  const running = held
+    .filter(({ timeline }) => timeline.endedAt === null && lastOf(timeline.marks).at >= lastEndAt)
+    .filter((own) => !inForce.some((other) => isFinishedBy(own, other)));
+  return leadingReplay(running.reverse());
 }
 
 /** A session that the device has made ready, with tonight's lines or a sit, but not begun. */
