@@ -9,12 +9,12 @@ import {
 } from '@hlm/shared';
 import { useAccount } from '../stores/account';
 import { seasonShown, useOpenTeam } from '../stores/openTeam';
-import { useSync } from '../stores/sync';
+import { useSyncInView } from './useSyncInView';
 
 /** A part of the open team; undefined for the moment between losing a team and leaving its screens. */
 export function useTeam<Part>(select: (data: TeamData) => Part): Part | undefined {
   const teamId = useOpenTeam((choice) => choice.teamId);
-  return useSync(({ teams }) => {
+  return useSyncInView(({ teams }) => {
     const data = teams[teamId ?? ''];
     return data && select(data);
   });

@@ -18,7 +18,7 @@ import { isSyncOpen, syncClient, useSync } from './sync';
 export const selectLog = ({ logs }: SyncState, gameId: string): GameLog =>
   logs[gameId]?.log ?? EMPTY_LOG;
 
-/** The log as it stands, for actions. Screens use `useGameLog`. */
+/** The log as it stands, for actions. Screens use `useLogOf`. */
 export const logOf = (gameId: string): GameLog => selectLog(useSync.getState(), gameId);
 
 /** Loads a game's log and keeps it current, without redrawing the caller at each entry. */
@@ -47,10 +47,6 @@ export function useLogLoading(teamId: string, gameId: string) {
     /** The server has entries that the device lacks, and they can't be fetched. */
     error: isSettled ? outcome.error : undefined,
   };
-}
-
-export function useGameLog(teamId: string, gameId: string) {
-  return { log: useSync((state) => selectLog(state, gameId)), ...useLogLoading(teamId, gameId) };
 }
 
 /** The server's time, by which entries are stamped and game clocks are read. */

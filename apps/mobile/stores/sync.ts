@@ -6,7 +6,7 @@ import { newId } from '../platform/ids';
 import { deviceId } from './device';
 import { server } from './server';
 
-export { selectLogStatus, type DeviceLog } from '@hlm/api-client';
+export { selectLogStatus, type DeviceLog, type SyncState } from '@hlm/api-client';
 
 /** The signed-in account's teams, queue and games. */
 export const useSync = create<SyncState>(() => EMPTY_SYNC_STATE);
