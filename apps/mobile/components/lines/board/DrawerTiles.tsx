@@ -1,14 +1,16 @@
-import { numberAndName, spotOfPlayer, type Player } from '@hlm/shared';
+import { numberAndName, shortName, spotOfPlayer, type Player } from '@hlm/shared';
 import { Box, Touchable } from '../../kit';
 import type { Piece } from '../drag/pieces';
 import { fillsColumns, type DrawerLayout } from './drawerLayout';
 import type { Size } from './frames';
 import { spotsOnPage, type RinkPage } from './pages';
-import { faceOf, type Face, type Placement } from './placement';
+import type { Placement } from './placement';
 import { EmptyTile, Tile } from './Tile';
 
-interface DrawerTileProps extends Face {
+interface DrawerTileProps {
   player: Player;
+  roster: readonly Player[];
+  isOut: boolean;
   page: RinkPage;
   size: Size;
   isLeft: boolean;
@@ -18,7 +20,7 @@ interface DrawerTileProps extends Face {
 
 function DrawerTile({
   player,
-  name,
+  roster,
   isOut,
   page,
   size,
@@ -26,6 +28,8 @@ function DrawerTile({
   isPlaced,
   onPress,
 }: DrawerTileProps) {
+  // Here, it is worked out again only when the roster changes, and not at every drop.
+  const name = shortName(player, roster);
   const standing = page === 'lines' ? 'Unassigned' : isPlaced ? 'In a unit' : 'Skater';
   return (
     <Touchable
@@ -70,8 +74,9 @@ export function DrawerTiles({
       {players.map((player) => (
         <DrawerTile
           key={player.id}
-          {...faceOf(placement, player.id)}
           player={player}
+          roster={placement.roster}
+          isOut={placement.outIds.includes(player.id)}
           page={page}
           size={layout.tile}
           isLeft={player.id === leftId}
