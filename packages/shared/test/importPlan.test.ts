@@ -108,5 +108,7 @@ describe('numbers', () => {
 });
 
 test('a source that the team does not have refuses the whole import', () => {
-  expect(() => changesOf(teamOf(ana), B, [11, 1], [12, 77])).toThrow('not on a team that you can edit');
+  expect(() => changesOf(teamOf(ana), B, [11, 1], [12, 77])).toThrow(
+    'not on a team that you can edit',
+  );
 });

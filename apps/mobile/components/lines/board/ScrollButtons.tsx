@@ -19,7 +19,10 @@ export function ScrollButtons({ area, scroller }: { area: Area; scroller: Scroll
   return (
     <Box
       className="absolute rounded-full bg-page"
-      style={{ left: viewport.width - BUTTON - MARGIN, top: viewport.height - 2 * BUTTON - ABOVE_END }}
+      style={{
+        left: viewport.width - BUTTON - MARGIN,
+        top: viewport.height - 2 * BUTTON - ABOVE_END,
+      }}
     >
       <IconButton icon="chevron-up" label="Scroll the rink up" onPress={() => scrollBy(-0.7)} />
       <IconButton icon="chevron-down" label="Scroll the rink down" onPress={() => scrollBy(0.7)} />
