@@ -7,7 +7,7 @@ import {
   playersIn,
   playersOfLine,
   UNIT_KEYS,
-  UNIT_SPOTS,
+  spotsOfUnit,
   type GameLineup,
   type Group,
   type Player,
@@ -102,9 +102,7 @@ export function LinePicker(props: PickerProps & { group: Group; onIceIds: readon
 
 /** A team that has no units sees nothing. */
 export function UnitPicker({ lineup, tap, onChange }: PickerProps) {
-  const units = UNIT_KEYS.filter((unit) =>
-    [...UNIT_SPOTS[unit].F, ...UNIT_SPOTS[unit].D].some((spot) => lineup.units[spot]),
-  );
+  const units = UNIT_KEYS.filter((unit) => spotsOfUnit(unit).some((spot) => lineup.units[spot]));
   if (units.length === 0) return null;
   return (
     <FieldFrame label="Special teams">
