@@ -2,6 +2,7 @@ export * from './game';
 export * from './limits';
 export * from './lines';
 export * from './refusal';
+export * from './remembered';
 export * from './roles';
 export * from './roster';
 export * from './schemas';

@@ -25,6 +25,7 @@ import {
   STANDARD_FORMAT,
   sum,
   tallyOf,
+  tallyOfBench,
   undoOf,
   withEntries,
 } from '../src';
@@ -121,6 +122,25 @@ test('devices that hold the same entries show the same game, whatever the order,
   });
 });
 
+test('a long game that is mended step by step comes to the same as one played through afresh', () => {
+  const rolling = Array.from({ length: 70 }, (_, index) => [
+    1 + 5 * index,
+    line(['F3', 'D2', 'F4', 'F1', 'D3', 'F2', 'D1'][index % 7]),
+  ]);
+  const removal = fc
+    .nat()
+    .map((index) => (replay) => anyChange(replay, index) && removeChange(anyChange(replay, index)));
+  check(stepsOf(fc.oneof(removal, anyAction)), (steps) => {
+    const { phone, now } = played([...rolling, ...steps.map(([sec, each]) => [sec + 350, each])]);
+    const afresh = withEntries(EMPTY_LOG, entriesOf(phone.log));
+    const { replay } = afresh.sessions[phone.sessionId];
+    const moved = (each) => changesOf(each).map(({ moves: _, ...change }) => change);
+    expect(phone.game(now)).toEqual(playedGameOf(afresh, null, at(now)));
+    expect(moved(phone.replay)).toEqual(moved(replay));
+    expect({ ...phone.replay.bench, moves: 0 }).toEqual({ ...replay.bench, moves: 0 });
+  });
+});
+
 test('shifts lie on whole seconds, never overlap, have their own ids, and add up to the bench’s totals', () => {
   check(stepsOf(anyAction), (steps) => {
     const { phone, now } = played(steps);
@@ -135,7 +155,7 @@ test('shifts lie on whole seconds, never overlap, have their own ids, and add up
         .map(([id, own]) => [id, own.iceMs, own.netMs, Math.round(own.shareMs / 7)])
         .filter(([, ...times]) => times.some(Boolean))
         .sort();
-    expect(rounded(tallyOf(game))).toEqual(rounded(phone.bench(now).tally));
+    expect(rounded(tallyOf(game))).toEqual(rounded(tallyOfBench(phone.bench(now))));
     const times = Object.values(tallyOf(game));
     expect(sum(times.map(({ shareMs }) => shareMs))).toBeCloseTo(
       sum(times.map(({ iceMs }) => iceMs)),

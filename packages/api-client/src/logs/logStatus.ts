@@ -1,3 +1,4 @@
+import { remembered } from '@hlm/shared';
 import { isOfLog } from '../storage/names';
 import type { SyncState } from '../sync/state';
 import type { QueuedWrite } from '../sync/writes';
@@ -25,7 +26,10 @@ const GAME_REFUSED: LogStatus = {
   state: 'refused',
   reason: 'The server didn’t accept this game.',
 };
-const refusedStatuses = new WeakMap<LogRefusal, LogStatus>();
+const statusOfRefusal = remembered(({ reason }: LogRefusal): LogStatus => ({
+  state: 'refused',
+  reason,
+}));
 
 /** Whether the write that creates a game is still on this device. */
 export function creationOf({ queue, refused }: SyncState, gameId: string) {
@@ -47,7 +51,5 @@ export function selectLogStatus(state: SyncState, gameId: string): LogStatus {
   if (!hasUnsent) return UPLOADED;
   if (selectIsLogUnsaved(state, gameId)) return UNSAVED;
   if (!refusal) return creationOf(state, gameId) === 'refused' ? GAME_REFUSED : ON_DEVICE;
-  const status = refusedStatuses.get(refusal) ?? { state: 'refused', reason: refusal.reason };
-  refusedStatuses.set(refusal, status);
-  return status;
+  return statusOfRefusal(refusal);
 }

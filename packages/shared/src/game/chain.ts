@@ -3,9 +3,9 @@ export type Chain<T> = { latest: T; earlier: Chain<T> } | undefined;
 
 export const append = <T>(earlier: Chain<T>, latest: T): Chain<T> => ({ latest, earlier });
 
-/** Oldest first. */
-export function listOf<T>(chain: Chain<T>): T[] {
+/** Oldest first. With `since`, only what has been appended to that. */
+export function listOf<T>(chain: Chain<T>, since?: Chain<T>): T[] {
   const items: T[] = [];
-  for (let link = chain; link; link = link.earlier) items.push(link.latest);
+  for (let link = chain; link && link !== since; link = link.earlier) items.push(link.latest);
   return items.reverse();
 }

@@ -22,7 +22,12 @@ export const inPlayingOrder = (a: Span, b: Span): number =>
 export function without<T extends Span>(span: T, cuts: readonly Span[]): T[] {
   let pieces = [span];
   for (const { period, startClockMs, endClockMs } of cuts) {
-    if (period !== span.period) continue;
+    if (
+      period !== span.period ||
+      endClockMs >= span.startClockMs ||
+      startClockMs <= span.endClockMs
+    )
+      continue;
     pieces = pieces.flatMap((piece) =>
       [
         { ...piece, endClockMs: Math.max(piece.endClockMs, startClockMs) },

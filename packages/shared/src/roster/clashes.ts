@@ -1,3 +1,4 @@
+import { remembered } from '../remembered';
 import { Refusal } from '../refusal';
 import { MAX_JERSEY, type Player } from '../schemas/player';
 import { jerseyTakenMessage } from './jerseys';
@@ -25,13 +26,7 @@ export function withStandInJersey(
 const isAlike = (one: string, other: string) => looseSpelling(one) === looseSpelling(other);
 
 /** An import compares every name with every other. */
-const looseNames = new WeakMap<Player, string>();
-
-function looseNameOf(player: Player): string {
-  const name = looseNames.get(player) ?? looseSpelling(playerName(player));
-  looseNames.set(player, name);
-  return name;
-}
+const looseNameOf = remembered((player: Player) => looseSpelling(playerName(player)));
 
 function sameNameIn(players: readonly Player[], player: Player): Player | undefined {
   const name = looseNameOf(player);

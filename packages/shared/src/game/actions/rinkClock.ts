@@ -4,6 +4,7 @@ import { periodLengthMs, type GameFormat } from '../../schemas/format';
 import { withEntries, type GameLog } from '../log/gameLog';
 import { benchAt, clockAt } from '../log/liveBench';
 import type { Replay } from '../log/replay';
+import { tallyOfBench } from '../played/slices';
 import { joinSessions } from '../played/playedGame';
 import { lengthOf, sum } from '../spans';
 import { changesOf, type Change } from './changes';
@@ -23,8 +24,8 @@ export function fitSinceMs(log: GameLog, replay: Replay, clockMs: number, signat
   const shown = clockAt(replay, signature.at);
   if (clockMs <= shown.clockMs - shown.overrunMs) return undefined;
   const [set, fitted] = (['set', 'fit'] as const).map((type) => {
-    const { tally } = benchAt(preview(log, replay, { type, clockMs }, signature), signature.at);
-    return Object.values(tally).map(({ iceMs }) => iceMs);
+    const bench = benchAt(preview(log, replay, { type, clockMs }, signature), signature.at);
+    return Object.values(tallyOfBench(bench)).map(({ iceMs }) => iceMs);
   });
   if (dequal(set, fitted)) return undefined;
   const lengthMs = periodLengthMs(replay.timeline.format, shown.period);

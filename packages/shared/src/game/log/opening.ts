@@ -3,7 +3,7 @@ import type { EntryOf } from '../../schemas/entry';
 import { periodLengthMs, settingsOf, type GameFormat } from '../../schemas/format';
 import type { GameLineup } from '../../schemas/tap';
 import { ownGroup, skaterGroupsOf, squadOf } from '../bench/availability';
-import type { BenchState, Phase, PlayedShift } from '../bench/benchState';
+import type { BenchState, PlayedShift, Stretch } from '../bench/benchState';
 import { EMPTY_ICE, mapGroups, playersIn, withSpots } from '../bench/ice';
 import { withOpeningLines } from '../bench/taps';
 import { append } from '../chain';
@@ -33,9 +33,8 @@ const emptyBench = (sessionId: string, format: GameFormat, lineup: GameLineup): 
   skatesAs: {},
   openShifts: [],
   closedShifts: undefined,
-  phases: undefined,
+  stretches: undefined,
   moves: undefined,
-  tally: {},
 });
 
 const absent = (playerIds: readonly string[]) =>
@@ -63,9 +62,11 @@ function benchOfSnapshot(snapshot: Snapshot, format: GameFormat): BenchState {
     sitting: absent(bench.sitting.filter((playerId) => !playedIds.has(playerId))),
   };
   const squad = squadOf(allGame, skaterGroupsOf(allGame));
-  const phases = unionOf(shifts.filter((shift) => lengthOf(shift) > 0)).map((span) => ({
+  const stretches = unionOf(shifts.filter((shift) => lengthOf(shift) > 0)).map((span) => ({
     ...span,
     squad,
+    skaterIds: [],
+    goalieIds: [],
   }));
 
   const playedMs = Math.max(0, periodLengthMs(format, period) - clockMs);
@@ -85,7 +86,7 @@ function benchOfSnapshot(snapshot: Snapshot, format: GameFormat): BenchState {
     closedShifts: shifts
       .filter(({ id }) => !openIds.has(id))
       .reduce(append<PlayedShift>, undefined),
-    phases: phases.reduce(append<Phase>, undefined),
+    stretches: stretches.reduce(append<Stretch>, undefined),
   };
 }
 

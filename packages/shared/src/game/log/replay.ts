@@ -1,6 +1,6 @@
 import type { Entry, EntryOf } from '../../schemas/entry';
 import type { Tap } from '../../schemas/tap';
-import { replayBench, type BenchReplay } from '../bench/replayBench';
+import { replayBench, unplayed, type BenchReplay } from '../bench/replayBench';
 import { extendTimeline, isLiveEntry, type Timeline } from '../clock/timeline';
 import { openingBench, type Opening } from './opening';
 import { combinedSnapshot } from './snapshots';
@@ -84,7 +84,7 @@ export function replaySession(entries: readonly Entry[], earlier?: Replay): Repl
   };
   const canReuse = earlier?.opening === opening && earlier.timeline.format === format;
   const opened: Replay = {
-    ...(canReuse ? earlier : { marks: [], bench, checkpoints: [bench] }),
+    ...(canReuse ? earlier : unplayed(bench)),
     sessionId,
     opening,
     standing: [],

@@ -1,3 +1,4 @@
+import { remembered } from '../../remembered';
 import type { Game } from '../../schemas/game';
 import { periodLengthMs, settingsOf } from '../../schemas/format';
 import type { BenchState } from '../bench/benchState';
@@ -36,8 +37,10 @@ export function joinedReplays(log: GameLog, countedId: string | null): Replay[] 
 }
 
 /** Where a session stopped following the play. Ending it on a phone that had died adds nothing. */
-export const lastAttendedBench = (replay: Replay): BenchState =>
-  replayBench(replay, attendedMarks(replay.timeline.marks, replay.timeline.format)).bench;
+export const lastAttendedBench = remembered(
+  (replay: Replay): BenchState =>
+    replayBench(replay, attendedMarks(replay.timeline.marks, replay.timeline.format)).bench,
+);
 
 /** How far into the game a session got. */
 function reachMs(replay: Replay): number {

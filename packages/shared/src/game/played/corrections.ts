@@ -7,12 +7,11 @@ import { lengthOf, without, type Span } from '../spans';
 
 /** What is left of a shift outside the cuts. A later piece takes an id of its own. */
 export const cutShift = (shift: PlayedShift, cuts: readonly Span[]): PlayedShift[] =>
-  without(shift, cuts).map((piece, index) => ({
-    ...piece,
-    id: index
-      ? `${shift.id.slice(0, 19)}f${(index % 256).toString(16).padStart(2, '0')}${shift.id.slice(22)}`
-      : shift.id,
-  }));
+  without(shift, cuts).map((piece, index) => {
+    if (index === 0) return piece;
+    const serial = (index % 256).toString(16).padStart(2, '0');
+    return { ...piece, id: `${shift.id.slice(0, 19)}f${serial}${shift.id.slice(22)}` };
+  });
 
 /** A corrected shift stands, and the player's other shifts give way where they overlap it. */
 export function withCorrections(

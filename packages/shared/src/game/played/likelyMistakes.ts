@@ -2,7 +2,7 @@ import { settingsOf } from '../../schemas/format';
 import { isUsualCount, ownGroup } from '../bench/availability';
 import type { PlayedShift } from '../bench/benchState';
 import { inPlayingOrder, lengthOf, type Span } from '../spans';
-import type { PlayedGame } from './playedGame';
+import { shiftsByPlayer, type PlayedGame } from './playedGame';
 import { slicesOf } from './slices';
 
 export type LikelyMistake = Span &
@@ -17,11 +17,16 @@ const ENOUGH_SHIFTS = 12;
 /** Players come and go one by one, and are tapped so. */
 const CHANGE_TAKES_MS = 10_000;
 
-function longShifts({ shifts, lineup, format }: PlayedGame): LikelyMistake[] {
-  const isDefence = ({ playerId }: PlayedShift) => ownGroup(lineup, playerId) === 'D';
+function longShifts(game: PlayedGame): LikelyMistake[] {
+  const { shifts, lineup, format } = game;
+  const defenceIds = new Set(
+    [...shiftsByPlayer(game).keys()].filter((id) => ownGroup(lineup, id) === 'D'),
+  );
   const bySpan = new Map<string, PlayedShift[]>();
   for (const defence of [false, true]) {
-    const own = shifts.filter((shift) => !shift.inNet && isDefence(shift) === defence);
+    const own = shifts.filter(
+      (shift) => !shift.inNet && defenceIds.has(shift.playerId) === defence,
+    );
     const medianMs = own.map(lengthOf).sort((a, b) => a - b)[own.length >> 1] ?? 0;
     const usualMs = own.length < ENOUGH_SHIFTS ? settingsOf(format).shiftSec * 1000 : medianMs;
     for (const shift of own.filter((each) => lengthOf(each) > 2 * usualMs)) {

@@ -1,3 +1,5 @@
+import { dequal } from 'dequal/lite';
+import { remembered } from '../../remembered';
 import { periodLengthMs, settingsOf, type GameFormat } from '../../schemas/format';
 import type { Shift } from '../../schemas/shift';
 import type { GameLineup } from '../../schemas/tap';
@@ -32,10 +34,29 @@ export interface PlayedGame {
   unrecorded: Span[];
 }
 
+export const shiftsByPlayer = remembered(({ shifts }: PlayedGame) => {
+  const byPlayer = new Map<string, PlayedShift[]>();
+  for (const shift of shifts)
+    if (!byPlayer.get(shift.playerId)?.push(shift)) byPlayer.set(shift.playerId, [shift]);
+  return byPlayer;
+});
+
 const shiftsOf = (bench: BenchState): PlayedShift[] => [
   ...listOf(bench.closedShifts),
   ...bench.openShifts,
 ];
+
+/** The stretches, joined for as long as the squad stays the same. */
+function phasesOf(bench: BenchState): Phase[] {
+  const phases: Phase[] = [];
+  for (const { period, startClockMs, endClockMs, squad } of listOf(bench.stretches)) {
+    const last = phases.at(-1);
+    if (last?.period === period && last.endClockMs === startClockMs && dequal(last.squad, squad))
+      last.endClockMs = endClockMs;
+    else phases.push({ period, startClockMs, endClockMs, squad });
+  }
+  return phases;
+}
 
 const isFit = ({ entry, playedMs }: Mark) =>
   entry.type === 'fit' || ('finish' in entry && entry.finish === 'fit' && playedMs > 0);
@@ -74,26 +95,22 @@ function partsOf(replays: readonly Replay[], leading: Replay, current: BenchStat
     const covered = unionOf(shifts);
     const own = shiftsOf(bench)
       .filter((shift) => lengthOf(shift) > 0)
-      .flatMap((shift) => cutShift(shift, covered));
+      .flatMap((shift) => cutShift(shift, covered))
+      .sort(inPlayingOrder);
     if (own.length === 0 && counted.length > 0) continue;
     counted.push(replay);
     shifts = counted.length > 1 ? joinShifts(shifts, own) : own;
     const recorded = unionOf(own);
-    phases.push(
-      ...listOf(bench.phases).flatMap((phase) => without(phase, without(phase, recorded))),
-    );
+    phases.push(...phasesOf(bench).flatMap((phase) => without(phase, without(phase, recorded))));
   }
   return { counted, phases, shifts: withCorrections(shifts, counted, current.lineup) };
 }
 
-/** The game that some sessions come to together, the counted one first. */
-export function joinSessions(replays: readonly Replay[], now: number): PlayedGame | undefined {
-  const leading = leadingReplay(replays);
-  if (!leading) return undefined;
-  const current = benchAt(leading, now);
+function gameOf(replays: readonly Replay[], leading: Replay, current: BenchState): PlayedGame {
   const { counted, shifts, phases } = partsOf(replays, leading, current);
   const { format } = current;
-  const ranges = [...shifts, ...listOf(current.phases)];
+  const covered = unionOf(shifts.sort(inPlayingOrder));
+  const ranges = [...covered, ...phasesOf(current)];
   const lastPeriod = ranges.reduce((last, { period }) => Math.max(last, period), current.period);
   const fits = counted.flatMap(({ timeline }) => timeline.marks.filter(isFit));
   const periods = Array.from({ length: lastPeriod }, (_, index): PlayedPeriod => {
@@ -104,7 +121,6 @@ export function joinSessions(replays: readonly Replay[], now: number): PlayedGam
       .reduce((lowestMs, span) => Math.min(lowestMs, span.endClockMs), startClockMs);
     return { period, startClockMs, endClockMs, isFitted: fits.some((f) => f.period === period) };
   });
-  const covered = unionOf(shifts);
   const players = Object.assign({}, ...replays.map(({ bench }) => bench.lineup.players).reverse());
   return {
     sessionIds: counted.map(({ sessionId }) => sessionId),
@@ -112,12 +128,31 @@ export function joinSessions(replays: readonly Replay[], now: number): PlayedGam
     format,
     lineup: { ...current.lineup, players },
     periods,
-    shifts: shifts.sort(inPlayingOrder),
+    shifts,
     phases: phases.sort(inPlayingOrder),
     unrecorded: periods
       .flatMap(({ isFitted: _, ...span }) => without(span, covered))
       .filter((span) => lengthOf(span) >= 1000),
   };
+}
+
+/** While the clock stands, a screen and the game's totals ask for the same game. */
+const latestGames = new WeakMap<BenchState, { replays: readonly Replay[]; game: PlayedGame }>();
+
+/** The game that some sessions come to together, the counted one first. */
+export function joinSessions(replays: readonly Replay[], now: number): PlayedGame | undefined {
+  const leading = leadingReplay(replays);
+  if (!leading) return undefined;
+  const current = benchAt(leading, now);
+  const latest = latestGames.get(current);
+  if (
+    latest?.replays.length === replays.length &&
+    replays.every((each, index) => each === latest.replays[index])
+  )
+    return latest.game;
+  const game = gameOf(replays, leading, current);
+  latestGames.set(current, { replays, game });
+  return game;
 }
 
 /** The game that a log comes to. `countedId` is the game's `sessionId`. */

@@ -1,8 +1,9 @@
 import { GROUPS, SLOT_KEYS, type Group } from '../../lines/slots';
 import { ownGroup } from '../bench/availability';
 import type { PlayedShift } from '../bench/benchState';
+import { playersIn } from '../bench/ice';
 import type { ClockReading } from '../spans';
-import type { PlayedGame } from './playedGame';
+import { shiftsByPlayer, type PlayedGame } from './playedGame';
 
 export interface ChartRow {
   playerId: string;
@@ -12,26 +13,19 @@ export interface ChartRow {
 }
 
 /** A row for everyone who played, with linemates together. It is the same in every period. */
-export function chartRowsOf({ lineup, shifts }: PlayedGame): ChartRow[] {
-  const byPlayer = new Map<string | null, PlayedShift[]>(
-    SLOT_KEYS.map((slot) => [lineup.slots[slot], []]),
-  );
-  for (const shift of shifts) {
-    const own = byPlayer.get(shift.playerId) ?? [];
-    byPlayer.set(shift.playerId, own);
-    own.push(shift);
-  }
-  return [...byPlayer]
-    .flatMap(([playerId, own]) =>
-      playerId && own.length > 0
-        ? {
-            playerId,
-            jersey: lineup.players[playerId]?.jersey,
-            group: ownGroup(lineup, playerId),
-            shifts: own,
-          }
-        : [],
-    )
+export function chartRowsOf(game: PlayedGame): ChartRow[] {
+  const { lineup } = game;
+  const byPlayer = shiftsByPlayer(game);
+  return [
+    ...new Set([...playersIn(SLOT_KEYS.map((slot) => lineup.slots[slot])), ...byPlayer.keys()]),
+  ]
+    .map((playerId) => ({
+      playerId,
+      jersey: lineup.players[playerId]?.jersey,
+      group: ownGroup(lineup, playerId),
+      shifts: byPlayer.get(playerId) ?? [],
+    }))
+    .filter(({ shifts }) => shifts.length > 0)
     .sort((a, b) => GROUPS.indexOf(a.group) - GROUPS.indexOf(b.group));
 }
 

@@ -1,17 +1,15 @@
-import type { BenchState, PlayedShift } from '../bench/benchState';
+import type { BenchState, PlayedShift, Stretch } from '../bench/benchState';
+import { listOf, type Chain } from '../chain';
 import type { GameLog } from '../log/gameLog';
 import type { Replay } from '../log/replay';
 import { joinedReplays, leadingReplay } from '../log/sessions';
-import { lengthOf, type Span } from '../spans';
-import { accrue, type Deployment, type Tally } from './fairShare';
+import { accrue, type Tally } from './fairShare';
 import { joinSessions, type PlayedGame } from './playedGame';
-
-export type Slice = Span & Deployment;
 
 const NOBODY = { strength: 5, available: {}, out: {} };
 
 /** The recorded game, cut wherever anything changes. */
-export function slicesOf({ periods, shifts, phases }: PlayedGame): Slice[] {
+export function slicesOf({ periods, shifts, phases }: PlayedGame): Stretch[] {
   return periods.flatMap(({ period }) => {
     const own = shifts.filter((shift) => shift.period === period);
     const ownPhases = phases.filter((phase) => phase.period === period);
@@ -36,8 +34,18 @@ export function slicesOf({ periods, shifts, phases }: PlayedGame): Slice[] {
   });
 }
 
-export const tallyOf = (game: PlayedGame): Tally =>
-  slicesOf(game).reduce((tally, slice) => accrue(tally, slice, lengthOf(slice)), {});
+export const tallyOf = (game: PlayedGame): Tally => accrue({}, slicesOf(game));
+
+const tallies = new WeakMap<NonNullable<Chain<Stretch>>, Tally>();
+
+/** Carries on from the last bench that was added up, so that a tap or a second adds only itself. */
+export function tallyOfBench({ stretches }: BenchState): Tally {
+  let known = stretches;
+  while (known && !tallies.has(known)) known = known.earlier;
+  const tally = accrue((known && tallies.get(known)) ?? {}, listOf(stretches, known));
+  if (stretches) tallies.set(stretches, tally);
+  return tally;
+}
 
 /**
  * The totals to show on a bench, which is `benchAt(replay, now)`. A session that is all taps has
@@ -55,5 +63,8 @@ export function benchTally(
   const isAllTaps =
     replays.length === 1 && replay.opening.type === 'open' && replay.corrections.length === 0;
   const game = isAllTaps ? undefined : joinSessions(replays, now);
-  return game ? tallyOf(game) : bench.tally;
+  if (game) return tallyOf(game);
+  // Every second from here on starts from the last tap's totals.
+  tallyOfBench(replay.bench);
+  return tallyOfBench(bench);
 }

@@ -1,4 +1,5 @@
 import { GROUPS, type Group } from '../../lines/slots';
+import { remembered } from '../../remembered';
 import type { GameTotals } from '../../schemas/gameTotals';
 import type { PlayedShift } from '../bench/benchState';
 import { ownGroup } from '../bench/availability';
@@ -6,7 +7,7 @@ import { playersIn } from '../bench/ice';
 import { lengthOf, sum, unionOf } from '../spans';
 import { wholeSeconds } from '../text/clockText';
 import { NO_TIME, percentUnder } from './fairShare';
-import type { PlayedGame } from './playedGame';
+import { shiftsByPlayer, type PlayedGame } from './playedGame';
 import { tallyOf } from './slices';
 
 /** Why a player was available for less than the whole game. */
@@ -66,12 +67,14 @@ function summariseGroup(group: Group, players: PlayerIceTime[]): GroupIceTime {
     gapMs: Math.round(gapSec) * 1000,
     players: players.sort(
       (a, b) =>
-        wholeSeconds(b.totalMs) - wholeSeconds(a.totalMs) || (a.jersey ?? 100) - (b.jersey ?? 100),
+        wholeSeconds(b.totalMs) - wholeSeconds(a.totalMs) ||
+        (a.jersey ?? 100) - (b.jersey ?? 100) ||
+        (a.playerId < b.playerId ? -1 : 1),
     ),
   };
 }
 
-export function summarise(game: PlayedGame): IceTimeSummary {
+export const summarise = remembered((game: PlayedGame): IceTimeSummary => {
   const { slots, players } = game.lineup;
   const tally = tallyOf(game);
   const members = { F: new Set<string>(), D: new Set<string>(), G: new Set<string>() };
@@ -84,8 +87,9 @@ export function summarise(game: PlayedGame): IceTimeSummary {
     if (!tally[playerId]) members[ownGroup(game.lineup, playerId)].add(playerId);
   }
 
+  const byPlayer = shiftsByPlayer(game);
   const rowOf = (playerId: string, inNet: boolean): PlayerIceTime => {
-    const shifts = game.shifts.filter((own) => own.playerId === playerId && own.inNet === inNet);
+    const shifts = (byPlayer.get(playerId) ?? []).filter((own) => own.inNet === inNet);
     const time = inNet ? NO_TIME : (tally[playerId] ?? NO_TIME);
     return {
       playerId,
@@ -110,7 +114,7 @@ export function summarise(game: PlayedGame): IceTimeSummary {
     widestGapMs: Math.max(0, ...groups.map(({ gapMs }) => gapMs)),
     groups,
   };
-}
+});
 
 export const totalsOf = (game: PlayedGame): GameTotals =>
   summarise(game).groups.flatMap(({ group, players }) =>
