@@ -2,6 +2,7 @@
 @tailwind components;
 @tailwind utilities;
 
+/* For the browser. A phone has no such elements, and skips their rules. */
 @layer base {
   html,
   body,
@@ -9,46 +10,86 @@
     height: 100%;
   }
   body {
+    margin: 0;
     overflow: hidden;
     overscroll-behavior: none;
     background: theme('colors.page');
+    font-family: theme('fontFamily.sans');
+    -webkit-text-size-adjust: 100%;
     -webkit-tap-highlight-color: transparent;
   }
   #root {
     display: flex;
   }
-}
 
-@layer components {
-  .box {
-    position: relative;
+  /* React Native's defaults. */
+  div,
+  button,
+  span,
+  input,
+  textarea,
+  select {
+    box-sizing: border-box;
+    min-width: 0;
+    margin: 0;
+    border: 0 solid;
+  }
+  div,
+  button {
     display: flex;
     flex-direction: column;
     flex-shrink: 0;
     align-items: stretch;
-    min-width: 0;
     min-height: 0;
   }
-  /* Without this, each change of opacity lays the page out again. */
-  button.box {
-    isolation: isolate;
-  }
-  /* A button keeps a touch when its content is redrawn under the finger. */
-  .whole * {
-    pointer-events: none;
-  }
-  /* An area that a sideways slide doesn't scroll, such as the bench. A phone has no div, and skips it. */
-  div.still {
-    touch-action: pan-y;
-  }
-  .copy {
-    font-family: theme('fontFamily.sans');
-    line-height: normal;
+  span {
     white-space: pre-wrap;
     overflow-wrap: break-word;
-    min-width: 0;
   }
-  .glyph {
+  button {
+    padding: 0;
+    background: none;
+    color: inherit;
+    font: inherit;
+    text-align: left;
+    cursor: pointer;
+    user-select: none;
+    touch-action: manipulation;
+  }
+  button:disabled {
+    cursor: default;
+  }
+  /* A sheet's scrim takes the focus, and no key can reach it. */
+  [tabindex='-1'] {
+    outline: none;
+  }
+  /* A button keeps a touch when its content is redrawn under the finger. */
+  button > * {
+    pointer-events: none;
+  }
+}
+
+@layer components {
+  /* Areas that a sideways slide doesn't scroll: the bench, and a row that is swiped. */
+  div.still,
+  div.swiped {
+    touch-action: pan-y;
+  }
+  /* An area that the app drags by itself. */
+  div.dragged {
+    touch-action: none;
+  }
+  span.tabular {
+    font-variant-numeric: tabular-nums;
+    white-space: nowrap;
+  }
+  span.one-line {
+    max-width: 100%;
+    overflow: clip;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+  }
+  span.glyph {
     flex-shrink: 0;
     width: 1em;
     height: 1em;

@@ -1,7 +1,7 @@
 import type { Config } from 'tailwindcss';
 import { fontSizes, palette, radii, spacing } from './theme/tokens';
 
-/** The app uses none of these, and their CSS variables on every element slow each redraw. */
+/** The app uses none of these, and the rules that they put on every element slow each redraw. */
 const LEFT_OUT = [
   'backdropFilter',
   'backgroundOpacity',
@@ -10,10 +10,13 @@ const LEFT_OUT = [
   'boxShadow',
   'contain',
   'filter',
+  'fontVariantNumeric',
   'gradientColorStops',
+  'preflight',
   'ringWidth',
   'scrollSnapType',
   'textOpacity',
+  'touchAction',
   'transform',
 ];
 

@@ -3,7 +3,6 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useLayoutEffect, useState } from 'react';
 import { useTeam } from '../hooks/useTeam';
 import { keepDataForOffline } from '../platform/offlineShell';
@@ -22,7 +21,7 @@ import { selectRunningGame } from '../stores/runningGame';
 import { useSync, watchTeam } from '../stores/sync';
 import { palette } from '../theme/tokens';
 import { linking, stackFromAddress } from './addressBar';
-import { drawHeader } from './bars';
+import { createNativeStackNavigator } from './navigators';
 import { stackTo, type StackRoutes } from './routes';
 import { putPageBeneath } from './systemBack';
 import { TeamTabs } from './TeamTabs';
@@ -45,8 +44,10 @@ const SCREEN_OPTIONS = {
   headerTintColor: palette.teal,
   headerTitleStyle: { color: palette.white, fontWeight: '700' },
   headerBackButtonDisplayMode: 'minimal',
-  header: drawHeader,
 } as const;
+
+/** On iOS, the swipe that goes back would take every drag to the right. */
+const DRAGGED_IN = { gestureEnabled: false };
 
 const TAB_TITLE = { formatter: () => 'Hockey Lineup Manager' };
 
@@ -94,7 +95,7 @@ export function AppNavigator() {
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="RefusedChanges" component={RefusedChangesScreen} />
         <Stack.Screen name="TeamHome" component={TeamTabs} />
-        <Stack.Screen name="LineEditor" component={LineEditorScreen} />
+        <Stack.Screen name="LineEditor" component={LineEditorScreen} options={DRAGGED_IN} />
         <Stack.Screen name="ImportRoster" component={ImportRosterScreen} />
         <Stack.Screen name="GameDetail" component={GameDetailScreen} />
         {/* A thumb that slides off the bench's left edge must not leave the game. */}
@@ -103,7 +104,7 @@ export function AppNavigator() {
           component={GameModeScreen}
           options={{ headerShown: false, gestureEnabled: false }}
         />
-        <Stack.Screen name="TonightLines" component={TonightLinesScreen} />
+        <Stack.Screen name="TonightLines" component={TonightLinesScreen} options={DRAGGED_IN} />
         <Stack.Screen name="Summary" component={SummaryScreen} />
         <Stack.Screen name="Changes" component={ChangesScreen} />
         <Stack.Screen

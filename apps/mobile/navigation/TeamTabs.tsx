@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/kit';
@@ -11,7 +10,7 @@ import { RosterScreen } from '../screens/roster/RosterScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { StaffScreen } from '../screens/staff/StaffScreen';
 import { palette } from '../theme/tokens';
-import { drawTabBar } from './bars';
+import { createBottomTabNavigator } from './navigators';
 import type { TabName, TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -34,7 +33,6 @@ export function TeamTabs() {
     <>
       <Tabs.Navigator
         backBehavior="none"
-        tabBar={drawTabBar}
         screenOptions={({ route }) => ({
           headerShown: false,
           tabBarInactiveTintColor: palette.muted,

@@ -34,15 +34,17 @@ test('a long swipe archives, and Undo puts the player back in their slot', async
   await launchOnPhone();
   await screen.findByText('Ida Berg');
   const { id } = wearing(2)!;
-  const swipe = (translationX) =>
-    act(async () =>
-      fireGestureHandler(getByGestureTestId(`swipe-${id}`), [
+  const swipe = (translationX, from = row('2 Ida Berg')) =>
+    act(async () => {
+      fireEvent(from, 'touchStart');
+      fireGestureHandler(getByGestureTestId('swipe-roster'), [
         { state: State.BEGAN },
         { state: State.ACTIVE, translationX },
         { state: State.END, translationX },
-      ]),
-    );
+      ]);
+    });
   await swipe(-40);
+  await swipe(-160, screen.getByText('Players'));
   expect(row('2 Ida Berg')).toBeOnTheScreen();
 
   await swipe(-160);

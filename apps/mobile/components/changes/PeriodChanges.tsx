@@ -12,9 +12,8 @@ import {
   type ShownGame,
 } from '@hlm/shared';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 import { useMay } from '../../hooks/useTeam';
-import { Box, Button, Callout, Text } from '../kit';
+import { Box, Button, Callout, List, Text } from '../kit';
 import { CardSlice, placeIn } from '../roster/CardSlice';
 import { COLUMN, Screen } from '../shell/Screen';
 import { EventRow } from './EventRow';
@@ -99,15 +98,16 @@ export function PeriodChanges({ shown, period, onLateTap }: PeriodChangesProps) 
         )
       }
     >
-      <FlatList
+      <List
         key={period}
-        data={events}
-        initialNumToRender={FIRST_ROWS}
-        windowSize={3}
-        contentContainerClassName={COLUMN}
-        ListHeaderComponent={top}
-        ListFooterComponent={length}
-        ListEmptyComponent={
+        items={events}
+        firstCount={FIRST_ROWS}
+        screensAhead={1}
+        keyOf={({ key }) => key}
+        contentClassName={COLUMN}
+        header={top}
+        footer={length}
+        placeholder={
           <Callout
             message={
               hasTaps
@@ -116,7 +116,7 @@ export function PeriodChanges({ shown, period, onLateTap }: PeriodChangesProps) 
             }
           />
         }
-        renderItem={({ item, index }) => (
+        renderItem={(item, index) => (
           <CardSlice {...placeIn(events, index)}>
             <EventRow
               event={item}

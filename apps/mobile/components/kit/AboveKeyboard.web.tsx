@@ -19,7 +19,7 @@ export function AboveKeyboard({ children }: { children: ReactNode }) {
     return () => listening.abort();
   }, []);
   return (
-    <div ref={area} className="box flex-1">
+    <div ref={area} className="flex-1">
       {children}
     </div>
   );

@@ -2,7 +2,7 @@ import { ActivityIndicator } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { palette } from '../../theme/tokens';
 import type { SheetAction } from './ActionSheet';
-import { Icon } from './Icon';
+import { Icon } from './primitives';
 import { Row } from './Row';
 
 export const RowSpinner = () => <ActivityIndicator aria-label="Working" color={palette.teal} />;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './primitiveProps';
+import { Icon } from './primitives';
 import { Row } from './Row';
 import { Sheet } from './Sheet';
 

@@ -1,8 +1,8 @@
 import { ActivityIndicator } from 'react-native';
 import { palette } from '../../theme/tokens';
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './primitiveProps';
 import { Text } from './Text';
-import { Touchable } from './primitives';
+import { Icon, Touchable } from './primitives';
 
 const KINDS = {
   primary: { classes: 'min-h-12 bg-teal px-4', tone: 'page' },

@@ -13,7 +13,7 @@ interface CardProps {
 
 /** A bordered surface. It has no padding of its own, so that rows can fill it. */
 export function Card({ children, stripe, onPress, spokenLabel, className = '' }: CardProps) {
-  const classes = `overflow-hidden rounded-lg border border-edge bg-card ${className}`;
+  const classes = `overflow-hidden rounded-lg border border-edge bg-card ${stripe ? 'relative' : ''} ${className}`;
   const content = (
     <>
       {stripe && <Box className={`absolute bottom-0 left-0 top-0 w-1 ${FILLS[stripe]}`} />}

@@ -24,7 +24,7 @@ function Panel({ centred, onClose, heading, children }: Omit<OverlayProps, 'labe
   const { offset, handle } = useDragToClose(onClose);
   return (
     <Box
-      className={`flex-1 bg-black/70 ${centred ? 'items-center justify-center px-6 pb-4' : 'justify-end'}`}
+      className={`relative flex-1 bg-black/70 ${centred ? 'items-center justify-center px-6 pb-4' : 'justify-end'}`}
       style={{ paddingTop: top + 16 }}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={close} className="absolute inset-0" />
@@ -38,11 +38,7 @@ function Panel({ centred, onClose, heading, children }: Omit<OverlayProps, 'labe
           className={`shrink border-edge bg-card ${centred ? 'rounded-xl border' : 'rounded-t-xl border-t'}`}
           style={{ paddingBottom: centred ? 0 : bottom }}
         >
-          <View
-            testID="sheet-handle"
-            className="web:touch-none web:select-none"
-            {...(!centred && handle)}
-          >
+          <View testID="sheet-handle" className="dragged web:select-none" {...(!centred && handle)}>
             {!centred && <Box className="mt-2 h-1 w-10 self-center rounded-full bg-edge" />}
             {heading}
           </View>
@@ -60,7 +56,7 @@ export function Overlay({ label, ...panel }: OverlayProps) {
   useLayoutEffect(() => {
     const content = (
       <Contexts>
-        <Panel {...panel} />{' '}
+        <Panel {...panel} />
       </Contexts>
     );
     showOverlay({ id, label, content, onClose: panel.onClose });

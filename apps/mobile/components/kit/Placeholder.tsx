@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { palette } from '../../theme/tokens';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
-import { Box } from './primitives';
+import type { IconName } from './primitiveProps';
+import { Box, Icon } from './primitives';
 import { Text } from './Text';
 
 interface PlaceholderProps {

@@ -19,16 +19,14 @@ export function PositionChip({
   maxTextScale?: number;
 }) {
   return (
-    <Box className={`rounded-sm px-1.5 py-[1px] ${FILLS[POSITION_TONES[position]]}`}>
-      <Text
-        variant="plain"
-        tone="page"
-        className="text-11 font-bold"
-        maxFontSizeMultiplier={maxTextScale}
-      >
-        {position}
-      </Text>
-    </Box>
+    <Text
+      variant="plain"
+      tone="page"
+      className={`shrink-0 rounded-sm px-1.5 py-[1px] text-11 font-bold ${FILLS[POSITION_TONES[position]]}`}
+      maxFontSizeMultiplier={maxTextScale}
+    >
+      {position}
+    </Text>
   );
 }
 

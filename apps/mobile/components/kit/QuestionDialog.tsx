@@ -1,8 +1,8 @@
-import { ScrollView } from 'react-native';
 import { useFeedback } from '../../stores/feedback';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Box } from './primitives';
+import { Scroller } from './scrolling';
 import { Text } from './Text';
 
 /** Shows the question that `askToConfirm` is waiting on. */
@@ -12,7 +12,7 @@ export function QuestionDialog() {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, answer } = question;
   return (
     <Overlay label={title} centred onClose={() => answer(false)}>
-      <ScrollView className="grow-0" contentContainerClassName="gap-3 p-4">
+      <Scroller className="grow-0" contentClassName="gap-3 p-4">
         <Text variant="heading" role="heading">
           {title}
         </Text>
@@ -31,7 +31,7 @@ export function QuestionDialog() {
             className="flex-1"
           />
         </Box>
-      </ScrollView>
+      </Scroller>
     </Overlay>
   );
 }

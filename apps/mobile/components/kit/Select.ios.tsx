@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { palette } from '../../theme/tokens';
 import { INPUT_BOX } from './FieldFrame';
-import { Icon } from './Icon';
 import type { SelectProps } from './selectProps';
 import { Text } from './Text';
-import { Box, Touchable } from './primitives';
+import { Box, Icon, Touchable } from './primitives';
 
 /** On iOS the picker is a tall wheel, so it unfolds from a field when tapped. */
 export function Select({ label, options, value, onChange, disabled }: SelectProps) {

@@ -1,10 +1,10 @@
 import { createContext, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { askToConfirm } from '../../stores/feedback';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { Box } from './primitives';
+import { Scroller } from './scrolling';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -42,14 +42,9 @@ export function Sheet({ title, onClose, isDirty, children, footer }: SheetProps)
   );
   return (
     <Overlay label={title} centred={centred} onClose={close} heading={heading}>
-      <ScrollView
-        className="shrink grow-0"
-        contentContainerClassName="gap-3 px-4 pb-4"
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-      >
+      <Scroller className="shrink grow-0" contentClassName="gap-3 px-4 pb-4">
         <SheetIsDirty value={!!isDirty}>{children}</SheetIsDirty>
-      </ScrollView>
+      </Scroller>
       {footer ? <Box className="gap-2 border-t border-raised px-4 py-3">{footer}</Box> : null}
     </Overlay>
   );

@@ -1,4 +1,3 @@
-import { Box } from './primitives';
 import { Text } from './Text';
 import { TINTS, type Tone } from './tones';
 
@@ -13,15 +12,13 @@ export function Tag({
   round?: boolean;
 }) {
   return (
-    <Box className={`px-2 py-0.5 ${round ? 'rounded-full' : 'rounded-sm'} ${TINTS[tone]}`}>
-      <Text
-        variant="plain"
-        tone={tone === 'muted' ? 'soft' : tone}
-        className="text-12 font-semibold"
-        numberOfLines={1}
-      >
-        {label}
-      </Text>
-    </Box>
+    <Text
+      variant="plain"
+      tone={tone === 'muted' ? 'soft' : tone}
+      className={`px-2 py-0.5 text-12 font-semibold ${round ? 'rounded-full' : 'rounded-sm'} ${TINTS[tone]}`}
+      numberOfLines={1}
+    >
+      {label}
+    </Text>
   );
 }

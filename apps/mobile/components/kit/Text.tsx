@@ -1,5 +1,5 @@
 import type { BareTextProps } from './primitiveProps';
-import { BareText } from './primitives';
+import { drawText } from './primitives';
 import { TEXT_TONES, type TextTone } from './tones';
 
 const VARIANTS = {
@@ -18,9 +18,12 @@ export interface KitTextProps extends BareTextProps {
   tone?: TextTone;
 }
 
-export function Text({ variant = 'body', tone, className = '', ...rest }: KitTextProps) {
-  const { classes, tone: usualTone } = VARIANTS[variant];
-  return (
-    <BareText className={`${classes} ${TEXT_TONES[tone ?? usualTone]} ${className}`} {...rest} />
-  );
-}
+/** A text component with its own defaults. Wrapping `Text` instead would add a layer to every word. */
+export const textWith = (defaults: KitTextProps) =>
+  function Text(given: KitTextProps) {
+    const props = { ...defaults, ...given };
+    const { classes, tone } = VARIANTS[props.variant ?? 'body'];
+    return drawText(props, `${classes} ${TEXT_TONES[props.tone ?? tone]} ${props.className ?? ''}`);
+  };
+
+export const Text = textWith({});

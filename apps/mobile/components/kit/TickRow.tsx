@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { Icon } from './Icon';
-import { Box, Touchable } from './primitives';
+import { Box, Icon, Touchable } from './primitives';
 
 interface TickRowProps {
   label: string;

@@ -1,5 +1,6 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
+import type { Colour } from '../../theme/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -14,7 +15,6 @@ type Measure =
 interface SharedProps {
   children?: ReactNode;
   className?: string;
-  testID?: string;
   role?:
     | 'alert'
     | 'status'
@@ -28,18 +28,23 @@ interface SharedProps {
   'aria-label'?: string;
 }
 
+/** A measured place or size, in points or as a share. */
+type Measures = Partial<Record<Measure, number | `${number}%`>>;
+
 export interface BoxProps extends SharedProps {
-  /** A measured place or size, in points or as a share. */
-  style?: Partial<Record<Measure, number | `${number}%`>>;
+  style?: Measures;
+  'data-testid'?: string;
+  onPointerDown?: () => void;
 }
 
-export interface GlyphProps {
+export interface IconProps {
   name: IconName;
-  size: number;
-  color: string;
+  size?: number;
+  colour?: Colour;
 }
 
 export interface BareTextProps extends SharedProps {
+  testID?: string;
   numberOfLines?: 1 | 2;
   /** Digits of equal width, for times and columns. They are never shortened. */
   tabular?: boolean;
@@ -51,7 +56,9 @@ export interface BareTextProps extends SharedProps {
   'aria-level'?: number;
 }
 
-export interface TouchableProps extends BoxProps {
+export interface TouchableProps extends SharedProps {
+  style?: Measures;
+  testID?: string;
   onPress: () => void;
   disabled?: boolean;
   /** How long a second tap is ignored, if not the usual time. 0 is for a key that is tapped in runs. */

@@ -1,26 +1,30 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Pressable, Text, View, type TextStyle } from 'react-native';
 import { useGuardedPress } from '../../hooks/useGuardedPress';
-import type { BareTextProps, BoxProps, GlyphProps, TouchableProps } from './primitiveProps';
+import { palette } from '../../theme/tokens';
+import type { BareTextProps, BoxProps, IconProps, TouchableProps } from './primitiveProps';
 
 /** A view that is styled by classes. Use `View` for refs and layout events. */
-export const Box = (props: BoxProps) => <View accessible={props.role === 'img'} {...props} />;
+export const Box = ({ 'data-testid': testID, onPointerDown, ...rest }: BoxProps) => (
+  <View testID={testID} accessible={rest.role === 'img'} onTouchStart={onPointerDown} {...rest} />
+);
 
-export const Glyph = ({ size, ...rest }: GlyphProps) => (
+export const Icon = ({ name, size = 22, colour = 'teal' }: IconProps) => (
   <Ionicons
     aria-hidden
+    name={name}
     size={size}
+    color={palette[colour]}
     style={{ width: size, height: size, lineHeight: size }}
-    {...rest}
   />
 );
 
-export function BareText({ tabular, fixedSize, ...rest }: BareTextProps) {
+export function drawText({ tabular, fixedSize, ...rest }: BareTextProps, className: string) {
   const style: TextStyle = {
     ...(tabular && { fontVariant: ['tabular-nums'] }),
     ...(fixedSize && { fontSize: fixedSize, lineHeight: fixedSize * 1.05 }),
   };
-  return <Text allowFontScaling={!fixedSize} style={style} {...rest} />;
+  return <Text allowFontScaling={!fixedSize} style={style} {...rest} className={className} />;
 }
 
 /** Anything tappable: a button to screen readers, and dimmed while pressed. */

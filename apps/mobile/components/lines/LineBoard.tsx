@@ -1,6 +1,5 @@
 import { spotsOf, type Lineup, type Player, type SpotKey, type Spots } from '@hlm/shared';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSize } from '../../hooks/useSize';
 import { useToastsAtTop } from '../../hooks/useToastsAtTop';
@@ -44,9 +43,6 @@ export function LineBoard(props: LineBoardProps) {
   const page = undoneSpot && undone !== chosen.undone ? pageOfSpot(undoneSpot) : chosen.page;
 
   useToastsAtTop();
-  const navigation = useNavigation();
-  // On iOS, the swipe that goes back would take every drag to the right.
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   const spots = spotsOf({ slots, units });
   const placement = placementOf(spots, players, sittingIds);

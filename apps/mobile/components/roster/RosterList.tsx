@@ -1,10 +1,10 @@
 import { sortByJersey, type Player } from '@hlm/shared';
 import { useState, type ReactElement } from 'react';
-import { FlatList } from 'react-native';
-import { Icon, SectionLabel, Touchable } from '../kit';
+import { Icon, List, SectionLabel, Touchable } from '../kit';
 import { COLUMN } from '../shell/Screen';
 import { placeIn } from './CardSlice';
 import { RosterRow } from './RosterRow';
+import { SwipeArea } from './SwipeToArchive';
 import { useRowsInView } from './useRowsInView';
 
 interface RosterListProps {
@@ -43,19 +43,21 @@ export function RosterList({ players, mayEdit, header, onOpen }: RosterListProps
   );
 
   return (
-    <FlatList
-      data={items}
-      keyExtractor={(item) => (item === ARCHIVED_HEADING ? item : item.player.id)}
-      initialNumToRender={useRowsInView()}
-      contentContainerClassName={COLUMN}
-      ListHeaderComponent={header}
-      renderItem={({ item }) =>
-        item === ARCHIVED_HEADING ? (
-          archivedHeading
-        ) : (
-          <RosterRow {...item} mayEdit={mayEdit} onOpen={onOpen} />
-        )
-      }
-    />
+    <SwipeArea>
+      <List
+        items={items}
+        keyOf={(item) => (item === ARCHIVED_HEADING ? item : item.player.id)}
+        firstCount={useRowsInView()}
+        contentClassName={COLUMN}
+        header={header}
+        renderItem={(item) =>
+          item === ARCHIVED_HEADING ? (
+            archivedHeading
+          ) : (
+            <RosterRow {...item} mayEdit={mayEdit} onOpen={onOpen} />
+          )
+        }
+      />
+    </SwipeArea>
   );
 }

@@ -1,5 +1,5 @@
 import type { Player } from '@hlm/shared';
-import { useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
@@ -18,6 +18,59 @@ import { Box, Icon, Text } from '../kit';
 const ARCHIVE_FROM = 110;
 const SLOP = 12;
 
+interface Swipe {
+  onTouch: (player: Player) => void;
+  slidingId: string | undefined;
+  offset: SharedValue<number>;
+}
+
+const SwipeContext = createContext<Swipe | undefined>(undefined);
+
+/** One gesture for all the rows in it. A gesture for each makes a roster much slower to open. */
+export function SwipeArea({ children }: { children: ReactNode }) {
+  const area = useRef<View>(null);
+  const claimPointer = useDragGuard(area);
+  const offset = useSharedValue(0);
+  const touched = useRef<Player>(undefined);
+  const pulled = useRef<Player>(undefined);
+  const [slidingId, setSlidingId] = useState<string>();
+  const onTouch = (player?: Player) => void (touched.current = player);
+  const begin = () => {
+    claimPointer();
+    // A second finger takes no row from the first.
+    pulled.current = touched.current;
+    setSlidingId(pulled.current?.id);
+  };
+  const archive = () => void attempt(() => pulled.current && archivePlayer(pulled.current));
+  const pan = Gesture.Pan()
+    .withTestId('swipe-roster')
+    .activeOffsetX(-SLOP)
+    .failOffsetX(SLOP)
+    .failOffsetY([-SLOP, SLOP])
+    .onStart(() => scheduleOnRN(begin))
+    .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
+    .onFinalize(() => scheduleOnRN(onTouch))
+    .onEnd(({ translationX }, wasReleased) => {
+      if (wasReleased && translationX < -ARCHIVE_FROM) scheduleOnRN(archive);
+      offset.set(
+        withTiming(
+          0,
+          { duration: 160 },
+          (isBack) => isBack && scheduleOnRN(setSlidingId, undefined),
+        ),
+      );
+    });
+  return (
+    <SwipeContext value={{ onTouch, slidingId, offset }}>
+      <GestureDetector gesture={pan} touchAction="pan-y">
+        <View ref={area} collapsable={false} className="flex-1">
+          {children}
+        </View>
+      </GestureDetector>
+    </SwipeContext>
+  );
+}
+
 /** Covers the row during a swipe, so that rows at rest hold nothing animated. */
 function SlidingCopy({ offset, children }: { offset: SharedValue<number>; children: ReactNode }) {
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -34,39 +87,15 @@ function SlidingCopy({ offset, children }: { offset: SharedValue<number>; childr
   );
 }
 
-/**
- * A row that archives when it is pulled to the left and let go. ReanimatedSwipeable mounts two
- * gestures and six animated views a row, which makes a roster much slower to open.
- */
+/** A row of a `SwipeArea`, which archives when it is pulled to the left and let go. */
 export function SwipeToArchive({ player, children }: { player: Player; children: ReactNode }) {
-  const area = useRef<View>(null);
-  const claimPointer = useDragGuard(area);
-  const offset = useSharedValue(0);
-  const [isSwiping, setIsSwiping] = useState(false);
-  const archive = () => void attempt(() => archivePlayer(player));
-  const begin = () => {
-    claimPointer();
-    setIsSwiping(true);
-  };
-  const pan = Gesture.Pan()
-    .withTestId(`swipe-${player.id}`)
-    .activeOffsetX(-SLOP)
-    .failOffsetX(SLOP)
-    .failOffsetY([-SLOP, SLOP])
-    .onStart(() => scheduleOnRN(begin))
-    .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
-    .onEnd(({ translationX }, wasReleased) => {
-      if (wasReleased && translationX < -ARCHIVE_FROM) scheduleOnRN(archive);
-      offset.set(
-        withTiming(0, { duration: 160 }, (isBack) => isBack && scheduleOnRN(setIsSwiping, false)),
-      );
-    });
+  const swipe = use(SwipeContext);
   return (
-    <GestureDetector gesture={pan} touchAction="pan-y">
-      <View ref={area} collapsable={false}>
-        {children}
-        {isSwiping && <SlidingCopy offset={offset}>{children}</SlidingCopy>}
-      </View>
-    </GestureDetector>
+    <Box className="swiped relative" onPointerDown={() => swipe?.onTouch(player)}>
+      {children}
+      {swipe?.slidingId === player.id && (
+        <SlidingCopy offset={swipe.offset}>{children}</SlidingCopy>
+      )}
+    </Box>
   );
 }

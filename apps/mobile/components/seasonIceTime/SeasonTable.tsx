@@ -9,8 +9,7 @@ import {
   type SeasonIceTime,
   type SeasonRow,
 } from '@hlm/shared';
-import { FlatList } from 'react-native';
-import { Box, Text } from '../kit';
+import { Box, List, Text } from '../kit';
 import { CardSlice, placeIn } from '../roster/CardSlice';
 import { useRowsInView } from '../roster/useRowsInView';
 import { COLUMN } from '../shell/Screen';
@@ -49,22 +48,22 @@ export function SeasonTable({
     );
   };
   return (
-    <FlatList
-      data={items}
-      keyExtractor={({ row }) => `${row.player.id} ${row.inNet}`}
-      initialNumToRender={useRowsInView()}
-      contentContainerClassName={COLUMN}
-      ListHeaderComponent={
+    <List
+      items={items}
+      keyOf={({ row }) => `${row.player.id} ${row.inNet}`}
+      firstCount={useRowsInView()}
+      contentClassName={COLUMN}
+      header={
         <Text variant="detail">
           {`${countOf(trackedGames, 'game')} tracked. The white mark is a fair share, and those furthest under it come first.`}
         </Text>
       }
-      ListFooterComponent={
+      footer={
         <Text variant="detail" className="pt-3">
           {FAIR_SHARE_MEANING}
         </Text>
       }
-      renderItem={({ item: { row, ...place } }) => (
+      renderItem={({ row, ...place }) => (
         <>
           {place.isFirst && (
             <Box className="pb-2 pt-3">

@@ -1,8 +1,7 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Box } from '../kit';
+import { BottomTabBarHeightContext } from '../../navigation/navigators';
+import { Box, Scroller } from '../kit';
 import { Notices } from './Notices';
 
 /** The classes of a screen's column, for a list that scrolls by itself. */
@@ -27,14 +26,9 @@ export function Screen({ children, scrolls = true, footer }: ScreenProps) {
     >
       <Notices />
       {scrolls ? (
-        <ScrollView
-          contentContainerClassName={`${COLUMN} gap-3`}
-          keyboardShouldPersistTaps="handled"
-          automaticallyAdjustKeyboardInsets
-          tabIndex={0}
-        >
+        <Scroller avoidsKeyboard contentClassName={`${COLUMN} gap-3`}>
           {children}
-        </ScrollView>
+        </Scroller>
       ) : (
         children
       )}

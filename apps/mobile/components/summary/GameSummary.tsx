@@ -17,7 +17,7 @@ import { useLatest } from '../../hooks/useLatest';
 import { useMay, useSeasonRecords, useTeam } from '../../hooks/useTeam';
 import { share } from '../../stores/feedback';
 import { ShiftChart } from '../changes/ShiftChart';
-import { Button, Callout, Card, formatMoment, Icon, Row, SectionLabel } from '../kit';
+import { BelowTheFold, Button, Callout, Card, formatMoment, Icon, Row, SectionLabel } from '../kit';
 import { DiscardButton } from '../schedule/DiscardButton';
 import { IceTimeTables } from './IceTimeTables';
 import { KeyFigures } from './KeyFigures';
@@ -78,19 +78,21 @@ export function GameSummary({ shown, log }: { shown: ShownGame; log: GameLog }) 
         />
       </Card>
       <IceTimeTables shown={shown} summary={summary} roster={roster} />
-      {played.shifts.length > 0 && (
-        <>
-          <SectionLabel label="Shift chart" />
-          <ShiftChart
-            game={played}
-            mistakes={mistakes}
-            onPress={(point) => openChanges(point?.period)}
-          />
-        </>
-      )}
-      {canEdit && !alone?.discard && (
-        <DiscardButton game={game} sessionId={alone?.sessionId} onDiscarded={navigation.goBack} />
-      )}
+      <BelowTheFold>
+        {played.shifts.length > 0 && (
+          <>
+            <SectionLabel label="Shift chart" />
+            <ShiftChart
+              game={played}
+              mistakes={mistakes}
+              onPress={(point) => openChanges(point?.period)}
+            />
+          </>
+        )}
+        {canEdit && !alone?.discard && (
+          <DiscardButton game={game} sessionId={alone?.sessionId} onDiscarded={navigation.goBack} />
+        )}
+      </BelowTheFold>
     </>
   );
 }

@@ -8,7 +8,7 @@ import {
 } from '@hlm/shared';
 import { useState } from 'react';
 import { useMay } from '../../hooks/useTeam';
-import { ActionSheet, Button, Text } from '../kit';
+import { ActionSheet, BelowTheFold, Button, Text } from '../kit';
 import { GroupTable } from './GroupTable';
 import { PlayerShiftsSheet } from './PlayerShiftsSheet';
 
@@ -27,19 +27,23 @@ export function IceTimeTables({ shown, summary, roster }: IceTimeTablesProps) {
   const unlisted = sortByJersey(
     roster.filter(({ id, archived }) => !archived && !rows.some(({ playerId }) => playerId === id)),
   );
+  const [first, ...rest] = summary.groups.map((group) => (
+    <GroupTable key={group.group} group={group} roster={roster} onOpen={setOpenId} />
+  ));
   return (
     <>
-      {summary.groups.map((group) => (
-        <GroupTable key={group.group} group={group} roster={roster} onOpen={setOpenId} />
-      ))}
-      <Text variant="detail">{`The white mark is the player’s fair share. ${FAIR_SHARE_MEANING}`}</Text>
-      {canCorrect && unlisted.length > 0 && (
-        <Button
-          kind="link"
-          label="Add a shift for another player"
-          onPress={() => setIsChoosing(true)}
-        />
-      )}
+      {first}
+      <BelowTheFold>
+        {rest}
+        <Text variant="detail">{`The white mark is the player’s fair share. ${FAIR_SHARE_MEANING}`}</Text>
+        {canCorrect && unlisted.length > 0 && (
+          <Button
+            kind="link"
+            label="Add a shift for another player"
+            onPress={() => setIsChoosing(true)}
+          />
+        )}
+      </BelowTheFold>
       {isChoosing && (
         <ActionSheet
           title="Who else played?"

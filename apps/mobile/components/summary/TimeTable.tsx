@@ -77,7 +77,7 @@ export function TimeRow(props: TimeRowProps) {
           </Text>
         ))}
       </Box>
-      <Box className="h-2 rounded-full bg-raised">
+      <Box className="relative h-2 rounded-full bg-raised">
         <Box
           className={`h-2 rounded-full ${isUnder ? 'bg-purple' : 'bg-teal'}`}
           style={{ width: percentOf(bar) }}

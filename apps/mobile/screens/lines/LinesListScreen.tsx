@@ -9,11 +9,11 @@ import {
 } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 import {
   ActionSheet,
   Button,
   IconButton,
+  List,
   ListTitle,
   Placeholder,
   useFormatMoment,
@@ -73,16 +73,17 @@ export function LinesListScreen() {
   return (
     <>
       <Screen scrolls={false}>
-        <FlatList
-          data={[...configs].sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))}
-          initialNumToRender={CARDS_IN_VIEW}
-          contentContainerClassName={`${COLUMN} gap-3`}
-          ListHeaderComponent={
+        <List
+          items={[...configs].sort((a, b) => b.updatedAt.localeCompare(a.updatedAt))}
+          keyOf={({ id }) => id}
+          firstCount={CARDS_IN_VIEW}
+          contentClassName={`${COLUMN} gap-3`}
+          header={
             <ListTitle title="Lines">
               {mayEdit && <IconButton filled icon="add" label="New lines" onPress={startNew} />}
             </ListTitle>
           }
-          ListEmptyComponent={
+          placeholder={
             <Placeholder
               icon="grid"
               title="No lines yet"
@@ -95,7 +96,7 @@ export function LinesListScreen() {
               {mayEdit && <Button label="Build your first lines" onPress={startNew} />}
             </Placeholder>
           }
-          renderItem={({ item: config }) => (
+          renderItem={(config) => (
             <LinesCard
               config={config}
               gameCount={gamesUsing(games, config.id).length}

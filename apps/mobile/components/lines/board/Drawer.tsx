@@ -15,7 +15,11 @@ interface DrawerProps {
 export function Drawer({ layout, title, count, hasPlayers, onFill, onCallUp }: DrawerProps) {
   const edge = layout.axis === 'x' ? 'rounded-t-xl border-t' : 'rounded-tl-xl border-l border-t';
   return (
-    <Box testID="drawer" className={`absolute border-edge bg-card ${edge}`} style={layout.frame}>
+    <Box
+      data-testid="drawer"
+      className={`absolute border-edge bg-card ${edge}`}
+      style={layout.frame}
+    >
       <Box className="justify-center pl-3 pr-1" style={{ height: DRAWER_HEADING }}>
         <SectionLabel label={title} count={count}>
           {onFill && (

@@ -37,7 +37,7 @@ export function Magnet(props: MagnetProps) {
   return (
     <>
       <Box
-        testID={look === 'left' ? 'ghost' : undefined}
+        data-testid={look === 'left' ? 'ghost' : undefined}
         className={`items-center justify-center rounded-full ${DISCS[look]}`}
         style={{ width: discSize, height: discSize }}
       >

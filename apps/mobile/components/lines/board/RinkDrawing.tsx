@@ -1,13 +1,16 @@
-import { View } from 'react-native';
-import Svg, { Circle, G, Line, Path, Rect } from 'react-native-svg';
+import Svg, { G, Path, Rect } from 'react-native-svg';
 import { palette } from '../../../theme/tokens';
+import { Box } from '../../kit';
 import type { Frame } from './frames';
 import { ICE_END } from './rinkLayout';
 
 const BOARDS = 3;
-const RED = { stroke: palette.iceRed, strokeOpacity: 0.5, strokeWidth: 1.5 };
-const BLUE = { stroke: palette.iceBlue, strokeOpacity: 0.55, strokeWidth: 1.5 };
-const SPOT = { r: 3.5, fill: palette.iceRed, fillOpacity: 0.55 };
+const SPOT_RADIUS = 3.5;
+const RED = { fill: 'none', stroke: palette.iceRed, strokeOpacity: 0.5, strokeWidth: 1.5 };
+const BLUE = { fill: 'none', stroke: palette.iceBlue, strokeOpacity: 0.55, strokeWidth: 1.5 };
+
+const circle = (x: number, y: number, r: number) =>
+  `M${x - r} ${y}a${r} ${r} 0 0 0 ${2 * r} 0a${r} ${r} 0 0 0 ${-2 * r} 0`;
 
 interface EndProps {
   width: number;
@@ -15,34 +18,30 @@ interface EndProps {
   blueLine: number;
 }
 
-/** One end zone, drawn from the top. */
+/** One end zone, drawn from the top, as one path for each kind of paint. */
 function End({ width, corner, blueLine }: EndProps) {
   const goalLine = ICE_END + 2;
   const inset = corner - Math.sqrt(corner ** 2 - (corner - goalLine) ** 2) + BOARDS;
   const radius = Math.min(width * 0.16, blueLine * 0.34);
   const spotY = goalLine + (blueLine - goalLine) * 0.47;
-  const crease = Math.min(width * 0.075, blueLine * 0.18);
+  const spotsX = [0.25 * width, 0.75 * width];
+  const creaseRadius = Math.min(width * 0.075, blueLine * 0.18);
+  const crease = `M${width / 2 - creaseRadius} ${goalLine}a${creaseRadius} ${creaseRadius} 0 0 0 ${2 * creaseRadius} 0`;
+  const net = `M${width / 2 - 15} ${goalLine}v-4q0-5 6-5h18q6 0 6 5v4`;
+  const hashes = (x: number) => `M${x} ${spotY - 6}h6m-6 12h6`;
+  const circles = spotsX.map(
+    (x) => circle(x, spotY, radius) + hashes(x - radius - 6) + hashes(x + radius),
+  );
   return (
-    <G fill="none">
+    <>
+      <Path d={crease} {...RED} fill={palette.iceBlue} fillOpacity={0.22} />
+      <Path d={`M${inset} ${goalLine}H${width - inset}${net}${circles.join('')}`} {...RED} />
       <Path
-        d={`M${width / 2 - crease} ${goalLine}a${crease} ${crease} 0 0 0 ${2 * crease} 0`}
-        fill={palette.iceBlue}
-        fillOpacity={0.22}
-        {...RED}
+        d={spotsX.map((x) => circle(x, spotY, SPOT_RADIUS)).join('')}
+        fill={palette.iceRed}
+        fillOpacity={0.55}
       />
-      <Path d={`M${width / 2 - 15} ${goalLine}v-4q0-5 6-5h18q6 0 6 5v4`} {...RED} strokeWidth={2} />
-      <Line x1={inset} x2={width - inset} y1={goalLine} y2={goalLine} {...RED} />
-      {[0.25 * width, 0.75 * width].map((x) => (
-        <G key={x}>
-          <Circle cx={x} cy={spotY} r={radius} {...RED} />
-          {[x - radius - 6, x + radius].map((hashX) => (
-            <Path key={hashX} d={`M${hashX} ${spotY - 6}h6m-6 12h6`} {...RED} />
-          ))}
-          <Circle cx={x} cy={spotY} {...SPOT} />
-        </G>
-      ))}
-      <Line x1={0} x2={width} y1={blueLine} y2={blueLine} {...BLUE} strokeWidth={4} />
-    </G>
+    </>
   );
 }
 
@@ -52,23 +51,30 @@ export function RinkDrawing({ ice, rowHeight }: { ice: Frame; rowHeight: number 
   const corner = Math.min(96, width * 0.17);
   const middle = height / 2;
   const end = <End width={width} corner={corner} blueLine={middle - rowHeight} />;
-  const outline = {
-    x: BOARDS / 2,
-    y: BOARDS / 2,
-    width: width - BOARDS,
-    height: height - BOARDS,
-    rx: corner,
-  };
+  const across = (y: number) => `M${BOARDS} ${y}H${width - BOARDS}`;
   return (
-    <View aria-hidden pointerEvents="none" className="absolute" style={ice}>
-      <Svg width={width} height={height}>
-        <Rect {...outline} fill={palette.ice} />
+    <Box className="absolute" style={ice}>
+      <Svg aria-hidden pointerEvents="none" width={width} height={height}>
+        <Rect
+          x={BOARDS / 2}
+          y={BOARDS / 2}
+          width={width - BOARDS}
+          height={height - BOARDS}
+          rx={corner}
+          fill={palette.ice}
+          stroke={palette.muted}
+          strokeWidth={BOARDS}
+        />
         {end}
         <G transform={`translate(0 ${height}) scale(1 -1)`}>{end}</G>
-        <Circle cx={width / 2} cy={middle} r={rowHeight * 0.82} fill="none" {...BLUE} />
-        <Line x1={0} x2={width} y1={middle} y2={middle} {...RED} strokeWidth={4} />
-        <Rect {...outline} fill="none" stroke={palette.muted} strokeWidth={BOARDS} />
+        <Path d={circle(width / 2, middle, rowHeight * 0.82)} {...BLUE} />
+        <Path
+          d={across(middle - rowHeight) + across(middle + rowHeight)}
+          {...BLUE}
+          strokeWidth={4}
+        />
+        <Path d={across(middle)} {...RED} strokeWidth={4} />
       </Svg>
-    </View>
+    </Box>
   );
 }

@@ -11,7 +11,7 @@ const DASHED = 'flex-1 items-center justify-center rounded-md border-dashed';
 export function EmptyTile({ label, isLeft }: { label?: string; isLeft?: boolean }) {
   return (
     <Box
-      testID={isLeft ? 'ghost' : undefined}
+      data-testid={isLeft ? 'ghost' : undefined}
       className={`${DASHED} ${isLeft ? 'border-2 border-teal' : 'border border-muted'}`}
     >
       <Text variant="detail" className="font-semibold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>

@@ -55,7 +55,7 @@ export function DragArea({
   const width = viewport.width + (axis === 'x' ? maxScroll : 0);
   const height = viewport.height + (axis === 'y' ? maxScroll : 0);
   const content = (
-    <Box className="web:touch-none" style={{ width, height }}>
+    <Box className="dragged relative" style={{ width, height }}>
       {children}
     </Box>
   );
