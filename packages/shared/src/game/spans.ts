@@ -18,24 +18,19 @@ export const lengthOf = (span: Span): number => span.startClockMs - span.endCloc
 export const inPlayingOrder = (a: Span, b: Span): number =>
   a.period - b.period || b.startClockMs - a.startClockMs;
 
-/** What is left of a span outside the cuts. */
+/** What is left of a span outside the cuts, which are in playing order. */
 export function without<T extends Span>(span: T, cuts: readonly Span[]): T[] {
-  let pieces = [span];
-  for (const { period, startClockMs, endClockMs } of cuts) {
-    if (
-      period !== span.period ||
-      endClockMs >= span.startClockMs ||
-      startClockMs <= span.endClockMs
-    )
-      continue;
-    pieces = pieces.flatMap((piece) =>
-      [
-        { ...piece, endClockMs: Math.max(piece.endClockMs, startClockMs) },
-        { ...piece, startClockMs: Math.min(piece.startClockMs, endClockMs) },
-      ].filter((part) => lengthOf(part) > 0),
-    );
+  const pieces: T[] = [];
+  let startClockMs = span.startClockMs;
+  for (const cut of cuts) {
+    if (cut.period !== span.period || cut.endClockMs >= startClockMs) continue;
+    if (cut.startClockMs <= span.endClockMs) break;
+    if (cut.startClockMs < startClockMs)
+      pieces.push({ ...span, startClockMs, endClockMs: cut.startClockMs });
+    startClockMs = cut.endClockMs;
   }
-  return pieces;
+  if (startClockMs === span.startClockMs) return [span];
+  return startClockMs > span.endClockMs ? [...pieces, { ...span, startClockMs }] : pieces;
 }
 
 /** The fewest spans that cover the same time, in playing order. */

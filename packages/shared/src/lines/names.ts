@@ -2,29 +2,35 @@ import { LIMITS } from '../limits';
 import type { LineConfig } from '../schemas/lineConfig';
 
 /** Names that differ only in case count as one. */
-export const isNameTaken = (name: string, taken: readonly string[]): boolean =>
-  taken.some((other) => other.toLowerCase() === name.toLowerCase());
+const keyOf = (name: string) => name.toLowerCase();
 
-/** `stem` and `ending`, numbered if that is taken, with the stem cut so that the name fits. */
+export const isNameTaken = (name: string, taken: readonly string[]): boolean =>
+  taken.map(keyOf).includes(keyOf(name));
+
+/** `stem` and `ending`, numbered from 2 on, with the stem cut so that the name fits. */
+function numbered(stem: string, ending: string, serial: number): string {
+  const tail = serial === 1 ? ending : `${ending} (${serial})`;
+  const head = stem.slice(0, LIMITS.nameLength - tail.length).replace(/\p{Cs}$/u, '');
+  return head.trimEnd() + tail;
+}
+
 export function freeLinesName(stem: string, ending: string, taken: readonly string[]): string {
-  for (let serial = 1; ; serial++) {
-    const tail = serial === 1 ? ending : `${ending} (${serial})`;
-    const head = stem.slice(0, LIMITS.nameLength - tail.length).replace(/\p{Cs}$/u, '');
-    const name = head.trimEnd() + tail;
-    if (!isNameTaken(name, taken)) return name;
-  }
+  let serial = 1;
+  while (isNameTaken(numbered(stem, ending, serial), taken)) serial++;
+  return numbered(stem, ending, serial);
 }
 
 /** Numbers the later of configurations that share a name, as two staff may make offline. */
 export function withDistinctNames(configs: readonly LineConfig[]): LineConfig[] {
-  const taken = configs.map(({ name }) => name);
-  const seen = new Set<string>();
+  const taken = new Set(configs.map(({ name }) => keyOf(name)));
+  const lastSerials = new Map<string, number>();
   return configs.map((config) => {
-    const isRepeat = seen.has(config.name.toLowerCase());
-    seen.add(config.name.toLowerCase());
-    if (!isRepeat) return config;
-    const name = freeLinesName(config.name, '', taken);
-    taken.push(name);
+    let serial = (lastSerials.get(keyOf(config.name)) ?? 0) + 1;
+    while (serial > 1 && taken.has(keyOf(numbered(config.name, '', serial)))) serial++;
+    lastSerials.set(keyOf(config.name), serial);
+    if (serial === 1) return config;
+    const name = numbered(config.name, '', serial);
+    taken.add(keyOf(name));
     return { ...config, name };
   });
 }

@@ -38,8 +38,8 @@ function changeOf(moves: Move[]): Change {
   return { period, clockMs, moves, taps, incoming: [...incoming], outgoing: [...outgoing] };
 }
 
-/** A session's changes, in playing order. */
-export function changesOf({ bench }: Replay): Change[] {
+/** A session's changes, or one period's, in playing order. */
+export function changesOf({ bench }: Replay, period?: number): Change[] {
   const played = listOf(bench.moves).filter(({ mark }) => mark.entry.type !== 'claim');
   const latestOf = new Map<string, Move[]>();
   const byFirstMove = new Map<Move, Move[]>();
@@ -55,13 +55,13 @@ export function changesOf({ bench }: Replay): Change[] {
   }
   return played.flatMap((move) => {
     const moves = byFirstMove.get(move);
-    return moves ? changeOf(moves) : [];
+    return moves && move.period === (period ?? move.period) ? changeOf(moves) : [];
   });
 }
 
 /** The change that the device tapped last in this period, and how much earlier it can move. */
 export function latestChange(replay: Replay, deviceId: string) {
-  const changes = changesOf(replay).filter(({ period }) => period === replay.bench.period);
+  const changes = changesOf(replay, replay.bench.period);
   const tappedLast = (change: Change) => (change.moves.at(-1) as Move).mark.entry;
   const change = changes
     .filter((each) => tappedLast(each).deviceId === deviceId && tappedLast(each).type === 'change')

@@ -35,8 +35,7 @@ function clockEvent(replay: Replay, mark: Mark): ClockEvent | undefined {
 
 function eventsOfSession(replay: Replay, period: number): (ChangeEvent | ClockEvent)[] {
   const changes = new Map(
-    changesOf(replay)
-      .filter((change) => change.period === period)
+    changesOf(replay, period)
       .filter(({ taps }) => taps.some(({ type }) => type !== 'lineup'))
       .map((change) => [change.moves[0]?.mark.entry.id, change]),
   );

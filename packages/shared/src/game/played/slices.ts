@@ -1,38 +1,50 @@
-import type { BenchState, PlayedShift, Stretch } from '../bench/benchState';
+import { remembered } from '../../remembered';
+import type { BenchState, Phase, PlayedShift, Stretch } from '../bench/benchState';
 import { listOf, type Chain } from '../chain';
 import type { GameLog } from '../log/gameLog';
 import type { Replay } from '../log/replay';
 import { joinedReplays, leadingReplay } from '../log/sessions';
+import type { Span } from '../spans';
 import { accrue, type Tally } from './fairShare';
 import { joinSessions, type PlayedGame } from './playedGame';
 
 const NOBODY = { strength: 5, available: {}, out: {} };
 
-/** The recorded game, cut wherever anything changes. */
-export function slicesOf({ periods, shifts, phases }: PlayedGame): Stretch[] {
-  return periods.flatMap(({ period }) => {
-    const own = shifts.filter((shift) => shift.period === period);
-    const ownPhases = phases.filter((phase) => phase.period === period);
-    const cuts = [
-      ...new Set([...own, ...ownPhases].flatMap((span) => [span.startClockMs, span.endClockMs])),
-    ].sort((a, b) => b - a);
-    let on: PlayedShift[] = [];
-    let [nextShift, nextPhase] = [0, 0];
-    return cuts.slice(1).flatMap((endClockMs, index) => {
-      const startClockMs = cuts[index] as number;
-      on = on.filter((shift) => shift.endClockMs < startClockMs);
-      while (own[nextShift]?.startClockMs === startClockMs)
-        on.push(own[nextShift++] as PlayedShift);
-      while (ownPhases[nextPhase]?.startClockMs === startClockMs) nextPhase++;
-      if (on.length === 0) return [];
-      const { squad = NOBODY } = ownPhases[Math.max(0, nextPhase - 1)] ?? {};
-      const idsWhere = (inNet: boolean) =>
-        on.filter((shift) => shift.inNet === inNet).map(({ playerId }) => playerId);
-      const [skaterIds, goalieIds] = [idsWhere(false), idsWhere(true)];
-      return { period, startClockMs, endClockMs, skaterIds, goalieIds, squad };
-    });
-  });
+function slicesOfPeriod(period: number, shifts: PlayedShift[], phases: Phase[]): Stretch[] {
+  const cuts = new Set<number>();
+  for (const span of [...shifts, ...phases]) cuts.add(span.startClockMs).add(span.endClockMs);
+  const slices: Stretch[] = [];
+  let on: PlayedShift[] = [];
+  let [startClockMs, nextShift, nextPhase] = [Infinity, 0, 0];
+  for (const endClockMs of [...cuts].sort((a, b) => b - a)) {
+    on = on.filter((shift) => shift.endClockMs < startClockMs);
+    while (shifts[nextShift]?.startClockMs === startClockMs)
+      on.push(shifts[nextShift++] as PlayedShift);
+    while (phases[nextPhase]?.startClockMs === startClockMs) nextPhase++;
+    const squad = phases[Math.max(0, nextPhase - 1)]?.squad ?? NOBODY;
+    const slice: Stretch = {
+      period,
+      startClockMs,
+      endClockMs,
+      squad,
+      skaterIds: [],
+      goalieIds: [],
+    };
+    for (const { inNet, playerId } of on)
+      (inNet ? slice.goalieIds : slice.skaterIds).push(playerId);
+    if (on.length > 0) slices.push(slice);
+    startClockMs = endClockMs;
+  }
+  return slices;
 }
+
+/** The recorded game, cut wherever anything changes. */
+export const slicesOf = remembered(({ periods, shifts, phases }: PlayedGame): Stretch[] =>
+  periods.flatMap(({ period }) => {
+    const isOwn = (span: Span) => span.period === period;
+    return slicesOfPeriod(period, shifts.filter(isOwn), phases.filter(isOwn));
+  }),
+);
 
 export const tallyOf = (game: PlayedGame): Tally => accrue({}, slicesOf(game));
 
