@@ -55,6 +55,8 @@
     cursor: pointer;
     user-select: none;
     touch-action: manipulation;
+    /* Without this, each change of opacity lays the page out again. */
+    isolation: isolate;
   }
   button:disabled {
     cursor: default;

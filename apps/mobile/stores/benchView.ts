@@ -39,4 +39,5 @@ export function togglePicked(spot: IceSpot): void {
   useBenchView.setState(({ picked }) => ({ picked: isSameSpot(picked, spot) ? undefined : spot }));
 }
 
-export const clearPicked = (): void => useBenchView.setState({ picked: undefined });
+export const clearPicked = (): void =>
+  useBenchView.setState((view) => (view.picked ? { picked: undefined } : view));

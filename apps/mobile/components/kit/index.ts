@@ -1,6 +1,5 @@
 export { ActionRow, RowSpinner } from './ActionRow';
 export { ActionSheet } from './ActionSheet';
-export { BelowTheFold } from './BelowTheFold';
 export { Button, IconButton } from './Button';
 export { Callout } from './Callout';
 export { Card } from './Card';

@@ -1,6 +1,7 @@
 import { countOf } from '@hlm/shared';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useClashCount } from '../../hooks/useClashCount';
+import { useSyncInView } from '../../hooks/useSyncInView';
 import { stackTo } from '../../navigation/routes';
 import { attempt } from '../../stores/feedback';
 import { restoreGame } from '../../stores/gameLog';
@@ -12,7 +13,6 @@ import {
   OFFLINE_NOTICE,
   selectLogStatus,
   SIGN_IN_LATER_NOTICE,
-  useSync,
 } from '../../stores/sync';
 import { Box, Icon, Text, Touchable, type IconName, type Tone } from '../kit';
 import { TINTS } from '../kit/tones';
@@ -54,8 +54,8 @@ function Notice({ tone, icon, message, action }: NoticeProps) {
 
 function RunningGameNotice() {
   const navigation = useNavigation();
-  const game = useSync((state) => selectRunningGame(state)?.game);
-  const teamId = useSync((state) => selectRunningGame(state)?.teamId);
+  const game = useSyncInView((state) => selectRunningGame(state)?.game);
+  const teamId = useSyncInView((state) => selectRunningGame(state)?.teamId);
   const { name, params = {} } = useRoute();
   const isMendingIt = name === 'Changes' && 'gameId' in params && params.gameId === game?.id;
   if (!game || !teamId || isMendingIt) return null;
@@ -78,9 +78,9 @@ const CANT_SAVE =
 
 /** Says so if a game's taps can't be saved, or the server won't take them. */
 export function RecordingNotice({ gameId }: { gameId: string }) {
-  const isUnsaved = useSync(({ unsaved }) => unsaved.length > 0);
-  const reason = useSync((state) => selectLogStatus(state, gameId).reason);
-  const isDeleted = useSync(({ logs }) => logs[gameId]?.refusal?.cause === 'gameDeleted');
+  const isUnsaved = useSyncInView(({ unsaved }) => unsaved.length > 0);
+  const reason = useSyncInView((state) => selectLogStatus(state, gameId).reason);
+  const isDeleted = useSyncInView(({ logs }) => logs[gameId]?.refusal?.cause === 'gameDeleted');
   if (isUnsaved) return <Notice tone="red" icon="warning" message={CANT_SAVE} />;
   if (!reason) return null;
   const restore = { label: 'Restore', onPress: () => void attempt(() => restoreGame(gameId)) };
@@ -98,13 +98,15 @@ export function RecordingNotice({ gameId }: { gameId: string }) {
 export function Notices() {
   const navigation = useNavigation();
   const { name: screen } = useRoute();
-  const isOffline = useSync(({ connection }) => connection === 'offline');
-  const isSignedOut = useSync(({ connection }) => connection === 'signedOut');
-  const problem = useSync((state) => state.problem);
-  const refusedCount = useSync((state) => state.refused.length + selectKeptGames(state).length);
+  const isOffline = useSyncInView(({ connection }) => connection === 'offline');
+  const isSignedOut = useSyncInView(({ connection }) => connection === 'signedOut');
+  const problem = useSyncInView((state) => state.problem);
+  const refusedCount = useSyncInView(
+    (state) => state.refused.length + selectKeptGames(state).length,
+  );
   const clashCount = useClashCount();
-  const isUnsaved = useSync(({ unsaved }) => unsaved.length > 0);
-  const hasUnreadable = useSync(({ unreadable }) => unreadable.length > 0);
+  const isUnsaved = useSyncInView(({ unsaved }) => unsaved.length > 0);
+  const hasUnreadable = useSyncInView(({ unreadable }) => unreadable.length > 0);
   return (
     <Box>
       {screen !== 'TonightLines' && <RunningGameNotice />}

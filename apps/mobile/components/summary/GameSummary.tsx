@@ -12,12 +12,13 @@ import {
   type ShownGame,
 } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
+import { useDrawsOutOfView } from '../../hooks/useDrawsOutOfView';
 import { useHeader } from '../../hooks/useHeader';
 import { useLatest } from '../../hooks/useLatest';
 import { useMay, useSeasonRecords, useTeam } from '../../hooks/useTeam';
 import { share } from '../../stores/feedback';
 import { ShiftChart } from '../changes/ShiftChart';
-import { BelowTheFold, Button, Callout, Card, formatMoment, Icon, Row, SectionLabel } from '../kit';
+import { Button, Callout, Card, formatMoment, Icon, Row, SectionLabel } from '../kit';
 import { DiscardButton } from '../schedule/DiscardButton';
 import { IceTimeTables } from './IceTimeTables';
 import { KeyFigures } from './KeyFigures';
@@ -32,6 +33,7 @@ export function GameSummary({ shown, log }: { shown: ShownGame; log: GameLog }) 
   const summary = summarise(played);
   const mistakes = likelyMistakes(played);
   const notes = gameNotes(played, true);
+  const drawsChart = useDrawsOutOfView();
   const alone = isCounted ? undefined : replays[0];
 
   const textNow = useLatest(() => {
@@ -78,21 +80,19 @@ export function GameSummary({ shown, log }: { shown: ShownGame; log: GameLog }) 
         />
       </Card>
       <IceTimeTables shown={shown} summary={summary} roster={roster} />
-      <BelowTheFold>
-        {played.shifts.length > 0 && (
-          <>
-            <SectionLabel label="Shift chart" />
-            <ShiftChart
-              game={played}
-              mistakes={mistakes}
-              onPress={(point) => openChanges(point?.period)}
-            />
-          </>
-        )}
-        {canEdit && !alone?.discard && (
-          <DiscardButton game={game} sessionId={alone?.sessionId} onDiscarded={navigation.goBack} />
-        )}
-      </BelowTheFold>
+      {drawsChart && played.shifts.length > 0 && (
+        <>
+          <SectionLabel label="Shift chart" />
+          <ShiftChart
+            game={played}
+            mistakes={mistakes}
+            onPress={(point) => openChanges(point?.period)}
+          />
+        </>
+      )}
+      {canEdit && !alone?.discard && (
+        <DiscardButton game={game} sessionId={alone?.sessionId} onDiscarded={navigation.goBack} />
+      )}
     </>
   );
 }

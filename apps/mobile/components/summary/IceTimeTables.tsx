@@ -7,8 +7,9 @@ import {
   type ShownGame,
 } from '@hlm/shared';
 import { useState } from 'react';
+import { useDrawsOutOfView } from '../../hooks/useDrawsOutOfView';
 import { useMay } from '../../hooks/useTeam';
-import { ActionSheet, BelowTheFold, Button, Text } from '../kit';
+import { ActionSheet, Button, Text } from '../kit';
 import { GroupTable } from './GroupTable';
 import { PlayerShiftsSheet } from './PlayerShiftsSheet';
 
@@ -23,27 +24,24 @@ export function IceTimeTables({ shown, summary, roster }: IceTimeTablesProps) {
   const canCorrect = useMay('edit') && !shown.played.isLive;
   const [openId, setOpenId] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
+  const groups = useDrawsOutOfView() ? summary.groups : summary.groups.slice(0, 1);
   const rows = summary.groups.flatMap((group) => group.players);
   const unlisted = sortByJersey(
     roster.filter(({ id, archived }) => !archived && !rows.some(({ playerId }) => playerId === id)),
   );
-  const [first, ...rest] = summary.groups.map((group) => (
-    <GroupTable key={group.group} group={group} roster={roster} onOpen={setOpenId} />
-  ));
   return (
     <>
-      {first}
-      <BelowTheFold>
-        {rest}
-        <Text variant="detail">{`The white mark is the player’s fair share. ${FAIR_SHARE_MEANING}`}</Text>
-        {canCorrect && unlisted.length > 0 && (
-          <Button
-            kind="link"
-            label="Add a shift for another player"
-            onPress={() => setIsChoosing(true)}
-          />
-        )}
-      </BelowTheFold>
+      {groups.map((group) => (
+        <GroupTable key={group.group} group={group} roster={roster} onOpen={setOpenId} />
+      ))}
+      <Text variant="detail">{`The white mark is the player’s fair share. ${FAIR_SHARE_MEANING}`}</Text>
+      {canCorrect && unlisted.length > 0 && (
+        <Button
+          kind="link"
+          label="Add a shift for another player"
+          onPress={() => setIsChoosing(true)}
+        />
+      )}
       {isChoosing && (
         <ActionSheet
           title="Who else played?"
