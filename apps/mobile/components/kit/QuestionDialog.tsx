@@ -2,7 +2,7 @@ import { useFeedback } from '../../stores/feedback';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Box } from './primitives';
-import { Scroller } from './scrolling';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 /** Shows the question that `askToConfirm` is waiting on. */

@@ -4,7 +4,7 @@ import { askToConfirm } from '../../stores/feedback';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { Box } from './primitives';
-import { Scroller } from './scrolling';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 interface SheetProps {

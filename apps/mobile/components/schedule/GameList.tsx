@@ -1,6 +1,6 @@
 import type { Game } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useToday } from '../../hooks/useToday';
 import { Box, List, SectionLabel, useFormatMoment, type ListHandle } from '../kit';
 import { COLUMN } from '../shell/Screen';
@@ -21,12 +21,8 @@ export function GameList({ games, addedId, placeholder }: GameListProps) {
   const list = useRef<ListHandle>(null);
   const rows = scheduleRows(games, useToday(), useFormatMoment());
   const open = (gameId: string) => navigation.navigate('GameDetail', { gameId });
-  const show = useEffectEvent((gameId: string) => {
-    const index = rows.findIndex(({ key }) => key === gameId);
-    if (index >= 0) list.current?.show(index);
-  });
   useEffect(() => {
-    if (addedId) show(addedId);
+    if (addedId) list.current?.show(addedId);
   }, [addedId]);
   return (
     <List

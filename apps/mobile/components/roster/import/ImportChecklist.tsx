@@ -36,7 +36,7 @@ export function ImportChecklist({ into, sources, onDone }: ImportChecklistProps)
   const list = useRef<ListHandle>(null);
   const [editedId, setEditedId] = useState<string>();
 
-  const show = (item?: ImportRow) => item && list.current?.show(rows.indexOf(item));
+  const show = (item?: ImportRow) => item && list.current?.show(item.source.id);
   const send = () => {
     importRoster(into.id, importOfRows(rows, lines, newId));
     showToast(`Imported ${describeImport(tickedCount, lines.length)}`);

@@ -1,3 +1,4 @@
+import { remembered } from '../../remembered';
 import { settingsOf } from '../../schemas/format';
 import { isUsualCount, ownGroup } from '../bench/availability';
 import type { PlayedShift } from '../bench/benchState';
@@ -53,9 +54,10 @@ function wrongHeadCounts(game: PlayedGame): LikelyMistake[] {
 }
 
 /** What is worth a second look. Nothing is changed unasked. */
-export const likelyMistakes = (game: PlayedGame): LikelyMistake[] =>
+export const likelyMistakes = remembered((game: PlayedGame): LikelyMistake[] =>
   [
     ...longShifts(game),
     ...wrongHeadCounts(game),
     ...game.unrecorded.map((span): LikelyMistake => ({ ...span, kind: 'unrecorded' })),
-  ].sort(inPlayingOrder);
+  ].sort(inPlayingOrder),
+);
