@@ -42,6 +42,9 @@
     align-items: stretch;
     min-height: 0;
   }
+  select {
+    font-family: inherit;
+  }
   span {
     white-space: pre-wrap;
     overflow-wrap: break-word;

@@ -54,22 +54,22 @@ function StackNavigator(props: Props) {
   return render(
     <Box className="relative flex-1">
       {state.routes.map(({ key, name }, index) => {
-        const { options, navigation, render } = descriptors[key]!;
+        const screen = descriptors[key];
         const {
           headerShown = true,
           title = name,
           headerRight,
-        } = options as NativeStackNavigationOptions;
+        } = screen?.options as NativeStackNavigationOptions;
         return (
           <Scene key={key} isShown={index === state.index}>
             {headerShown && (
               <Header
                 title={title}
                 headerRight={headerRight}
-                onBack={index > 0 ? navigation.goBack : undefined}
+                onBack={index > 0 ? screen?.navigation.goBack : undefined}
               />
             )}
-            <HasHeader value={headerShown}>{render()}</HasHeader>
+            <HasHeader value={headerShown}>{screen?.render()}</HasHeader>
           </Scene>
         );
       })}

@@ -15,7 +15,7 @@ export function Tag({
     <Text
       variant="plain"
       tone={tone === 'muted' ? 'soft' : tone}
-      className={`px-2 py-0.5 text-12 font-semibold ${round ? 'rounded-full' : 'rounded-sm'} ${TINTS[tone]}`}
+      className={`shrink-0 px-2 py-0.5 text-12 font-semibold ${round ? 'rounded-full' : 'rounded-sm'} ${TINTS[tone]}`}
       numberOfLines={1}
     >
       {label}

@@ -1,22 +1,13 @@
 import type { Player } from '@hlm/shared';
 import { createContext, use, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-  type SharedValue,
-} from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useDragGuard } from '../../platform/dragGuard';
 import { attempt } from '../../stores/feedback';
 import { archivePlayer } from '../../stores/roster';
 import { Box, Icon, Text } from '../kit';
-
-/** Far enough to uncover the whole label. */
-const ARCHIVE_FROM = 110;
-const SLOP = 12;
+import { useSwipeGesture } from './useSwipeGesture';
 
 interface Swipe {
   onTouch: (player: Player) => void;
@@ -30,36 +21,21 @@ const SwipeContext = createContext<Swipe | undefined>(undefined);
 export function SwipeArea({ children }: { children: ReactNode }) {
   const area = useRef<View>(null);
   const claimPointer = useDragGuard(area);
-  const offset = useSharedValue(0);
   const touched = useRef<Player>(undefined);
   const pulled = useRef<Player>(undefined);
   const [slidingId, setSlidingId] = useState<string>();
-  const onTouch = (player?: Player) => void (touched.current = player);
-  const begin = () => {
-    claimPointer();
-    // A second finger takes no row from the first.
-    pulled.current = touched.current;
-    setSlidingId(pulled.current?.id);
-  };
-  const archive = () => void attempt(() => pulled.current && archivePlayer(pulled.current));
-  const pan = Gesture.Pan()
-    .withTestId('swipe-roster')
-    .activeOffsetX(-SLOP)
-    .failOffsetX(SLOP)
-    .failOffsetY([-SLOP, SLOP])
-    .onStart(() => scheduleOnRN(begin))
-    .onUpdate(({ translationX }) => offset.set(Math.min(0, translationX)))
-    .onFinalize(() => scheduleOnRN(onTouch))
-    .onEnd(({ translationX }, wasReleased) => {
-      if (wasReleased && translationX < -ARCHIVE_FROM) scheduleOnRN(archive);
-      offset.set(
-        withTiming(
-          0,
-          { duration: 160 },
-          (isBack) => isBack && scheduleOnRN(setSlidingId, undefined),
-        ),
-      );
-    });
+  const onTouch = (player: Player) => void (touched.current = player);
+  const { pan, offset } = useSwipeGesture({
+    onBegin() {
+      claimPointer();
+      // A second finger takes no row from the first.
+      pulled.current = touched.current;
+      setSlidingId(pulled.current?.id);
+    },
+    onFullPull: () => void attempt(() => pulled.current && archivePlayer(pulled.current)),
+    onLeave: () => (touched.current = undefined),
+    onRest: () => setSlidingId(undefined),
+  });
   return (
     <SwipeContext value={{ onTouch, slidingId, offset }}>
       <GestureDetector gesture={pan} touchAction="pan-y">
