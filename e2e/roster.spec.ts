@@ -9,7 +9,7 @@ import {
   text,
 } from './support/app';
 import { SMALL_PHONE } from './support/browser';
-import { gesturesMounted } from './support/drag';
+import { gesturesMounted, pointerOn } from './support/drag';
 import { expect, test } from './support/fixtures';
 import {
   addPlayerByHand,
@@ -156,6 +156,55 @@ test('rows still scroll by touch, and a short mouse swipe opens nothing', async 
   await swipe(page, rosterRow(page, '9 Ana Novak'), { dy: -350 });
   await expect(rosterRow(page, '2 Ida Berg')).not.toBeInViewport();
   await expect(button(page, /^Archived/)).toHaveCount(0);
+});
+
+test('a swipe that starts on no row archives nobody', async ({ page, server, sample }) => {
+  await openSampleTeam(page, server.url, sample.coach);
+  const swipeHeading = async () => {
+    const { y } = (await rosterRow(page, '2 Ida Berg').boundingBox())!;
+    const finger = await pointerOn(page);
+    await finger.flick({ x: 340, y: y - 6 }, { x: 100, y: y - 6 });
+    await finger.release();
+  };
+  await rosterRow(page, '3 Max Roy').tap();
+  await tap(page, 'Close');
+  await swipeHeading();
+  await swipe(page, rosterRow(page, '3 Max Roy'), { dx: -60 });
+  await swipeHeading();
+  await swipe(page, rosterRow(page, '3 Max Roy'), { dy: 100 });
+  await swipeHeading();
+
+  await swipe(page, rosterRow(page, '2 Ida Berg'), { dx: -200 });
+  await expect(rosterRows(page).first()).toHaveAccessibleName(/^3 Max Roy/);
+});
+
+test('a touch that stops a coasting list opens nothing', async ({ page, server, sample }) => {
+  const api = rosterApi(server, sample);
+  for (let jersey = 40; jersey < 90; jersey++)
+    await api.addPlayer(sample.seasonId, jersey, `Extra Skater${jersey}`);
+  await openSampleTeam(page, server.url, sample.coach);
+  await expect.poll(() => rosterRows(page).count()).toBeGreaterThan(30);
+  const devtools = await page.context().newCDPSession(page);
+  // Each touch carries its own time, so a busy machine can't slow the flick.
+  const startMs = Date.now() - 60;
+  const touch = (type, ms, ...ys) =>
+    devtools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: ys.map((y) => ({ x: 200, y })),
+      timestamp: ms / 1000,
+    });
+  await touch('touchStart', startMs, 650);
+  for (let step = 1; step <= 5; step++)
+    await touch('touchMove', startMs + step * 10, 650 - step * 40);
+  await touch('touchEnd', startMs + 55);
+  await page.evaluate(() => new Promise((moved) => addEventListener('scroll', moved, true)));
+  await touch('touchStart', Date.now(), 450);
+  await touch('touchEnd', Date.now());
+  await page.waitForTimeout(400);
+  await expect(field(page, 'First name')).toBeHidden();
+
+  await page.touchscreen.tap(200, 450);
+  await expect(field(page, 'First name')).toBeVisible();
 });
 
 test('a player archived from the editor is restored under a free number', async ({

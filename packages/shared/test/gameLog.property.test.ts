@@ -260,6 +260,17 @@ test('an undo late in a game works out only the last few taps again', () => {
   expect(phone.replay.checkpoints.at(-2)).toBe(before.at(-2));
 });
 
+test('a mend early in a game works out only the taps near it again', () => {
+  const phone = new Phone().open().play([0, start]);
+  for (let turn = 1; turn < 150; turn++) phone.play([turn * 7, line(`F${(turn % 4) + 1}`)]);
+  const movesOf = (replay) => changesOf(replay).flatMap(({ moves }) => moves);
+  const before = new Set(movesOf(phone.replay));
+  phone.play([1100, (replay) => removeChange(changesOf(replay)[10])]);
+  const after = movesOf(phone.replay);
+  expect(after.length).toBeLessThan(before.size);
+  expect(after.filter((move) => before.has(move)).length).toBeGreaterThan(125);
+});
+
 describe('Next, with 4 to 13 forwards and 2 to 7 defence', () => {
   // The lines hold 12 forwards and 6 defence. One more is dressed, but has no slot.
   const bench = fc.record({
