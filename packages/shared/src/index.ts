@@ -1,6 +1,7 @@
 export * from './game';
 export * from './limits';
 export * from './lines';
+export * from './namedIds';
 export * from './refusal';
 export * from './remembered';
 export * from './roles';

@@ -1,5 +1,6 @@
 import {
   entriesOf,
+  idsNamedIn,
   Refusal,
   type Entry,
   type LogUpload,
@@ -38,11 +39,9 @@ function mustBeginOnce(added: readonly Entry[], held: readonly Entry[]): void {
     throw new Refusal(409, 'This recording has been opened already', 'entries');
 }
 
-const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
-
 /** Every id in what an entry says, which takes in its players wherever they are. */
 function idsNamedBy({ id: _, sessionId: __, userId: ___, deviceId: ____, ...action }: Entry) {
-  return JSON.stringify(action).match(UUID) ?? [];
+  return idsNamedIn(action);
 }
 
 /** Stores the entries that the server lacks. What they mean is left to the engine. */

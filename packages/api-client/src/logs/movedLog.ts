@@ -5,6 +5,7 @@ import {
   inSeason,
   Refusal,
   replaysOf,
+  withIdsReplaced,
   type Entry,
   type Game,
   type GameInput,
@@ -41,8 +42,6 @@ export function matchByJersey(log: GameLog, data: TeamData, seasonId: string) {
   });
 }
 
-const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
-
 /** A log's entries for another team: new sessions, and that team's players. */
 function movedEntries(
   log: GameLog,
@@ -62,7 +61,7 @@ function movedEntries(
     const middle = id.slice(9, 18);
     return `${head}-${middles.get(middle) ?? middle}${id.slice(18)}`;
   };
-  return JSON.parse(JSON.stringify(entriesOf(log)).replace(UUID, moved));
+  return withIdsReplaced(entriesOf(log), moved);
 }
 
 /** Queues the game's creation in a team, and gives it the log. The log is sent once the game lands. */

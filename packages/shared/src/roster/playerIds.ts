@@ -5,12 +5,13 @@ type Identified = Pick<Player, 'id' | 'formerIds'>;
 
 export const allIdsOf = ({ id, formerIds }: Identified): string[] => [id, ...formerIds];
 
+/** Each id that a player once had, with the one that they have now. */
+export const mergedIdsOf = (players: readonly Identified[]): Record<string, string> =>
+  Object.fromEntries(players.flatMap(({ id, formerIds }) => formerIds.map((was) => [was, id])));
+
 /** Gives the id that a player has now for one that they once had. Any other id stays as it is. */
 export function playerIdResolver(players: readonly Identified[]): (id: string) => string {
-  const currentIds = new Map<string, string>();
-  for (const { id, formerIds } of players) {
-    for (const formerId of formerIds) currentIds.set(formerId, id);
-  }
+  const currentIds = new Map(Object.entries(mergedIdsOf(players)));
   return (id) => currentIds.get(id) ?? id;
 }
 

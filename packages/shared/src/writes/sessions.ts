@@ -19,12 +19,6 @@ export function gameFromLog(game: Game, log: GameLog): Game {
   return dequal(current, game) ? game : current;
 }
 
-/** What `withMergedPlayers` takes. */
-export const mergedIdsOf = (
-  players: readonly Pick<Player, 'id' | 'formerIds'>[],
-): GameLog['mergedIds'] =>
-  Object.fromEntries(players.flatMap(({ id, formerIds }) => formerIds.map((was) => [was, id])));
-
 type Roster = readonly Pick<Player, 'id' | 'jersey' | 'position'>[];
 
 /** Those of the roster whom plain shifts or their bench name. */

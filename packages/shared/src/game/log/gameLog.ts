@@ -1,4 +1,5 @@
 import { dequal } from 'dequal/lite';
+import { withIdsReplaced } from '../../namedIds';
 import type { Entry } from '../../schemas/entry';
 import { canExtend, extendReplay, replaySession, type Replay } from './replay';
 import { inLogOrder } from './standing';
@@ -32,11 +33,9 @@ export function digestWith(digest: string, newIds: readonly string[]): string {
   return [count, head, tail].map((part) => part.toString(16)).join('-');
 }
 
-const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
-
 function readThrough(entries: readonly Entry[], mergedIds: GameLog['mergedIds']): readonly Entry[] {
   if (Object.keys(mergedIds).length === 0) return entries;
-  return JSON.parse(JSON.stringify(entries).replace(UUID, (id) => mergedIds[id] ?? id));
+  return withIdsReplaced(entries, (id) => mergedIds[id] ?? id);
 }
 
 function sessionWith(log: GameLog, sessionId: string, given: Entry[]): SessionLog {
