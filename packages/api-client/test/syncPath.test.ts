@@ -195,3 +195,27 @@ describe('between releases', () => {
     expect(goalie().notes).toBe('kept');
   });
 });
+
+test('a late refusal of an ended sign-in does not stop the one that replaced it', async () => {
+  await launch();
+  const { token } = sample.coach;
+  let answerLate;
+  server.switchboard.set(({ headers }) =>
+    headers.authorization === 'Bearer ended'
+      ? new Promise((resolve) => (answerLate = resolve))
+      : undefined,
+  );
+  sample.coach.token = 'ended';
+  edit(noteOnGoalie('Starts'));
+  await until(() => answerLate);
+
+  sample.coach.token = token;
+  const resumed = device.syncClient.resume();
+  answerLate();
+  await resumed;
+
+  expect(device.state()).toMatchObject({ connection: 'online', queue: [] });
+  expect(device.state().problem).toBeUndefined();
+  const { players } = await api.get(`/teams/${sample.teamId}/snapshot`);
+  expect(players.find(({ id }) => id === sample.slots.G1).notes).toBe('Starts');
+});

@@ -55,15 +55,17 @@ export class RetryLoop {
   }
 
   private async runWhileWanted(): Promise<void> {
-    const { store, isClosed } = this.context;
+    const { store, http, isClosed } = this.context;
     while (this.isWanted && !isClosed() && store.getState().connection !== 'signedOut') {
       this.isWanted = false;
+      const token = http.getToken();
       try {
         await this.job();
         this.failures = 0;
         this.report(undefined);
       } catch (error) {
-        this.noteFailure(error);
+        // What failed under an earlier sign-in says nothing of the one that replaced it.
+        if ((http.getToken() ?? token) === token) this.noteFailure(error);
         this.runIn(this.context.retryDelayMs(this.failures++));
       }
     }

@@ -111,7 +111,8 @@ test.each(SEEDS)(
           await devices[index].syncClient.resume();
         }
         const { revision, games } = await team.snapshot();
-        const isSettled = ({ queue, confirmed, logs }) =>
+        const isSettled = ({ connection, queue, confirmed, logs }) =>
+          connection !== 'signedOut' &&
           queue.length === 0 &&
           Object.values<DeviceLog>(logs).every(
             ({ game, hasUnsent }) => !hasUnsent || !games.some(({ id }) => id === game.id),
