@@ -7,7 +7,7 @@ import {
   playersIn,
   playersOfLine,
   UNIT_KEYS,
-  spotsOfUnit,
+  isUnitFilled,
   type GameLineup,
   type Group,
   type Player,
@@ -102,7 +102,7 @@ export function LinePicker(props: PickerProps & { group: Group; onIceIds: readon
 
 /** A team that has no units sees nothing. */
 export function UnitPicker({ lineup, tap, onChange }: PickerProps) {
-  const units = UNIT_KEYS.filter((unit) => spotsOfUnit(unit).some((spot) => lineup.units[spot]));
+  const units = UNIT_KEYS.filter((unit) => isUnitFilled(lineup.units, unit));
   if (units.length === 0) return null;
   return (
     <FieldFrame label="Special teams">

@@ -26,6 +26,9 @@ export const spotsOfUnit = (unit: UnitKey): UnitSpotKey[] => [
   ...UNIT_SPOTS[unit].D,
 ];
 
+export const isUnitFilled = (units: Units, unit: UnitKey): boolean =>
+  spotsOfUnit(unit).some((spot) => units[spot]);
+
 /** A player holds at most one spot of each set: the 20 slots, and each unit. */
 export const SPOT_SETS: SpotKey[][] = [SLOT_KEYS, ...UNIT_KEYS.map(spotsOfUnit)];
 export const SPOT_KEYS: SpotKey[] = SPOT_SETS.flat();
