@@ -12,7 +12,6 @@ import {
   type ShownGame,
 } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useDrawsOutOfView } from '../../hooks/useDrawsOutOfView';
 import { useHeader } from '../../hooks/useHeader';
 import { useLatest } from '../../hooks/useLatest';
 import { useMay, useSeasonRecords, useTeam } from '../../hooks/useTeam';
@@ -33,7 +32,6 @@ export function GameSummary({ shown, log }: { shown: ShownGame; log: GameLog }) 
   const summary = summarise(played);
   const mistakes = likelyMistakes(played);
   const notes = gameNotes(played, true);
-  const drawsChart = useDrawsOutOfView();
   const alone = isCounted ? undefined : replays[0];
 
   const textNow = useLatest(() => {
@@ -80,7 +78,7 @@ export function GameSummary({ shown, log }: { shown: ShownGame; log: GameLog }) 
         />
       </Card>
       <IceTimeTables shown={shown} summary={summary} roster={roster} />
-      {drawsChart && played.shifts.length > 0 && (
+      {played.shifts.length > 0 && (
         <>
           <SectionLabel label="Shift chart" />
           <ShiftChart

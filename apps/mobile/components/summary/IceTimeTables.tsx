@@ -7,7 +7,6 @@ import {
   type ShownGame,
 } from '@hlm/shared';
 import { useState } from 'react';
-import { useDrawsOutOfView } from '../../hooks/useDrawsOutOfView';
 import { useMay } from '../../hooks/useTeam';
 import { ActionSheet, Button, Text } from '../kit';
 import { GroupTable } from './GroupTable';
@@ -24,14 +23,13 @@ export function IceTimeTables({ shown, summary, roster }: IceTimeTablesProps) {
   const canCorrect = useMay('edit') && !shown.played.isLive;
   const [openId, setOpenId] = useState<string>();
   const [isChoosing, setIsChoosing] = useState(false);
-  const groups = useDrawsOutOfView() ? summary.groups : summary.groups.slice(0, 1);
   const rows = summary.groups.flatMap((group) => group.players);
   const unlisted = sortByJersey(
     roster.filter(({ id, archived }) => !archived && !rows.some(({ playerId }) => playerId === id)),
   );
   return (
     <>
-      {groups.map((group) => (
+      {summary.groups.map((group) => (
         <GroupTable key={group.group} group={group} roster={roster} onOpen={setOpenId} />
       ))}
       <Text variant="detail">{`The white mark is the player’s fair share. ${FAIR_SHARE_MEANING}`}</Text>
