@@ -4,6 +4,7 @@ import { SAMPLE_PLAYERS } from '../../../apps/api/src/demo/samplePlayers';
 
 const CONTROLS =
   'button, a[href], [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
+const DRAWING_MS = 250;
 export const TYPED = { words: 'Extra', number: '7', email: 'extra@example.com' };
 
 const NAMES = new RegExp(
@@ -25,7 +26,7 @@ export interface Control {
   label: string;
   /** Its screen, its sheet and its kind. */
   key: string;
-  /** Among all that `CONTROLS` finds. */
+  /** Among the elements that the page's last reading found. */
   index: number;
 }
 
@@ -38,13 +39,14 @@ export interface View {
 
 function readPage(selector: string) {
   const dialog = document.querySelector('[aria-modal]');
-  const controls = [...document.querySelectorAll<HTMLElement>(selector)].flatMap(
-    (element, index) =>
-      element.checkVisibility() &&
-      (dialog ?? document).contains(element) &&
-      !element.closest('[inert], [aria-hidden=true], :disabled, [aria-disabled=true]')
-        ? [{ label: element.ariaLabel ?? element.innerText, index }]
-        : [],
+  const elements = [...document.querySelectorAll<HTMLElement>(selector)];
+  window['elementsRead'] = elements;
+  const controls = elements.flatMap((element, index) =>
+    element.checkVisibility() &&
+    (dialog ?? document).contains(element) &&
+    !element.closest('[inert], [aria-hidden=true], :disabled, [aria-disabled=true]')
+      ? [{ label: element.ariaLabel ?? element.innerText, index }]
+      : [],
   );
   const screen = localStorage['hlm/token']
     ? (new URLSearchParams(location.search).get('screen') ?? 'TeamList')
@@ -87,19 +89,26 @@ export async function fillFields(page: Page) {
   }, TYPED);
 }
 
+function bringIntoView(index: number) {
+  const element: Element = window['elementsRead'][index];
+  const before = element.getBoundingClientRect();
+  element.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  const { x, y, width, height } = element.getBoundingClientRect();
+  const point = { x: x + width / 2, y: y + height / 2 };
+  return {
+    point: element.contains(document.elementFromPoint(point.x, point.y)) ? point : null,
+    hasScrolled: x !== before.x || y !== before.y,
+  };
+}
+
 /** A point of the control that a finger can reach, or null if something covers it. */
-export const pointOn = (page: Page, { index }: Control) =>
-  page.evaluate(
-    ([selector, nth]) => {
-      const element = document.querySelectorAll(selector)[nth];
-      if (!element) return null;
-      element.scrollIntoView({ block: 'nearest', inline: 'nearest' });
-      const { x, y, width, height } = element.getBoundingClientRect();
-      const point = { x: x + width / 2, y: y + height / 2 };
-      return element.contains(document.elementFromPoint(point.x, point.y)) ? point : null;
-    },
-    [CONTROLS, index] as const,
-  );
+export async function pointOn(page: Page, { index }: Control) {
+  // A list that scrolls draws more rows, which push its footer away again.
+  for (; ; await sleep(DRAWING_MS)) {
+    const { point, hasScrolled } = await page.evaluate(bringIntoView, index);
+    if (!hasScrolled) return point;
+  }
+}
 
 // `window.event` is set only while an event's handlers and their microtasks run, so a clock's tick
 // or a server's answer is never taken for the effect of a touch.
