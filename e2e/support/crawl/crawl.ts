@@ -134,8 +134,5 @@ export async function doubleTapEverything(territory: Territory) {
     for (const way of ways) if (toTap.has(key)) await way();
     if (toTap.delete(key)) missed.push(key);
   }
-  // A sheet named after its row goes when the row is removed, and comes back under another name.
-  const inAnySheet = (key: string) => key.replace(/ › .* › /, ' › ');
-  const covered = new Set([...tapped.keys()].map(inAnySheet));
-  return { tapped, missed: missed.filter((key) => !covered.has(inAnySheet(key))) };
+  return { tapped, missed };
 }
