@@ -7,7 +7,7 @@ import { QuestionDialog } from './components/kit/QuestionDialog';
 import { CrashGuard } from './components/shell/CrashGuard';
 import { TouchWatcher } from './components/shell/TouchWatcher';
 import { AppGate } from './navigation/AppGate';
-import { launch } from './stores/launch';
+import { launch } from './stores/account/launch';
 import { palette } from './theme/tokens';
 
 export function App() {

@@ -6,8 +6,8 @@ import { buildApp, type AppOptions } from './http/app';
 import { RATES } from './rates';
 import type { Context } from './services/context';
 import { purgeExpired } from './services/housekeeping';
-import { consoleMailer, smtpMailer } from './services/mail';
-import { argon2Passwords } from './services/passwords';
+import { consoleMailer, smtpMailer } from './services/accounts/mail';
+import { argon2Passwords } from './services/accounts/passwords';
 import type { Settings } from './settings';
 import { HOUR_MS } from './time';
 

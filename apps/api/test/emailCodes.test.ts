@@ -4,7 +4,7 @@ import { SOCKET_CLOSE } from '@hlm/shared';
 import { IN_MEMORY } from '../src/db/sqlite';
 import { RATES } from '../src/rates';
 import { startServer } from '../src/server';
-import { smtpTransport } from '../src/services/mail';
+import { smtpTransport } from '../src/services/accounts/mail';
 import { readSettings } from '../src/settings';
 import { MINUTE_MS } from '../src/time';
 import { clientOf, newEmail, PASSWORD } from './support/client';

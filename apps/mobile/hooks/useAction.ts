@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { attempt, useFeedback } from '../stores/feedback';
+import { attempt, useFeedback } from '../stores/shell/feedback';
 
 /**
  * Runs one action at a time, so that a second tap does nothing, and shows a failure as a toast.

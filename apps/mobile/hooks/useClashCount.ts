@@ -1,6 +1,6 @@
 import { openClashes } from '@hlm/shared';
 import { useShallow } from 'zustand/react/shallow';
-import { useAccount } from '../stores/account';
+import { useAccount } from '../stores/account/account';
 import { editableAmong } from './useEditableTeams';
 import { useSyncInView } from './useSyncInView';
 

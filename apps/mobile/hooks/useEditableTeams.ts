@@ -1,7 +1,7 @@
 import { may, type TeamData } from '@hlm/shared';
 import { useShallow } from 'zustand/react/shallow';
-import { useAccount } from '../stores/account';
-import { useSync } from '../stores/sync';
+import { useAccount } from '../stores/account/account';
+import { useSync } from '../stores/sync/sync';
 import { roleOf } from './useTeam';
 
 export const editableAmong = (teams: Record<string, TeamData>, userId?: string): TeamData[] =>

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { reasonOf } from '../stores/feedback';
-import { useSync } from '../stores/sync';
+import { reasonOf } from '../stores/shell/feedback';
+import { useSync } from '../stores/sync/sync';
 
 const RETRY_MS = 5000;
 

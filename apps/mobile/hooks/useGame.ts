@@ -1,8 +1,8 @@
 import { joinSessions, shownReplays, type Game, type Replay, type ShownGame } from '@hlm/shared';
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
-import { gameNow, selectLog, useLogLoading } from '../stores/gameLog';
-import { useOpenTeam } from '../stores/openTeam';
+import { gameNow, selectLog, useLogLoading } from '../stores/game/gameLog';
+import { useOpenTeam } from '../stores/team/openTeam';
 import { useSyncInView } from './useSyncInView';
 import { useTeam } from './useTeam';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useLogLoading } from '../stores/gameLog';
-import { holdLiveGame, useLiveGame } from '../stores/liveGame';
+import { useLogLoading } from '../stores/game/gameLog';
+import { holdLiveGame, useLiveGame } from '../stores/game/liveGame';
 import { useTeam } from './useTeam';
 
 /** Keeps `useLiveGame` on this game, even beneath another screen. True once it can be read. */

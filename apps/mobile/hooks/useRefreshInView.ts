@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { refreshTeams } from '../stores/sync';
+import { refreshTeams } from '../stores/sync/sync';
 
 const EVERY_MS = 5000;
 

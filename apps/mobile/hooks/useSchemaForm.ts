@@ -3,7 +3,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useReducer, useRef } from 'react';
 import { useForm, type Control, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
-import { reasonOf } from '../stores/feedback';
+import { reasonOf } from '../stores/shell/feedback';
 
 /** Fields hold whatever was typed. The schema turns that into clean values. */
 export type FormControl = Control<FieldValues, unknown, FieldValues>;

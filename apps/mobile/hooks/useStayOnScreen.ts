@@ -2,7 +2,7 @@ import { useIsFocused, useRoute } from '@react-navigation/native';
 import { useLayoutEffect } from 'react';
 import type { RouteName } from '../navigation/routes';
 import { holdSystemBack } from '../navigation/systemBack';
-import { showToast } from '../stores/feedback';
+import { showToast } from '../stores/shell/feedback';
 
 /**
  * Keeps a thumb that slides off the screen's edge from leaving it. Android's and the browser's back

@@ -1,7 +1,7 @@
 import { remembered } from '@hlm/shared';
 import { NavigationContext } from '@react-navigation/native';
 import { use, useSyncExternalStore, type ContextType } from 'react';
-import { useSync, type SyncState } from '../stores/sync';
+import { useSync, type SyncState } from '../stores/sync/sync';
 
 const { getState, subscribe: onChange } = useSync;
 

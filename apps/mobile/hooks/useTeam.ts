@@ -7,8 +7,8 @@ import {
   type Season,
   type TeamData,
 } from '@hlm/shared';
-import { useAccount } from '../stores/account';
-import { seasonShown, useOpenTeam } from '../stores/openTeam';
+import { useAccount } from '../stores/account/account';
+import { seasonShown, useOpenTeam } from '../stores/team/openTeam';
 import { useSyncInView } from './useSyncInView';
 
 /** A part of the open team; undefined for the moment between losing a team and leaving its screens. */

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useHeaderHeight } from '../navigation/navigators';
-import { useFeedback } from '../stores/feedback';
+import { useFeedback } from '../stores/shell/feedback';
 
 /** Shows toasts just under this screen's header, for a screen whose controls fill its foot. */
 export function useToastsAtTop(ownHeaderHeight = 0): void {

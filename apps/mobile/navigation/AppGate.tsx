@@ -1,11 +1,11 @@
 import { Button, Placeholder } from '../components/kit';
 import { CentredPage } from '../components/shell/CentredPage';
 import { SignInScreen } from '../screens/account/SignInScreen';
-import { useAccount } from '../stores/account';
-import { openApp, useLaunch } from '../stores/launch';
-import { selectRunningGame } from '../stores/runningGame';
-import { useToken } from '../stores/server';
-import { useSync } from '../stores/sync';
+import { useAccount } from '../stores/account/account';
+import { openApp, useLaunch } from '../stores/account/launch';
+import { selectRunningGame } from '../stores/game/runningGame';
+import { useToken } from '../stores/account/server';
+import { useSync } from '../stores/sync/sync';
 import { AppNavigator } from './AppNavigator';
 
 /** Chooses between the app, sign-in, and the reasons that neither can show. */

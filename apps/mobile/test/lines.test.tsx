@@ -5,7 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { drawerBelow, drawerTileFrame } from '../components/lines/board/drawerLayout';
 import { layOutRink } from '../components/lines/board/rinkLayout';
-import { useSync } from '../stores/sync';
+import { useSync } from '../stores/sync/sync';
 import { launchOnPhone, press } from './support/phone';
 
 jest.mock('../hooks/useIsWide', () => ({ useIsWide: () => false }));

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { openTeamData } from '../stores/openTeam';
+import { openTeamData } from '../stores/team/openTeam';
 import { launchOnPhone, press, type } from './support/phone';
 
 const row = (name) => screen.queryByRole('button', { name: new RegExp(`^${name}, `) });

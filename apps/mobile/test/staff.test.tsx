@@ -3,9 +3,9 @@ import { Share } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { pushService, type LocalPushService } from '../platform/pushService';
 import { retiredTokens, tokenVault } from '../platform/tokenVault';
-import { useAccount } from '../stores/account';
-import { revokeRetiredTokens } from '../stores/retiredTokens';
-import { server } from '../stores/server';
+import { useAccount } from '../stores/account/account';
+import { revokeRetiredTokens } from '../stores/account/retiredTokens';
+import { server } from '../stores/account/server';
 import { launchOnPhone, press, type } from './support/phone';
 
 const localPush = pushService as LocalPushService;

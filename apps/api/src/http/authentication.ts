@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../services/context';
-import { identify, signedOut, type Caller } from '../services/tokens';
+import { identify, signedOut, type Caller } from '../services/accounts/tokens';
 
 declare module 'fastify' {
   interface FastifyRequest {

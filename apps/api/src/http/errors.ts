@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '@hlm/shared';
-import { TooManyTries } from '../services/attempts';
+import { TooManyTries } from '../services/accounts/attempts';
 
 const PLAIN_WORDS: Record<string, string> = {
   FST_ERR_CTP_BODY_TOO_LARGE: 'This request is too large',

@@ -4,7 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import type { FastifyInstance } from 'fastify';
 import { SERVER_TIME_HEADER } from '@hlm/shared';
 import type { Rates } from '../rates';
-import { TooManyTries } from '../services/attempts';
+import { TooManyTries } from '../services/accounts/attempts';
 import { warnOfUntrustedProxy } from './proxies';
 
 export async function protect(app: FastifyInstance, rates: Rates): Promise<void> {

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { accountFateSchema, accountPatch, accountSchema } from '@hlm/shared';
-import { deleteAccount, readAccount, updateAccount, wasAccountDeleted } from '../services/account';
+import {
+  deleteAccount,
+  readAccount,
+  updateAccount,
+  wasAccountDeleted,
+} from '../services/accounts/account';
 import type { Context } from '../services/context';
 import { idInPath, nothing, type Api } from './shapes';
 

@@ -7,9 +7,9 @@ import {
   signUpInput,
 } from '@hlm/shared';
 import { guesserOf } from '../http/proxies';
-import { requestCode, signInByCode } from '../services/codeSignIn';
+import { requestCode, signInByCode } from '../services/accounts/codeSignIn';
 import type { Context } from '../services/context';
-import { signInByPassword, signOut, signUp } from '../services/passwordSignIn';
+import { signInByPassword, signOut, signUp } from '../services/accounts/passwordSignIn';
 import { nothing, type Api } from './shapes';
 
 export function authRoutes(api: Api, context: Context): void {

@@ -1,5 +1,5 @@
 import { gameInput, gamePatch } from '@hlm/shared';
-import { addGame, editGame, removeGame } from '../services/games';
+import { addGame, editGame, removeGame } from '../services/games/games';
 import { bySeasonId, type TeamRouter } from './teamRouter';
 
 export function gameRoutes(team: TeamRouter): void {

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { changeSetSchema, inviteInput, inviteSchema, redeemInput } from '@hlm/shared';
 import type { Context } from '../services/context';
-import { addInvite, editInvite, findInvite, listInvites, redeemInvite } from '../services/invites';
+import {
+  addInvite,
+  editInvite,
+  findInvite,
+  listInvites,
+  redeemInvite,
+} from '../services/teams/invites';
 import { teamInQuery, writeHeaders, writerOf, type Api } from './shapes';
 import { byTeamId, type TeamRouter } from './teamRouter';
 

@@ -1,5 +1,9 @@
 import { deleteInput, lineConfigInput, lineConfigPatch } from '@hlm/shared';
-import { createLineConfig, updateLineConfig, deleteLineConfig } from '../services/lineConfigs';
+import {
+  createLineConfig,
+  updateLineConfig,
+  deleteLineConfig,
+} from '../services/seasons/lineConfigs';
 import { bySeasonId, type TeamRouter } from './teamRouter';
 
 export function lineConfigRoutes(team: TeamRouter): void {

@@ -1,5 +1,5 @@
 import { membershipPatch } from '@hlm/shared';
-import { changeRole, removeMember } from '../services/memberships';
+import { changeRole, removeMember } from '../services/teams/memberships';
 import type { TeamRouter } from './teamRouter';
 
 export function membershipRoutes(team: TeamRouter): void {

@@ -6,8 +6,8 @@ import {
   playerInput,
   playerPatch,
 } from '@hlm/shared';
-import { addPlayer, editPlayer, mergePlayer, removePlayer } from '../services/players';
-import { importRoster } from '../services/rosterImport';
+import { addPlayer, editPlayer, mergePlayer, removePlayer } from '../services/seasons/players';
+import { importRoster } from '../services/seasons/rosterImport';
 import { bySeasonId, withClashQuery, type TeamRouter } from './teamRouter';
 
 /** Room for a season's limit of players and of lines. */

@@ -1,5 +1,5 @@
 import { clashQuery, deleteInput, seasonInput, seasonPatch } from '@hlm/shared';
-import { addSeason, editSeason, removeSeason } from '../services/seasons';
+import { addSeason, editSeason, removeSeason } from '../services/seasons/seasons';
 import { byTeamId, withClashQuery, type TeamRouter } from './teamRouter';
 
 export function seasonRoutes(team: TeamRouter): void {

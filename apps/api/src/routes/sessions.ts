@@ -7,9 +7,9 @@ import {
   shiftInput,
 } from '@hlm/shared';
 import { UPLOAD_BYTES } from '../http/input';
-import { uploadShifts } from '../services/plainUploads';
-import { listSessions, readLog, uploadEntries } from '../services/sessions';
-import { removeShift, saveShift } from '../services/shifts';
+import { uploadShifts } from '../services/games/plainUploads';
+import { listSessions, readLog, uploadEntries } from '../services/games/sessions';
+import { removeShift, saveShift } from '../services/games/shifts';
 import type { TeamRouter } from './teamRouter';
 
 const shiftQuery = z.object({

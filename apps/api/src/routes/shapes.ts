@@ -9,7 +9,7 @@ import type {
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { idField } from '@hlm/shared';
-import type { Writer } from '../services/teamWrites';
+import type { Writer } from '../services/teams/teamWrites';
 
 export type Api = FastifyInstance<
   RawServerDefault,

@@ -2,7 +2,7 @@ import type { WebSocket } from '@fastify/websocket';
 import type { FastifyBaseLogger } from 'fastify';
 import { HEARTBEAT_MS, Refusal, SOCKET_CLOSE, socketHelloSchema } from '@hlm/shared';
 import type { Context } from '../services/context';
-import { TeamFeed, TRY_AGAIN } from '../services/teamFeed';
+import { TeamFeed, TRY_AGAIN } from '../services/teams/teamFeed';
 import { idInPath, type Api } from './shapes';
 
 const HELLO_TIMEOUT_MS = 10_000;

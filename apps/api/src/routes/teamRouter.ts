@@ -8,8 +8,8 @@ import {
   type Access,
   type Anchor,
   type TeamScope,
-} from '../services/teamAccess';
-import { writeToTeam, type Outcome } from '../services/teamWrites';
+} from '../services/teams/teamAccess';
+import { writeToTeam, type Outcome } from '../services/teams/teamWrites';
 import { idInPath, writeHeaders, writerOf, type Api } from './shapes';
 
 interface Input<Body, Query> {

@@ -8,7 +8,7 @@ import {
   updateTeam,
 } from '@hlm/shared';
 import type { Context } from '../services/context';
-import { createTeam, deleteTeam, listTeams, loadSnapshot } from '../services/teams';
+import { createTeam, deleteTeam, listTeams, loadSnapshot } from '../services/teams/teams';
 import { writeHeaders, writerOf, type Api } from './shapes';
 import type { TeamRouter } from './teamRouter';
 

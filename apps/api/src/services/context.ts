@@ -1,7 +1,7 @@
 import type { Storage } from '../db/storage';
 import type { Rates } from '../rates';
-import type { Mailer } from './mail';
-import type { Passwords } from './passwords';
+import type { Mailer } from './accounts/mail';
+import type { Passwords } from './accounts/passwords';
 
 /** What the services need from the world outside. */
 export interface Context {

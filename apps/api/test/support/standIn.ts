@@ -2,8 +2,8 @@ import { IN_MEMORY } from '../../src/db/sqlite';
 import type { AppOptions } from '../../src/http/app';
 import { RATES, type Rates } from '../../src/rates';
 import { startServer, type RunningServer } from '../../src/server';
-import type { Mailer } from '../../src/services/mail';
-import { argon2Passwords } from '../../src/services/passwords';
+import type { Mailer } from '../../src/services/accounts/mail';
+import { argon2Passwords } from '../../src/services/accounts/passwords';
 import { readSettings, type Settings } from '../../src/settings';
 import { attachSwitchboard, type Switchboard } from './switchboard';
 

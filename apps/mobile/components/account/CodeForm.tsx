@@ -1,8 +1,8 @@
 import { codeSignInInput, Refusal } from '@hlm/shared';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { requestCode, verifyCode } from '../../stores/account';
-import { askToConfirm, showToast } from '../../stores/feedback';
+import { requestCode, verifyCode } from '../../stores/account/account';
+import { askToConfirm, showToast } from '../../stores/shell/feedback';
 import { Box, Button, ErrorText, TextField } from '../kit';
 import { finishCodeSignIn, type StepProps } from './signInSteps';
 import { StepHeading } from './StepHeading';

@@ -1,7 +1,7 @@
 import { codeRequestInput, signUpInput } from '@hlm/shared';
 import type { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { requestCode } from '../../stores/account';
+import { requestCode } from '../../stores/account/account';
 import { Button, ErrorText } from '../kit';
 import { EmailField, NameField } from './fields';
 import type { StepProps } from './signInSteps';

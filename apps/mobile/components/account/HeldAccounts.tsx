@@ -1,6 +1,10 @@
 import { useAction } from '../../hooks/useAction';
-import { askToConfirm, showToast } from '../../stores/feedback';
-import { forgetHeldAccount, useHeldAccounts, type HeldAccount } from '../../stores/heldAccounts';
+import { askToConfirm, showToast } from '../../stores/shell/feedback';
+import {
+  forgetHeldAccount,
+  useHeldAccounts,
+  type HeldAccount,
+} from '../../stores/account/heldAccounts';
 import { Box, Button, Card, Row, SectionLabel } from '../kit';
 
 const nameOf = ({ hint }: HeldAccount) => hint ?? 'an earlier account';

@@ -1,6 +1,6 @@
 import { signUpInput } from '@hlm/shared';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { changeAccount } from '../../stores/account';
+import { changeAccount } from '../../stores/account/account';
 import { Button, ErrorText, Sheet, Text } from '../kit';
 import { NameField } from './fields';
 

@@ -1,6 +1,6 @@
 import { signUpInput } from '@hlm/shared';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { verifyCode } from '../../stores/account';
+import { verifyCode } from '../../stores/account/account';
 import { Button, ErrorText } from '../kit';
 import { NameField } from './fields';
 import { finishCodeSignIn, type StepProps } from './signInSteps';

@@ -1,7 +1,7 @@
 import { signUpInput, type SignIn } from '@hlm/shared';
 import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { enterAccount, enterWithNewPassword } from '../../stores/account';
+import { enterAccount, enterWithNewPassword } from '../../stores/account/account';
 import { Button, ErrorText } from '../kit';
 import { PasswordField } from './fields';
 import { StepHeading } from './StepHeading';

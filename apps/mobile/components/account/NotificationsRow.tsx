@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { Switch } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useGuardedPress } from '../../hooks/useGuardedPress';
-import { useAccount } from '../../stores/account';
-import { setNotifications } from '../../stores/push';
+import { useAccount } from '../../stores/account/account';
+import { setNotifications } from '../../stores/account/push';
 import { palette } from '../../theme/tokens';
 import { Icon, Row } from '../kit';
 

@@ -1,7 +1,7 @@
 import { passwordSignInInput, signUpInput } from '@hlm/shared';
 import { useState } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { signInWithPassword, signUp } from '../../stores/account';
+import { signInWithPassword, signUp } from '../../stores/account/account';
 import { Box, Button, ErrorText } from '../kit';
 import { EmailField, NameField, PasswordField } from './fields';
 import type { CodePurpose, StepProps } from './signInSteps';

@@ -1,7 +1,7 @@
 import { accountPatch } from '@hlm/shared';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { changeAccount } from '../../stores/account';
-import { showToast } from '../../stores/feedback';
+import { changeAccount } from '../../stores/account/account';
+import { showToast } from '../../stores/shell/feedback';
 import { Button, ErrorText, Sheet, Text } from '../kit';
 import { PasswordField } from './fields';
 

@@ -1,7 +1,7 @@
 import { countOf } from '@hlm/shared';
-import { selectUnsentCount, useAccount } from '../../stores/account';
-import { useHeldAccounts } from '../../stores/heldAccounts';
-import { useSync } from '../../stores/sync';
+import { selectUnsentCount, useAccount } from '../../stores/account/account';
+import { useHeldAccounts } from '../../stores/account/heldAccounts';
+import { useSync } from '../../stores/sync/sync';
 import { Callout } from '../kit';
 
 export function WhySignedOut() {

@@ -1,8 +1,13 @@
 import { countOf } from '@hlm/shared';
-import { deleteAccount, loadAccount, selectUnsentCount, signOut } from '../../stores/account';
-import { askToConfirm, showToast } from '../../stores/feedback';
-import { selectRunningGame } from '../../stores/runningGame';
-import { refreshTeams, useSync } from '../../stores/sync';
+import {
+  deleteAccount,
+  loadAccount,
+  selectUnsentCount,
+  signOut,
+} from '../../stores/account/account';
+import { askToConfirm, showToast } from '../../stores/shell/feedback';
+import { selectRunningGame } from '../../stores/game/runningGame';
+import { refreshTeams, useSync } from '../../stores/sync/sync';
 
 export const paragraphs = (...texts: (string | false | undefined)[]) =>
   texts.filter(Boolean).join('\n\n');

@@ -1,5 +1,5 @@
 import type { CodeSent, SignIn } from '@hlm/shared';
-import { enterAccount } from '../../stores/account';
+import { enterAccount } from '../../stores/account/account';
 
 /** What has been typed so far, carried from step to step. */
 export interface Typed {

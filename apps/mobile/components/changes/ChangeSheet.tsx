@@ -12,8 +12,8 @@ import {
 import { useState } from 'react';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { attempt } from '../../stores/feedback';
-import { editChange, mend } from '../../stores/mends';
+import { attempt } from '../../stores/shell/feedback';
+import { editChange, mend } from '../../stores/game/mends';
 import { Box, Button, ErrorText, Sheet } from '../kit';
 import { ClockStepper } from './ClockStepper';
 import { TapPicker } from './TapPickers';

@@ -1,7 +1,7 @@
 import { describeTaps, latestChange, type Game, type Replay } from '@hlm/shared';
-import { deviceId } from '../../stores/device';
-import { attempt, showToast } from '../../stores/feedback';
-import { moveLastChange } from '../../stores/mends';
+import { deviceId } from '../../stores/account/device';
+import { attempt, showToast } from '../../stores/shell/feedback';
+import { moveLastChange } from '../../stores/game/mends';
 import { Box, Text, Touchable } from '../kit';
 
 const LATE_BY_SEC = [3, 5, 10, 15, 30];

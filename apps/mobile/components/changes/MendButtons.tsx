@@ -1,7 +1,7 @@
 import { describeEntry, latestMends, type ShownGame } from '@hlm/shared';
-import { deviceId } from '../../stores/device';
-import { attempt } from '../../stores/feedback';
-import { takeBack } from '../../stores/mends';
+import { deviceId } from '../../stores/account/device';
+import { attempt } from '../../stores/shell/feedback';
+import { takeBack } from '../../stores/game/mends';
 import { Box, Button, Text, Touchable } from '../kit';
 
 /** Both keep their places, so that Undo never appears under a thumb. */

@@ -10,8 +10,8 @@ import {
   type ShownGame,
 } from '@hlm/shared';
 import { useSeasonRecords } from '../../hooks/useTeam';
-import { attempt } from '../../stores/feedback';
-import { changePeriodLengths, mend } from '../../stores/mends';
+import { attempt } from '../../stores/shell/feedback';
+import { changePeriodLengths, mend } from '../../stores/game/mends';
 import { ActionSheet } from '../kit';
 import { FormatSheet } from '../schedule/FormatSheet';
 import { ChangeSheet } from './ChangeSheet';

@@ -16,7 +16,7 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { addMissedChange } from '../../stores/mends';
+import { addMissedChange } from '../../stores/game/mends';
 import { Button, ErrorText, Sheet, Text } from '../kit';
 import { ClockStepper } from './ClockStepper';
 import { LinePicker, UnitPicker } from './TapPickers';

@@ -1,8 +1,8 @@
 import { FiberProvider } from 'its-fine';
 import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
-import { useFeedback } from '../../stores/feedback';
-import { useOverlays } from '../../stores/overlays';
+import { useFeedback } from '../../stores/shell/feedback';
+import { useOverlays } from '../../stores/shell/overlays';
 import { AboveKeyboard } from './AboveKeyboard';
 import { ToastBar } from './ToastBar';
 

@@ -1,4 +1,4 @@
-import { useFeedback } from '../../stores/feedback';
+import { useFeedback } from '../../stores/shell/feedback';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 import { Box } from './primitives';

@@ -1,6 +1,6 @@
 import { createContext, type ReactNode } from 'react';
 import { useIsWide } from '../../hooks/useIsWide';
-import { askToConfirm } from '../../stores/feedback';
+import { askToConfirm } from '../../stores/shell/feedback';
 import { IconButton } from './Button';
 import { Overlay } from './Overlay';
 import { Box } from './primitives';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { hideToast, useFeedback, type Toast } from '../../stores/feedback';
+import { hideToast, useFeedback, type Toast } from '../../stores/shell/feedback';
 import { Button } from './Button';
 import { Box } from './primitives';
 import { Text } from './Text';

@@ -11,8 +11,8 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useMay, useSeasonRecords } from '../../hooks/useTeam';
-import { attempt, share } from '../../stores/feedback';
-import { attachLineConfig, giveOwnLines } from '../../stores/lines';
+import { attempt, share } from '../../stores/shell/feedback';
+import { attachLineConfig, giveOwnLines } from '../../stores/season/lines';
 import {
   ActionSheet,
   Box,

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSize } from '../../hooks/useSize';
 import { useToastsAtTop } from '../../hooks/useToastsAtTop';
-import { showToast } from '../../stores/feedback';
+import { showToast } from '../../stores/shell/feedback';
 import { Box } from '../kit';
 import { Board } from './board/Board';
 import { pageOfSpot, type RinkPage } from './board/pages';

@@ -1,6 +1,6 @@
 import { countOf, SLOT_KEYS, type LineConfig } from '@hlm/shared';
 import { useTeam } from '../../hooks/useTeam';
-import { editorName } from '../../stores/lines';
+import { editorName } from '../../stores/season/lines';
 import { Box, Card, IconButton, Tag, Text, Touchable, useFormatMoment } from '../kit';
 import { KIND_LABELS, KIND_TONES } from './labels';
 

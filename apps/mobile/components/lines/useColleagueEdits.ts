@@ -1,8 +1,8 @@
 import type { SpotKey } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { showToast } from '../../stores/feedback';
-import { watchRemoteEdits } from '../../stores/lines';
+import { showToast } from '../../stores/shell/feedback';
+import { watchRemoteEdits } from '../../stores/season/lines';
 
 const LIT_MS = 2000;
 const NONE: SpotKey[] = [];

@@ -11,7 +11,7 @@ import {
 import { useRef, useState } from 'react';
 import { useLatest } from '../../hooks/useLatest';
 import { useRecords } from '../../hooks/useTeam';
-import { attempt, showToast } from '../../stores/feedback';
+import { attempt, showToast } from '../../stores/shell/feedback';
 import { Button } from '../kit';
 
 /** Remembers the changes made on this screen, and takes them back one at a time. */

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { askToConfirm, attempt, showToast } from '../../stores/feedback';
-import { discardLog, restoreGame } from '../../stores/gameLog';
-import { selectKeptGames } from '../../stores/keptGames';
-import { useSync, type DeviceLog } from '../../stores/sync';
+import { askToConfirm, attempt, showToast } from '../../stores/shell/feedback';
+import { discardLog, restoreGame } from '../../stores/game/gameLog';
+import { selectKeptGames } from '../../stores/game/keptGames';
+import { useSync, type DeviceLog } from '../../stores/sync/sync';
 import { Box, Button, Card, Text, useFormatMoment } from '../kit';
 import { MoveGameSheet } from './MoveGameSheet';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useEditableTeams } from '../../hooks/useEditableTeams';
-import { attempt, showToast } from '../../stores/feedback';
-import { moveGameToTeam } from '../../stores/gameLog';
-import { previewMove } from '../../stores/keptGames';
-import type { DeviceLog } from '../../stores/sync';
+import { attempt, showToast } from '../../stores/shell/feedback';
+import { moveGameToTeam } from '../../stores/game/gameLog';
+import { previewMove } from '../../stores/game/keptGames';
+import type { DeviceLog } from '../../stores/sync/sync';
 import { Button, Select, Sheet, Text } from '../kit';
 
 export function MoveGameSheet({ kept, onClose }: { kept: DeviceLog; onClose: () => void }) {

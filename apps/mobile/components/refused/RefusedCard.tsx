@@ -1,8 +1,8 @@
 import { may } from '@hlm/shared';
 import { roleOf } from '../../hooks/useTeam';
-import { useAccount } from '../../stores/account';
-import { remedyFor, type RefusedWrite } from '../../stores/refused';
-import { useSync } from '../../stores/sync';
+import { useAccount } from '../../stores/account/account';
+import { remedyFor, type RefusedWrite } from '../../stores/sync/refused';
+import { useSync } from '../../stores/sync/sync';
 import { Box, Button, Card, Text, useFormatMoment } from '../kit';
 import { confirmDiscard } from './confirmDiscard';
 import { describeStake } from './describeStake';

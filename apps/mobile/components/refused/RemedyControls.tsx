@@ -1,8 +1,13 @@
 import type { Season } from '@hlm/shared';
 import { useState } from 'react';
-import { askToConfirm, attempt, showToast } from '../../stores/feedback';
-import { keepAsCopy } from '../../stores/lines';
-import { moveToSeason, retryRefused, type RefusedWrite, type Remedy } from '../../stores/refused';
+import { askToConfirm, attempt, showToast } from '../../stores/shell/feedback';
+import { keepAsCopy } from '../../stores/season/lines';
+import {
+  moveToSeason,
+  retryRefused,
+  type RefusedWrite,
+  type Remedy,
+} from '../../stores/sync/refused';
 import { Box, Button, Select } from '../kit';
 
 interface ActionProps {

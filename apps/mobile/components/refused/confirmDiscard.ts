@@ -1,6 +1,6 @@
 import { countOf } from '@hlm/shared';
-import { askToConfirm } from '../../stores/feedback';
-import { discardRefused, type RefusedWrite } from '../../stores/refused';
+import { askToConfirm } from '../../stores/shell/feedback';
+import { discardRefused, type RefusedWrite } from '../../stores/sync/refused';
 
 function consequencesOf({ write, dependants }: RefusedWrite): string {
   const addsPlayers = write.type === 'createPlayer' || write.type === 'importPlayers';

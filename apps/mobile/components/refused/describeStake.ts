@@ -6,7 +6,7 @@ import {
   type PlayerPatch,
   type TeamData,
 } from '@hlm/shared';
-import type { Write } from '../../stores/refused';
+import type { Write } from '../../stores/sync/refused';
 import type { FormatMoment } from '../kit';
 import { listOfGames } from '../lines/labels';
 import { describeContents } from '../seasons/describeContents';

@@ -7,7 +7,7 @@ import {
   subjectIdOf,
   type QueuedWrite,
   type Write,
-} from '../../stores/refused';
+} from '../../stores/sync/refused';
 import { describeImport } from '../roster/import/describeImport';
 
 export type NameOf = (id: string) => string | undefined;

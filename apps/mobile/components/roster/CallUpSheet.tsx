@@ -1,6 +1,6 @@
 import { callUpFields, splitCallUpName, type Group, type Player, type Position } from '@hlm/shared';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { addPlayer } from '../../stores/roster';
+import { addPlayer } from '../../stores/season/roster';
 import { Button, ErrorText, Sheet, TextField } from '../kit';
 
 const POSITION_IN: Record<Group, Position> = { F: 'C', D: 'D', G: 'G' };

@@ -8,8 +8,13 @@ import {
 } from '@hlm/shared';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useMay, useTeam } from '../../hooks/useTeam';
-import { askToConfirm, attempt } from '../../stores/feedback';
-import { archivePlayer, changePlayer, removePlayer, restorePlayer } from '../../stores/roster';
+import { askToConfirm, attempt } from '../../stores/shell/feedback';
+import {
+  archivePlayer,
+  changePlayer,
+  removePlayer,
+  restorePlayer,
+} from '../../stores/season/roster';
 import { Box, Button, Callout, ErrorText, Sheet, Text } from '../kit';
 import { ArchivedNote } from './ArchivedNote';
 import { typedValuesOf, usePlayerForm } from './playerForm';

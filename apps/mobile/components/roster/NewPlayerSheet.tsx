@@ -1,8 +1,8 @@
 import { numberAndName, type PlayerFields } from '@hlm/shared';
 import { useState } from 'react';
 import { useMay, useSeason } from '../../hooks/useTeam';
-import { showToast } from '../../stores/feedback';
-import { addPlayer } from '../../stores/roster';
+import { showToast } from '../../stores/shell/feedback';
+import { addPlayer } from '../../stores/season/roster';
 import { Box, Button, ErrorText, Sheet } from '../kit';
 import { typedValuesOf, usePlayerForm } from './playerForm';
 import { PlayerInputs } from './PlayerInputs';

@@ -1,7 +1,7 @@
 import { playerName, Refusal, type Player } from '@hlm/shared';
 import { useMay } from '../../hooks/useTeam';
-import { attempt } from '../../stores/feedback';
-import { restorePlayer } from '../../stores/roster';
+import { attempt } from '../../stores/shell/feedback';
+import { restorePlayer } from '../../stores/season/roster';
 import { Button } from '../kit';
 
 interface RestoreButtonProps {

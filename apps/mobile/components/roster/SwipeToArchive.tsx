@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { useDragGuard } from '../../platform/dragGuard';
-import { attempt } from '../../stores/feedback';
-import { archivePlayer } from '../../stores/roster';
+import { attempt } from '../../stores/shell/feedback';
+import { archivePlayer } from '../../stores/season/roster';
 import { Box, Icon, Text } from '../kit';
 import { useSwipeGesture } from './useSwipeGesture';
 

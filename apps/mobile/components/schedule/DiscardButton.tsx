@@ -1,6 +1,6 @@
 import type { Game } from '@hlm/shared';
-import { askToConfirm, attempt, showToast } from '../../stores/feedback';
-import { discardRecordings, restoreRecordings } from '../../stores/mends';
+import { askToConfirm, attempt, showToast } from '../../stores/shell/feedback';
+import { discardRecordings, restoreRecordings } from '../../stores/game/mends';
 import { Button } from '../kit';
 
 interface DiscardButtonProps {

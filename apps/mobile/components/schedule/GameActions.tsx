@@ -1,10 +1,10 @@
 import { resultOf, type Game } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useMay, useTeam } from '../../hooks/useTeam';
-import { askToConfirm, attempt } from '../../stores/feedback';
-import { hasPlayers, openGameMode } from '../../stores/gameMode';
-import { resumeGame } from '../../stores/mends';
-import { useIsRecording } from '../../stores/runningGame';
+import { askToConfirm, attempt } from '../../stores/shell/feedback';
+import { hasPlayers, openGameMode } from '../../stores/game/gameMode';
+import { resumeGame } from '../../stores/game/mends';
+import { useIsRecording } from '../../stores/game/runningGame';
 import { Button, Text } from '../kit';
 
 /** The way into game mode or the summary, whichever the game is ready for. */

@@ -8,8 +8,8 @@ import {
 } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useMay } from '../../hooks/useTeam';
-import { attempt } from '../../stores/feedback';
-import { restoreRecordings } from '../../stores/mends';
+import { attempt } from '../../stores/shell/feedback';
+import { restoreRecordings } from '../../stores/game/mends';
 import { Button, Card, Icon, Row, SectionLabel, Tag } from '../kit';
 import { useRecorders } from './useRecorders';
 

@@ -1,7 +1,7 @@
 import { resultOf, scoreFields, type Game } from '@hlm/shared';
 import { useState } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { changeGame } from '../../stores/schedule';
+import { changeGame } from '../../stores/season/schedule';
 import { Button, Card, ErrorText, Icon, Row, Sheet } from '../kit';
 import { ScoreFields } from './ScoreFields';
 

@@ -8,9 +8,9 @@ import {
 } from '@hlm/shared';
 import { useState } from 'react';
 import { useMay, useSeasonRecords } from '../../hooks/useTeam';
-import { addCallUpToLines } from '../../stores/callUps';
-import { attempt } from '../../stores/feedback';
-import { changeGame } from '../../stores/schedule';
+import { addCallUpToLines } from '../../stores/season/callUps';
+import { attempt } from '../../stores/shell/feedback';
+import { changeGame } from '../../stores/season/schedule';
 import { Box, Button, Card, Icon, Row, Text, Touchable, useFormatMoment } from '../kit';
 import { CallUpSheet } from '../roster/CallUpSheet';
 

@@ -11,7 +11,7 @@ import {
 } from '@hlm/shared';
 import { Fragment } from 'react';
 import { useSeason, useTeam } from '../../hooks/useTeam';
-import { share } from '../../stores/feedback';
+import { share } from '../../stores/shell/feedback';
 import { Button, Card, Row, SectionLabel, Sheet, Text, useFormatMoment } from '../kit';
 
 interface PlayerSeasonSheetProps {

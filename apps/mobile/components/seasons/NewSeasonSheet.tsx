@@ -2,7 +2,7 @@ import { suggestSeasonLabel, wouldBeLatest } from '@hlm/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useRecords } from '../../hooks/useTeam';
-import { startSeason } from '../../stores/seasons';
+import { startSeason } from '../../stores/season/seasons';
 import { Box, Button, ErrorText, Sheet, Text, TickRow } from '../kit';
 import { SeasonLabelField, useSeasonForm } from './SeasonLabelField';
 

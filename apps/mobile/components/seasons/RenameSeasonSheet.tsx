@@ -1,5 +1,5 @@
 import type { Season } from '@hlm/shared';
-import { renameSeason } from '../../stores/seasons';
+import { renameSeason } from '../../stores/season/seasons';
 import { Button, ErrorText, Sheet } from '../kit';
 import { SeasonLabelField, useSeasonForm } from './SeasonLabelField';
 

@@ -1,6 +1,6 @@
 import { countOf, inSeason, sortSeasons } from '@hlm/shared';
 import { useMay, useRecords, useSeason } from '../../hooks/useTeam';
-import { openSeason } from '../../stores/openTeam';
+import { openSeason } from '../../stores/team/openTeam';
 import { Button, Card, Icon, IconButton, Row, Sheet, Tag } from '../kit';
 
 interface SeasonListProps {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useRecords } from '../../hooks/useTeam';
-import { attempt } from '../../stores/feedback';
-import { makeSeasonCurrent } from '../../stores/seasons';
+import { attempt } from '../../stores/shell/feedback';
+import { makeSeasonCurrent } from '../../stores/season/seasons';
 import { ActionSheet } from '../kit';
 import { confirmSeasonRemoval } from './confirmSeasonRemoval';
 import { NewSeasonSheet } from './NewSeasonSheet';

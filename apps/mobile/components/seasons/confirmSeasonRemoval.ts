@@ -1,7 +1,7 @@
 import { inSeason, latestOtherSeason, type Season, type TeamData } from '@hlm/shared';
-import { askToConfirm, attempt, showToast } from '../../stores/feedback';
-import { openTeamData } from '../../stores/openTeam';
-import { removeSeason } from '../../stores/seasons';
+import { askToConfirm, attempt, showToast } from '../../stores/shell/feedback';
+import { openTeamData } from '../../stores/team/openTeam';
+import { removeSeason } from '../../stores/season/seasons';
 import { describeContents } from './describeContents';
 
 function consequencesOf(data: TeamData, { id, isCurrent }: Season): string {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { reasonOf } from '../../stores/feedback';
+import { reasonOf } from '../../stores/shell/feedback';
 import { Button, Placeholder } from '../kit';
 import { CentredPage } from './CentredPage';
 

@@ -3,17 +3,17 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useClashCount } from '../../hooks/useClashCount';
 import { useSyncInView } from '../../hooks/useSyncInView';
 import { stackTo } from '../../navigation/routes';
-import { attempt } from '../../stores/feedback';
-import { restoreGame } from '../../stores/gameLog';
-import { selectKeptGames } from '../../stores/keptGames';
-import { openTeam } from '../../stores/openTeam';
-import { selectRunningGame } from '../../stores/runningGame';
+import { attempt } from '../../stores/shell/feedback';
+import { restoreGame } from '../../stores/game/gameLog';
+import { selectKeptGames } from '../../stores/game/keptGames';
+import { openTeam } from '../../stores/team/openTeam';
+import { selectRunningGame } from '../../stores/game/runningGame';
 import {
   dismissUnreadable,
   OFFLINE_NOTICE,
   selectLogStatus,
   SIGN_IN_LATER_NOTICE,
-} from '../../stores/sync';
+} from '../../stores/sync/sync';
 import { Box, Icon, Text, Touchable, type IconName, type Tone } from '../kit';
 import { TINTS } from '../kit/tones';
 

@@ -1,4 +1,9 @@
-import { selectLogStatus, selectSaveStatus, useSync, type SaveStatus } from '../../stores/sync';
+import {
+  selectLogStatus,
+  selectSaveStatus,
+  useSync,
+  type SaveStatus,
+} from '../../stores/sync/sync';
 import { Tag } from '../kit';
 
 function SaveTag({ status, doneLabel }: { status: SaveStatus | 'refused'; doneLabel: string }) {

@@ -1,7 +1,7 @@
 import type { Invite } from '@hlm/shared';
 import { useAction } from '../../hooks/useAction';
-import { share, showToast } from '../../stores/feedback';
-import { revokeInvite } from '../../stores/staff';
+import { share, showToast } from '../../stores/shell/feedback';
+import { revokeInvite } from '../../stores/team/staff';
 import { Button, Card, Sheet, Text, useFormatMoment } from '../kit';
 import { ROLE_TAGS } from '../teams/labels';
 

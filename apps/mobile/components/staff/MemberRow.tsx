@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { setRole } from '../../stores/staff';
+import { setRole } from '../../stores/team/staff';
 import { ActionSheet, Icon, Row, RowSpinner, Tag, useFormatMoment } from '../kit';
 import { ROLE_POWERS, ROLE_TAGS } from '../teams/labels';
 import { joiningOf, type ShownMember } from './namesakes';

@@ -1,7 +1,7 @@
 import { INVITE_ROLES, inviteInput, type Invite, type InviteRole } from '@hlm/shared';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { createInvite } from '../../stores/staff';
+import { createInvite } from '../../stores/team/staff';
 import { Button, ChoiceField, ErrorText, Sheet, Text } from '../kit';
 import { ROLE_POWERS, ROLE_TAGS } from '../teams/labels';
 

@@ -1,7 +1,7 @@
 import { may, type Membership, type Team } from '@hlm/shared';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction';
-import { showToast } from '../../stores/feedback';
+import { showToast } from '../../stores/shell/feedback';
 import { ActionRow, ActionSheet, Card, SectionLabel, useFormatMoment } from '../kit';
 import { EditTeamSheet } from '../teams/EditTeamSheet';
 import { LEVEL_LABELS, ROLE_TAGS } from '../teams/labels';

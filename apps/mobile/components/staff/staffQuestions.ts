@@ -1,7 +1,7 @@
 import type { Membership, Team } from '@hlm/shared';
-import { askToConfirm, showToast, type Question } from '../../stores/feedback';
-import { removeMember, setRole } from '../../stores/staff';
-import { deleteTeam, leaveTeam } from '../../stores/teamMembership';
+import { askToConfirm, showToast, type Question } from '../../stores/shell/feedback';
+import { removeMember, setRole } from '../../stores/team/staff';
+import { deleteTeam, leaveTeam } from '../../stores/team/teamMembership';
 import { paragraphs, trackingWarning } from '../account/leavingQuestions';
 
 async function confirmThen(question: Question, action: () => Promise<unknown>, done: string) {

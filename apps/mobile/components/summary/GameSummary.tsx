@@ -15,7 +15,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useHeader } from '../../hooks/useHeader';
 import { useLatest } from '../../hooks/useLatest';
 import { useMay, useSeasonRecords, useTeam } from '../../hooks/useTeam';
-import { share } from '../../stores/feedback';
+import { share } from '../../stores/shell/feedback';
 import { ShiftChart } from '../changes/ShiftChart';
 import { Button, Callout, Card, formatMoment, Icon, Row, SectionLabel } from '../kit';
 import { DiscardButton } from '../schedule/DiscardButton';

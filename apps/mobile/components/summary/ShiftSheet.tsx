@@ -8,8 +8,8 @@ import {
 } from '@hlm/shared';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { askToConfirm, attempt } from '../../stores/feedback';
-import { deleteShift, saveShift } from '../../stores/mends';
+import { askToConfirm, attempt } from '../../stores/shell/feedback';
+import { deleteShift, saveShift } from '../../stores/game/mends';
 import { Box, Button, ChoiceField, ErrorText, Sheet, Text, TextField } from '../kit';
 
 const schema = z.object({

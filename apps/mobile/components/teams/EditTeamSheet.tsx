@@ -1,7 +1,7 @@
 import { changedFields, teamPatch, type Team } from '@hlm/shared';
 import { useState } from 'react';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { changeTeam } from '../../stores/teams';
+import { changeTeam } from '../../stores/team/teams';
 import { Button, ErrorText, Sheet } from '../kit';
 import { TeamFields } from './TeamFields';
 

@@ -1,7 +1,7 @@
 import { redeemInput } from '@hlm/shared';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { showToast } from '../../stores/feedback';
-import { joinTeam } from '../../stores/teamMembership';
+import { showToast } from '../../stores/shell/feedback';
+import { joinTeam } from '../../stores/team/teamMembership';
 import { Button, ErrorText, Sheet, Text, TextField } from '../kit';
 
 export function JoinTeamSheet({ onClose }: { onClose: () => void }) {

@@ -1,4 +1,4 @@
-import { dismissLostTeam, useLostTeams } from '../../stores/lostTeams';
+import { dismissLostTeam, useLostTeams } from '../../stores/team/lostTeams';
 import { Callout } from '../kit';
 
 /** Says why each team has gone. */

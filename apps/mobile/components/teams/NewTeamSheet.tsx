@@ -2,7 +2,7 @@ import { seasonLabelOn, teamInput } from '@hlm/shared';
 import { useState } from 'react';
 import { useEditableTeams } from '../../hooks/useEditableTeams';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { startTeam } from '../../stores/teams';
+import { startTeam } from '../../stores/team/teams';
 import { Button, ErrorText, Sheet, TextField } from '../kit';
 import { TeamFields } from './TeamFields';
 

@@ -1,8 +1,8 @@
 import { useShallow } from 'zustand/react/shallow';
 import { roleOf } from '../../hooks/useTeam';
-import { useAccount } from '../../stores/account';
-import { seasonShown } from '../../stores/openTeam';
-import { useSync } from '../../stores/sync';
+import { useAccount } from '../../stores/account/account';
+import { seasonShown } from '../../stores/team/openTeam';
+import { useSync } from '../../stores/sync/sync';
 import { Box, Card, Tag, Text } from '../kit';
 import { LEVEL_LABELS, ROLE_TAGS } from './labels';
 

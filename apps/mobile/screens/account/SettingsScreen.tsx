@@ -7,7 +7,7 @@ import { ActionRow, Card, Icon, Row, SectionLabel, useFormatMoment } from '../..
 import { FetchedList } from '../../components/shell/FetchedList';
 import { Screen } from '../../components/shell/Screen';
 import { useFetched } from '../../hooks/useFetched';
-import { loadAccount, useAccount } from '../../stores/account';
+import { loadAccount, useAccount } from '../../stores/account/account';
 
 export function SettingsScreen() {
   const formatMoment = useFormatMoment();

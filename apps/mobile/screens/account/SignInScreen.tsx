@@ -13,8 +13,8 @@ import { Box, Text } from '../../components/kit';
 import { CentredPage } from '../../components/shell/CentredPage';
 import { OfflineAdvice } from '../../components/shell/OfflineAdvice';
 import { clearAddress } from '../../navigation/addressBar';
-import { useAccount } from '../../stores/account';
-import { watchHeldAccounts } from '../../stores/heldAccounts';
+import { useAccount } from '../../stores/account/account';
+import { watchHeldAccounts } from '../../stores/account/heldAccounts';
 
 const ICON_SIZE = { width: 112, height: 80 };
 

@@ -8,8 +8,8 @@ import { NoIceTime } from '../../components/summary/NoIceTime';
 import { useRecordedGame, useShownGame } from '../../hooks/useGame';
 import { useHeader } from '../../hooks/useHeader';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectLog } from '../../stores/gameLog';
-import { useSync } from '../../stores/sync';
+import { selectLog } from '../../stores/game/gameLog';
+import { useSync } from '../../stores/sync/sync';
 
 function Changes({ game, route: { params }, navigation }: ScreenProps<'Changes'> & { game: Game }) {
   // The recording in which the game goes on is shown with whatever came before it.

@@ -2,15 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useLive } from '../../components/bench/benchContext';
 import { BenchLayout } from '../../components/bench/BenchLayout';
-import { useDiscardWarning } from '../../components/bench/useDiscardWarning';
+import { useDiscardWarning } from '../../components/bench/colleagues/useDiscardWarning';
 import { GameGone } from '../../components/schedule/GameGone';
 import { useLiveGameOf } from '../../hooks/useLiveGameOf';
 import { useStayOnScreen } from '../../hooks/useStayOnScreen';
 import { useSeasonRecords } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStayAwake } from '../../platform/stayAwake';
-import { selectBenchSources } from '../../stores/benchSession';
-import { useSync } from '../../stores/sync';
+import { selectBenchSources } from '../../stores/game/benchSession';
+import { useSync } from '../../stores/sync/sync';
 
 type Props = ScreenProps<'GameMode'>;
 

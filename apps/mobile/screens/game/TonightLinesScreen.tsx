@@ -8,7 +8,7 @@ import { useHeader } from '../../hooks/useHeader';
 import { useLiveGameOf } from '../../hooks/useLiveGameOf';
 import { useSeasonRecords } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
-import { tapBench } from '../../stores/gameMode';
+import { tapBench } from '../../stores/game/gameMode';
 
 function GameTime() {
   const reading = useLive(

@@ -9,8 +9,8 @@ import { COLUMN, Screen } from '../../components/shell/Screen';
 import { useHeader } from '../../hooks/useHeader';
 import { useMay, useSeasonRecords, useTeam } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
-import { share } from '../../stores/feedback';
-import { updateLineConfig } from '../../stores/lines';
+import { share } from '../../stores/shell/feedback';
+import { updateLineConfig } from '../../stores/season/lines';
 
 function SharedNote({ id }: { id: string }) {
   const count = useTeam(({ games }) => gamesUsing(games, id).length) ?? 0;

@@ -24,13 +24,13 @@ import { LinesFormSheet } from '../../components/lines/LinesFormSheet';
 import { useSeasonLines } from '../../components/lines/useSeasonLines';
 import { COLUMN, Screen } from '../../components/shell/Screen';
 import { useMay, useSeason, useSeasonRecords } from '../../hooks/useTeam';
-import { askToConfirm, attempt, share } from '../../stores/feedback';
+import { askToConfirm, attempt, share } from '../../stores/shell/feedback';
 import {
   createLineConfig,
   deleteLineConfig,
   duplicateLineConfig,
   updateLineConfig,
-} from '../../stores/lines';
+} from '../../stores/season/lines';
 
 const CARDS_IN_VIEW = 7;
 

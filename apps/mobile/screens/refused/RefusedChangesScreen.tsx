@@ -7,8 +7,8 @@ import { Screen } from '../../components/shell/Screen';
 import { useClashCount } from '../../hooks/useClashCount';
 import { useHeader } from '../../hooks/useHeader';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectKeptGames } from '../../stores/keptGames';
-import { useSync } from '../../stores/sync';
+import { selectKeptGames } from '../../stores/game/keptGames';
+import { useSync } from '../../stores/sync/sync';
 
 export function RefusedChangesScreen({ navigation }: ScreenProps<'RefusedChanges'>) {
   const refused = useSync((state) => state.refused);

@@ -17,8 +17,8 @@ import { useGame, useLogOf } from '../../hooks/useGame';
 import { useHeader } from '../../hooks/useHeader';
 import { useMay } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
-import { useIsRecording } from '../../stores/runningGame';
-import { changeGame } from '../../stores/schedule';
+import { useIsRecording } from '../../stores/game/runningGame';
+import { changeGame } from '../../stores/season/schedule';
 
 function BeforeTheGame({ game }: { game: Game }) {
   const canEdit = useMay('edit');

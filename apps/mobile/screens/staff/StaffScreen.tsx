@@ -6,7 +6,7 @@ import { MemberRow } from '../../components/staff/MemberRow';
 import { numberNamesakes } from '../../components/staff/namesakes';
 import { TeamActions } from '../../components/staff/TeamActions';
 import { useMay, useRecords, useTeam } from '../../hooks/useTeam';
-import { useAccount } from '../../stores/account';
+import { useAccount } from '../../stores/account/account';
 
 const byRoleThenName = (a: Membership, b: Membership) =>
   ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.displayName.localeCompare(b.displayName);

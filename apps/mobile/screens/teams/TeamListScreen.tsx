@@ -13,8 +13,8 @@ import { useAction } from '../../hooks/useAction';
 import { useHeader } from '../../hooks/useHeader';
 import { useRefreshInView } from '../../hooks/useRefreshInView';
 import type { ScreenProps } from '../../navigation/routes';
-import { openTeam } from '../../stores/openTeam';
-import { refreshTeams, useSync } from '../../stores/sync';
+import { openTeam } from '../../stores/team/openTeam';
+import { refreshTeams, useSync } from '../../stores/sync/sync';
 
 function SettingsButton() {
   const navigation = useNavigation();

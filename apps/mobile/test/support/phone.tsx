@@ -13,7 +13,7 @@ import { SAMPLE_PLAYERS } from '../../../api/src/demo/samplePlayers';
 import { App } from '../../App';
 import { newId } from '../../platform/ids';
 import { tokenVault } from '../../platform/tokenVault';
-import { deviceValues } from '../../stores/device';
+import { deviceValues } from '../../stores/account/device';
 
 const now = new Date().toISOString();
 const user = {

@@ -1,5 +1,5 @@
 import { numberAndName, type SpotKey } from '@hlm/shared';
-import { showToast } from '../../../stores/feedback';
+import { showToast } from '../../../stores/shell/feedback';
 import { CallUpSheet } from '../../roster/CallUpSheet';
 import { PlayerSheet } from '../../roster/PlayerSheet';
 import type { RinkPage } from '../board/pages';

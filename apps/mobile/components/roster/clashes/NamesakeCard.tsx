@@ -1,6 +1,6 @@
 import { playerName, statsLine, type Player } from '@hlm/shared';
-import { attempt } from '../../../stores/feedback';
-import { keepTwoPlayers, makeOnePlayer } from '../../../stores/clashes';
+import { attempt } from '../../../stores/shell/feedback';
+import { keepTwoPlayers, makeOnePlayer } from '../../../stores/season/clashes';
 import { Box, Button, Card, JerseyCircle, PositionChip, Row, Text } from '../../kit';
 
 interface NamesakeCardProps {

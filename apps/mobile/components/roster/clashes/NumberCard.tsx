@@ -7,8 +7,8 @@ import {
   type Player,
 } from '@hlm/shared';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
-import { giveNumber, leaveOut } from '../../../stores/clashes';
-import { askToConfirm, attempt } from '../../../stores/feedback';
+import { giveNumber, leaveOut } from '../../../stores/season/clashes';
+import { askToConfirm, attempt } from '../../../stores/shell/feedback';
 import { Box, Button, Card, ErrorText, Text, TextField } from '../../kit';
 
 interface NumberCardProps {

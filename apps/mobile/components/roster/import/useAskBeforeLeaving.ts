@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { askToConfirm } from '../../../stores/feedback';
+import { askToConfirm } from '../../../stores/shell/feedback';
 
 /** Asks before Back drops typed numbers. Returns the function that says they have been saved. */
 export function useAskBeforeLeaving(hasTypedNumbers: boolean): () => void {

@@ -1,0 +1,49 @@
+import {
+  createGame,
+  deleteGame,
+  isInForce,
+  mustFind,
+  Refusal,
+  updateGame,
+  type GameInput,
+  type GamePatch,
+} from '@hlm/shared';
+import { loadGame, upToDate } from './gameLogs';
+import type { TeamScope } from '../teams/teamAccess';
+
+export async function addGame({ team, load }: TeamScope, input: GameInput) {
+  const { id, seasonId, lineConfigId } = input;
+  const data = {
+    team,
+    seasons: await load('seasons', { id: seasonId }),
+    lineConfigs: await load('lineConfigs', { id: lineConfigId }),
+    games: await load('games', { seasonId }, { id }),
+  };
+  return createGame(data, input);
+}
+
+export async function editGame(scope: TeamScope, id: string, patch: GamePatch) {
+  const { team, load } = scope;
+  const data = {
+    team,
+    lineConfigs: await load('lineConfigs', { id: patch.lineConfigId }),
+    games: await load('games', { id }),
+    sessions: await load('sessions', { id: patch.sessionId }),
+  };
+  const { changed } = updateGame(data, id, patch);
+  if (!patch.sessionId) return { changed };
+  const { log } = await loadGame(scope, id);
+  const replay = log.sessions[patch.sessionId]?.replay;
+  if (!replay || !isInForce(replay))
+    throw new Refusal(422, 'That recording is empty or discarded', 'sessionId');
+  const game = await upToDate(scope, mustFind(changed?.games ?? [], id, 'game'), log);
+  return { changed: { ...changed, games: [game] } };
+}
+
+export async function removeGame({ load }: TeamScope, id: string) {
+  const data = {
+    games: await load('games', { id }),
+    sessions: await load('sessions', { gameId: id }),
+  };
+  return deleteGame(data, id);
+}

@@ -1,0 +1,64 @@
+import {
+  entriesOf,
+  idsNamedIn,
+  Refusal,
+  type Entry,
+  type LogUpload,
+  type SessionDetail,
+  type SessionLog,
+} from '@hlm/shared';
+import { addToLog, hasOthersPlayer, loadGame, readThroughRoster, sessionToWrite } from './gameLogs';
+import { sessionDetailOf } from './sessionRecords';
+import type { TeamScope } from '../teams/teamAccess';
+import type { Outcome } from '../teams/teamWrites';
+
+export async function listSessions(scope: TeamScope, gameId: string): Promise<SessionDetail[]> {
+  const { game, sessions, log } = await loadGame(scope, gameId);
+  const read = await readThroughRoster(scope, game, log);
+  return sessions.flatMap((own) => sessionDetailOf(own, read.sessions[own.id] as SessionLog));
+}
+
+export async function readLog(scope: TeamScope, gameId: string) {
+  const { log } = await loadGame(scope, gameId);
+  return { entries: entriesOf(log) };
+}
+
+/** An entry never changes, so the first to arrive with an id stands. */
+function notYetHeld(given: readonly Entry[], held: readonly Entry[]): Entry[] {
+  const byId = new Map([...given].reverse().map((entry) => [entry.id, entry]));
+  for (const { id } of held) byId.delete(id);
+  return given.filter((entry) => byId.get(entry.id) === entry);
+}
+
+/** A second beginning would hide what the first one holds. */
+function mustBeginOnce(added: readonly Entry[], held: readonly Entry[]): void {
+  const isBeginning = ({ type }: Entry) => type === 'open' || type === 'snapshot';
+  if (!added.some(isBeginning)) return;
+  const beginnings = [...held, ...added].filter(isBeginning);
+  if (beginnings.length > 1 && beginnings.some(({ type }) => type === 'open'))
+    throw new Refusal(409, 'This recording has been opened already', 'entries');
+}
+
+/** Every id in what an entry says, which takes in its players wherever they are. */
+function idsNamedBy({ id: _, sessionId: __, userId: ___, deviceId: ____, ...action }: Entry) {
+  return idsNamedIn(action);
+}
+
+/** Stores the entries that the server lacks. What they mean is left to the engine. */
+export async function uploadEntries(
+  scope: TeamScope,
+  id: string,
+  { gameId, entries }: LogUpload,
+): Promise<Outcome> {
+  if (entries.some(({ sessionId }) => sessionId !== id))
+    throw new Refusal(422, 'An entry belongs to another recording', 'entries');
+  const stored = await loadGame(scope, gameId);
+  const record = await sessionToWrite(scope, stored, id);
+  const held = stored.log.sessions[id]?.entries ?? [];
+  const added = notYetHeld(entries, held);
+  if (record && added.length === 0) return { changed: { sessions: [record] } };
+  mustBeginOnce(added, held);
+  if (await hasOthersPlayer(scope, added.flatMap(idsNamedBy)))
+    throw new Refusal(422, 'An entry’s player is not on this team', 'entries');
+  return addToLog(scope, stored, id, added);
+}

@@ -1,0 +1,27 @@
+import {
+  createSeason,
+  deleteSeason,
+  idsOf,
+  updateSeason,
+  type SeasonInput,
+  type SeasonPatch,
+} from '@hlm/shared';
+import type { TeamScope } from '../teams/teamAccess';
+
+export const addSeason = async ({ load, stamp }: TeamScope, input: SeasonInput) =>
+  createSeason({ seasons: await load('seasons') }, input, stamp);
+
+export const editSeason = async ({ load }: TeamScope, id: string, patch: SeasonPatch) =>
+  updateSeason({ seasons: await load('seasons') }, id, patch);
+
+export async function removeSeason({ load }: TeamScope, seasonId: string, covers?: string[]) {
+  const games = await load('games', { seasonId });
+  const data = {
+    seasons: await load('seasons'),
+    players: await load('players', { seasonId }),
+    lineConfigs: await load('lineConfigs', { seasonId }),
+    games,
+    sessions: await load('sessions', { gameId: idsOf(games) }),
+  };
+  return deleteSeason(data, seasonId, covers);
+}

@@ -1,0 +1,21 @@
+import { changedFields, type Game, type GameInput, type GamePatch } from '@hlm/shared';
+import { newId } from '../../platform/ids';
+import { editTeam } from '../team/openTeam';
+
+/** Returns the new game's id. */
+export function addGame(fields: Omit<GameInput, 'id'>): string {
+  const id = newId();
+  editTeam({ type: 'createGame', body: { ...fields, id } });
+  return id;
+}
+
+export function changeGame(before: Game, fields: GamePatch): void {
+  const changed = changedFields(before, fields);
+  if (Object.keys(changed).length === 0) return;
+  // A score goes whole, so that two people's scores never mix into one that nobody entered.
+  const { scoreFor, scoreAgainst } = fields;
+  const score = ('scoreFor' in changed || 'scoreAgainst' in changed) && { scoreFor, scoreAgainst };
+  editTeam({ type: 'updateGame', id: before.id, body: { ...changed, ...score } });
+}
+
+export const removeGame = (id: string): void => editTeam({ type: 'deleteGame', id });
