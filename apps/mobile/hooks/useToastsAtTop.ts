@@ -1,6 +1,6 @@
+import { useHeaderHeight } from '@react-navigation/elements';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useHeaderHeight } from '../navigation/navigators';
 import { useFeedback } from '../stores/shell/feedback';
 
 /** Shows toasts just under this screen's header, for a screen whose controls fill its foot. */

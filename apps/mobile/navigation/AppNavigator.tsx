@@ -3,7 +3,9 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useLayoutEffect, useState } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { useTeam } from '../hooks/useTeam';
 import { keepDataForOffline } from '../platform/offlineShell';
 import { LineEditorScreen } from '../screens/lines/LineEditorScreen';
@@ -21,10 +23,13 @@ import { selectRunningGame } from '../stores/game/runningGame';
 import { useSync, watchTeam } from '../stores/sync/sync';
 import { palette } from '../theme/tokens';
 import { linking, stackFromAddress } from './addressBar';
-import { createNativeStackNavigator } from './navigators';
+import { HEADER_FITTINGS } from './headerFittings';
 import { stackTo, type StackRoutes } from './routes';
 import { putPageBeneath } from './systemBack';
 import { TeamTabs } from './TeamTabs';
+
+// A phone does this by itself. Without it, a browser's hidden tabs still take the keyboard's focus.
+enableScreens();
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -44,6 +49,7 @@ const SCREEN_OPTIONS = {
   headerTintColor: palette.teal,
   headerTitleStyle: { color: palette.white, fontWeight: '700' },
   headerBackButtonDisplayMode: 'minimal',
+  ...HEADER_FITTINGS,
 } as const;
 
 /** On iOS, the swipe that goes back would take every drag to the right. */

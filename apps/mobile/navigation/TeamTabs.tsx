@@ -1,3 +1,4 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/kit';
@@ -10,7 +11,6 @@ import { RosterScreen } from '../screens/roster/RosterScreen';
 import { ScheduleScreen } from '../screens/schedule/ScheduleScreen';
 import { StaffScreen } from '../screens/staff/StaffScreen';
 import { palette } from '../theme/tokens';
-import { createBottomTabNavigator } from './navigators';
 import type { TabName, TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();

@@ -1,6 +1,6 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BottomTabBarHeightContext } from '../../navigation/navigators';
 import { Box, Scroller } from '../kit';
 import { Notices } from './Notices';
 

@@ -1,5 +1,4 @@
 import { numberAndName, shortName, spotOfPlayer, type Player } from '@hlm/shared';
-import { useDrawsOutOfView } from '../../../hooks/useDrawsOutOfView';
 import { Box, Touchable } from '../../kit';
 import type { Piece } from '../drag/pieces';
 import { fillsColumns, type DrawerLayout } from './drawerLayout';
@@ -69,12 +68,10 @@ export function DrawerTiles({
   onPress,
 }: DrawerTilesProps) {
   const direction = fillsColumns(layout, players.length) ? 'flex-col' : 'flex-row';
-  const inView = (layout.columns + 1) * (layout.rows + 1);
-  const drawn = useDrawsOutOfView() ? players : players.slice(0, inView);
   const onPage = spotsOnPage(page);
   return (
     <Box className={`flex-1 flex-wrap content-start gap-1.5 pl-3 ${direction}`}>
-      {drawn.map((player) => (
+      {players.map((player) => (
         <DrawerTile
           key={player.id}
           player={player}

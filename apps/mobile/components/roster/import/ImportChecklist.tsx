@@ -1,3 +1,4 @@
+import { useHeaderHeight } from '@react-navigation/elements';
 import {
   importOfRows,
   type ImportRow,
@@ -7,7 +8,6 @@ import {
 } from '@hlm/shared';
 import { useRef, useState } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
-import { useHeaderHeight } from '../../../navigation/navigators';
 import { newId } from '../../../platform/ids';
 import { attempt, showToast } from '../../../stores/shell/feedback';
 import { importRoster } from '../../../stores/season/roster';
