@@ -11,6 +11,6 @@ export { VersionedStorage, type KeyValueStorage } from './storage/versionedStora
 export { wouldBeAccepted } from './sync/overlay';
 export { gameName, linesName, nameOfRecord, seasonName } from './sync/recordNames';
 export { EMPTY_SYNC_STATE, type Author, type SyncState } from './sync/state';
-export { seasonAddedTo, subjectIdOf } from './sync/writeIds';
+export { covering, kindOf, seasonAddedTo, subjectIdOf } from './sync/writes';
 export type { QueuedWrite, RefusedWrite, Write } from './sync/writes';
 export { SyncClient } from './syncClient';

@@ -19,7 +19,7 @@ const ben = playerWith(2, { seasonId: A, jersey: 12 });
 /** `picks` are `[new serial, source serial, number]`. */
 const changesOf = (data, seasonId, ...picks) =>
   importPlayers(
-    data,
+    { ...data, games: [] },
     seasonId,
     {
       players: picks.map(([id, from, jersey]) => ({

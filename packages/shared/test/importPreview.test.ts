@@ -145,7 +145,7 @@ test('the preview objects exactly when the server would, and its suggestions alw
     );
     const run = (rows) =>
       importPlayers(
-        { seasons: [{ id: intoId }], players, lineConfigs: [] } as never,
+        { seasons: [{ id: intoId }], players, lineConfigs: [], games: [] } as never,
         intoId,
         importOfRows(rows, [], idMaker()),
         { userId: '', now: '' },

@@ -1,4 +1,4 @@
-import { gameInput, gamePatch } from '@hlm/shared';
+import { deleteInput, gameInput, gamePatch } from '@hlm/shared';
 import { addGame, editGame, removeGame } from '../services/games/games';
 import { bySeasonId, type TeamRouter } from './teamRouter';
 
@@ -24,6 +24,7 @@ export function gameRoutes(team: TeamRouter): void {
     summary: 'Delete a game',
     needs: 'edit',
     anchor: 'games',
-    run: (scope, { id }) => removeGame(scope, id),
+    body: deleteInput,
+    run: (scope, { id, body }) => removeGame(scope, id, body?.covers),
   });
 }

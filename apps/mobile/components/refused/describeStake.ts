@@ -27,7 +27,7 @@ const playerValues = (values: PlayerPatch) =>
   ]);
 
 const gameValues = (
-  { startsAt, location, scoreFor, scoreAgainst }: GamePatch,
+  { startsAt, location, scoreFor, scoreAgainst }: Omit<GamePatch, 'sessionId'>,
   formatMoment: FormatMoment,
 ) =>
   listed([
@@ -64,6 +64,11 @@ export function describeStake(
     case 'deleteLineConfig': {
       const games = gamesUsing(data?.games ?? [], write.id);
       return games.length > 0 && `Now used by ${listOfGames(games, formatMoment)}.`;
+    }
+    case 'deleteGame': {
+      const game = data?.games.find(({ id }) => id === write.id);
+      const isTracked = game?.status !== 'scheduled';
+      return game && listed([gameValues(game, formatMoment), isTracked && 'Ice time recorded']);
     }
     case 'deletePlayer': {
       const player = data?.players.find(({ id }) => id === write.id);

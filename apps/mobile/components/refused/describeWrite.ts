@@ -1,6 +1,7 @@
 import { numberAndName, type TeamData } from '@hlm/shared';
 import {
   gameName,
+  kindOf,
   linesName,
   nameOfRecord,
   seasonName,
@@ -8,7 +9,6 @@ import {
   type QueuedWrite,
   type Write,
 } from '../../stores/sync/refused';
-import { describeImport } from '../roster/import/describeImport';
 
 export type NameOf = (id: string) => string | undefined;
 
@@ -30,40 +30,5 @@ export function namesIn(data: TeamData | undefined, writes: readonly QueuedWrite
 }
 
 /** A write in a coach's words, such as "Add 12 Ana Novak". */
-export function describeWrite(write: Write, nameOf: NameOf): string {
-  const named = (id: string, unknown: string) => nameOf(id) ?? unknown;
-  switch (write.type) {
-    case 'createTeam':
-      return `Create the team ${write.body.name}`;
-    case 'updateTeam':
-      return write.body.name ? `Rename the team to ${write.body.name}` : 'Change the team’s level';
-    case 'createSeason':
-    case 'createPlayer':
-    case 'createLineConfig':
-    case 'createGame':
-      return `Add ${nameOf(write.body.id)}`;
-    case 'importPlayers':
-      return `Import ${describeImport(write.body.players.length, write.body.lineConfigs?.length ?? 0)} into ${named(write.seasonId, 'a season')}`;
-    case 'updateSeason':
-      return `Edit ${named(write.id, 'a season')}`;
-    case 'updatePlayer': {
-      const { archived } = write.body;
-      const verb = archived === undefined ? 'Edit' : archived ? 'Archive' : 'Restore';
-      return `${verb} ${named(write.id, 'a player')}`;
-    }
-    case 'mergePlayers':
-      return `Make ${named(write.id, 'a player')} one with ${named(write.body.intoId, 'another')}`;
-    case 'updateLineConfig':
-      return `${write.body.slots ? 'Move players in' : 'Edit'} ${named(write.id, 'a set of lines')}`;
-    case 'updateGame':
-      return `Edit ${named(write.id, 'a game')}`;
-    case 'deleteSeason':
-      return `Delete ${named(write.id, 'a season')}`;
-    case 'deletePlayer':
-      return `Delete ${named(write.id, 'a player')}`;
-    case 'deleteLineConfig':
-      return `Delete ${named(write.id, 'a set of lines')}`;
-    case 'deleteGame':
-      return `Delete ${named(write.id, 'a game')}`;
-  }
-}
+export const describeWrite = (write: Write, nameOf: NameOf): string =>
+  kindOf(write).title(write, (id, unknown) => nameOf(id) ?? unknown);

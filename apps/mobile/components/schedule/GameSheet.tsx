@@ -55,6 +55,7 @@ export function GameSheet({ seasonId, game, onClose, onAdded, onDeleted }: GameS
     onClose();
   });
   const remove = async (doomed: Game) => {
+    const shown = openTeamData();
     const message =
       doomed.status === 'scheduled' ? undefined : 'Its recorded ice time goes with it.';
     const question = {
@@ -63,7 +64,7 @@ export function GameSheet({ seasonId, game, onClose, onAdded, onDeleted }: GameS
       confirmLabel: 'Delete',
       destructive: true,
     };
-    if ((await askToConfirm(question)) && (await attempt(() => removeGame(doomed.id))))
+    if ((await askToConfirm(question)) && (await attempt(() => removeGame(doomed.id, shown))))
       onDeleted?.();
   };
   const lineOptions = [

@@ -1,4 +1,11 @@
-import { changedFields, type Game, type GameInput, type GamePatch } from '@hlm/shared';
+import { covering } from '@hlm/api-client';
+import {
+  changedFields,
+  type Game,
+  type GameInput,
+  type GamePatch,
+  type TeamData,
+} from '@hlm/shared';
 import { newId } from '../../platform/ids';
 import { editTeam } from '../team/openTeam';
 
@@ -18,4 +25,6 @@ export function changeGame(before: Game, fields: GamePatch): void {
   editTeam({ type: 'updateGame', id: before.id, body: { ...changed, ...score } });
 }
 
-export const removeGame = (id: string): void => editTeam({ type: 'deleteGame', id });
+/** Deletes no more than the game held in `shown`, the team as the coach saw it when asked. */
+export const removeGame = (id: string, shown: TeamData): void =>
+  editTeam(covering({ type: 'deleteGame', id }, shown));

@@ -1,4 +1,5 @@
-import { contentsOfSeason, Refusal, seasonLabelled, type TeamData } from '@hlm/shared';
+import { covering } from '@hlm/api-client';
+import { Refusal, seasonLabelled, type TeamData } from '@hlm/shared';
 import { newId } from '../../platform/ids';
 import { editTeam, openSeason, openTeamData } from '../team/openTeam';
 
@@ -26,5 +27,5 @@ export const makeSeasonCurrent = (id: string): void =>
 
 /** Deletes no more than the season held in `shown`, the team as the coach saw it when asked. */
 export function removeSeason(id: string, shown: TeamData): void {
-  editTeam({ type: 'deleteSeason', id, covers: Object.values(contentsOfSeason(shown, id)).flat() });
+  editTeam(covering({ type: 'deleteSeason', id }, shown));
 }

@@ -1,4 +1,5 @@
 import {
+  covering,
   gameInputFor,
   seasonAddedTo,
   wouldBeAccepted,
@@ -9,9 +10,6 @@ import {
   type Write,
 } from '@hlm/api-client';
 import {
-  allIdsOf,
-  contentsOfSeason,
-  gamesUsing,
   idsOf,
   importedFieldsOf,
   sortSeasons,
@@ -23,7 +21,14 @@ import {
 } from '@hlm/shared';
 import { syncClient } from './sync';
 
-export { gameName, linesName, nameOfRecord, seasonName, subjectIdOf } from '@hlm/api-client';
+export {
+  gameName,
+  kindOf,
+  linesName,
+  nameOfRecord,
+  seasonName,
+  subjectIdOf,
+} from '@hlm/api-client';
 export type { QueuedWrite, RefusedWrite, Write };
 
 /** What can put a refused write right. */
@@ -39,17 +44,6 @@ function gameToRestore(write: Write, data: TeamData): GameInput | undefined {
   const { seasonId, lineConfigId = null } = write.body;
   const game = gameInputFor(data, write.body);
   return game.seasonId === seasonId && game.lineConfigId === lineConfigId ? undefined : game;
-}
-
-/** The delete, covering all that would go with it now. */
-function coveringAll(write: Write, data: TeamData): Write | undefined {
-  if (write.type === 'deleteSeason')
-    return { ...write, covers: Object.values(contentsOfSeason(data, write.id)).flat() };
-  if (write.type === 'deleteLineConfig')
-    return { ...write, covers: idsOf(gamesUsing(data.games, write.id)) };
-  if (write.type !== 'deletePlayer') return undefined;
-  const player = data.players.find((other) => allIdsOf(other).includes(write.id));
-  return player && { ...write, covers: allIdsOf(player) };
 }
 
 /** The import as if its players had been typed in, which needs nothing of their former team. */
@@ -81,8 +75,7 @@ export function remedyFor(
       return idsOf(data.seasons).includes(before.seasonId)
         ? { type: 'keepAsCopy', before }
         : undefined;
-    const deletion = field === 'covers' && coveringAll(write, data);
-    if (deletion) return { type: 'deleteAnyway', fixed: deletion };
+    if (field === 'covers') return { type: 'deleteAnyway', fixed: covering(write, data) };
   }
   // Not what is shown, which holds set-aside players already.
   const wouldLand = (sent: Write) =>

@@ -1,5 +1,4 @@
-import { idsCreatedBy, idsNeededBy, withNeededIds } from './writeIds';
-import type { QueuedWrite } from './writes';
+import { idsCreatedBy, idsNeededBy, withNeededIds, type QueuedWrite } from './writes';
 
 /** New lines go ahead without the missing players, so that no game ever waits on a player. */
 function splitOffPlacements(

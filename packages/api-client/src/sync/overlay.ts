@@ -1,53 +1,15 @@
-import * as rules from '@hlm/shared';
 import {
   applyChanges,
   gameFromLog,
+  newTeamData,
+  playerIdResolver,
   Refusal,
   type Changes,
-  type Stamp,
   type TeamData,
 } from '@hlm/shared';
 import type { DeviceLog } from '../logs/deviceLog';
 import type { Author, SyncContext, SyncState } from './state';
-import { withNeededIds } from './writeIds';
-import type { QueuedWrite, RefusedWrite, Write } from './writes';
-
-function changesOf(data: TeamData, write: Write, stamp: Stamp): Changes {
-  switch (write.type) {
-    case 'updateTeam':
-      return rules.updateTeam(data, write.body);
-    case 'createSeason':
-      return rules.createSeason(data, write.body, stamp);
-    case 'updateSeason':
-      return rules.updateSeason(data, write.id, write.body);
-    case 'deleteSeason':
-      return rules.deleteSeason(data, write.id, write.covers);
-    case 'importPlayers':
-      return rules.importPlayers(data, write.seasonId, write.body, stamp);
-    case 'createPlayer':
-      return rules.createPlayer(data, write.body, stamp);
-    case 'updatePlayer':
-      return rules.updatePlayer(data, write.id, write.body, stamp);
-    case 'deletePlayer':
-      return rules.deletePlayer(data, write.id, stamp, write.covers);
-    case 'mergePlayers':
-      return rules.mergePlayers(data, write.id, write.body.intoId, stamp);
-    case 'createLineConfig':
-      return rules.createLineConfig(data, write.body, stamp);
-    case 'updateLineConfig':
-      return rules.updateLineConfig(data, write.id, write.body, stamp);
-    case 'deleteLineConfig':
-      return rules.deleteLineConfig(data, write.id, write.covers);
-    case 'createGame':
-      return rules.createGame(data, write.body);
-    case 'updateGame':
-      return rules.updateGame(data, write.id, write.body);
-    case 'deleteGame':
-      return rules.deleteGame(data, write.id);
-    case 'createTeam':
-      return {};
-  }
-}
+import { kindOf, withNeededIds, type QueuedWrite, type RefusedWrite } from './writes';
 
 type Shown = Pick<SyncState, 'teams'>;
 
@@ -61,11 +23,11 @@ function outcomeOf(
   const stamp = { userId: user.id, now: at, settlesClashes };
   const data = teams[teamId];
   if (data) {
-    const current = withNeededIds(write, rules.playerIdResolver(data.players));
-    return { data, changes: changesOf(data, current, stamp) };
+    const current = withNeededIds(write, playerIdResolver(data.players));
+    return { data, changes: kindOf(write).rule(data, current, stamp) };
   }
   if (write.type !== 'createTeam') throw new Refusal(404, 'You are no longer on this team');
-  return { data: rules.newTeamData(write.body, user.displayName, stamp), changes: {} };
+  return { data: newTeamData(write.body, user.displayName, stamp), changes: {} };
 }
 
 /** Refuses a new write that breaks a rule, or clashes with anything that the coach can see. */

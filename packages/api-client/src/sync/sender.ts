@@ -4,8 +4,7 @@ import type { ConfirmedCopy } from './confirmedCopy';
 import { tryEach } from './retryLoop';
 import type { SyncContext } from './state';
 import type { WriteQueue } from './writeQueue';
-import { requestOf } from './writeRoutes';
-import type { QueuedWrite, Write } from './writes';
+import { kindOf, requestOf, type QueuedWrite, type Write } from './writes';
 
 /** What a game needs. These overwrite nothing, so they may go ahead of a write that is stuck. */
 const MAY_OVERTAKE: Write['type'][] = ['createLineConfig', 'createGame'];
@@ -69,7 +68,7 @@ export class Sender {
     // If the team is still there, somebody else deleted it first, which is all that was asked.
     const isDone =
       refusal.status === 404 &&
-      queued.write.type.startsWith('delete') &&
+      kindOf(queued.write).covers &&
       queued.teamId in this.context.store.getState().confirmed;
     if (isDone) queue.settle(queued);
     else queue.setAside(queued, refusal);

@@ -4,8 +4,15 @@ import { movedToSeason, splitOffDependants } from './dependants';
 import { mustFitWhatIsShown, redirected, setAndOverlay, staysInView, withWrite } from './overlay';
 import type { SyncContext } from './state';
 import { nameOfRecord } from './recordNames';
-import { idsCreatedBy, seasonAddedTo, subjectIdOf } from './writeIds';
-import { writeSchema, type Outbox, type QueuedWrite, type Write } from './writes';
+import {
+  idsCreatedBy,
+  seasonAddedTo,
+  subjectIdOf,
+  writeSchema,
+  type Outbox,
+  type QueuedWrite,
+  type Write,
+} from './writes';
 
 /** The writes that wait for the server, in order, and those it refused. */
 export class WriteQueue {

@@ -1,46 +1,59 @@
-import {
-  coveredIds,
-  gameInput,
-  gamePatch,
-  importInput,
-  lineConfigInput,
-  lineConfigPatch,
-  mergeInput,
-  playerInput,
-  playerPatch,
-  seasonInput,
-  seasonPatch,
-  teamInput,
-  teamPatch,
-} from '@hlm/shared';
+import type { TeamData } from '@hlm/shared';
+import type { AxiosRequestConfig } from 'axios';
 import { z } from 'zod';
+import type { ReplaceId, WriteKind } from './writeKind';
+import { WRITE_KINDS } from './writeTable';
 
-const id = z.string();
-const covers = coveredIds.optional();
-const write = <const Type extends string, Shape extends z.ZodRawShape>(type: Type, shape: Shape) =>
-  z.object({ type: z.literal(type), ...shape });
+type Schema = (typeof WRITE_KINDS)[number]['schema'];
 
-/** Every edit that can wait in the queue. */
-export const writeSchema = z.discriminatedUnion('type', [
-  write('createTeam', { body: teamInput }),
-  write('updateTeam', { id, body: teamPatch }),
-  write('createSeason', { body: seasonInput }),
-  write('updateSeason', { id, body: seasonPatch }),
-  write('deleteSeason', { id, covers }),
-  write('importPlayers', { seasonId: id, body: importInput }),
-  write('createPlayer', { body: playerInput }),
-  write('updatePlayer', { id, body: playerPatch }),
-  write('deletePlayer', { id, covers }),
-  write('mergePlayers', { id, body: mergeInput }),
-  write('createLineConfig', { body: lineConfigInput }),
-  // `before` is not sent. It brings the lines back if a colleague has deleted them.
-  write('updateLineConfig', { id, body: lineConfigPatch, before: lineConfigInput.optional() }),
-  write('deleteLineConfig', { id, covers }),
-  write('createGame', { body: gameInput }),
-  write('updateGame', { id, body: gamePatch }),
-  write('deleteGame', { id }),
-]);
+export const writeSchema = z.discriminatedUnion(
+  'type',
+  WRITE_KINDS.map(({ schema }) => schema) as [Schema, ...Schema[]],
+);
 export type Write = z.infer<typeof writeSchema>;
+
+const KINDS_BY_TYPE = new Map<string, unknown>(WRITE_KINDS.map((kind) => [kind.type, kind]));
+
+export const kindOf = ({ type }: Write) => KINDS_BY_TYPE.get(type) as WriteKind<Write>;
+
+export function requestOf(write: Write): AxiosRequestConfig {
+  const { route, settlesClashes } = kindOf(write);
+  const [method, url] = route(write).split(' ');
+  const data = 'body' in write ? write.body : { covers: write.covers };
+  return { method, url, data, ...(settlesClashes && { params: { settleClashes: true } }) };
+}
+
+export const subjectIdOf = (write: Write): string => kindOf(write).subject(write);
+
+export const idsCreatedBy = (write: Write): string[] => kindOf(write).creates?.(write) ?? [];
+
+export const seasonAddedTo = (write: Write): string | undefined =>
+  kindOf(write).creates && !['createTeam', 'createSeason'].includes(write.type)
+    ? subjectIdOf(write)
+    : undefined;
+
+/** The write with the id of each record that it needs passed through `replace`. */
+export const withNeededIds = <W extends Write>(write: W, replace: ReplaceId): W => ({
+  ...write,
+  ...('id' in write && { id: replace(write.id) }),
+  ...kindOf(write).needs?.(write, replace),
+});
+
+/** The records, besides its team, that must exist before a write can land. */
+export function idsNeededBy(write: Write): string[] {
+  const needed: string[] = [];
+  withNeededIds(write, (id) => {
+    needed.push(id);
+    return id;
+  });
+  return needed;
+}
+
+/** A delete that takes what `data` shows, and nothing that a colleague has added since. */
+export function covering<W extends Write>(write: W, data: TeamData): W {
+  const covers = kindOf(write).covers?.(data, write);
+  return covers ? { ...write, covers } : write;
+}
 
 const queuedWriteSchema = z.object({
   /** Sent as the Idempotency-Key. */

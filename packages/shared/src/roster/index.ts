@@ -1,4 +1,5 @@
 export * from './clashes';
+export * from './describeImport';
 export * from './importPlan';
 export * from './importSelection';
 export * from './importSources';

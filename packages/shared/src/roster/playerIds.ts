@@ -43,3 +43,13 @@ export const withPlacedIds = <Lines extends { slots?: Spots; units?: Spots; was?
   ...(lines.units && { units: replaceHolders(lines.units, replace) }),
   ...(lines.was && { was: replaceHolders(lines.was, replace) }),
 });
+
+/** An edit to a game, with the id of each player whom it marks passed through `replace`. */
+export function withAbsentIds<Patch extends { absent?: Record<string, boolean> }>(
+  patch: Patch,
+  replace: (id: string) => string,
+): Patch {
+  if (!patch.absent) return patch;
+  const marks = Object.entries(patch.absent).map(([id, isAbsent]) => [replace(id), isAbsent]);
+  return { ...patch, absent: Object.fromEntries(marks) };
+}

@@ -2,7 +2,7 @@ import { LIMITS } from '../limits';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
 import type { Game, GameInput, GamePatch } from '../schemas/game';
 import type { Changes, TeamData } from '../schemas/sync';
-import { idsOf, inSeason, patched } from './changes';
+import { idsOf, inSeason, mustBeCovered, patched } from './changes';
 
 type Schedule = Pick<TeamData, 'team' | 'lineConfigs' | 'games'>;
 
@@ -63,9 +63,23 @@ export function updateGame(
   return saveGame(data, { ...game, absentIds }, patch);
 }
 
-export function deleteGame(data: Pick<TeamData, 'games' | 'sessions'>, id: string): Changes {
+type Results = Pick<TeamData, 'games' | 'sessions'>;
+
+const recordingsOf = ({ sessions }: Results, id: string) =>
+  idsOf(sessions.filter(({ gameId }) => gameId === id));
+
+/** What deleting a game would lose: its recordings, and its score, for which its own id stands. */
+export const resultsOfGame = (data: Results, id: string): string[] => [
+  ...recordingsOf(data, id),
+  ...idsOf(data.games.filter((game) => game.id === id && game.scoreFor !== null)),
+];
+
+export function deleteGame(data: Results, id: string, covers?: readonly string[]): Changes {
   mustFind(data.games, id, 'game');
-  return {
-    removed: { games: [id], sessions: idsOf(data.sessions.filter(({ gameId }) => gameId === id)) },
-  };
+  mustBeCovered(
+    resultsOfGame(data, id),
+    covers,
+    'A colleague has since tracked this game or entered its score',
+  );
+  return { removed: { games: [id], sessions: recordingsOf(data, id) } };
 }

@@ -3,6 +3,7 @@ import { lineupOf, spotsHeldBy, spotsOf } from '../lines/spots';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
 import { jerseyTaken, withNamesake, withStandInJersey } from '../roster/clashes';
 import { takenJerseys } from '../roster/jerseys';
+import { gamesAfterMerge } from '../roster/mergedGames';
 import { playerName } from '../roster/names';
 import { allIdsOf, withPlacedIds } from '../roster/playerIds';
 import type { LineConfig } from '../schemas/lineConfig';
@@ -137,9 +138,9 @@ function combined(kept: Player, merged: Player): Player {
   };
 }
 
-/** Makes two players one. Games go on naming the merged id, which `playerIdResolver` follows. */
+/** Makes two players one. A game's log goes on naming the merged id, which `playerIdResolver` follows. */
 export function mergePlayers(
-  data: RostersAndLines,
+  data: RostersAndLines & Pick<TeamData, 'games'>,
   id: string,
   intoId: string,
   stamp: Stamp,
@@ -149,9 +150,11 @@ export function mergePlayers(
   if (id === intoId) return {};
   if (merged.seasonId !== kept.seasonId)
     throw new Refusal(422, 'Only players of one season can be merged', 'intoId');
+  const players = [{ ...combined(kept, merged), updatedAt: stamp.now }];
   return {
     changed: {
-      players: [{ ...combined(kept, merged), updatedAt: stamp.now }],
+      players,
+      games: gamesAfterMerge(data.games, players),
       lineConfigs: linesReplacing(data.lineConfigs, id, intoId, stamp),
     },
     removed: { players: [id] },

@@ -4,6 +4,7 @@ import { mustFind } from '../refusal';
 import { jerseyTaken, withNamesake, withStandInJersey } from '../roster/clashes';
 import { planImport, type ImportPlan, type ImportSources } from '../roster/importPlan';
 import { takenJerseys } from '../roster/jerseys';
+import { gamesAfterMerge } from '../roster/mergedGames';
 import { playerIdResolver, withPlacedIds } from '../roster/playerIds';
 import type { LineConfig } from '../schemas/lineConfig';
 import type { Player } from '../schemas/player';
@@ -56,7 +57,7 @@ function importLines(
 
 /** All or nothing, unless the stamp settles clashes: then each is left with its own player. */
 export function importPlayers(
-  data: ImportSources & Pick<TeamData, 'seasons' | 'lineConfigs'>,
+  data: ImportSources & Pick<TeamData, 'seasons' | 'lineConfigs' | 'games'>,
   seasonId: string,
   input: ImportInput,
   stamp: Stamp,
@@ -77,8 +78,10 @@ export function importPlayers(
     input,
     stamp,
   );
+  // A game may reach the server before the import that merges one of its players.
+  const games = gamesAfterMerge(data.games, plan.alreadyThere);
   return {
-    changed: { players, ...(lines.added.length > 0 && { lineConfigs: lines.added }) },
+    changed: { players, lineConfigs: lines.added, games },
     skipped: { ...plan.skipped, ...lines.skipped },
   };
 }

@@ -50,21 +50,6 @@ export async function upToDate(scope: TeamScope, game: Game, log: GameLog): Prom
   return merged === log ? current : gameFromLog(game, merged);
 }
 
-/** A game may reach the server before the import that merges one of its players. */
-export async function withMergedTotals(scope: TeamScope, changes: Outcome): Promise<Outcome> {
-  const merged = changes.changed?.players?.filter(({ formerIds }) => formerIds.length > 0) ?? [];
-  if (merged.length === 0) return changes;
-  const seasonId = merged.map((player) => player.seasonId);
-  const mergedIds = mergedIdsOf([...(await scope.load('players', { seasonId })), ...merged]);
-  const games = [...(changes.changed?.games ?? [])];
-  for (const game of await scope.load('games', { seasonId })) {
-    if (!game.totals?.some(({ playerId }) => mergedIds[playerId])) continue;
-    const { log } = await loadGame(scope, game.id);
-    games.push(gameFromLog(game, withMergedPlayers(log, mergedIds)));
-  }
-  return games.length > 0 ? { ...changes, changed: { ...changes.changed, games } } : changes;
-}
-
 /** The game's session of this id, or none if it is new and there is room for it. */
 export async function sessionToWrite(scope: TeamScope, { sessions }: StoredGame, id: string) {
   const stored = sessions.find((session) => session.id === id);

@@ -3,8 +3,10 @@ import {
   deleteGame,
   isInForce,
   mustFind,
+  playerIdResolver,
   Refusal,
   updateGame,
+  withAbsentIds,
   type GameInput,
   type GamePatch,
 } from '@hlm/shared';
@@ -30,7 +32,8 @@ export async function editGame(scope: TeamScope, id: string, patch: GamePatch) {
     games: await load('games', { id }),
     sessions: await load('sessions', { id: patch.sessionId }),
   };
-  const { changed } = updateGame(data, id, patch);
+  const players = patch.absent ? await load('players', { seasonId: data.games[0]?.seasonId }) : [];
+  const { changed } = updateGame(data, id, withAbsentIds(patch, playerIdResolver(players)));
   if (!patch.sessionId) return { changed };
   const { log } = await loadGame(scope, id);
   const replay = log.sessions[patch.sessionId]?.replay;
@@ -40,10 +43,10 @@ export async function editGame(scope: TeamScope, id: string, patch: GamePatch) {
   return { changed: { ...changed, games: [game] } };
 }
 
-export async function removeGame({ load }: TeamScope, id: string) {
+export async function removeGame({ load }: TeamScope, id: string, covers?: string[]) {
   const data = {
     games: await load('games', { id }),
     sessions: await load('sessions', { gameId: id }),
   };
-  return deleteGame(data, id);
+  return deleteGame(data, id, covers);
 }

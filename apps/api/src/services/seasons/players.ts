@@ -45,6 +45,11 @@ export async function removePlayer(scope: TeamScope, id: string, covers?: string
 
 export async function mergePlayer(scope: TeamScope, id: string, intoId: string) {
   const [merged, kept] = [await findPlayer(scope, id), await findPlayer(scope, intoId)];
-  const lineConfigs = await scope.load('lineConfigs', { seasonId: merged.seasonId });
-  return mergePlayers({ players: [merged, kept], lineConfigs }, merged.id, kept.id, scope.stamp);
+  const { seasonId } = merged;
+  const data = {
+    players: [merged, kept],
+    lineConfigs: await scope.load('lineConfigs', { seasonId }),
+    games: await scope.load('games', { seasonId }),
+  };
+  return mergePlayers(data, merged.id, kept.id, scope.stamp);
 }

@@ -46,6 +46,7 @@ export async function importRoster(scope: TeamScope, seasonId: string, input: Im
   const data = {
     seasons: await scope.load('seasons', { id: seasonId }),
     players: [...own, ...others.players],
+    games: await scope.load('games', { seasonId }),
     deletedPlayerIds: others.deletedPlayerIds,
     lineConfigs:
       lineConfigs.length > 0

@@ -3,7 +3,6 @@ import { storeChanges } from '../../db/records';
 import type { Transaction } from '../../db/storage';
 import type { Db } from '../../db/tables';
 import type { Context } from '../context';
-import { withMergedTotals } from '../games/gameLogs';
 import { enterToWrite, type Access, type TeamScope } from './teamAccess';
 import type { Caller } from '../accounts/tokens';
 
@@ -85,5 +84,5 @@ export const writeToTeam = (
 ): Promise<ChangeSet> =>
   writeOnce(context, access, async (transaction, now) => {
     const scope = await enterToWrite(transaction.db, access, now);
-    return commitChanges(transaction, scope, await withMergedTotals(scope, await change(scope)));
+    return commitChanges(transaction, scope, await change(scope));
   });

@@ -1,5 +1,6 @@
 import { useHeaderHeight } from '@react-navigation/elements';
 import {
+  describeImport,
   importOfRows,
   type ImportRow,
   type ImportSource,
@@ -18,7 +19,6 @@ import { PlayerSheet } from '../PlayerSheet';
 import { useRowsInView } from '../useRowsInView';
 import { CandidateRow } from './CandidateRow';
 import { ChecklistHeading } from './ChecklistHeading';
-import { describeImport } from './describeImport';
 import { ImportFooter } from './ImportFooter';
 import { useAskBeforeLeaving } from './useAskBeforeLeaving';
 import { useImportDraft } from './useImportDraft';

@@ -1,6 +1,5 @@
-import { countOf, type ImportRow } from '@hlm/shared';
+import { describeImport, countOf, type ImportRow } from '@hlm/shared';
 import { Button, Text, Touchable } from '../../kit';
-import { describeImport } from './describeImport';
 import type { ImportDraft } from './useImportDraft';
 
 interface ImportFooterProps {

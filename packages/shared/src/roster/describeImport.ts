@@ -1,4 +1,4 @@
-import { countOf } from '@hlm/shared';
+import { countOf } from './names';
 
 /** "15 players", "15 players and lines" or "the lines". */
 export function describeImport(playerCount: number, lineCount: number): string {
