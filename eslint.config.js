@@ -70,4 +70,34 @@ module.exports = defineConfig([
     ['**/screens/**', '**/components/**', '**/navigation/**', '**/hooks/**'],
     'Stores know nothing of screens.',
   ),
+  {
+    files: ['apps/mobile/{screens,components}/**'],
+    ignores: ['apps/mobile/components/kit/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['FlatList', 'Modal', 'Pressable', 'ScrollView', 'Share'],
+          message: 'Use List, Sheet, Touchable, Scroller or share, which mend faults on a phone.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['apps/mobile/**', 'packages/*/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...[
+          'DisplayNames',
+          'ListFormat',
+          'Locale',
+          'PluralRules',
+          'RelativeTimeFormat',
+          'Segmenter',
+        ].map((property) => ({ object: 'Intl', property, message: 'Hermes lacks it.' })),
+      ],
+    },
+  },
 ]);

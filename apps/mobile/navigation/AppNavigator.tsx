@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useLayoutEffect, useState } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useTeam } from '../hooks/useTeam';
 import { keepDataForOffline } from '../platform/offlineShell';
@@ -29,7 +30,7 @@ import { putPageBeneath } from './systemBack';
 import { TeamTabs } from './TeamTabs';
 
 // A phone does this by itself. Without it, a browser's hidden tabs still take the keyboard's focus.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

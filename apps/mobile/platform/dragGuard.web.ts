@@ -47,5 +47,8 @@ export function useDragGuard(area: RefObject<View | null>): () => void {
   return () => void (isClaimed.current = true);
 }
 
+/** For a mouse wheel. The class `dragged` keeps a finger from scrolling it. */
+export const useScrollsByItself = (): boolean => true;
+
 /** Moves a view without repainting what lies beneath it. */
 export const MOVING_LAYER = { willChange: 'transform, opacity' };

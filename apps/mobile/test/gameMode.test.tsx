@@ -1,5 +1,5 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { useKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform, Share } from 'react-native';
@@ -47,6 +47,7 @@ test('a game is tracked through a locked phone, ended and shared', async () => {
     await screen.findByLabelText('9 Ana Novak: 1:00, 1 shift, average 1:00'),
   ).toBeOnTheScreen();
   await press('Share');
+  await waitFor(() => expect(share).toHaveBeenCalled());
   expect(share.mock.calls[0][0].message).toMatch(
     /^Wolves U14 2–0 Hawks[^]*10 Arjun Singh: 0:30 \(1 shift/,
   );

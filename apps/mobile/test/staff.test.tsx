@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Modal, Share } from 'react-native';
 import { ScreenStackItem } from 'react-native-screens';
 import { pushService, type LocalPushService } from '../platform/pushService';
 import { retiredTokens, tokenVault } from '../platform/tokenVault';
@@ -62,7 +62,9 @@ test('an invite goes to the system’s share sheet', async () => {
   }));
   await press('Invite staff');
   await press('Create invite');
+  fireEvent(screen.UNSAFE_getByType(Modal), 'show');
   await press('Share invite');
+  await waitFor(() => expect(share).toHaveBeenCalled());
   expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/Wolves U14.*ACDE3467/) });
 });
 

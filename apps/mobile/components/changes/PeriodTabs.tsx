@@ -1,6 +1,5 @@
 import { periodName, periodShortName, type GameFormat } from '@hlm/shared';
-import { ScrollView } from 'react-native';
-import { Box, Text, Touchable } from '../kit';
+import { Box, Scroller, Text, Touchable } from '../kit';
 
 interface PeriodTabsProps {
   format: GameFormat;
@@ -12,7 +11,7 @@ interface PeriodTabsProps {
 /** For the header, where four fit and more scroll. */
 export function PeriodTabs({ format, count, period, onChange }: PeriodTabsProps) {
   return (
-    <ScrollView horizontal className="max-w-[200px]" showsHorizontalScrollIndicator={false}>
+    <Scroller horizontal className="max-w-[200px]">
       <Box role="tablist" className="flex-row rounded-lg bg-page">
         {Array.from({ length: count }, (_, index) => index + 1).map((each) => (
           <Touchable
@@ -33,6 +32,6 @@ export function PeriodTabs({ format, count, period, onChange }: PeriodTabsProps)
           </Touchable>
         ))}
       </Box>
-    </ScrollView>
+    </Scroller>
   );
 }

@@ -2,6 +2,7 @@ import { remapProps } from 'nativewind';
 import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { FlatList } from 'react-native';
 import { useLatest } from '../../hooks/useLatest';
+import { KEEPS_TAPS } from './Scroller';
 
 remapProps(FlatList, { contentContainerClassName: 'contentContainerStyle' });
 
@@ -51,7 +52,7 @@ export function List<Item>({ ref, ...props }: ListProps<Item>) {
       ListFooterComponent={props.footer}
       ListEmptyComponent={props.placeholder}
       contentContainerClassName={props.contentClassName}
-      keyboardShouldPersistTaps="handled"
+      {...KEEPS_TAPS}
       // On Android, a clipped row's text box would lose the keyboard.
       removeClippedSubviews={false}
       tabIndex={0}

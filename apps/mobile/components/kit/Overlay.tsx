@@ -3,7 +3,7 @@ import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { Animated, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGuardedPress } from '../../hooks/useGuardedPress';
-import { removeOverlay, showOverlay } from '../../stores/shell/overlays';
+import { OverlayId, removeOverlay, showOverlay } from '../../stores/shell/overlays';
 import { Box } from './primitives';
 import { useDragToClose } from './useDragToClose';
 
@@ -56,7 +56,9 @@ export function Overlay({ label, ...panel }: OverlayProps) {
   useLayoutEffect(() => {
     const content = (
       <Contexts>
-        <Panel {...panel} />
+        <OverlayId value={id}>
+          <Panel {...panel} />
+        </OverlayId>
       </Contexts>
     );
     showOverlay({ id, label, content, onClose: panel.onClose });

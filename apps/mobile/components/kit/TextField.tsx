@@ -1,17 +1,25 @@
-import type { Ref } from 'react';
+import { useImperativeHandle, useRef, type Ref } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 import { palette } from '../../theme/tokens';
 import { FieldFrame, INPUT_BOX, type FieldProps } from './FieldFrame';
+import { useAutoFocus } from './useAutoFocus';
 
 /** A bare text box, for use outside a form. */
 export function TextBox({
+  ref,
+  autoFocus,
   invalid,
   className = '',
   ...rest
 }: TextInputProps & { invalid?: boolean; ref?: Ref<TextInput> }) {
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  const focusesItself = useAutoFocus(input, autoFocus);
   return (
     <TextInput
+      ref={input}
+      autoFocus={focusesItself}
       aria-invalid={invalid}
       placeholderTextColor={palette.muted}
       keyboardAppearance="dark"

@@ -3,6 +3,7 @@ import { Pressable, Text, View, type TextStyle } from 'react-native';
 import { useGuardedPress } from '../../hooks/useGuardedPress';
 import { palette } from '../../theme/tokens';
 import type { BareTextProps, BoxProps, IconProps, TouchableProps } from './primitiveProps';
+import { useThumbTarget } from './useThumbTarget';
 
 /** A view that is styled by classes. Use `View` for refs and layout events. */
 export const Box = ({ 'data-testid': testID, onPointerDown, ...rest }: BoxProps) => (
@@ -30,8 +31,10 @@ export function drawText({ tabular, fixedSize, ...rest }: BareTextProps, classNa
 /** Anything tappable: a button to screen readers, and dimmed while pressed. */
 export function Touchable({ className = '', onPress, guardMs, ...rest }: TouchableProps) {
   const press = useGuardedPress(onPress, guardMs);
+  const ref = useThumbTarget(rest.disabled ? undefined : press);
   return (
     <Pressable
+      ref={ref}
       role="button"
       // The button keeps a touch when its content is redrawn under the finger.
       pointerEvents="box-only"

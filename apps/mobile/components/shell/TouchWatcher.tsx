@@ -1,16 +1,37 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import { touchLanded, touchLifted } from '../../platform/doubleTaps';
+import { thumbLifted, thumbsLanded, type NativeElement } from '../../platform/thumbs';
 
-/** Sees every touch first, and keeps the second of a double tap for itself. */
+function land({ nativeEvent, currentTarget }: GestureResponderEvent): boolean {
+  const repeats = nativeEvent.changedTouches.map(({ identifier, pageX, pageY, timestamp }) =>
+    touchLanded(identifier, { x: pageX, y: pageY, at: timestamp }),
+  );
+  const overlaps = thumbsLanded(nativeEvent, currentTarget as unknown as NativeElement);
+  return overlaps || (repeats.includes(true) && nativeEvent.touches.length === 1);
+}
+
+function lift({ nativeEvent }: GestureResponderEvent): void {
+  for (const finger of nativeEvent.changedTouches) {
+    touchLifted(finger.identifier, finger.timestamp);
+    thumbLifted(finger);
+  }
+}
+
+const cancel = ({ nativeEvent }: GestureResponderEvent): void =>
+  nativeEvent.changedTouches.forEach(({ identifier, timestamp }) =>
+    touchLifted(identifier, timestamp),
+  );
+
+/** Sees every touch first, and keeps for itself the second of a double tap, and taps that overlap. */
 export const TouchWatcher = ({ children }: { children: ReactNode }) => (
   <View
-    testID="touch-watcher"
     className="flex-1"
-    onStartShouldSetResponderCapture={({ nativeEvent: { pageX, pageY, timestamp } }) =>
-      touchLanded({ x: pageX, y: pageY, at: timestamp })
-    }
-    onTouchEnd={({ nativeEvent }) => touchLifted(nativeEvent.timestamp)}
+    onStartShouldSetResponderCapture={land}
+    // A view that already has the touches isn't asked about another.
+    onResponderStart={land}
+    onTouchEnd={lift}
+    onTouchCancel={cancel}
   >
     {children}
   </View>

@@ -2,6 +2,7 @@ import { createContext, use, useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useSharedValue } from 'react-native-reanimated';
+import { useScrollsByItself } from '../../../platform/dragGuard';
 import { Box } from '../../kit';
 import type { Area, Frame } from '../board/frames';
 import { useAreaGesture, type AreaGestureOptions } from './useAreaGesture';
@@ -21,10 +22,17 @@ function Scrolling({
 }: AreaGestureOptions & { testID: string }) {
   const { ref } = scroller;
   const gesture = useAreaGesture({ name, viewport, axis, scroller, touch, contents });
+  const scrollsByItself = useScrollsByItself();
   return (
     <GestureDetector gesture={gesture}>
       <View collapsable={false} className="absolute" style={viewport}>
-        <Animated.ScrollView ref={ref} testID={testID} horizontal={axis === 'x'} bounces={false}>
+        <Animated.ScrollView
+          ref={ref}
+          testID={testID}
+          horizontal={axis === 'x'}
+          bounces={false}
+          scrollEnabled={scrollsByItself}
+        >
           <Outlet />
         </Animated.ScrollView>
       </View>

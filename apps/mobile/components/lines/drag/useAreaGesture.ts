@@ -11,7 +11,7 @@ import type { AreaName, BoardTouch, Touchdown } from './touch';
 import type { Scroller } from './useScroller';
 
 const HOLD_MS = 250;
-/** Less than a phone's scroll view waits for, so that this gesture always gets the touch. */
+/** In points. A finger that moves less is tapping or holding. */
 const SLOP = 5;
 /** A swipe along the drawer may stray this far out of it and still be a swipe. */
 const STRAY = 44;
