@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useTeam } from '../hooks/useTeam';
 import { keepDataForOffline } from '../platform/offlineShell';
+import { GameLinesScreen } from '../screens/lines/GameLinesScreen';
 import { LineEditorScreen } from '../screens/lines/LineEditorScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { RefusedChangesScreen } from '../screens/refused/RefusedChangesScreen';
@@ -103,6 +104,7 @@ export function AppNavigator() {
         <Stack.Screen name="RefusedChanges" component={RefusedChangesScreen} />
         <Stack.Screen name="TeamHome" component={TeamTabs} />
         <Stack.Screen name="LineEditor" component={LineEditorScreen} options={DRAGGED_IN} />
+        <Stack.Screen name="GameLines" component={GameLinesScreen} options={DRAGGED_IN} />
         <Stack.Screen name="ImportRoster" component={ImportRosterScreen} />
         <Stack.Screen name="GameDetail" component={GameDetailScreen} />
         {/* A thumb that slides off the bench's left edge must not leave the game. */}

@@ -14,6 +14,7 @@ export type StackRoutes = {
   ImportRoster: undefined;
   LineEditor: { lineConfigId: string };
   GameDetail: { gameId: string };
+  GameLines: { gameId: string };
   GameMode: { gameId: string };
   TonightLines: { gameId: string };
   /** Without `sessionId`, the recording that counts. */
@@ -47,6 +48,7 @@ const PARENTS: Record<Place, Place | undefined> = {
   ImportRoster: 'Roster',
   LineEditor: 'Lines',
   GameDetail: 'Schedule',
+  GameLines: 'GameDetail',
   GameMode: 'GameDetail',
   TonightLines: 'GameMode',
   Summary: 'GameDetail',

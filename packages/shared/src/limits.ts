@@ -17,6 +17,7 @@ export const LIMITS = {
   seasonsPerTeam: 50,
   playersPerSeason: 500,
   lineConfigsPerSeason: 500,
+  spares: 30,
   gamesPerSeason: 500,
   sessionsPerGame: 50,
   shiftsPerSession: 5000,

@@ -14,7 +14,6 @@ import {
   lineupPatch,
   mergeSpots,
   offPositionSlots,
-  patchSlots,
   placeEveryone,
   placePlayer,
   reverseChange,
@@ -82,7 +81,7 @@ test('an empty slot lists its own position first, and the unassigned before the 
 
 describe('undo', () => {
   const undoAfter = (mine, theirs, { from = slots, players = squad } = {}) =>
-    reverseChange(patchSlots(patchSlots(from, mine), theirs), changeOfPatch(from, mine), players);
+    reverseChange(mergeSpots(mergeSpots(from, mine), theirs), changeOfPatch(from, mine), players);
   const swap = placePlayer(slots, slots.F1C!, 'F2C');
 
   test('leaves a colleague’s edit elsewhere alone', () => {
@@ -128,7 +127,7 @@ describe('over random edits', () => {
     ),
     fc.constant((at) => fillEmptySlots(at, squad)),
   );
-  const apply = (at, made) => patchSlots(at, made(at));
+  const apply = (at, made) => mergeSpots(at, made(at));
   const anySlots = fc.array(edit, { maxLength: 30 }).map((edits) => edits.reduce(apply, slots));
   const placed = (at) => Object.values(at).filter(Boolean);
 
@@ -140,7 +139,7 @@ describe('over random edits', () => {
         expect(everyone.sort()).toEqual(squad.map(({ id }) => id));
         expect(Object.keys(made(before)).sort()).toEqual(changedSpots(before, after).sort());
         const undone = reverseChange(after, changeOfPatch(before, made(before)), squad);
-        expect(patchSlots(after, undone)).toEqual(before);
+        expect(mergeSpots(after, undone)).toEqual(before);
       }),
     );
   });
@@ -151,7 +150,7 @@ describe('over random edits', () => {
         const afterMine = apply(before, mine);
         const afterTheirs = apply(afterMine, theirs);
         const undo = reverseChange(afterTheirs, changeOfPatch(before, mine(before)), squad);
-        const undone = patchSlots(afterTheirs, undo);
+        const undone = mergeSpots(afterTheirs, undo);
         for (const slot of changedSpots(afterMine, afterTheirs))
           expect(undone[slot]).toBe(afterTheirs[slot]);
         expect(new Set(placed(undone)).size).toBe(placed(undone).length);
@@ -163,7 +162,7 @@ describe('over random edits', () => {
     fc.assert(
       fc.property(anySlots, (before) => {
         const patch = fillEmptySlots(before, squad);
-        for (const slot of changedSpots(before, patchSlots(before, patch))) {
+        for (const slot of changedSpots(before, mergeSpots(before, patch))) {
           expect(before[slot]).toBeNull();
           expect(
             isOffPosition(
@@ -172,7 +171,7 @@ describe('over random edits', () => {
             ),
           ).toBe(false);
         }
-        expect(fillEmptySlots(patchSlots(before, patch), squad)).toEqual({});
+        expect(fillEmptySlots(mergeSpots(before, patch), squad)).toEqual({});
       }),
     );
   });

@@ -4,6 +4,7 @@ import { format2Accounts } from './migrations/format2Accounts';
 import { format2Lines } from './migrations/format2Lines';
 import { format2Log } from './migrations/format2Log';
 import { format2Players } from './migrations/format2Players';
+import { format3Lines } from './migrations/format3Lines';
 import { openPostgres } from './postgres';
 import { openPool } from './postgresPool';
 import { openSqlite } from './sqlite';
@@ -17,6 +18,7 @@ const MIGRATIONS = {
   '0003_format2Players': format2Players,
   '0004_format2Accounts': format2Accounts,
   '0005_format2Log': format2Log,
+  '0006_format3Lines': format3Lines,
 };
 
 export interface StoragePlace {

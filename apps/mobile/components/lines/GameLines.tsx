@@ -1,68 +1,34 @@
-import {
-  countOf,
-  freeLinesName,
-  gamesUsing,
-  linesText,
-  matchup,
-  spotsOf,
-  type Game,
-  type LineConfig,
-} from '@hlm/shared';
+import { areOwnLines, countOf, gamesUsing, spotsOf, type Game } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useMay, useSeasonRecords } from '../../hooks/useTeam';
-import { attempt, share } from '../../stores/shell/feedback';
-import { attachLineConfig, giveOwnLines } from '../../stores/season/lines';
-import {
-  ActionSheet,
-  Box,
-  Button,
-  Card,
-  useFormatMoment,
-  IconButton,
-  Placeholder,
-  SectionLabel,
-  Text,
-} from '../kit';
+import { attachLineConfig } from '../../stores/season/lines';
+import { attempt } from '../../stores/shell/feedback';
+import { Box, Button, Card, IconButton, Placeholder, SectionLabel, Text } from '../kit';
 import { AttachLinesSheet } from './AttachLinesSheet';
 import { placementOf } from './board/placement';
-import { listOfGames } from './labels';
+import { shareGameLines } from './shareLines';
 import { SlotGrid } from './SlotGrid';
+import { useGameLineup } from './useGameLineup';
 import { useSeasonLines } from './useSeasonLines';
 
-interface GameLinesProps {
-  game: Game;
-  /** Their spots are shown as holes. */
-  absentIds?: readonly string[];
-}
-
 /** A game's lines at a glance, and the ways to attach, change, edit and share them. */
-export function GameLines({ game, absentIds }: GameLinesProps) {
+export function GameLines({ game }: { game: Game }) {
   const navigation = useNavigation();
   const mayEdit = useMay('edit');
   const configs = useSeasonLines(game.seasonId);
-  const roster = useSeasonRecords('players', game.seasonId);
   const games = useSeasonRecords('games', game.seasonId);
-  const [opened, setSheet] = useState<'attach' | 'scope'>();
-  const sheet = mayEdit ? opened : undefined;
+  const { lineup, roster } = useGameLineup(game);
+  const [isAttaching, setIsAttaching] = useState(false);
   const config = configs.find(({ id }) => id === game.lineConfigId);
-  const others = config ? gamesUsing(games, config.id).filter(({ id }) => id !== game.id) : [];
-
-  const formatMoment = useFormatMoment();
-  const date = formatMoment(game.startsAt, 'date');
-
-  const close = () => setSheet(undefined);
-  const openEditor = (lineConfigId: string) => navigation.navigate('LineEditor', { lineConfigId });
-  const editOwn = () =>
-    attempt(() => {
-      const taken = configs.map(({ name }) => name);
-      const id = giveOwnLines(game, freeLinesName(matchup(game), `, ${date}`, taken));
-      if (id) openEditor(id);
-    });
-  const shareLines = (shared: LineConfig) => {
-    const present = roster.filter(({ id }) => !absentIds?.includes(id));
-    return share(linesText(`Lines ${matchup(game)}, ${date}`, spotsOf(shared), present));
-  };
+  const otherCount = config ? gamesUsing(games, config.id).length - 1 : 0;
+  const here = roster.filter(({ id }) => !lineup.absentIds.includes(id));
+  const scope = game.playedLines
+    ? 'As they stood when the score was entered'
+    : otherCount > 0
+      ? `Shared with ${countOf(otherCount, 'other game')}`
+      : 'Used by this game only';
+  const edit = () => navigation.navigate('GameLines', { gameId: game.id });
 
   return (
     <Box className="gap-2">
@@ -72,33 +38,30 @@ export function GameLines({ game, absentIds }: GameLinesProps) {
             kind="link"
             label="Change"
             spokenLabel="Change lines"
-            onPress={() => setSheet('attach')}
+            onPress={() => setIsAttaching(true)}
           />
         )}
       </SectionLabel>
-      {config ? (
+      {config || game.playedLines ? (
         <Card className="gap-3 p-3">
           <Box className="flex-row items-center">
             <Box className="flex-1 gap-0.5">
-              <Text variant="name">{config.name}</Text>
-              <Text variant="detail">
-                {others.length > 0
-                  ? `Shared with ${countOf(others.length, 'other game')}`
-                  : 'Used by this game only'}
-              </Text>
+              <Text variant="name">{config?.name ?? 'Lines as played'}</Text>
+              <Text variant="detail">{scope}</Text>
             </Box>
             <IconButton
               icon="share-outline"
               label="Share lines"
-              onPress={() => shareLines(config)}
+              onPress={() => shareGameLines(game)}
             />
           </Box>
-          <SlotGrid placement={placementOf(spotsOf(config), roster, absentIds)} />
-          {mayEdit && (
+          <SlotGrid placement={placementOf(spotsOf(lineup), here)} spareIds={lineup.spares} />
+          {mayEdit && <Button kind="secondary" label="Edit lines" onPress={edit} />}
+          {mayEdit && config && !game.playedLines && !areOwnLines(config, game, games) && (
             <Button
-              kind="secondary"
-              label="Edit lines"
-              onPress={() => (others.length > 0 ? setSheet('scope') : openEditor(config.id))}
+              kind="link"
+              label="Edit for all games"
+              onPress={() => navigation.navigate('LineEditor', { lineConfigId: config.id })}
             />
           )}
         </Card>
@@ -111,43 +74,23 @@ export function GameLines({ game, absentIds }: GameLinesProps) {
           {mayEdit && (
             <>
               {configs.length > 0 && (
-                <Button label="Attach lines" onPress={() => setSheet('attach')} />
+                <Button
+                  kind="secondary"
+                  label="Attach lines"
+                  onPress={() => setIsAttaching(true)}
+                />
               )}
-              <Button
-                kind={configs.length > 0 ? 'secondary' : 'primary'}
-                label="Build lines for this game"
-                onPress={editOwn}
-              />
+              <Button kind="secondary" label="Build lines for this game" onPress={edit} />
             </>
           )}
         </Placeholder>
       )}
-      {sheet === 'attach' && (
+      {isAttaching && mayEdit && (
         <AttachLinesSheet
           configs={configs}
           attachedId={config?.id}
           onPick={(id) => attempt(() => attachLineConfig(game.id, id))}
-          onClose={close}
-        />
-      )}
-      {sheet === 'scope' && config && (
-        <ActionSheet
-          title="This game, or all that use them?"
-          onClose={close}
-          actions={[
-            {
-              icon: 'copy-outline',
-              label: 'This game only',
-              detail: `It gets its own copy of “${config.name}”`,
-              onPress: editOwn,
-            },
-            {
-              icon: 'layers-outline',
-              label: `All ${countOf(others.length + 1, 'game')}`,
-              detail: `Also ${listOfGames(others, formatMoment)}`,
-              onPress: () => openEditor(config.id),
-            },
-          ]}
+          onClose={() => setIsAttaching(false)}
         />
       )}
     </Box>

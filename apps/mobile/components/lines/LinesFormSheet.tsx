@@ -1,4 +1,13 @@
-import { isNameTaken, lineConfigFields, type LineConfig } from '@hlm/shared';
+import {
+  freeLinesName,
+  isNameTaken,
+  LINE_KINDS,
+  lineConfigFields,
+  type LineConfig,
+  type LineKind,
+} from '@hlm/shared';
+import { useEffect, useEffectEvent } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { Button, ChoiceField, ErrorText, optionsOf, Sheet, TextField } from '../kit';
 import { KIND_LABELS } from './labels';
@@ -11,12 +20,16 @@ const schemaAmong = (takenNames: readonly string[]) =>
       error: 'Other lines of this season have that name',
     });
 
+const usualName = (kind: LineKind, takenNames: readonly string[]) =>
+  freeLinesName(`${KIND_LABELS[kind]} lines`, '', takenNames);
+
 type Fields = Pick<LineConfig, 'name' | 'kind'>;
 
 interface LinesFormSheetProps {
   title: string;
   submitLabel: string;
-  initial: Fields;
+  /** Without them, the lines are new, and are named after their type until a name is typed. */
+  initial?: Fields;
   takenNames: readonly string[];
   onSave: (fields: Fields) => void;
   onClose: () => void;
@@ -31,7 +44,18 @@ export function LinesFormSheet({
   onSave,
   onClose,
 }: LinesFormSheetProps) {
-  const { control, submit, error, isDirty } = useSchemaForm(schemaAmong(takenNames), initial);
+  const { control, submit, error, isDirty, getValues, setValue } = useSchemaForm(
+    schemaAmong(takenNames),
+    initial ?? { name: usualName('game', takenNames), kind: 'game' },
+  );
+  const kind: LineKind = useWatch({ control, name: 'kind' });
+  const followType = useEffectEvent((chosen: LineKind) => {
+    const isUntyped = LINE_KINDS.some(
+      (other) => getValues('name') === usualName(other, takenNames),
+    );
+    if (!initial && isUntyped) setValue('name', usualName(chosen, takenNames));
+  });
+  useEffect(() => followType(kind), [kind]);
   const save = submit((fields) => {
     onSave(fields);
     onClose();
@@ -48,7 +72,7 @@ export function LinesFormSheet({
         name="name"
         label="Name"
         placeholder="Home lines, Tuesday practice…"
-        autoFocus
+        autoFocus={!!initial}
         selectTextOnFocus
         onSubmitEditing={save}
       />

@@ -3,8 +3,8 @@ import {
   lineupPatch,
   reverseChange,
   spotsOf,
-  type Lineup,
   type LineupPatch,
+  type SpotFields,
   type Spots,
   type SpotsChange,
 } from '@hlm/shared';
@@ -15,7 +15,7 @@ import { attempt, showToast } from '../../stores/shell/feedback';
 import { Button } from '../kit';
 
 /** Remembers the changes made on this screen, and takes them back one at a time. */
-export function useUndo(lineup: Lineup, save: (patch: LineupPatch) => void) {
+export function useUndo(lineup: SpotFields, save: (patch: LineupPatch) => void) {
   const latest = useLatest({ lineup, save, players: useRecords('players') });
   const history = useRef<SpotsChange[]>([]);
   const [mayUndo, setMayUndo] = useState(false);
@@ -23,8 +23,9 @@ export function useUndo(lineup: Lineup, save: (patch: LineupPatch) => void) {
 
   const change = (patch: Spots) => {
     const spots = spotsOf(latest.current.lineup);
-    latest.current.save(lineupPatch(spots, patch));
-    history.current.push(changeOfPatch(spots, patch));
+    const made = changeOfPatch(spots, patch);
+    latest.current.save(lineupPatch(spots, made.after));
+    history.current.push(made);
     setMayUndo(true);
   };
 
@@ -34,7 +35,7 @@ export function useUndo(lineup: Lineup, save: (patch: LineupPatch) => void) {
     const spots = spotsOf(latest.current.lineup);
     const patch = reverseChange(spots, last, latest.current.players);
     const count = Object.keys(patch).length;
-    if (count > 0) latest.current.save(lineupPatch(spots, patch));
+    if (count > 0) latest.current.save({ ...lineupPatch(spots, patch), undo: true });
     history.current.pop();
     setMayUndo(history.current.length > 0);
     if (count === 0) return showToast('Not undone: those players or slots have changed since');

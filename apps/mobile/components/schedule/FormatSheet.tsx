@@ -1,4 +1,5 @@
 import {
+  changedFields,
   gameFormatSchema,
   LIMITS,
   minutesAndSeconds,
@@ -10,7 +11,9 @@ import {
   skatersSchema,
   STANDARD_FORMAT,
   type GameFormat,
+  type Rotation,
 } from '@hlm/shared';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -20,12 +23,27 @@ const range = (count: number) => Array.from({ length: count }, (_, index) => ind
 const countsUpTo = (most: number) =>
   range(most + 1).map((count) => ({ value: String(count), label: count ? String(count) : 'None' }));
 
-export const ROTATION_NAMES = { position: 'By position', even: 'Even time' };
+export const ROTATION_NAMES = { position: 'By position', even: 'Even time', pool: 'No positions' };
+const ROTATION_NOTES: Record<Rotation, string> = {
+  position: 'Forward lines and defence pairs take turns.',
+  even: 'Lines take turns, and players who are behind catch up.',
+  pool: 'All skaters are one group, as in cross-ice games. Those who are behind catch up.',
+};
 const SKATER_OPTIONS = ['5', '4', '3'].map((count) => ({ value: count, label: count }));
-const USUAL_SHIFTS_SEC = [30, 40, 45, 50, 60, 75, 90, 120, 150, 180, 240];
+const USUAL_LENGTHS_SEC = {
+  shiftSec: [30, 40, 45, 50, 60, 75, 90, 120, 150, 180, 240],
+  minorSec: [60, 90, 120],
+  majorSec: [180, 240, 300],
+  misconductSec: [300, 360, 480, 600],
+};
+const PENALTIES = [
+  ['minorSec', 'Minor'],
+  ['majorSec', 'Major'],
+  ['misconductSec', 'Misconduct'],
+] as const;
 
-const shiftOptions = (chosenSec: number) =>
-  [...new Set([...USUAL_SHIFTS_SEC, chosenSec])]
+const lengthOptions = (name: keyof typeof USUAL_LENGTHS_SEC, format: GameFormat) =>
+  [...new Set([...USUAL_LENGTHS_SEC[name], settingsOf(format)[name]])]
     .sort((a, b) => a - b)
     .map((seconds) => ({ value: String(seconds), label: minutesAndSeconds(seconds) }));
 
@@ -39,6 +57,9 @@ const schema = z
     skaters: z.coerce.number().pipe(skatersSchema),
     rotation: z.enum(ROTATIONS),
     shiftSec: z.coerce.number(),
+    minorSec: z.coerce.number(),
+    majorSec: z.coerce.number(),
+    misconductSec: z.coerce.number(),
   })
   .transform(({ periods, overtimes, lengths, overtimeLength, ...settings }) => ({
     settings,
@@ -48,7 +69,7 @@ const schema = z
   }))
   .pipe(
     z.object({
-      settings: gameFormatSchema.pick({ skaters: true, rotation: true, shiftSec: true }).required(),
+      settings: gameFormatSchema.omit({ periodsSec: true, overtimesSec: true }).required(),
       overtimes: z.number(),
       lengths: z.array(periodLengthField),
       overtimeLength: periodLengthField.or(z.undefined()),
@@ -57,11 +78,9 @@ const schema = z
 
 function formValuesOf(format: GameFormat) {
   const { periodsSec, overtimesSec } = format;
-  const { skaters, rotation, shiftSec } = settingsOf(format);
+  const settings = Object.entries(settingsOf(format)).map(([name, value]) => [name, String(value)]);
   return {
-    skaters: String(skaters),
-    rotation,
-    shiftSec: String(shiftSec),
+    ...Object.fromEntries(settings),
     periods: String(periodsSec.length),
     overtimes: String(overtimesSec.length),
     lengths: range(LIMITS.periods).map((index) =>
@@ -79,17 +98,21 @@ interface FormatSheetProps {
   onClose: () => void;
 }
 
-/** A game's settings: its periods, skaters, rotation and shift length. */
+/** A game's settings: its periods, skaters, rotation, and the lengths of shifts and penalties. */
 export function FormatSheet({ format, lengthsOnly, onSave, onClose }: FormatSheetProps) {
+  const [opened] = useState({ ...format, ...settingsOf(format) });
   const { control, submit, error, isDirty, getValues, setValue } = useSchemaForm(
     schema,
-    formValuesOf(format),
+    formValuesOf(opened),
   );
+  const rotation: Rotation = useWatch({ control, name: 'rotation' });
   const [periods, overtimes] = useWatch({ control, name: ['periods', 'overtimes'] }).map(Number);
   const shown = range(periods ?? 0);
   const save = submit(({ settings, lengths, overtimes: count, overtimeLength = 0 }) => {
     const overtimesSec = range(count).map(() => overtimeLength);
-    if (isDirty) onSave({ ...settings, periodsSec: lengths, overtimesSec });
+    // A colleague may have changed other settings since the sheet opened.
+    const changed = changedFields(opened, { ...settings, periodsSec: lengths, overtimesSec });
+    if (isDirty) onSave({ ...format, ...changed });
     onClose();
   });
   /** Later periods of the same length follow the one being typed, so 15, 15, 15 is typed once. */
@@ -167,7 +190,7 @@ export function FormatSheet({ format, lengthsOnly, onSave, onClose }: FormatShee
               control={control}
               name="shiftSec"
               label="Shift length"
-              options={shiftOptions(settingsOf(format).shiftSec)}
+              options={lengthOptions('shiftSec', opened)}
               className="flex-[2]"
             />
           </Box>
@@ -178,10 +201,19 @@ export function FormatSheet({ format, lengthsOnly, onSave, onClose }: FormatShee
             options={optionsOf(ROTATION_NAMES)}
             chips
           />
-          <Text variant="detail">
-            With a short bench, Next sends a centre and two wingers by position, or the three who
-            have waited longest for even time.
-          </Text>
+          <Text variant="detail">{ROTATION_NOTES[rotation]}</Text>
+          <Box className="flex-row gap-3">
+            {PENALTIES.map(([name, label]) => (
+              <ChoiceField
+                key={name}
+                control={control}
+                name={name}
+                label={label}
+                options={lengthOptions(name, opened)}
+                className="flex-1"
+              />
+            ))}
+          </Box>
         </>
       )}
     </Sheet>

@@ -1,20 +1,20 @@
 import { resultOf, type Game } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
-import { useMay, useTeam } from '../../hooks/useTeam';
+import { useMay } from '../../hooks/useTeam';
 import { askToConfirm, attempt } from '../../stores/shell/feedback';
-import { hasPlayers, openGameMode } from '../../stores/game/gameMode';
+import { openGameMode } from '../../stores/game/gameMode';
 import { resumeGame } from '../../stores/game/mends';
 import { useIsRecording } from '../../stores/game/runningGame';
+import { makeLinesFromWhoIsHere } from '../../stores/season/gameLines';
 import { Button, Text } from '../kit';
+import { useGameLineup } from '../lines/useGameLineup';
 
 /** The way into game mode or the summary, whichever the game is ready for. */
 export function GameActions({ game }: { game: Game }) {
   const navigation = useNavigation();
   const canEdit = useMay('edit');
   const isRecordingHere = useIsRecording(game.id);
-  const lines = useTeam(({ lineConfigs }) =>
-    lineConfigs.find(({ id }) => id === game.lineConfigId),
-  );
+  const { lineup, roster } = useGameLineup(game);
   const goToBench = () => navigation.navigate('GameMode', { gameId: game.id });
   const openBench = () =>
     attempt(() => {
@@ -52,12 +52,20 @@ export function GameActions({ game }: { game: Game }) {
     );
   }
 
+  const hasLines = Object.values(lineup.slots).some(Boolean);
+  const isOver = resultOf(game) !== undefined;
+  if (canEdit && !hasLines && !isOver && roster.length > lineup.absentIds.length)
+    return (
+      <Button
+        label="Make lines from who’s here"
+        icon="people"
+        onPress={() => attempt(() => makeLinesFromWhoIsHere(game.id))}
+      />
+    );
+
   const obstacle = !canEdit
     ? 'Only the owner and editors can run game mode.'
-    : !lines
-      ? 'Attach lines above to start.'
-      : !hasPlayers(lines) && 'These lines are empty. Open them and place your players.';
-  const isOver = resultOf(game) !== undefined;
+    : !hasLines && 'Game mode needs players. Add them on the Roster tab, or mark who’s here.';
   const note = isOver ? 'This game has a score. Its ice time wasn’t tracked.' : obstacle;
   return (
     <>

@@ -10,6 +10,7 @@ import { Button, ChoiceField, ErrorText, MomentField, optionsOf, Sheet, TextFiel
 import { useSeasonLines } from '../lines/useSeasonLines';
 import { FormatRow } from './FormatRow';
 import { ScoreFields } from './ScoreFields';
+import { useStartingFormat } from './useStartingFormat';
 import { VENUE_LABELS } from './venues';
 
 const USUAL_START_HOUR = 19;
@@ -40,7 +41,7 @@ export function GameSheet({ seasonId, game, onClose, onAdded, onDeleted }: GameS
   const [before] = useState(game);
   const [values] = useState(() => before ?? newGameValues(lineConfigs));
   const { control, submit, error, isDirty, setValue } = useSchemaForm(gameForm, values);
-  const format = useWatch({ control, name: 'format' });
+  const format = useStartingFormat(useWatch({ control, name: 'format' }));
   const linesId = useWatch({ control, name: 'lineConfigId' });
   const areLinesGone = !before && !!linesId && !lineConfigs.some(({ id }) => id === linesId);
   useEffect(() => {

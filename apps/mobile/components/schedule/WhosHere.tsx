@@ -1,17 +1,10 @@
-import {
-  numberAndName,
-  shortName,
-  sortByJersey,
-  type Game,
-  type Group,
-  type Player,
-} from '@hlm/shared';
+import { numberAndName, shortName, type Game, type Group, type Player } from '@hlm/shared';
 import { useState } from 'react';
-import { useMay, useSeasonRecords } from '../../hooks/useTeam';
-import { addCallUpToLines } from '../../stores/season/callUps';
+import { useMay } from '../../hooks/useTeam';
+import { markAbsent } from '../../stores/season/gameLines';
 import { attempt } from '../../stores/shell/feedback';
-import { changeGame } from '../../stores/season/schedule';
-import { Box, Button, Card, Icon, Row, Text, Touchable, useFormatMoment } from '../kit';
+import { Box, Button, Card, Icon, Row, Text, Touchable } from '../kit';
+import { useGameLineup } from '../lines/useGameLineup';
 import { CallUpSheet } from '../roster/CallUpSheet';
 
 const CALL_UPS: [Group, string][] = [
@@ -67,12 +60,10 @@ function PlayerTick({ player, name, isHere, disabled, onPress }: PlayerTickProps
 /** Marks absences before a game. It unfolds in place, so there is nothing to save or close. */
 export function WhosHere({ game }: { game: Game }) {
   const canEdit = useMay('edit');
-  const everyone = useSeasonRecords('players', game.seasonId);
-  const date = useFormatMoment()(game.startsAt, 'date');
+  const { lineup, roster } = useGameLineup(game);
   const [isOpen, setIsOpen] = useState(false);
   const [callUpGroup, setCallUpGroup] = useState<Group>();
-  const roster = sortByJersey(everyone.filter(({ archived }) => !archived));
-  const absent = roster.filter(({ id }) => game.absentIds.includes(id));
+  const absent = roster.filter(({ id }) => lineup.absentIds.includes(id));
   // It stays one line long while the tiles show, so that none moves under a thumb.
   const numbers = isOpen ? '' : `: ${absent.map(({ jersey }) => jersey).join(', ')}`;
   const detail =
@@ -98,7 +89,7 @@ export function WhosHere({ game }: { game: Game }) {
                 name={shortName(player, roster)}
                 isHere={isHere}
                 disabled={!canEdit}
-                onPress={() => attempt(() => changeGame(game, { absent: { [player.id]: isHere } }))}
+                onPress={() => attempt(() => markAbsent(game.id, player.id, isHere))}
               />
             );
           })}
@@ -119,12 +110,7 @@ export function WhosHere({ game }: { game: Game }) {
         </Box>
       )}
       {callUpGroup && (
-        <CallUpSheet
-          seasonId={game.seasonId}
-          group={callUpGroup}
-          onAdded={({ id }) => attempt(() => addCallUpToLines(game, date, id, callUpGroup))}
-          onClose={() => setCallUpGroup(undefined)}
-        />
+        <CallUpSheet game={game} group={callUpGroup} onClose={() => setCallUpGroup(undefined)} />
       )}
     </Card>
   );

@@ -23,8 +23,8 @@ function GameTime() {
 }
 
 function TonightLines() {
-  const seasonId = useLive(({ game }) => game.seasonId);
-  const players = useSeasonRecords('players', seasonId);
+  const game = useLive((live) => live.game);
+  const players = useSeasonRecords('players', game.seasonId);
   const lineup = useLive(({ bench }) => bench.lineup);
   const sittingIds = useLiveValues(({ bench }) =>
     Object.keys(bench.lineup.players).filter((playerId) => !isAvailable(bench, playerId)),
@@ -36,7 +36,7 @@ function TonightLines() {
   return (
     <Screen scrolls={false}>
       <LineBoard
-        seasonId={seasonId}
+        game={game}
         players={players}
         slots={lineup.slots}
         units={lineup.units}

@@ -1,82 +1,31 @@
-import { gamesUsing, linesText, spotsOf, type LineConfig } from '@hlm/shared';
-import { Box, Button, IconButton, Placeholder, Tag, Text } from '../../components/kit';
-import { LineBoard } from '../../components/lines/LineBoard';
-import { useColleagueEdits } from '../../components/lines/useColleagueEdits';
+import { gameOfOwnLines, gamesUsing, rosterForLines, type LineConfig } from '@hlm/shared';
+import { Box, Button, Placeholder } from '../../components/kit';
+import { GameLinesEditor } from '../../components/lines/GameLinesEditor';
+import { LinesEditor } from '../../components/lines/LinesEditor';
+import { shareLines } from '../../components/lines/shareLines';
 import { useSeasonLines } from '../../components/lines/useSeasonLines';
-import { useUndo } from '../../components/lines/useUndo';
-import { EditsSaveTag } from '../../components/shell/SaveTag';
 import { COLUMN, Screen } from '../../components/shell/Screen';
 import { useHeader } from '../../hooks/useHeader';
-import { useMay, useSeasonRecords, useTeam } from '../../hooks/useTeam';
+import { useRecords, useSeasonRecords, useTeam } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
-import { share } from '../../stores/shell/feedback';
 import { updateLineConfig } from '../../stores/season/lines';
 
-function SharedNote({ id }: { id: string }) {
-  const count = useTeam(({ games }) => gamesUsing(games, id).length) ?? 0;
-  return (
-    <Text variant="detail" className="flex-1 text-right" numberOfLines={2}>
-      {count > 1 && `Used by ${count}\u00a0games`}
-    </Text>
-  );
-}
-
-/** A bench plays from its own copy of the lines. */
-function LiveGameNote({ id }: { id: string }) {
-  const opponent = useTeam(
-    ({ games }) => gamesUsing(games, id).find(({ status }) => status === 'live')?.opponent,
-  );
-  if (!opponent) return null;
-  return (
-    <Box role="status" className="bg-blue/15 px-4 py-1.5">
-      <Text variant="detail" tone="blue" className="font-semibold">
-        Changes here won’t reach the bench of the live {opponent} game. Use Tonight’s lines, in game
-        mode on the device that tracks it.
-      </Text>
-    </Box>
-  );
-}
-
 function Editor({ config }: { config: LineConfig }) {
-  const { id, seasonId, name, slots, units } = config;
-  const mayEdit = useMay('edit');
-  const players = useSeasonRecords('players', seasonId);
-  const litSpots = useColleagueEdits(id);
-  const { change, undone, undoButton } = useUndo(config, (patch) => updateLineConfig(id, patch));
-  useHeader(
-    name,
-    mayEdit ? (
-      <>
-        <EditsSaveTag />
-        {undoButton}
-      </>
-    ) : (
-      <Box className="px-2">
-        <Tag tone="muted" label="View only" />
-      </Box>
-    ),
-  );
+  const players = useSeasonRecords('players', config.seasonId);
+  const games = useRecords('games');
+  const game = gameOfOwnLines(config, games);
+  if (game) return <GameLinesEditor game={game} />;
+  const count = gamesUsing(games, config.id).length;
   return (
-    <>
-      {mayEdit && <LiveGameNote id={id} />}
-      <LineBoard
-        seasonId={seasonId}
-        players={players}
-        slots={slots}
-        units={units}
-        onChange={change}
-        undone={undone}
-        readOnly={!mayEdit}
-        litSpots={litSpots}
-      >
-        <SharedNote id={id} />
-        <IconButton
-          icon="share-outline"
-          label="Share lines"
-          onPress={() => share(linesText(name, spotsOf(config), players))}
-        />
-      </LineBoard>
-    </>
+    <LinesEditor
+      title={config.name}
+      scope={count > 1 ? `Used by ${count}\u00a0games` : ''}
+      lineConfigId={config.id}
+      lines={config}
+      players={rosterForLines(config, players)}
+      onSave={(move) => updateLineConfig(config.id, move)}
+      onShare={() => shareLines(config)}
+    />
   );
 }
 

@@ -1,12 +1,4 @@
-import {
-  changedFields,
-  countOf,
-  gamesUsing,
-  idsOf,
-  linesText,
-  spotsOf,
-  type LineConfig,
-} from '@hlm/shared';
+import { changedFields, countOf, gamesUsing, idsOf, type LineConfig } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import {
@@ -21,10 +13,11 @@ import {
 import { listOfGames } from '../../components/lines/labels';
 import { LinesCard } from '../../components/lines/LinesCard';
 import { LinesFormSheet } from '../../components/lines/LinesFormSheet';
+import { shareLines } from '../../components/lines/shareLines';
 import { useSeasonLines } from '../../components/lines/useSeasonLines';
 import { COLUMN, Screen } from '../../components/shell/Screen';
 import { useMay, useSeason, useSeasonRecords } from '../../hooks/useTeam';
-import { askToConfirm, attempt, share } from '../../stores/shell/feedback';
+import { askToConfirm, attempt } from '../../stores/shell/feedback';
 import {
   createLineConfig,
   deleteLineConfig,
@@ -40,7 +33,6 @@ export function LinesListScreen() {
   const navigation = useNavigation();
   const seasonId = useSeason()?.id;
   const configs = useSeasonLines();
-  const players = useSeasonRecords('players');
   const games = useSeasonRecords('games');
   const formatMoment = useFormatMoment();
   const mayEdit = useMay('edit');
@@ -111,7 +103,6 @@ export function LinesListScreen() {
         <LinesFormSheet
           title="New lines"
           submitLabel="Create lines"
-          initial={{ name: '', kind: 'game' }}
           takenNames={configs.map(({ name }) => name)}
           onSave={(fields) => openEditor(createLineConfig({ ...fields, seasonId }))}
           onClose={close}
@@ -135,7 +126,7 @@ export function LinesListScreen() {
             {
               label: 'Share',
               icon: 'share-outline',
-              onPress: () => share(linesText(sheet.config.name, spotsOf(sheet.config), players)),
+              onPress: () => shareLines(sheet.config),
             },
             {
               label: 'Duplicate',

@@ -11,6 +11,7 @@ import { GameSheet } from '../../components/schedule/GameSheet';
 import { PlayedLines } from '../../components/schedule/PlayedLines';
 import { RecordingList } from '../../components/schedule/RecordingList';
 import { ScoreRow } from '../../components/schedule/ScoreRow';
+import { useStartingFormat } from '../../components/schedule/useStartingFormat';
 import { WhosHere } from '../../components/schedule/WhosHere';
 import { Screen } from '../../components/shell/Screen';
 import { useGame, useLogOf } from '../../hooks/useGame';
@@ -23,16 +24,17 @@ import { changeGame } from '../../stores/season/schedule';
 function BeforeTheGame({ game }: { game: Game }) {
   const canEdit = useMay('edit');
   const { log } = useLogOf(game);
+  const format = useStartingFormat(game.format);
   return (
     <>
       {!resultOf(game) && <WhosHere game={game} />}
       <FormatRow
-        format={game.format}
-        onChange={canEdit ? (format) => changeGame(game, { format }) : undefined}
+        format={format}
+        onChange={canEdit ? (chosen) => changeGame(game, { format: chosen }) : undefined}
       />
       {canEdit && <ScoreRow game={game} />}
       <RecordingList game={game} log={log} />
-      <GameLines game={game} absentIds={game.absentIds} />
+      <GameLines game={game} />
     </>
   );
 }

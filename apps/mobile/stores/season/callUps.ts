@@ -1,27 +1,70 @@
 import {
-  callUpPatch,
-  freeLinesName,
-  gamesUsing,
   inSeason,
-  matchup,
+  lineupForGame,
+  looseSpelling,
+  MAX_JERSEY,
+  mustBeFreeTonight,
+  nearestFreeJersey,
+  playerName,
+  slotCallUp,
+  splitCallUpName,
+  takenJerseys,
   type Game,
   type Group,
+  type Player,
+  type Position,
 } from '@hlm/shared';
-import { showToast } from '../shell/feedback';
-import { giveOwnLines, updateLineConfig } from './lines';
-import { openTeamData } from '../team/openTeam';
+import { editTeam, openTeamData } from '../team/openTeam';
+import { editGameLines } from './gameLines';
+import { addPlayer } from './roster';
 
-/** Lines that weren't made for this game alone are first copied, and named for it with `date`. */
-export function addCallUpToLines(game: Game, date: string, playerId: string, group: Group): void {
-  const { games, lineConfigs } = openTeamData();
-  const lines = lineConfigs.find(({ id }) => id === game.lineConfigId);
-  if (!lines) return;
-  const slots = callUpPatch(lines.slots, game.absentIds, playerId, group);
-  if (Object.keys(slots).length === 0)
-    return showToast('Added to the roster. The lines have no open spot for them.');
-  const isOwn = lines.madeForGameId === game.id && gamesUsing(games, lines.id).length === 1;
-  const taken = inSeason(lineConfigs, game.seasonId).map(({ name }) => name);
-  const name = freeLinesName(matchup(game), `, ${date}`, taken);
-  const ownId = isOwn ? lines.id : giveOwnLines(game, name);
-  if (ownId) updateLineConfig(ownId, { slots });
+const POSITION_IN: Record<Group, Position> = { F: 'C', D: 'D', G: 'G' };
+
+/** A game that a colleague deleted is still recorded, but has no record left to change. */
+const recordOf = (game: Game) => openTeamData().games.find(({ id }) => id === game.id);
+
+const tonight = (game: Game) => lineupForGame(openTeamData(), recordOf(game) ?? game);
+
+/**
+ * Brings a call-up of the season into a game, and before the faceoff into a slot if one is open.
+ * Returns them with the number that they wear.
+ */
+export function callUpAgain(game: Game, player: Player, jersey = player.jersey): Player {
+  mustBeFreeTonight(tonight(game), jersey, player.id);
+  const record = recordOf(game);
+  if (record) {
+    const callUps = { [player.id]: jersey === player.jersey ? {} : { jersey } };
+    editTeam({
+      type: 'updateGame',
+      id: game.id,
+      body: { callUps, absent: { [player.id]: false } },
+    });
+    if (record.status === 'scheduled' && record.lineConfigId)
+      editGameLines(game.id, slotCallUp(tonight(game), player.id));
+  }
+  return { ...player, jersey };
+}
+
+/** The same by name. A newcomer whose number is held on the roster gets a free one there. */
+export function callUp(game: Game, typed: { name: string; jersey: number }, group: Group): Player {
+  const { name, jersey } = typed;
+  const roster = inSeason(openTeamData().players, game.seasonId);
+  const { players } = tonight(game);
+  const known = roster.find(
+    (player) =>
+      player.callUp &&
+      !player.archived &&
+      !players[player.id] &&
+      looseSpelling(playerName(player)) === looseSpelling(name),
+  );
+  if (known) return callUpAgain(game, known, jersey);
+  mustBeFreeTonight(tonight(game), jersey);
+  const taken = takenJerseys(roster);
+  const player = addPlayer(game.seasonId, {
+    ...splitCallUpName(name),
+    jersey: taken.has(jersey) ? (nearestFreeJersey(MAX_JERSEY, taken) ?? jersey) : jersey,
+    position: POSITION_IN[group],
+    callUp: true,
+  });
+  return callUpAgain(game, player, jersey);
 }

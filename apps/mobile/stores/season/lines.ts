@@ -4,12 +4,11 @@ import {
   freeLinesName,
   idsOf,
   inSeason,
+  linesOf,
   mustFind,
-  ownLinesId,
   playerIdResolver,
   spotsOf,
   withPlacedIds,
-  type Game,
   type LineConfig,
   type LineConfigInput,
   type LineConfigPatch,
@@ -29,8 +28,8 @@ export function createLineConfig(fields: Omit<LineConfigInput, 'id'>, id = newId
 const shownConfig = (id: string) => mustFind(openTeamData().lineConfigs, id, 'line configuration');
 
 export function updateLineConfig(id: string, body: LineConfigPatch): void {
-  const { seasonId, name, kind, slots, units } = shownConfig(id);
-  const before = { id, seasonId, name, kind, slots, units };
+  const { seasonId, name, kind, ...lines } = shownConfig(id);
+  const before = { id, seasonId, name, kind, ...linesOf(spotsOf(lines)) };
   editTeam({ type: 'updateLineConfig', id, body, before });
 }
 
@@ -42,29 +41,13 @@ const namesIn = (seasonId: string) =>
   inSeason(openTeamData().lineConfigs, seasonId).map(({ name }) => name);
 
 export function duplicateLineConfig(id: string): void {
-  const { seasonId, name, kind, slots, units } = shownConfig(id);
+  const { seasonId, name, kind, ...lines } = shownConfig(id);
   const copyName = freeLinesName(name, ' copy', namesIn(seasonId));
-  createLineConfig({ seasonId, kind, slots, units, name: copyName });
+  createLineConfig({ seasonId, kind, name: copyName, ...linesOf(spotsOf(lines)) });
 }
 
 export const attachLineConfig = (gameId: string, lineConfigId: string | null): void =>
   editTeam({ type: 'updateGame', id: gameId, body: { lineConfigId } });
-
-/**
- * Gives a game a copy of the lines that it has, or empty ones. Returns their id, or nothing if
- * `game` is out of date, as on a second tap.
- */
-export function giveOwnLines(game: Game, name: string): string | undefined {
-  const { games, lineConfigs } = openTeamData();
-  if (games.find(({ id }) => id === game.id)?.lineConfigId !== game.lineConfigId) return undefined;
-  const { slots, units } = lineConfigs.find(({ id }) => id === game.lineConfigId) ?? {};
-  const id = createLineConfig(
-    { seasonId: game.seasonId, madeForGameId: game.id, name, kind: 'game', slots, units },
-    ownLinesId(game, idsOf(lineConfigs)),
-  );
-  attachLineConfig(game.id, id);
-  return id;
-}
 
 export const editorName = (memberships: readonly Membership[], userId: string): string =>
   memberships.find((member) => member.userId === userId)?.displayName ?? 'a former colleague';
@@ -82,23 +65,33 @@ function otherEditorSince(since: string, { updatedBy, earlierEdit }: LineConfig)
   return earlierEdit && earlierEdit.at > since ? earlierEdit.by : undefined;
 }
 
-/** Reports what the server says of a configuration, until the returned function is called. */
+/** When each configuration had last been edited, as this device last showed it. */
+const seenAt = new Map<string, string>();
+
+/**
+ * Reports an edit to a configuration that this device hasn't shown yet, and then each new one,
+ * until the returned function is called.
+ */
 export function watchRemoteEdits(id: string, report: (edit: RemoteEdit) => void): () => void {
   const teamId = useOpenTeam.getState().teamId ?? '';
   const configIn = (teams: SyncState['teams']) =>
     teams[teamId]?.lineConfigs.find((config) => config.id === id);
 
-  return useSync.subscribe((state, previous) => {
+  function check(state: SyncState, previous: SyncState) {
     const after = configIn(state.confirmed);
-    const since = configIn(previous.confirmed)?.updatedAt ?? '';
+    const since = seenAt.get(id);
     if (!after || after.updatedAt === since) return;
+    seenAt.set(id, after.updatedAt);
     const [wasShown, shown] = [configIn(previous.teams), configIn(state.teams)];
-    const editorId = otherEditorSince(since, after);
+    const editorId = otherEditorSince(since ?? after.updatedAt, after);
     report({
       spots: wasShown && shown ? changedSpots(spotsOf(wasShown), spotsOf(shown)) : [],
       colleague: editorId && editorName(state.teams[teamId]?.memberships ?? [], editorId),
     });
-  });
+  }
+
+  check(useSync.getState(), useSync.getState());
+  return useSync.subscribe(check);
 }
 
 /** Makes deleted lines again as they stood before a refused edit, and sends the edits after them. */

@@ -1,13 +1,16 @@
 import { covering } from '@hlm/api-client';
 import {
   changedFields,
+  formatForTeam,
+  settingsOf,
   type Game,
+  type GameFormat,
   type GameInput,
   type GamePatch,
   type TeamData,
 } from '@hlm/shared';
 import { newId } from '../../platform/ids';
-import { editTeam } from '../team/openTeam';
+import { editTeam, openTeamData } from '../team/openTeam';
 
 /** Returns the new game's id. */
 export function addGame(fields: Omit<GameInput, 'id'>): string {
@@ -16,8 +19,18 @@ export function addGame(fields: Omit<GameInput, 'id'>): string {
   return id;
 }
 
-export function changeGame(before: Game, fields: GamePatch): void {
-  const changed = changedFields(before, fields);
+const inFull = (format: GameFormat) => ({
+  ...format,
+  ...settingsOf(formatForTeam(format, openTeamData().team)),
+});
+
+/** Sends only what differs from `before`, setting by setting, so that a colleague's edits stay. */
+export function changeGame(before: Game, { format, ...fields }: GamePatch): void {
+  const settings = format ? changedFields(inFull(before.format), inFull(format)) : {};
+  const changed = {
+    ...changedFields(before, fields),
+    ...(Object.keys(settings).length > 0 && { settings }),
+  };
   if (Object.keys(changed).length === 0) return;
   // A score goes whole, so that two people's scores never mix into one that nobody entered.
   const { scoreFor, scoreAgainst } = fields;

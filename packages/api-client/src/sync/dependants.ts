@@ -1,3 +1,4 @@
+import { splitSpots, spotsOf } from '@hlm/shared';
 import { idsCreatedBy, idsNeededBy, withNeededIds, type QueuedWrite } from './writes';
 
 /** New lines go ahead without the missing players, so that no game ever waits on a player. */
@@ -7,15 +8,12 @@ function splitOffPlacements(
   newKey: () => string,
 ): QueuedWrite[] {
   if (queued.write.type !== 'createLineConfig') return [queued];
-  const { slots = {}, units = {}, ...fields } = queued.write.body;
-  const isMissing = (id: string | null) => id !== null && missingIds.has(id);
-  if (isMissing(fields.seasonId) || !Object.values({ ...slots, ...units }).some(isMissing))
-    return [queued];
-  const placing = (missing: boolean) => {
-    const only = (spots: Record<string, string | null>) =>
-      Object.fromEntries(Object.entries(spots).filter(([, id]) => isMissing(id) === missing));
-    return { slots: only(slots), units: only(units) };
-  };
+  const fields = queued.write.body;
+  const placed = Object.entries(spotsOf(fields));
+  const isMissing = (id?: string | null) => !!id && missingIds.has(id);
+  if (isMissing(fields.seasonId) || !placed.some(([, id]) => isMissing(id))) return [queued];
+  const placing = (missing: boolean) =>
+    splitSpots(Object.fromEntries(placed.filter(([, id]) => isMissing(id) === missing)));
   return [
     { ...queued, write: { type: 'createLineConfig', body: { ...fields, ...placing(false) } } },
     {

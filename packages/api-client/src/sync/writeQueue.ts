@@ -3,6 +3,7 @@ import { STORED } from '../storage/names';
 import { movedToSeason, splitOffDependants } from './dependants';
 import { mustFitWhatIsShown, redirected, setAndOverlay, staysInView, withWrite } from './overlay';
 import type { SyncContext } from './state';
+import { withoutUndoneMove } from './undoneMoves';
 import { nameOfRecord } from './recordNames';
 import {
   idsCreatedBy,
@@ -99,7 +100,7 @@ export class WriteQueue {
       refused = refused.map((other) => (other === entry ? extended : other));
       sendable = rest;
     }
-    return { queue: [...queue, ...sendable], refused };
+    return { queue: [...withoutUndoneMove(queue, queued.write), ...sendable], refused };
   }
 
   private stamp(teamId: string, write: Write): QueuedWrite {

@@ -173,7 +173,7 @@ export const WRITE_KINDS = [
     rule: (data, { id, body }) => shared.updateGame(data, id, body),
     subject: itself,
     needs: ({ body }, replace) => ({
-      body: replaceIn(shared.withAbsentIds(body, replace), replace, ['lineConfigId', 'sessionId']),
+      body: replaceIn(shared.withMarkedIds(body, replace), replace, ['lineConfigId', 'sessionId']),
     }),
     title: ({ id }, named) => `Edit ${named(id, 'a game')}`,
   }),

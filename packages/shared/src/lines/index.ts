@@ -1,5 +1,7 @@
+export * from './callUps';
 export * from './fill';
 export * from './gameLines';
+export * from './gameLineup';
 export * from './labels';
 export * from './linesText';
 export * from './merge';
@@ -7,6 +9,7 @@ export * from './moves';
 export * from './names';
 export * from './positions';
 export * from './slots';
+export * from './spares';
 export * from './spots';
 export * from './undo';
 export * from './units';

@@ -1,5 +1,6 @@
 import { isUnit, type LineOrUnit } from './moves';
 import { groupOfLine, type LineKey } from './slots';
+import { isSpare } from './spares';
 import { groupOfSpot, isSlot, unitOfSpot, type SpotKey } from './spots';
 import type { UnitKind } from './units';
 
@@ -24,8 +25,9 @@ export function lineTitle(line: LineOrUnit): string {
   return GOALIES[line] ?? `${groupOfLine(line) === 'F' ? 'Line' : 'Pair'} ${line[1]}`;
 }
 
-/** "Line 2 centre", "Pair 1 left defence", "Backup goalie", "PP1 forward 2". */
+/** "Line 2 centre", "Pair 1 left defence", "Backup goalie", "PP1 forward 2", "Spare". */
 export function slotTitle(spot: SpotKey): string {
+  if (isSpare(spot)) return 'Spare';
   if (!isSlot(spot))
     return `${unitOfSpot(spot)} ${groupOfSpot(spot) === 'F' ? 'forward' : 'defence'} ${spot.at(-1)}`;
   return `${lineTitle(spot.slice(0, 2) as LineKey)} ${PLACES[spot.slice(2)] ?? 'goalie'}`;
@@ -33,6 +35,6 @@ export function slotTitle(spot: SpotKey): string {
 
 /** What an empty spot shows: "C", "LD", "Backup", "F". */
 export function slotMark(spot: SpotKey): string {
-  if (!isSlot(spot)) return groupOfSpot(spot);
+  if (!isSlot(spot)) return groupOfSpot(spot) ?? 'Spare';
   return GOALIES[spot] ?? `${spot.slice(2)}${groupOfLine(spot) === 'D' ? 'D' : ''}`;
 }

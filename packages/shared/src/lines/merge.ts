@@ -1,3 +1,4 @@
+import { isSpare } from './spares';
 import { groupOfSpot, SPOT_SETS, type SpotKey, type Spots } from './spots';
 
 const playersIn = (spots: Spots, set: readonly SpotKey[]) =>
@@ -7,17 +8,23 @@ const isSamePosition = (one: SpotKey, other: SpotKey) =>
   groupOfSpot(one) === groupOfSpot(other) && one.slice(2) === other.slice(2);
 const isSameGroup = (one: SpotKey, other: SpotKey) => groupOfSpot(one) === groupOfSpot(other);
 const isAnywhere = () => true;
+const isNoSpare = (spot: SpotKey) => !isSpare(spot);
 
 /** The patch wins every spot that it names, and whoever it places or takes off leaves their own. */
 function overwrite(set: readonly SpotKey[], held: Spots, patch: Spots, was: Spots): Spots {
   const leaving = new Set([...playersIn(patch, set), ...playersIn(was, set)]);
   const kept = (playerId?: string | null) => (playerId && !leaving.has(playerId) ? playerId : null);
   return Object.fromEntries(
-    set.map((spot) => [spot, patch[spot] === undefined ? kept(held[spot]) : patch[spot]]),
+    set
+      .filter((spot) => spot in held || spot in patch)
+      .map((spot) => [spot, patch[spot] === undefined ? kept(held[spot]) : patch[spot]]),
   );
 }
 
-/** Finds a spot for each player whom a colleague had put where the patch's writer didn't see them. */
+/**
+ * Finds a spot for each player whom a colleague had put where the patch's writer didn't see them.
+ * Whoever finds no slot is a spare.
+ */
 function mergeSet(set: readonly SpotKey[], held: Spots, patch: Spots, was: Spots): Spots {
   const merged = overwrite(set, held, patch, was);
   const [before, after, seen] = [playersIn(held, set), playersIn(merged, set), playersIn(was, set)];
@@ -32,17 +39,22 @@ function mergeSet(set: readonly SpotKey[], held: Spots, patch: Spots, was: Spots
   const holdsReplaced = (spot: SpotKey) =>
     !!merged[spot] && seen.has(merged[spot]) && !before.has(merged[spot]);
 
+  const move = (from: SpotKey, to: SpotKey | undefined) => {
+    if (!to) return;
+    merged[to] = held[from];
+    pushedFrom.delete(from);
+  };
+
   for (const isFree of [isVacated, isEmptied, holdsReplaced, isOpen]) {
     const fits = [isSamePosition, isSameGroup, ...(isFree === isOpen ? [] : [isAnywhere])];
-    for (const suits of fits) {
-      for (const from of pushedFrom) {
-        const to = set.find((spot) => isFree(spot) && suits(from, spot));
-        if (!to) continue;
-        merged[to] = held[from];
-        pushedFrom.delete(from);
-      }
-    }
+    for (const suits of fits)
+      for (const from of [...pushedFrom].filter(isNoSpare))
+        move(
+          from,
+          set.find((spot) => isNoSpare(spot) && isFree(spot) && suits(from, spot)),
+        );
   }
+  for (const from of pushedFrom) move(from, set.filter(isSpare).find(isOpen));
   return merged;
 }
 

@@ -1,5 +1,13 @@
-import { groupOfLine, LINE_KEYS, LINE_SLOTS, SLOT_KEYS, type LineKey } from './slots';
-import { setOfSpot, splitSpots, SPOT_KEYS, spotsOfUnit, type SpotKey, type Spots } from './spots';
+import { groupOfLine, LINE_KEYS, LINE_SLOTS, type LineKey } from './slots';
+import {
+  setOfSpot,
+  SLOTS_AND_SPARES,
+  splitSpots,
+  SPOT_KEYS,
+  spotsOfUnit,
+  type SpotKey,
+  type Spots,
+} from './spots';
 import { UNIT_KINDS, UNIT_SPOTS, type UnitKey } from './units';
 
 /** Players who go on together, and so can trade places as one. */
@@ -13,7 +21,7 @@ export const spotsOfLine = (line: LineOrUnit): readonly SpotKey[] =>
 export const spotOfPlayer = (
   spots: Spots,
   playerId: string,
-  set: readonly SpotKey[] = SLOT_KEYS,
+  set: readonly SpotKey[] = SLOTS_AND_SPARES,
 ): SpotKey | undefined => set.find((spot) => spots[spot] === playerId);
 
 export const changedSpots = (before: Spots, after: Spots): SpotKey[] =>
@@ -37,7 +45,7 @@ export function placePlayer(
   from?: SpotKey,
 ): Spots {
   const sets = [target, from].flatMap((spot) => (spot ? setOfSpot(spot) : []));
-  const origin = spotOfPlayer(spots, playerId, sets.length > 0 ? sets : SLOT_KEYS);
+  const origin = spotOfPlayer(spots, playerId, sets.length > 0 ? sets : SLOTS_AND_SPARES);
   const holder = (target && spots[target]) ?? null;
   const patch: Spots = {};
   if (origin) {
@@ -73,4 +81,4 @@ export const lineupPatch = (spots: Spots, patch: Spots) => ({
   ...splitSpots(patch),
   was: pickSpots(spots, Object.keys(patch) as SpotKey[]),
 });
-export type LineupPatch = ReturnType<typeof lineupPatch>;
+export type LineupPatch = ReturnType<typeof lineupPatch> & { undo?: true };

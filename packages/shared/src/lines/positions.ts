@@ -2,13 +2,21 @@ import { sortByJersey } from '../roster/jerseys';
 import type { Player } from '../schemas/player';
 import { spotOfPlayer } from './moves';
 import { groupOfLine, groupOfPosition, positionOfSlot, SLOT_KEYS, type SlotKey } from './slots';
-import { groupOfSpot, isSlot, setOfSpot, type SpotKey, type Spots } from './spots';
+import { isSpare } from './spares';
+import {
+  groupOfSpot,
+  isSlot,
+  setOfSpot,
+  SLOTS_AND_SPARES,
+  type SpotKey,
+  type Spots,
+} from './spots';
 
 export const isOffPosition = ({ position }: Player, slot: SlotKey): boolean =>
   position !== positionOfSlot(slot);
 
 export const isOffGroup = ({ position }: Player, spot: SpotKey): boolean =>
-  groupOfPosition(position) !== groupOfSpot(spot);
+  isSpare(spot) ? position === 'G' : groupOfPosition(position) !== groupOfSpot(spot);
 
 const isOffInNet = (player: Player, slot: SlotKey) =>
   isOffGroup(player, slot) && (player.position === 'G' || groupOfLine(slot) === 'G');
@@ -36,7 +44,7 @@ export function offPositionSlots(spots: Spots, roster: readonly Player[]): SlotK
 export const unassignedPlayers = (
   spots: Spots,
   roster: readonly Player[],
-  set: readonly SpotKey[] = SLOT_KEYS,
+  set: readonly SpotKey[] = SLOTS_AND_SPARES,
 ): Player[] =>
   sortByJersey(roster.filter(({ id, archived }) => !archived && !spotOfPlayer(spots, id, set)));
 

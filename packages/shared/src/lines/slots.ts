@@ -38,15 +38,3 @@ export function positionOfSlot(slot: SlotKey): Position {
 
 export const slotOfPlayer = (slots: Slots, playerId: string): SlotKey | undefined =>
   SLOT_KEYS.find((key) => slots[key] === playerId);
-
-/** Last write wins per slot, and a placed player leaves the slot they held. */
-export function patchSlots(slots: Slots, patch: SlotsPatch): Slots {
-  const placed = new Set(Object.values(patch));
-  const patched = { ...slots };
-  for (const key of SLOT_KEYS) {
-    const given = patch[key];
-    if (given !== undefined) patched[key] = given;
-    else if (placed.has(slots[key])) patched[key] = null;
-  }
-  return patched;
-}

@@ -34,8 +34,11 @@ export function importOfRows(
     ...rows.map(({ source, copy, namesake }) => [source.id, (copy ?? namesake)?.id] as const),
     ...players.map(({ id, sourcePlayerId }) => [sourcePlayerId, id] as const),
   ]);
-  const lineConfigs = lines.map(({ name, kind, slots, units }) =>
-    withPlacedIds({ id: newId(), name, kind, slots, units }, (id) => newIds.get(id) ?? null),
+  const lineConfigs = lines.map(({ name, kind, slots, spareSpots, units }) =>
+    withPlacedIds(
+      { id: newId(), name, kind, slots, spareSpots, units },
+      (id) => newIds.get(id) ?? null,
+    ),
   );
   return { players, lineConfigs };
 }

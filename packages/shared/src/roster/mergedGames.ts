@@ -1,8 +1,9 @@
 import { dequal } from 'dequal/lite';
+import { linesOf, spotsOf } from '../lines/spots';
 import type { Game } from '../schemas/game';
 import type { GameTotals } from '../schemas/gameTotals';
 import type { Player } from '../schemas/player';
-import { playerIdResolver } from './playerIds';
+import { playerIdResolver, withMarkedIds, withPlacedIds } from './playerIds';
 
 type Row = GameTotals[number];
 
@@ -37,7 +38,10 @@ export function gamesAfterMerge(games: readonly Game[], players: readonly Player
   const currentId = playerIdResolver(players);
   return games.flatMap((game) => {
     const renamed = {
-      ...game,
+      ...withMarkedIds(game, currentId),
+      ...(game.playedLines && {
+        playedLines: linesOf(spotsOf(withPlacedIds(game.playedLines, currentId))),
+      }),
       absentIds: [...new Set(game.absentIds.map(currentId))],
       totals: game.totals && folded(game.totals, currentId),
     };

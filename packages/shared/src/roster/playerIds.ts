@@ -1,4 +1,4 @@
-import { SPOT_SETS, type Spots } from '../lines/spots';
+import { splitSpots, SPOT_SETS, spotsOf, type SpotFields, type Spots } from '../lines/spots';
 import type { Player } from '../schemas/player';
 
 type Identified = Pick<Player, 'id' | 'formerIds'>;
@@ -34,22 +34,32 @@ function replaceHolders(spots: Spots, replace: Replace): Spots {
 }
 
 /** Lines, or an edit to them, with the id of each player passed through `replace`. */
-export const withPlacedIds = <Lines extends { slots?: Spots; units?: Spots; was?: Spots }>(
+export function withPlacedIds<Lines extends SpotFields & { was?: Spots }>(
   lines: Lines,
   replace: Replace,
-): Lines => ({
-  ...lines,
-  ...(lines.slots && { slots: replaceHolders(lines.slots, replace) }),
-  ...(lines.units && { units: replaceHolders(lines.units, replace) }),
-  ...(lines.was && { was: replaceHolders(lines.was, replace) }),
-});
+): Lines {
+  const replaced = splitSpots(replaceHolders(spotsOf(lines), replace));
+  return {
+    ...lines,
+    ...(lines.slots && { slots: replaced.slots }),
+    ...(lines.spareSpots && { spareSpots: replaced.spareSpots }),
+    ...(lines.units && { units: replaced.units }),
+    ...(lines.was && { was: replaceHolders(lines.was, replace) }),
+  };
+}
 
-/** An edit to a game, with the id of each player whom it marks passed through `replace`. */
-export function withAbsentIds<Patch extends { absent?: Record<string, boolean> }>(
+type Marks = Partial<Record<'absent' | 'callUps', Record<string, unknown>>>;
+
+/** A game, or an edit to one, with each player whom it marks or calls up passed through `replace`. */
+export function withMarkedIds<Patch extends Marks>(
   patch: Patch,
   replace: (id: string) => string,
 ): Patch {
-  if (!patch.absent) return patch;
-  const marks = Object.entries(patch.absent).map(([id, isAbsent]) => [replace(id), isAbsent]);
-  return { ...patch, absent: Object.fromEntries(marks) };
+  const replaced = (marks: Record<string, unknown>) =>
+    Object.fromEntries(Object.entries(marks).map(([id, mark]) => [replace(id), mark]));
+  return {
+    ...patch,
+    ...(patch.absent && { absent: replaced(patch.absent) }),
+    ...(patch.callUps && { callUps: replaced(patch.callUps) }),
+  };
 }

@@ -12,8 +12,16 @@ import {
 } from './fields';
 import { gameFormatSchema } from './format';
 import { gameTotalsSchema } from './gameTotals';
+import { linesSchema } from './lineConfig';
+import { jerseyField } from './player';
 
 const VENUES = ['home', 'away'] as const;
+
+/** `jersey` is a number that the call-up wears in place of their own. */
+const callUpSchema = z.object(
+  { jersey: jerseyField.optional() },
+  { error: 'A call-up is {} or { jersey }, or null to take them out of the game' },
+);
 
 export const gameSchema = z.object({
   id: z.string(),
@@ -31,6 +39,10 @@ export const gameSchema = z.object({
   totals: gameTotalsSchema.nullable().default(null),
   /** Players who are known beforehand to miss the game. */
   absentIds: z.array(z.string()).default([]),
+  /** The call-ups who are in this game, by player id. */
+  callUps: z.record(z.string(), callUpSchema).default({}),
+  /** The attached lines as they stood when the score was entered. */
+  playedLines: linesSchema.nullable().default(null),
   scoreFor: z.int().nullable(),
   scoreAgainst: z.int().nullable(),
 });
@@ -67,6 +79,14 @@ export const gamePatch = gameFields
     absent: z.record(idField('An absent player'), flag('absent'), {
       error: 'absent maps players’ ids to true or false',
     }),
+    /** Likewise only those who changed. */
+    callUps: z.record(idField('A call-up'), callUpSchema.nullable(), {
+      error: 'callUps maps players’ ids to {}, { jersey } or null',
+    }),
+    /** Only the fields of `format` that changed. */
+    settings: z
+      .object(gameFormatSchema.shape, { error: 'settings holds fields of a format' })
+      .partial(),
   })
   .partial();
 export type GameInput = z.infer<typeof gameInput>;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { SLOT_KEYS } from '../lines/slots';
+import { SPARE_KEYS } from '../lines/spares';
 import { SPOT_KEYS, SPOT_SETS, type Spots } from '../lines/spots';
 import { UNIT_SPOT_KEYS } from '../lines/units';
-import { choice, idField, requiredLine } from './fields';
+import { choice, flag, idField, requiredLine } from './fields';
 
 export const LINE_KINDS = ['game', 'practice'] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
@@ -28,13 +29,18 @@ export const unitsSchema = z
   })
   .refine(placesNobodyTwice, 'A player can fill only one spot in a unit');
 
+export const linesSchema = z.object({
+  slots: slotsSchema,
+  spareSpots: knownSpots(SPARE_KEYS, holder.optional()).default({}),
+  units: knownSpots(UNIT_SPOT_KEYS, holder.optional()).default({}),
+});
+
 export const lineConfigSchema = z.object({
   id: z.string(),
   seasonId: z.string(),
   name: z.string(),
   kind: z.enum(LINE_KINDS),
-  slots: slotsSchema,
-  units: knownSpots(UNIT_SPOT_KEYS, holder.optional()).default({}),
+  ...linesSchema.shape,
   /** Set on lines that were built or customised for one game. */
   madeForGameId: z.string().nullable().default(null),
   updatedAt: z.string(),
@@ -50,10 +56,17 @@ const slotsPatchSchema = z
   })
   .refine(placesNobodyTwice, 'A player can fill only one slot');
 
+const sparesPatchSchema = z
+  .partialRecord(z.enum(SPARE_KEYS), holder, {
+    error: `Spares’ spots are named S1 to S${LIMITS.spares}`,
+  })
+  .refine(placesNobodyTwice, 'A player can be a spare only once');
+
 export const lineConfigFields = z.object({
   name: requiredLine('Name', LIMITS.nameLength),
   kind: choice('Type', LINE_KINDS),
   slots: slotsPatchSchema.optional(),
+  spareSpots: sparesPatchSchema.optional(),
   units: unitsSchema.optional(),
 });
 export const lineConfigInput = lineConfigFields.extend({
@@ -62,10 +75,14 @@ export const lineConfigInput = lineConfigFields.extend({
   madeForGameId: idField('madeForGameId').optional(),
 });
 export const lineConfigPatch = lineConfigFields.partial().extend({
-  /** Who the writer saw in the slots and unit spots that the patch names. */
+  /** Who the writer saw in the spots that the patch names. */
   was: z
-    .partialRecord(z.enum(SPOT_KEYS), holder, { error: 'was must name slots or unit spots' })
+    .partialRecord(z.enum(SPOT_KEYS), holder, {
+      error: 'was must name slots, spares’ spots or unit spots',
+    })
     .optional(),
+  /** The patch is an Undo. It changes only spots that still hold what `was` says. */
+  undo: flag('undo').optional(),
 });
 export type LineConfigInput = z.infer<typeof lineConfigInput>;
 export type LineConfigPatch = z.infer<typeof lineConfigPatch>;

@@ -1,4 +1,6 @@
 import { LIMITS } from '../limits';
+import { areOwnLines, nameFollowing } from '../lines/gameLines';
+import { linesOf, spotsOf } from '../lines/spots';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
 import type { Game, GameInput, GamePatch } from '../schemas/game';
 import type { Changes, TeamData } from '../schemas/sync';
@@ -6,7 +8,16 @@ import { idsOf, inSeason, mustBeCovered, patched } from './changes';
 
 type Schedule = Pick<TeamData, 'team' | 'lineConfigs' | 'games'>;
 
-function saveGame(data: Schedule, game: Game, { lineConfigId, format }: GamePatch): Changes {
+/** A score fixes the lines, so that later edits leave a past game alone. Attaching fixes them anew. */
+function playedLinesOf(data: Schedule, game: Game, { lineConfigId }: GamePatch) {
+  if (game.scoreFor === null || game.scoreAgainst === null) return null;
+  if (game.playedLines && lineConfigId === undefined) return game.playedLines;
+  const config = data.lineConfigs.find(({ id }) => id === game.lineConfigId);
+  return config ? linesOf(spotsOf(config)) : null;
+}
+
+function saveGame(data: Schedule, game: Game, patch: GamePatch): Changes {
+  const { lineConfigId, format, settings } = patch;
   if (
     lineConfigId &&
     !inSeason(data.lineConfigs, game.seasonId).some(({ id }) => id === lineConfigId)
@@ -14,7 +25,10 @@ function saveGame(data: Schedule, game: Game, { lineConfigId, format }: GamePatc
     throw new Refusal(422, 'Those lines are not in this game’s season', 'lineConfigId');
   }
   return {
-    changed: { games: [game], ...(format && { team: { ...data.team, lastFormat: format } }) },
+    changed: {
+      games: [{ ...game, playedLines: playedLinesOf(data, game, patch) }],
+      ...((format ?? settings) && { team: { ...data.team, lastFormat: game.format } }),
+    },
   };
 }
 
@@ -35,6 +49,8 @@ export function createGame(data: Schedule & Pick<TeamData, 'seasons'>, input: Ga
     status: 'scheduled',
     totals: null,
     absentIds: [],
+    callUps: {},
+    playedLines: null,
     scoreFor: input.scoreFor ?? null,
     scoreAgainst: input.scoreAgainst ?? null,
   };
@@ -49,18 +65,42 @@ function withAbsences(absentIds: string[], absent: Record<string, boolean>): str
   return ids;
 }
 
+function withCallUps(held: Game['callUps'], patch: GamePatch['callUps']): Game['callUps'] {
+  const callUps = Object.entries({ ...held, ...patch }).flatMap(([id, callUp]) =>
+    callUp ? [[id, callUp] as const] : [],
+  );
+  mustFit(callUps.length, LIMITS.playersPerSeason, 'call-ups in a game');
+  return Object.fromEntries(callUps);
+}
+
+const renamedLines = ({ lineConfigs }: Schedule, before: Game, after: Game) =>
+  lineConfigs
+    .filter(({ madeForGameId }) => madeForGameId === after.id)
+    .flatMap((config) => {
+      const name = nameFollowing(config.name, before, after);
+      return name === config.name ? [] : { ...config, name };
+    });
+
 /** After a new `sessionId`, whoever holds the log brings the rest up to date with `gameFromLog`. */
 export function updateGame(
   data: Schedule & Pick<TeamData, 'sessions'>,
   id: string,
-  { absent, ...patch }: GamePatch,
+  patch: GamePatch,
 ): Changes {
-  const game = patched(mustFind(data.games, id, 'game'), patch);
+  const { absent = {}, callUps, settings, ...fields } = patch;
+  const before = mustFind(data.games, id, 'game');
   const isOfGame = data.sessions.some((own) => own.id === patch.sessionId && own.gameId === id);
   if (patch.sessionId && !isOfGame)
     throw new Refusal(422, 'That recording is not of this game', 'sessionId');
-  const absentIds = absent ? withAbsences(game.absentIds, absent) : game.absentIds;
-  return saveGame(data, { ...game, absentIds }, patch);
+  const game = {
+    ...patched(before, fields),
+    format: patched(fields.format ?? before.format, settings),
+    absentIds: withAbsences(before.absentIds, absent),
+    callUps: withCallUps(before.callUps, callUps),
+  };
+  const { changed } = saveGame(data, game, patch);
+  const lineConfigs = renamedLines(data, before, game);
+  return { changed: { ...changed, ...(lineConfigs.length > 0 && { lineConfigs }) } };
 }
 
 type Results = Pick<TeamData, 'games' | 'sessions'>;
@@ -74,12 +114,20 @@ export const resultsOfGame = (data: Results, id: string): string[] => [
   ...idsOf(data.games.filter((game) => game.id === id && game.scoreFor !== null)),
 ];
 
-export function deleteGame(data: Results, id: string, covers?: readonly string[]): Changes {
-  mustFind(data.games, id, 'game');
+/** Its own lines go with it. */
+export function deleteGame(
+  data: Results & Pick<TeamData, 'lineConfigs'>,
+  id: string,
+  covers?: readonly string[],
+): Changes {
+  const game = mustFind(data.games, id, 'game');
   mustBeCovered(
     resultsOfGame(data, id),
     covers,
     'A colleague has since tracked this game or entered its score',
   );
-  return { removed: { games: [id], sessions: recordingsOf(data, id) } };
+  const lineConfigs = idsOf(
+    data.lineConfigs.filter((config) => areOwnLines(config, game, data.games)),
+  );
+  return { removed: { games: [id], sessions: recordingsOf(data, id), lineConfigs } };
 }

@@ -1,7 +1,9 @@
+import { dequal } from 'dequal/lite';
 import { LIMITS } from '../limits';
 import { gamesUsing } from '../lines/gameLines';
 import { mergeSpots } from '../lines/merge';
-import { isSlot, lineupOf, SPOT_KEYS, spotsOf, type Spots } from '../lines/spots';
+import { fieldOfSpot, linesOf, spareIdsOf, SPOT_KEYS, spotsOf, type Spots } from '../lines/spots';
+import { reverseChange } from '../lines/undo';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
 import type { LineConfig, LineConfigInput, LineConfigPatch } from '../schemas/lineConfig';
 import type { Changes, TeamData } from '../schemas/sync';
@@ -26,7 +28,7 @@ function withoutDeparted(data: Lines, seasonId: string, patch: Spots): Spots {
       throw new Refusal(
         422,
         `The player for ${spot} is not on this season’s roster`,
-        `${isSlot(spot) ? 'slots' : 'units'}.${spot}`,
+        `${fieldOfSpot(spot)}.${spot}`,
       );
     if (!player || player.archived) kept[spot] = null;
   }
@@ -46,14 +48,19 @@ export const stampLineConfig = (config: LineConfig, { now, userId }: Stamp): Lin
 function saveLineConfig(
   data: Lines,
   before: LineConfig,
-  { slots, units, was, ...fields }: LineConfigPatch,
+  { slots, spareSpots, units, was, undo, ...fields }: LineConfigPatch,
   stamp: Stamp,
 ): Changes {
-  const patch = withoutDeparted(data, before.seasonId, spotsOf({ slots, units }));
-  const config = {
-    ...patched(before, fields),
-    ...lineupOf(mergeSpots(spotsOf(before), patch, was)),
-  };
+  const held = spotsOf(before);
+  const spare = spareIdsOf(spareSpots ?? {});
+  if (Object.values(slots ?? {}).some((playerId) => playerId && spare.includes(playerId)))
+    throw new Refusal(422, 'A player can’t both fill a slot and be a spare', 'spareSpots');
+  const patch = withoutDeparted(data, before.seasonId, spotsOf({ slots, spareSpots, units }));
+  const merged = undo
+    ? mergeSpots(held, reverseChange(held, { before: patch, after: was ?? {} }, data.players))
+    : mergeSpots(held, patch, was);
+  const config = { ...patched(before, fields), ...linesOf(merged) };
+  if (undo && dequal(config, before)) return {};
   return { changed: { lineConfigs: [stampLineConfig(config, stamp)] } };
 }
 
@@ -63,7 +70,7 @@ export function createLineConfig(
   stamp: Stamp,
 ): Changes {
   mustFind(data.seasons, input.seasonId, 'season');
-  const { slots, units, madeForGameId = null, ...fields } = input;
+  const { slots, spareSpots, units, madeForGameId = null, ...fields } = input;
   // Two staff who give one game its own lines arrive at one id, and their edits then merge.
   const twin = data.lineConfigs.find(({ id }) => id === input.id);
   if (madeForGameId && twin?.madeForGameId === madeForGameId) return {};
@@ -76,8 +83,8 @@ export function createLineConfig(
   const made = { updatedAt: stamp.now, updatedBy: stamp.userId, earlierEdit: null };
   return saveLineConfig(
     data,
-    { ...fields, ...made, madeForGameId, ...lineupOf({}) },
-    { slots, units },
+    { ...fields, ...made, madeForGameId, ...linesOf({}) },
+    { slots, spareSpots, units },
     stamp,
   );
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { lineupOf, spotsHeldBy, spotsOf } from '../lines/spots';
+import { linesOf, spotsHeldBy, spotsOf } from '../lines/spots';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
 import { jerseyTaken, withNamesake, withStandInJersey } from '../roster/clashes';
 import { takenJerseys } from '../roster/jerseys';
@@ -47,7 +47,7 @@ const linesReplacing = (
     .filter((config) => spotsHeldBy(config, playerId).length > 0)
     .map((config) => ({
       ...stampLineConfig(config, stamp),
-      ...lineupOf(spotsOf(withPlacedIds(config, (id) => (id === playerId ? replacementId : id)))),
+      ...linesOf(spotsOf(withPlacedIds(config, (id) => (id === playerId ? replacementId : id)))),
     }));
 
 export function createPlayer(

@@ -1,12 +1,13 @@
 import {
   createGame,
   deleteGame,
+  idsOf,
   isInForce,
   mustFind,
   playerIdResolver,
   Refusal,
   updateGame,
-  withAbsentIds,
+  withMarkedIds,
   type GameInput,
   type GamePatch,
 } from '@hlm/shared';
@@ -26,14 +27,19 @@ export async function addGame({ team, load }: TeamScope, input: GameInput) {
 
 export async function editGame(scope: TeamScope, id: string, patch: GamePatch) {
   const { team, load } = scope;
+  const games = await load('games', { id });
+  const linesId = patch.lineConfigId ?? games[0]?.lineConfigId;
   const data = {
     team,
-    lineConfigs: await load('lineConfigs', { id: patch.lineConfigId }),
-    games: await load('games', { id }),
+    games,
+    lineConfigs: await load('lineConfigs', { id: linesId }, { madeForGameId: id }),
     sessions: await load('sessions', { id: patch.sessionId }),
   };
-  const players = patch.absent ? await load('players', { seasonId: data.games[0]?.seasonId }) : [];
-  const { changed } = updateGame(data, id, withAbsentIds(patch, playerIdResolver(players)));
+  const players =
+    (patch.absent ?? patch.callUps)
+      ? await load('players', { seasonId: data.games[0]?.seasonId })
+      : [];
+  const { changed } = updateGame(data, id, withMarkedIds(patch, playerIdResolver(players)));
   if (!patch.sessionId) return { changed };
   const { log } = await loadGame(scope, id);
   const replay = log.sessions[patch.sessionId]?.replay;
@@ -44,8 +50,10 @@ export async function editGame(scope: TeamScope, id: string, patch: GamePatch) {
 }
 
 export async function removeGame({ load }: TeamScope, id: string, covers?: string[]) {
+  const lineConfigs = await load('lineConfigs', { madeForGameId: id });
   const data = {
-    games: await load('games', { id }),
+    lineConfigs,
+    games: await load('games', { id }, { lineConfigId: idsOf(lineConfigs) }),
     sessions: await load('sessions', { gameId: id }),
   };
   return deleteGame(data, id, covers);

@@ -12,7 +12,7 @@ import type { TeamScope } from '../teams/teamAccess';
 const placedIn = (lines: LineConfigPatch) => [
   ...new Set(
     [...Object.values(spotsOf(lines)), ...Object.values(lines.was ?? {})].filter(
-      (id) => id !== null,
+      (id) => typeof id === 'string',
     ),
   ),
 ];
@@ -20,12 +20,13 @@ const placedIn = (lines: LineConfigPatch) => [
 /** The players that a write names, any of whom may have been deleted or merged while it waited. */
 async function loadPlaced<Lines extends LineConfigPatch>(
   { db, team, load }: TeamScope,
+  seasonId: string | undefined,
   lines: Lines,
 ) {
   const ids = placedIn(lines);
   const found = await load('players', { id: ids });
   if (found.length === ids.length) return { lines, players: found, deletedPlayerIds: [] };
-  const players = await load('players');
+  const players = await load('players', { seasonId }, { id: ids });
   const deleted = await db
     .selectFrom('deletedPlayers')
     .select('id')
@@ -41,7 +42,7 @@ async function loadPlaced<Lines extends LineConfigPatch>(
 
 export async function createLineConfig(scope: TeamScope, input: LineConfigInput) {
   const { id, seasonId } = input;
-  const { lines, ...placed } = await loadPlaced(scope, input);
+  const { lines, ...placed } = await loadPlaced(scope, seasonId, input);
   const data = {
     ...placed,
     seasons: await scope.load('seasons', { id: seasonId }),
@@ -51,9 +52,9 @@ export async function createLineConfig(scope: TeamScope, input: LineConfigInput)
 }
 
 export async function updateLineConfig(scope: TeamScope, id: string, patch: LineConfigPatch) {
-  const { lines, ...placed } = await loadPlaced(scope, patch);
-  const data = { ...placed, lineConfigs: await scope.load('lineConfigs', { id }) };
-  return rules.updateLineConfig(data, id, lines, scope.stamp);
+  const lineConfigs = await scope.load('lineConfigs', { id });
+  const { lines, ...placed } = await loadPlaced(scope, lineConfigs[0]?.seasonId, patch);
+  return rules.updateLineConfig({ ...placed, lineConfigs }, id, lines, scope.stamp);
 }
 
 export async function deleteLineConfig({ load }: TeamScope, id: string, covers?: string[]) {

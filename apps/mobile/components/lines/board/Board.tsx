@@ -108,7 +108,7 @@ interface BoardProps {
   onChange: (patch: Spots) => void;
   onTap: (piece: Piece) => void;
   onFill: () => void;
-  onCallUp: () => void;
+  onCallUp?: () => void;
 }
 
 /** One page of the rink with its drawer, and the dragging between them. */
@@ -129,7 +129,7 @@ export function Board(props: BoardProps) {
       <RinkArea {...area} scroller={rinkScroller} litSpots={litSpots} />
       <Drawer
         layout={scene.drawer}
-        title={page === 'lines' ? 'Unassigned' : 'Skaters'}
+        title={page !== 'lines' ? 'Skaters' : placement.isForGame ? 'Spares' : 'Unassigned'}
         count={count}
         hasPlayers={placement.roster.some(({ archived }) => !archived)}
         onFill={mayFill && !readOnly ? onFill : undefined}

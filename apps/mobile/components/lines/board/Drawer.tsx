@@ -38,7 +38,7 @@ export function Drawer({ layout, title, count, hasPlayers, onFill, onCallUp }: D
       {count === 0 && (
         <Text variant="detail" className="px-3">
           {hasPlayers
-            ? 'Everyone has a slot. Drag a player here to take them off.'
+            ? 'Everyone is placed. Drag a player here to take them off.'
             : 'No players yet. Add them on the Roster tab.'}
         </Text>
       )}

@@ -4,14 +4,15 @@ import type { Piece } from '../drag/pieces';
 import { fillsColumns, type DrawerLayout } from './drawerLayout';
 import type { Size } from './frames';
 import { spotsOnPage, type RinkPage } from './pages';
-import type { Placement } from './placement';
+import { withoutSlotTitle, type Placement } from './placement';
 import { EmptyTile, Tile } from './Tile';
 
 interface DrawerTileProps {
   player: Player;
   roster: readonly Player[];
   isOut: boolean;
-  page: RinkPage;
+  /** What the drawer's players are, such as "Unassigned". */
+  role: string;
   size: Size;
   isLeft: boolean;
   isPlaced: boolean;
@@ -22,7 +23,7 @@ function DrawerTile({
   player,
   roster,
   isOut,
-  page,
+  role,
   size,
   isLeft,
   isPlaced,
@@ -30,7 +31,7 @@ function DrawerTile({
 }: DrawerTileProps) {
   // Here, it is worked out again only when the roster changes, and not at every drop.
   const name = shortName(player, roster);
-  const standing = page === 'lines' ? 'Unassigned' : isPlaced ? 'In a unit' : 'Skater';
+  const standing = isPlaced ? 'In a unit' : role;
   return (
     <Touchable
       testID={`spare-${player.id}`}
@@ -77,10 +78,10 @@ export function DrawerTiles({
           player={player}
           roster={placement.roster}
           isOut={placement.outIds.includes(player.id)}
-          page={page}
+          role={page === 'lines' ? withoutSlotTitle(placement) : 'Skater'}
           size={layout.tile}
           isLeft={player.id === leftId}
-          isPlaced={!!spotOfPlayer(placement.spots, player.id, onPage)}
+          isPlaced={page !== 'lines' && !!spotOfPlayer(placement.spots, player.id, onPage)}
           onPress={onPress}
         />
       ))}

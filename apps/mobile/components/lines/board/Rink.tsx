@@ -1,4 +1,4 @@
-import { lineTitle, type SpotKey } from '@hlm/shared';
+import { isSpare, lineTitle, type SpotKey } from '@hlm/shared';
 import { Fragment } from 'react';
 import { View } from 'react-native';
 import { Box, Touchable } from '../../kit';
@@ -9,6 +9,7 @@ import { Magnet } from './Magnet';
 import { faceAt, spokenSpot, type Face, type Placement } from './placement';
 import { RinkDrawing } from './RinkDrawing';
 import type { PlacedFormation, RinkLayout } from './rinkLayout';
+import { EmptyTile, Tile } from './Tile';
 
 interface Pressing {
   readOnly: boolean;
@@ -33,20 +34,26 @@ function Spot(props: SpotProps) {
       aria-label={spokenSpot(spot, face)}
       disabled={readOnly && !player}
       onPress={() => onPress({ kind: 'spot', spot })}
-      className="absolute items-center justify-center"
+      className={isSpare(spot) ? 'absolute p-0.5' : 'absolute items-center justify-center'}
       style={frame}
     >
-      <Magnet {...face} spot={spot} discSize={discSize} isLeft={isLeft} />
+      {!isSpare(spot) ? (
+        <Magnet {...face} spot={spot} discSize={discSize} isLeft={isLeft} />
+      ) : isLeft ? (
+        <EmptyTile isLeft />
+      ) : (
+        <Tile {...face} spot={spot} />
+      )}
     </Touchable>
   );
 }
 
 function Handle({ formation, readOnly, onPress }: Pressing & { formation: PlacedFormation }) {
-  const { label, line, handle } = formation;
+  const { label, line, handle, isOffIce } = formation;
   if (!line || readOnly)
     return (
       <Box className="absolute" style={handle}>
-        <LineLabel label={label} isOnIce />
+        <LineLabel label={label} isOnIce={!isOffIce} />
       </Box>
     );
   return (

@@ -23,7 +23,7 @@ const ROW = TILE.height + TILE_GAP;
 /** The part of the next tile that shows there are more. */
 const PEEK = 0.35;
 /** The drawer gets a second row only where that leaves the rink's rows this high. */
-const ROOMY_ROW_HEIGHT = 60;
+const ROOMY_ROW_HEIGHT = 64;
 
 const underHeading = (frame: Frame): Frame => ({
   ...frame,

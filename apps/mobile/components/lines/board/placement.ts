@@ -15,6 +15,8 @@ export interface Placement {
   offPosition: readonly SpotKey[];
   /** Players who can't play now. They keep their spots. */
   outIds: readonly string[];
+  /** In a game everyone without a slot is a spare, so the drawer is the spares' row. */
+  isForGame?: boolean;
 }
 
 export const placementOf = (
@@ -22,6 +24,9 @@ export const placementOf = (
   roster: readonly Player[],
   outIds: readonly string[] = [],
 ): Placement => ({ spots, roster, outIds, offPosition: offPositionSlots(spots, roster) });
+
+export const withoutSlotTitle = ({ isForGame }: Placement): string =>
+  isForGame ? 'Spare' : 'Unassigned';
 
 /** What is shown of a player. */
 export interface Face {

@@ -1,4 +1,4 @@
-import type { SpotKey } from '@hlm/shared';
+import { SPARE_KEYS, type SpotKey, type Spots } from '@hlm/shared';
 import { clamp, type Area, type Frame } from './frames';
 import { FORMATIONS, type Formation, type RinkPage } from './pages';
 
@@ -6,6 +6,7 @@ export interface PlacedFormation extends Formation {
   /** The whole band of ice that it stands on. */
   frame: Frame;
   handle: Frame;
+  isOffIce?: boolean;
   spots: { spot: SpotKey; frame: Frame }[];
 }
 
@@ -24,10 +25,14 @@ const ROW_HEIGHT = { min: 44, max: 104 };
 const ICE_MARGIN = 4;
 /** Behind each goal line. */
 export const ICE_END = 14;
+/** How much of each end is given up before the rink scrolls. */
+const END_GIVE = 12;
 /** Android takes a swipe from this near the screen's side as Back. */
 const BACK_GESTURE_EDGE = 24;
 const SPOT_WIDTH = { min: 76, max: 140 };
 const MAX_SPOT_HEIGHT = 88;
+const MAX_SPARE_HEIGHT = 54;
+const SPARES_LABEL_WIDTH = 64;
 const NAME_ROOM = 18;
 
 /** The height that the rink needs for rows of a given height. */
@@ -43,10 +48,35 @@ const UNIT_ROWS = [
   [5, 6.4],
 ];
 
-export function layOutRink(viewport: Frame, page: RinkPage): RinkLayout {
-  const fitted = Math.floor((viewport.height - rinkHeight(0)) / ROWS);
+const SPARES_IN_ROW = 3;
+
+/** Enough rows for every spare's spot that is held, and for one that is open. */
+export function spareRowsFor(spots: Spots): number {
+  const held = SPARE_KEYS.flatMap((spot, index) => (spots[spot] ? index + 1 : []));
+  const shown = Math.min(Math.max(...held, held.length + 1), SPARE_KEYS.length);
+  return Math.ceil(shown / SPARES_IN_ROW);
+}
+
+/** The spares stand off the ice, under the lines' columns. `first` is the first one's frame. */
+function placeSpares(first: Frame, rowCount: number): PlacedFormation {
+  const spots = SPARE_KEYS.slice(0, rowCount * SPARES_IN_ROW).map((spot, index) => {
+    const left = first.left + (index % SPARES_IN_ROW) * first.width;
+    const top = first.top + Math.floor(index / SPARES_IN_ROW) * first.height;
+    return { spot, frame: { ...first, left, top } };
+  });
+  const handle = { ...first, left: first.left - SPARES_LABEL_WIDTH, width: SPARES_LABEL_WIDTH };
+  const width = handle.width + SPARES_IN_ROW * first.width;
+  const frame = { ...handle, width, height: rowCount * first.height };
+  return { label: 'Spares', isOffIce: true, rows: [], spots, handle, frame };
+}
+
+export function layOutRink(viewport: Frame, page: RinkPage, spareRows: number): RinkLayout {
+  const share = Math.floor((viewport.height - rinkHeight(0)) / (ROWS + spareRows));
+  const spareHeight = clamp(share, ROW_HEIGHT.min, MAX_SPARE_HEIGHT);
+  const room = viewport.height - spareRows * spareHeight;
+  const fitted = Math.floor((room - rinkHeight(0)) / ROWS);
   const rowHeight = clamp(fitted, ROW_HEIGHT.min, ROW_HEIGHT.max);
-  const contentHeight = Math.max(viewport.height, rinkHeight(rowHeight));
+  const contentHeight = Math.max(room, rinkHeight(rowHeight) - 2 * END_GIVE);
   const height = Math.min(contentHeight - 2 * ICE_MARGIN, rinkHeight(ROW_HEIGHT.max));
   const width = Math.min(viewport.width - 2 * ICE_MARGIN, Math.max(440, Math.round(height * 0.72)));
   const ice = {
@@ -82,10 +112,12 @@ export function layOutRink(viewport: Frame, page: RinkPage): RinkLayout {
       frame: { ...band, width: HANDLE_WIDTH + 3 * size.width },
     };
   });
+  const firstSpare = { ...size, height: spareHeight, left, top: ice.top + height + ICE_MARGIN };
+  if (spareRows > 0) formations.push(placeSpares(firstSpare, spareRows));
   return {
     viewport,
     axis: 'y',
-    maxScroll: contentHeight - viewport.height,
+    maxScroll: contentHeight - room,
     ice,
     formations,
     rowHeight,

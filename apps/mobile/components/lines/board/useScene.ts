@@ -5,7 +5,7 @@ import { drawerBelow, drawerBeside } from './drawerLayout';
 import type { Size } from './frames';
 import type { RinkPage } from './pages';
 import type { Placement } from './placement';
-import { layOutRink } from './rinkLayout';
+import { layOutRink, spareRowsFor } from './rinkLayout';
 
 /** A player may be in several units, so on their pages the drawer keeps every skater. */
 const playersInDrawer = (page: RinkPage, { spots, roster }: Placement) =>
@@ -17,6 +17,7 @@ const playersInDrawer = (page: RinkPage, { spots, roster }: Placement) =>
 export function useScene(size: Size, page: RinkPage, placement: Placement): Scene {
   const isWide = useIsWide();
   const drawer = isWide ? drawerBeside(size) : drawerBelow(size);
-  const rink = layOutRink(drawer.rinkViewport, page);
+  const spareRows = page === 'lines' && !placement.isForGame ? spareRowsFor(placement.spots) : 0;
+  const rink = layOutRink(drawer.rinkViewport, page, spareRows);
   return { rink, drawer, placement, inDrawer: playersInDrawer(page, placement) };
 }

@@ -1,6 +1,4 @@
-import { numberAndName, type SpotKey } from '@hlm/shared';
-import { showToast } from '../../../stores/shell/feedback';
-import { CallUpSheet } from '../../roster/CallUpSheet';
+import type { SpotKey } from '@hlm/shared';
 import { PlayerSheet } from '../../roster/PlayerSheet';
 import type { RinkPage } from '../board/pages';
 import type { Lifted } from '../drag/pieces';
@@ -10,19 +8,17 @@ import { FillSheet } from './FillSheet';
 import { PlayerMoves } from './PlayerMoves';
 import { TradeLineSheet } from './TradeLineSheet';
 
-/** What was tapped: a player, a line's handle, an empty spot, or a button of the drawer. */
-export type BoardSubject =
-  Lifted | { kind: 'spot'; spot: SpotKey } | { kind: 'fill' } | { kind: 'callUp' };
+/** What was tapped: a player, a line's handle, an empty spot, or Fill. */
+export type BoardSubject = Lifted | { kind: 'spot'; spot: SpotKey } | { kind: 'fill' };
 
 interface BoardSheetProps extends EditingProps {
   subject: BoardSubject;
-  seasonId: string;
   page: RinkPage;
   readOnly: boolean;
 }
 
 /** Between them, these sheets do all that a drag does, for gloves and screen readers. */
-export function BoardSheet({ subject, seasonId, page, readOnly, ...editing }: BoardSheetProps) {
+export function BoardSheet({ subject, page, readOnly, ...editing }: BoardSheetProps) {
   if (subject.kind === 'player')
     return (
       <PlayerSheet playerId={subject.playerId} onClose={editing.onClose}>
@@ -34,13 +30,5 @@ export function BoardSheet({ subject, seasonId, page, readOnly, ...editing }: Bo
   if (readOnly) return null;
   if (subject.kind === 'line') return <TradeLineSheet line={subject.line} {...editing} />;
   if (subject.kind === 'fill') return <FillSheet {...editing} />;
-  if (subject.kind === 'callUp')
-    return (
-      <CallUpSheet
-        seasonId={seasonId}
-        onAdded={(player) => showToast(`${numberAndName(player)} is in the drawer`)}
-        onClose={editing.onClose}
-      />
-    );
   return <CandidatesSheet spot={subject.spot} {...editing} />;
 }

@@ -14,9 +14,11 @@ import {
   type SpotKey,
 } from '@hlm/shared';
 import { Card, JerseyCircle, PositionChip, Row, SectionLabel, Sheet, Text } from '../../kit';
+import { withoutSlotTitle } from '../board/placement';
 import type { EditingProps } from './editingProps';
 
-const HEADINGS: Record<Position | 'F', string> = {
+const HEADINGS: Record<Position | 'F' | 'any', string> = {
+  any: 'Skaters',
   F: 'Forwards',
   LW: 'Left wings',
   C: 'Centres',
@@ -28,15 +30,16 @@ const HEADINGS: Record<Position | 'F', string> = {
 /** Who to put in an empty spot. */
 export function CandidatesSheet({
   spot,
-  placement: { spots, roster },
+  placement,
   onChange,
   onClose,
 }: EditingProps & { spot: SpotKey }) {
+  const { spots, roster } = placement;
   const { ofPosition, others } = candidatesFor(spot, spots, roster);
 
   const row = (player: Player, index: number) => {
     const held = spotOfPlayer(spots, player.id, setOfSpot(spot)) ?? spotOfPlayer(spots, player.id);
-    const whereabouts = held ? slotTitle(held) : 'Unassigned';
+    const whereabouts = held ? slotTitle(held) : withoutSlotTitle(placement);
     return (
       <Row
         key={player.id}
@@ -64,7 +67,10 @@ export function CandidatesSheet({
 
   return (
     <Sheet title={slotTitle(spot)} onClose={onClose}>
-      {section(HEADINGS[isSlot(spot) ? positionOfSlot(spot) : groupOfSpot(spot)], ofPosition)}
+      {section(
+        HEADINGS[isSlot(spot) ? positionOfSlot(spot) : (groupOfSpot(spot) ?? 'any')],
+        ofPosition,
+      )}
       {section('Other positions', others)}
       {ofPosition.length + others.length === 0 && (
         <Text tone="muted">This season has no players yet. Add them on the Roster tab.</Text>

@@ -1,9 +1,11 @@
 import {
   isOffPosition,
   isSlot,
+  isSpare,
   placePlayer,
   setOfSpot,
   slotTitle,
+  SPARE_KEYS,
   spotOfPlayer,
   unitOfSpot,
   type SpotKey,
@@ -11,7 +13,7 @@ import {
 import { use, useState } from 'react';
 import { Box, Button, SheetIsDirty, Tag, Text } from '../../kit';
 import { FORMATIONS, type RinkPage } from '../board/pages';
-import { faceOf } from '../board/placement';
+import { faceOf, withoutSlotTitle } from '../board/placement';
 import { SlotGrid } from '../SlotGrid';
 import type { EditingProps } from './editingProps';
 
@@ -38,6 +40,9 @@ export function PlayerMoves({
   const spot = lastSpot && spotOfPlayer(placement.spots, playerId, setOfSpot(lastSpot));
   if (!player || (player.archived && !spot)) return null;
 
+  const mayBeSpare =
+    page === 'lines' && !placement.isForGame && player.position !== 'G' && !(spot && isSpare(spot));
+  const openSpare = SPARE_KEYS.find((other) => !placement.spots[other]);
   const moveTo = (target: SpotKey | null) => {
     onChange(placePlayer(placement.spots, playerId, target, spot));
     setLastSpot(target ?? undefined);
@@ -48,7 +53,7 @@ export function PlayerMoves({
     <Box className="gap-2 border-b border-raised pb-4">
       {(spot || page === 'lines') && (
         <Box className="flex-row flex-wrap items-center gap-2">
-          <Text>{spot ? slotTitle(spot) : 'Unassigned'}</Text>
+          <Text>{spot ? slotTitle(spot) : withoutSlotTitle(placement)}</Text>
           {spot && isSlot(spot) && isOffPosition(player, spot) && (
             <Tag tone="amber" label="Off position" />
           )}
@@ -64,7 +69,7 @@ export function PlayerMoves({
         {spot && (
           <Button
             kind="secondary"
-            label={`Remove from ${unitOfSpot(spot) ?? 'lines'}`}
+            label={`Remove from ${unitOfSpot(spot) ?? (isSpare(spot) ? 'spares' : 'lines')}`}
             onPress={() => moveTo(null)}
             className="grow"
           />
@@ -72,6 +77,9 @@ export function PlayerMoves({
       </Box>
       {isChoosing && (
         <SlotGrid placement={placement} formations={FORMATIONS[page]} from={spot} onPick={moveTo} />
+      )}
+      {isChoosing && mayBeSpare && openSpare && (
+        <Button kind="secondary" label="Make a spare" onPress={() => moveTo(openSpare)} />
       )}
     </Box>
   );
