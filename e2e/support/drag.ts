@@ -13,9 +13,7 @@ export const slot = (page: Page, key: string) =>
 
 /** A player in the drawer, by jersey number. */
 export const spare = (page: Page, jersey: number) =>
-  page
-    .getByTestId('spares')
-    .getByRole('button', { name: new RegExp(`^(Unassigned|Spare): ${jersey} `) });
+  page.getByRole('button', { name: new RegExp(`^Unassigned: ${jersey} `) });
 
 export const drawer = (page: Page) => page.getByTestId('drawer').filter({ visible: true });
 

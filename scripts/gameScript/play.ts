@@ -3,11 +3,13 @@ import {
   EMPTY_LOG,
   EMPTY_SLOTS,
   entriesOf,
-  entryFor,
+  entriesFor,
   entrySchema,
   lengthOf,
   openingEntry,
   playedGameOf,
+  replayAlone,
+  replayOf,
   sum,
   unionOf,
   UNIT_KEYS,
@@ -18,9 +20,12 @@ import {
   type GameLog,
   type GameLineup,
   type Replay,
+  type SkaterGroup,
+  SKATER_GROUPS,
 } from '@hlm/shared';
 import { idOfJersey, jerseyOfId, playerOf, type GameScript, type Totals } from './schema';
-import { actionOf, formatOf, secondsToMs } from './steps';
+import { actionsOf, formatOf } from './steps';
+import { secondsToMs } from './words';
 
 export function lineupOf(script: GameScript): GameLineup {
   const idOf = (jersey: number | null = null) =>
@@ -43,6 +48,7 @@ export function lineupOf(script: GameScript): GameLineup {
   return {
     slots: { ...EMPTY_SLOTS, ...Object.fromEntries(slots) },
     units: Object.fromEntries(units),
+    spares: script.spares.map((jersey) => playerOf(script, String(jersey)).playerId),
     players: Object.fromEntries(players),
   };
 }
@@ -65,43 +71,74 @@ function isForDefence(script: GameScript, [verb, first = '']: string[]): boolean
   return ['on', 'off', 'sub'].includes(verb ?? '') && playerOf(script, first).group === 'D';
 }
 
-/**
- * Plays a script through the bench screen's own code, on a fake clock. With `twoDoors`, a second
- * device runs the defence, and the two hear nothing of each other until the end.
- */
-export function playScript(script: GameScript, { twoDoors = false } = {}): Totals {
-  let at = Date.UTC(2026, 0, 1);
-  const sign = (deviceId: string) => ({ id: randomUUID(), userId: idOfJersey(100), deviceId, at });
-  const format = formatOf(script.periodsSec, script);
-  const opening = openingEntry({ format, lineup: lineupOf(script), absentIds: [] }, sign('coach'));
-  const { sessionId } = opening;
-  const opened = withEntries(EMPTY_LOG, [opening]);
-  const logs = { coach: opened, assistant: opened };
+/** A game being played through the bench screen's own code, on a fake clock. */
+export class ScriptedGame {
+  at = Date.UTC(2026, 0, 1);
+  private readonly logs: Record<'coach' | 'assistant', GameLog>;
+  private readonly sessionId: string;
 
-  function enter(deviceId: keyof typeof logs, action: Action | undefined): void {
-    const entry = action && entryFor(logs[deviceId], sessionId, action, sign(deviceId));
-    if (entry) logs[deviceId] = withEntries(logs[deviceId], [entry]);
+  /** With `twoDoors`, a second device runs the defence, and the two hear nothing of each other. */
+  constructor(
+    private readonly script: GameScript,
+    private readonly twoDoors = false,
+  ) {
+    const format = formatOf(script.periodsSec, script);
+    const opening = openingEntry(
+      { format, lineup: lineupOf(script), absentIds: [] },
+      this.sign('coach'),
+    );
+    const opened = withEntries(EMPTY_LOG, [opening]);
+    this.sessionId = opening.sessionId;
+    this.logs = { coach: opened, assistant: opened };
+    if (twoDoors) this.enter('assistant', [{ type: 'claim', duties: ['D'] }]);
   }
 
-  function take(words: string[]): void {
-    if (words[0] === 'wait') at += secondsToMs(words[1]);
+  get log(): GameLog {
+    return withEntries(this.logs.coach, entriesOf(this.logs.assistant));
+  }
+
+  replayOn(deviceId: keyof typeof this.logs = 'coach'): Replay {
+    const log = this.logs[deviceId];
+    return (replayOf(log, null) ?? replayAlone(log, this.sessionId)) as Replay;
+  }
+
+  take(step: string): void {
+    const { script, twoDoors, logs, at } = this;
+    const words = step.trim().toLowerCase().split(/\s+/);
+    if (words[0] === 'wait') this.at += secondsToMs(words[1]);
     else if (words[0] === 'restart') {
       const saved = JSON.stringify(entriesOf(logs.coach));
       logs.coach = withEntries(EMPTY_LOG, entrySchema.array().parse(JSON.parse(saved)));
-    } else {
+    } else if (twoDoors && words.join() === 'roll')
+      ['roll F', 'roll D'].forEach((each) => this.take(each));
+    else {
       const deviceId = twoDoors && isForDefence(script, words) ? 'assistant' : 'coach';
-      const replay = logs[deviceId].sessions[sessionId]?.replay as Replay;
-      enter(deviceId, actionOf(script, words, { replay, deviceId, at }));
+      const doors: readonly SkaterGroup[] = twoDoors && words[0] === 'roll' ? [] : SKATER_GROUPS;
+      this.enter(
+        deviceId,
+        actionsOf(script, words, { replay: this.replayOn(deviceId), deviceId, doors, at }),
+      );
     }
   }
 
-  if (twoDoors) enter('assistant', { type: 'claim', duties: ['D'] });
+  private sign(deviceId: string) {
+    return { newId: randomUUID, userId: idOfJersey(100), deviceId, at: this.at };
+  }
+
+  private enter(deviceId: keyof typeof this.logs, actions: Action[]): void {
+    const entries = entriesFor(this.replayOn(deviceId), actions, this.sign(deviceId));
+    this.logs[deviceId] = withEntries(this.logs[deviceId], entries);
+  }
+}
+
+export function playScript(script: GameScript, { twoDoors = false } = {}): Totals {
+  const game = new ScriptedGame(script, twoDoors);
   script.steps.forEach((step, index) => {
     try {
-      take(step.trim().toLowerCase().split(/\s+/));
+      game.take(step);
     } catch (cause) {
       throw new Error(`Step ${index + 1}, "${step}": ${(cause as Error).message}`, { cause });
     }
   });
-  return totalsOfLog(withEntries(logs.coach, entriesOf(logs.assistant)), at);
+  return totalsOfLog(game.log, game.at);
 }

@@ -1,4 +1,4 @@
-import { groupOfPosition, POSITIONS, ROTATIONS, SLOT_KEYS, UNIT_KEYS } from '@hlm/shared';
+import { gameFormatSchema, groupOfPosition, POSITIONS, SLOT_KEYS, UNIT_KEYS } from '@hlm/shared';
 import { z } from 'zod';
 
 const totalsSchema = z.record(
@@ -14,7 +14,15 @@ export const gameScriptSchema = z.object({
   periodsSec: z.array(z.int().positive()).min(1),
   players: z.record(z.string().regex(/^\d{1,2}$/), z.enum(POSITIONS)),
   lines: z.partialRecord(z.enum(SLOT_KEYS), z.coerce.number().nullable()).default({}),
-  rotation: z.enum(ROTATIONS).optional(),
+  spares: z.array(z.coerce.number()).default([]),
+  ...gameFormatSchema.pick({
+    rotation: true,
+    skaters: true,
+    shiftSec: true,
+    minorSec: true,
+    majorSec: true,
+    misconductSec: true,
+  }).shape,
   units: z.partialRecord(z.enum(UNIT_KEYS), z.object({ F: jerseys, D: jerseys })).optional(),
   steps: z.array(z.string()),
   expect: totalsSchema.optional(),

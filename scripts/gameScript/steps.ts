@@ -1,117 +1,106 @@
 import {
-  benchAt,
+  changesOf,
+  closingAtHorn,
   entryToUndo,
+  fitTo,
   lateTap,
-  LINE_KEYS,
+  likelyClosing,
+  matchingFor,
   missedChange,
-  nextUp,
-  parseClock,
+  nextPeriodBeganAt,
+  otherWay,
   periodLengthField,
   periodLengthMs,
-  SKATER_GROUPS,
-  skatersSchema,
+  playedAsOf,
+  playedUpTo,
+  stillInTheBox,
   undoOf,
-  UNIT_KEYS,
   type Action,
   type GameFormat,
   type Replay,
-  type Tap,
+  type SkaterGroup,
 } from '@hlm/shared';
 import { playerOf, type GameScript } from './schema';
+import { tapsOf } from './taps';
+import { checked, readingOf, secondsToMs } from './words';
 
-export function secondsToMs(word = ''): number {
-  if (!/^\d+(\.\d+)?$/.test(word)) throw new Error(`"${word}" is not a number of seconds`);
-  return Math.round(Number(word) * 1000);
+/** A script's first three periods are regulation, and any more are overtimes. */
+export function formatOf(lengthsSec: number[], script: GameScript): GameFormat {
+  const { rotation, skaters, shiftSec, minorSec, majorSec, misconductSec } = script;
+  const settings = { rotation, skaters, shiftSec, minorSec, majorSec, misconductSec };
+  return { periodsSec: lengthsSec.slice(0, 3), overtimesSec: lengthsSec.slice(3), ...settings };
 }
 
-function readingOf(word = ''): number {
-  const clockMs = parseClock(word);
-  if (clockMs === null) throw new Error(`"${word}" is not a clock reading`);
-  return clockMs;
+interface Device {
+  replay: Replay;
+  deviceId: string;
+  doors: readonly SkaterGroup[];
+  at: number;
 }
 
-function checked<T>(result: { data?: T; error?: { issues: { message: string }[] } }): T {
-  if (result.error) throw new Error(result.error.issues[0]?.message);
-  return result.data as T;
+/** Counted from 1 in the game's order, or from the end with a minus. */
+function changeNumbered(replay: Replay, word = '') {
+  const periods = Array.from({ length: replay.bench.period }, (_, index) => index + 1);
+  const number = Number(word);
+  const change = periods
+    .flatMap((period) => changesOf(replay, period))
+    .at(number > 0 ? number - 1 : number);
+  if (!change || !number) throw new Error(`There is no change "${word}"`);
+  return change;
 }
 
-function tapOf(script: GameScript, [verb, first = '', second]: string[]): Tap {
-  const playerId = () => playerOf(script, first).playerId;
-  switch (verb) {
-    case 'line': {
-      const line = LINE_KEYS.find((key) => key === first.toUpperCase());
-      const unit = UNIT_KEYS.find((key) => key === first.toUpperCase());
-      if (line) return { type: 'line', line };
-      if (unit) return { type: 'unit', unit };
-      throw new Error(`"${first}" is not one of ${[...LINE_KEYS, ...UNIT_KEYS].join(', ')}`);
-    }
-    case 'sub':
-      return { type: 'sub', replaces: playerId(), playerId: playerOf(script, second).playerId };
-    case 'on':
-      return { type: 'on', ...playerOf(script, first) };
-    case 'off':
-    case 'back':
-    case 'release':
-      return { type: verb, playerId: playerId() };
-    case 'sit':
-      return { type: 'sit', playerId: playerId(), forMs: second ? readingOf(second) : undefined };
-    case 'penalty':
-      return { type: 'penalty', playerId: playerId(), forMs: readingOf(second) };
-    case 'skaters':
-      return { type: 'skaters', skaters: checked(skatersSchema.safeParse(Number(first))) };
-    default:
-      throw new Error('There is no such step');
-  }
-}
-
-/** A script doesn't tell overtimes from periods, and the totals don't depend on it. */
-export const formatOf = (lengthsSec: number[], { rotation }: GameScript): GameFormat => ({
-  periodsSec: lengthsSec.slice(0, 3),
-  overtimesSec: lengthsSec.slice(3),
-  rotation,
-});
-
-/** What the bench screen would enter for a step, if anything. */
-export function actionOf(
-  script: GameScript,
-  words: string[],
-  { replay, deviceId, at }: { replay: Replay; deviceId: string; at: number },
-): Action | undefined {
+/** What the bench screen would enter for a step. */
+export function actionsOf(script: GameScript, words: string[], device: Device): Action[] {
+  const { replay, deviceId, doors, at } = device;
   const [verb, first] = words;
   const { format, period } = replay.bench;
+  const rinkMs = () => Math.max(0, Math.min(readingOf(first), periodLengthMs(format, period)));
   switch (verb) {
     case 'start':
     case 'pause':
+      return [{ type: verb }];
     case 'next':
-    case 'end':
-      return { type: verb };
-    case 'clock':
-    case 'fit': {
-      const clockMs = Math.min(readingOf(first), periodLengthMs(format, period));
-      return { type: verb === 'fit' ? 'fit' : 'set', clockMs };
+    case 'end': {
+      // Where the bench would ask, the period ended early unless the step says "horn".
+      const closing =
+        first === 'horn' ? closingAtHorn(replay, verb, at) : likelyClosing(replay, verb, at);
+      return [closing ?? { type: verb }];
     }
+    case 'clock':
+      return [{ type: 'set', clockMs: rinkMs() }];
+    case 'fit':
+      return [fitTo(replay, rinkMs(), at)];
+    case 'rink':
+      return [matchingFor(replay, rinkMs(), at)];
+    case 'otherwise': {
+      const latest = replay.told
+        .filter(({ type }) => ['set', 'fit', 'next', 'end'].includes(type))
+        .at(-1);
+      return latest ? otherWay(replay, latest) : [];
+    }
+    case 'began':
+      return nextPeriodBeganAt(replay, changeNumbered(replay, first));
     case 'length': {
       const lengthsSec = [...format.periodsSec, ...format.overtimesSec];
       lengthsSec[period - 1] = checked(periodLengthField.safeParse(first));
-      return { type: 'format', format: formatOf(lengthsSec, script) };
+      return [{ type: 'format', format: formatOf(lengthsSec, script) }];
     }
     case 'earlier':
       return lateTap(replay, deviceId, secondsToMs(first));
     case 'missed': {
-      const reading = { period, clockMs: readingOf(first) };
-      return missedChange(format, reading, [tapOf(script, words.slice(2))]);
+      const time = { period, clockMs: readingOf(first) };
+      const taps = tapsOf(script, words.slice(2), playedUpTo(replay, time, at), doors);
+      return taps.length > 0 ? [missedChange(replay, time, taps, at)] : [];
     }
+    case 'still':
+      return stillInTheBox(replay, playedAsOf(replay, at).bench, playerOf(script, first).playerId);
     case 'undo': {
       const entry = entryToUndo(replay, deviceId, at);
-      return entry && undoOf(replay, entry);
+      return entry ? undoOf(replay, entry) : [];
     }
-    case 'roll': {
-      const groups = SKATER_GROUPS.filter((group) => !first || group === first.toUpperCase());
-      if (groups.length === 0) throw new Error(`"${first}" is not F or D`);
-      const bench = benchAt(replay, at);
-      return { type: 'change', taps: groups.flatMap((group) => nextUp(bench, group)?.tap ?? []) };
+    default: {
+      const taps = tapsOf(script, words, playedAsOf(replay, at), doors);
+      return taps.length > 0 ? [{ type: 'change', taps }] : [];
     }
-    default:
-      return { type: 'change', taps: [tapOf(script, words)] };
   }
 }

@@ -25,4 +25,5 @@ export const LIMITS = {
   fitsPerSession: 500,
   mendsPerSession: 5000,
   tapsPerChange: 30,
+  pointsPerSpread: 1000,
 } as const;

@@ -1,52 +1,36 @@
-export * from './actions/changes';
-export * from './actions/checks';
-export * from './actions/mends';
+export * from './actions/changeMends';
+export * from './actions/clockMends';
 export * from './actions/record';
-export * from './actions/rinkClock';
+export * from './actions/shiftEdits';
+export * from './actions/takeover';
 export * from './actions/undo';
-export {
-  canSkate,
-  headCount,
-  isAvailable,
-  ownGroup,
-  playersOfLine,
-  runningPenalties,
-  strengthOf,
-} from './bench/availability';
+export * from './advice/benchFigures';
+export * from './advice/choices';
+export * from './advice/penalties';
+export * from './advice/periodEnd';
+export * from './advice/rinkReading';
+export { filledLines } from './advice/rotation';
+export * from './advice/sending';
+export * from './bench/availability';
 export type * from './bench/benchState';
-export * from './bench/choices';
-export {
-  groupOnIce,
-  playersIn,
-  playersOnIce,
-  SKATER_GROUPS,
-  skatersOnIce,
-  spotsAt,
-  USUAL_SPOTS,
-  type SkaterGroup,
-} from './bench/ice';
-export * from './bench/rotation';
+export * from './bench/ice';
+export { isPool } from './bench/lines';
+export * from './bench/replay';
 export type { Mark } from './clock/marks';
-export { dutiesOf, type Holder } from './clock/timeline';
-export * from './log/draft';
-export * from './log/gameLog';
-export * from './log/liveBench';
-export type { Replay } from './log/replay';
-export * from './log/sessions';
-export * from './log/shownReplays';
-export * from './log/snapshots';
-export { NO_TIME, percentUnder, type PlayerTally, type Tally } from './played/fairShare';
-export * from './played/likelyMistakes';
-export * from './played/numbersWorn';
-export * from './played/periodEvents';
-export * from './played/playedGame';
-export * from './played/recorders';
-export * from './played/season';
-export * from './played/shiftChart';
-export * from './played/slices';
-export * from './played/summary';
-export * from './shiftRules';
+export { clockAt, type Clock } from './clock/timeline';
+export type { Gap } from './corrections/gaps';
+export * from './corrections/playedGame';
+export * from './corrections/shiftRules';
+export * from './review/changes';
+export * from './review/likelyMistakes';
+export * from './review/periodEvents';
+export * from './review/shiftChart';
 export * from './spans';
+export { dutiesOf, type Holder, type Holders } from './standing/duties';
+export * from './standing/gameLog';
+export * from './standing/plainShifts';
+export * from './standing/recordings';
+export * from './text/clockMessages';
 export * from './text/clockText';
 export * from './text/entryText';
 export * from './text/eventText';
@@ -56,3 +40,7 @@ export * from './text/results';
 export * from './text/seasonText';
 export * from './text/summaryText';
 export * from './text/typedClock';
+export * from './totals/records';
+export * from './totals/season';
+export * from './totals/summary';
+export * from './totals/tally';

@@ -3,7 +3,7 @@ export interface ClockReading {
   clockMs: number;
 }
 
-/** A stretch of one period. The clock counts down, so it starts at the higher reading. */
+/** A stretch of one period. The clock counts down, so it starts at the higher reading. Past 0:00, readings are negative. */
 export interface Span {
   period: number;
   startClockMs: number;
@@ -44,3 +44,29 @@ export function unionOf(spans: readonly Span[]): Span[] {
   }
   return union;
 }
+
+/** How many of a sorted list's items come before the first for which `isLater` holds. */
+export function countBefore<T>(sorted: readonly T[], isLater: (item: T) => boolean): number {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (isLater(sorted[middle] as T)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+export const overlapMs = (a: Span, b: Span): number =>
+  a.period === b.period
+    ? Math.max(0, Math.min(a.startClockMs, b.startClockMs) - Math.max(a.endClockMs, b.endClockMs))
+    : 0;
+
+export function groupBy<T, Key>(items: readonly T[], keyOf: (item: T) => Key): Map<Key, T[]> {
+  const groups = new Map<Key, T[]>();
+  for (const item of items)
+    if (!groups.get(keyOf(item))?.push(item)) groups.set(keyOf(item), [item]);
+  return groups;
+}
+
+/** Totals and averages round down, as in the NHL's reports. */
+export const wholeSeconds = (ms: number): number => Math.floor(ms / 1000);

@@ -39,9 +39,7 @@ export function gamesAfterMerge(games: readonly Game[], players: readonly Player
   return games.flatMap((game) => {
     const renamed = {
       ...withMarkedIds(game, currentId),
-      ...(game.playedLines && {
-        playedLines: linesOf(spotsOf(withPlacedIds(game.playedLines, currentId))),
-      }),
+      playedLines: game.playedLines && linesOf(spotsOf(withPlacedIds(game.playedLines, currentId))),
       absentIds: [...new Set(game.absentIds.map(currentId))],
       totals: game.totals && folded(game.totals, currentId),
     };

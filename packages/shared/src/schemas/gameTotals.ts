@@ -10,6 +10,8 @@ export const gameTotalsSchema = z.array(
     iceSec: z.int(),
     shareSec: z.int(),
     shifts: z.int(),
+    /** How much of the game has no record for their group. */
+    unrecordedSec: z.int().optional(),
     attendance: z.enum(['absent', 'late', 'hurt']).optional(),
   }),
 );

@@ -6,7 +6,7 @@ import { idField, integerBetween } from './fields';
 import { skatersSchema } from './format';
 import { slotsSchema, unitsSchema } from './lineConfig';
 import { MAX_JERSEY, POSITIONS } from './player';
-import { clockReading, onIceSchema, spotsSchema } from './shift';
+import { clockReading, spotsSchema } from './shift';
 
 const playerId = idField('playerId');
 
@@ -22,9 +22,13 @@ export const dressedSchema = z
   );
 export type Dressed = z.infer<typeof dressedSchema>;
 
+const spares = z.array(playerId).max(LIMITS.playersPerSeason).optional();
+
 export const lineupSchema = z.object({
   slots: slotsSchema,
   units: unitsSchema,
+  /** Dressed skaters, who take their turn even with no slot. */
+  spares,
   players: dressedSchema,
 });
 export type GameLineup = z.infer<typeof lineupSchema>;
@@ -37,12 +41,16 @@ const tap = <const Type extends string, Shape extends z.ZodRawShape>(type: Type,
 
 /** One thing done on the bench. */
 export const tapSchema = z.discriminatedUnion('type', [
+  /** Whoever the line or the unit holds at that point of the game. */
   tap('line', { line: z.enum(LINE_KEYS) }),
   tap('unit', { unit: z.enum(UNIT_KEYS) }),
-  /** Next, from the order at the door. It names the players whom the coach saw on the button. */
+  /** Those of the players who are available. */
   tap('send', { group: z.enum(['F', 'D']), spots: spotsSchema }),
-  /** Everyone on the ice, as entered at a takeover. */
-  tap('ice', { onIce: onIceSchema }),
+  /** The players whom the coach saw go on, by group, and the line or unit that they went as. */
+  tap('ice', {
+    onIce: z.partialRecord(z.enum(GROUPS), spotsSchema),
+    as: z.enum([...LINE_KEYS, ...UNIT_KEYS]).optional(),
+  }),
   tap('sub', { playerId, replaces: playerId }),
   /** Without a spot, the player takes the group's first open one, or goes on as an extra. */
   tap('on', { playerId, group: z.enum(GROUPS), spot: z.int().min(0).optional() }),
@@ -54,14 +62,23 @@ export const tapSchema = z.discriminatedUnion('type', [
     forMs: clockReading('forMs').optional(),
   }),
   tap('back', { playerId }),
-  tap('penalty', { playerId, forMs: clockReading('forMs') }),
+  tap('penalty', {
+    playerId,
+    forMs: clockReading('forMs'),
+    /** Left out, it is a major if it is longer than 2:00. */
+    isMajor: z.boolean().optional(),
+    /** The player was still in the box when it ran out, so it lasts until they are released. */
+    isHeld: z.boolean().optional(),
+  }),
   tap('release', { playerId }),
   tap('skaters', { skaters: skatersSchema }),
   /** A change to tonight's lines, naming only what changed. */
   tap('lineup', {
     slots: z.partialRecord(z.enum(SLOT_KEYS), playerId.nullable()).optional(),
     units: unitsSchema.optional(),
+    spares,
     players: dressedSchema.optional(),
   }),
 ]);
 export type Tap = z.infer<typeof tapSchema>;
+export type TapOf<Type extends Tap['type']> = Extract<Tap, { type: Type }>;

@@ -1,10 +1,10 @@
 import { dequal } from 'dequal/lite';
 import { dressedOf } from '../game/actions/record';
-import type { GameLog } from '../game/log/gameLog';
-import { gameStatusOf } from '../game/log/sessions';
-import type { Snapshot } from '../game/log/snapshots';
-import { playedGameOf } from '../game/played/playedGame';
-import { totalsOf } from '../game/played/summary';
+import { playedGameOf } from '../game/corrections/playedGame';
+import type { GameLog } from '../game/standing/gameLog';
+import type { Snapshot } from '../game/standing/plainShifts';
+import { gameStatusOf } from '../game/totals/records';
+import { totalsOf } from '../game/totals/summary';
 import type { Game } from '../schemas/game';
 import type { Player } from '../schemas/player';
 import type { SessionDetail } from '../schemas/session';

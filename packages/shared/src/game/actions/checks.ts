@@ -2,12 +2,8 @@ import { LIMITS } from '../../limits';
 import { mustFit, Refusal } from '../../refusal';
 import type { Action } from '../../schemas/entry';
 import { periodLengthMs, type GameFormat } from '../../schemas/format';
-import { onTheSecond } from '../clock/marks';
-import type { GameLog } from '../log/gameLog';
-import { benchAt } from '../log/liveBench';
-import type { Replay } from '../log/replay';
-import { playedGameOf } from '../played/playedGame';
-import { mustBeSoundShifts } from '../shiftRules';
+import type { Replay } from '../bench/replay';
+import { lastOf, marksOf, onTheSecond, playedAt } from '../clock/marks';
 import type { ClockReading } from '../spans';
 import { formatClock } from '../text/clockText';
 import { periodName } from '../text/periodNames';
@@ -21,64 +17,38 @@ function mustBeOnTheClock(format: GameFormat, { period, clockMs }: ClockReading)
   }
 }
 
-/** Throws unless the session's taps have reached the reading. */
-export function mustHaveBeenTapped(replay: Replay, reading: ClockReading, now: number): void {
-  const { format, marks } = replay.timeline;
+/** How much had been played at a reading. Throws unless the game's taps have reached it. */
+export function playedAtTapped(
+  { format, marks }: Replay,
+  reading: ClockReading,
+  now: number,
+): number {
   mustBeOnTheClock(format, reading);
-  const bench = benchAt(replay, now);
-  const timesMs = marks.filter((mark) => mark.period === reading.period).map((m) => m.playedMs);
-  const endMs = reading.period === bench.period ? bench.playedMs : timesMs.at(-1);
+  const own = marksOf(marks, reading.period);
   const playedMs = onTheSecond(periodLengthMs(format, reading.period) - reading.clockMs);
-  if (reading.period > bench.period || playedMs > (endMs ?? Infinity))
+  const last = own.at(-1);
+  if (reading.period > lastOf(marks).period || (last && playedMs > playedAt(last, now)))
     throw new Refusal(422, 'The game didn’t get that far', 'clockMs');
-  if (playedMs < (timesMs[0] ?? Infinity))
+  if (playedMs < (own[0]?.playedMs ?? Infinity))
     throw new Refusal(
       422,
       'That stretch has shifts but no changes. Correct the shifts.',
       'clockMs',
     );
-}
-
-function mustBeSoundCorrection(
-  log: GameLog,
-  replay: Replay,
-  { shift }: Extract<Action, { type: 'saveShift' }>,
-  now: number,
-): void {
-  const { shifts = [], periods = [] } = playedGameOf(log, replay.sessionId, now) ?? {};
-  const { format } = replay.timeline;
-  const others = shifts.filter(
-    ({ id, playerId }) => id !== shift.id && playerId === shift.playerId,
-  );
-  mustBeSoundShifts([...others, { ...shift, sessionId: replay.sessionId }], format);
-  const played = periods.find(({ period }) => period === shift.period);
-  if (!played || played.endClockMs === played.startClockMs)
-    throw new Refusal(422, `The ${periodName(format, shift.period)} was never played`, 'period');
+  return playedMs;
 }
 
 /** Throws the `Refusal` to show if what a coach entered can't be so. Any stored entry is readable. */
-export function mustBeSoundAction(log: GameLog, replay: Replay, action: Action, now: number): void {
-  const { format } = replay.timeline;
-  const { period } = replay.bench;
-  mustFit(replay.standing.length + 1, LIMITS.entriesPerSession, 'taps in a game');
-  switch (action.type) {
-    case 'set':
-    case 'fit':
-      return mustBeOnTheClock(format, { period, clockMs: action.clockMs });
-    case 'claim':
-      if (!action.rink) return;
-      if (action.rink.period < period)
-        throw new Refusal(422, 'The recording is already past that period', 'period');
-      return mustBeOnTheClock(format, action.rink);
-    case 'format':
-      if (periodLengthMs(action.format, period) === 0)
-        throw new Refusal(409, 'A period that has begun can’t be removed', 'format');
-      return;
-    case 'missed': {
-      const clockMs = periodLengthMs(format, action.period) - action.playedMs;
-      return mustHaveBeenTapped(replay, { period: action.period, clockMs }, now);
-    }
-    case 'saveShift':
-      return mustBeSoundCorrection(log, replay, action, now);
+export function mustBeSoundAction(replay: Replay, action: Action): void {
+  const { format, bench, entries } = replay;
+  mustFit(entries.length + 1, LIMITS.entriesPerSession, 'taps in a game');
+  if ((action.type === 'set' || action.type === 'fit') && !action.when)
+    mustBeOnTheClock(format, { period: bench.period, clockMs: action.clockMs });
+  if (action.type === 'claim' && action.rink) {
+    if (action.rink.period < bench.period)
+      throw new Refusal(422, 'The recording is already past that period', 'period');
+    mustBeOnTheClock(format, action.rink);
   }
+  if (action.type === 'format' && periodLengthMs(action.format, bench.period) === 0)
+    throw new Refusal(409, 'A period that has begun can’t be removed', 'format');
 }

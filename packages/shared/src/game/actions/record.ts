@@ -1,18 +1,16 @@
-import { DUTIES, type Action, type Entry } from '../../schemas/entry';
-import { periodLengthMs, type GameFormat } from '../../schemas/format';
+import type { Action, ActionOf, Entry } from '../../schemas/entry';
 import type { Player } from '../../schemas/player';
-import type { Dressed, Tap } from '../../schemas/tap';
+import type { Dressed } from '../../schemas/tap';
+import { hasNextPeriod } from '../advice/benchFigures';
+import { benchAt, replayAlone, type Replay } from '../bench/replay';
 import { applyTap } from '../bench/taps';
-import { onTheSecond } from '../clock/marks';
-import { dutiesOf, isLiveEntry } from '../clock/timeline';
-import type { GameLog, SessionLog } from '../log/gameLog';
-import { benchAt, clockAt, hasNextPeriod } from '../log/liveBench';
-import type { Replay } from '../log/replay';
-import type { ClockReading } from '../spans';
+import { clockAt } from '../clock/timeline';
+import { isLive } from '../standing/entryKinds';
+import { withEntries, type GameLog } from '../standing/gameLog';
 import { mustBeSoundAction } from './checks';
 
 /** Who enters something, and the moment that it speaks of. */
-export type Signature = Pick<Entry, 'id' | 'userId' | 'deviceId' | 'at'>;
+export type Signature = Pick<Entry, 'userId' | 'deviceId' | 'at'> & { newId: () => string };
 
 export const dressedOf = (
   players: readonly Pick<Player, 'id' | 'jersey' | 'position'>[],
@@ -20,20 +18,19 @@ export const dressedOf = (
   Object.fromEntries(players.map(({ id, jersey, position }) => [id, { jersey, position }]));
 
 /** A new session's first entry. The session takes its id. */
-export const openingEntry = (
-  opening: Omit<Extract<Action, { type: 'open' }>, 'type'>,
-  signature: Signature,
-): Entry => ({ ...signature, ...opening, type: 'open', sessionId: signature.id, serial: 0 });
+export function openingEntry(
+  opening: Omit<ActionOf<'open'>, 'type'>,
+  { newId, ...author }: Signature,
+) {
+  const id = newId();
+  return { ...author, ...opening, type: 'open', id, sessionId: id, serial: 0 } satisfies Entry;
+}
 
-export const missedChange = (format: GameFormat, reading: ClockReading, taps: Tap[]): Action => ({
-  type: 'missed',
-  period: reading.period,
-  playedMs: onTheSecond(periodLengthMs(format, reading.period) - reading.clockMs),
-  taps,
-});
+/** A game that has not begun, as it would open. Nothing is stored until something is entered. */
+export const draftReplay = (log: GameLog, opening: Entry): Replay =>
+  replayAlone(withEntries(log, [opening]), opening.sessionId) as Replay;
 
-function changesNothing(replay: Replay, action: Action, { id, deviceId, at }: Signature): boolean {
-  const duties = dutiesOf(replay.timeline, deviceId);
+function changesNothing(replay: Replay, action: Action, { deviceId, at }: Signature): boolean {
   const { running, clockMs, overrunMs } = clockAt(replay, at);
   switch (action.type) {
     case 'start':
@@ -44,12 +41,11 @@ function changesNothing(replay: Replay, action: Action, { id, deviceId, at }: Si
     case 'next':
       return !hasNextPeriod(replay.bench);
     case 'change': {
-      // A colleague's taps may still be on their way, so the line on show may not be the one on.
-      const hasSharedDoor = () =>
-        replay.standing.some((e) => e.type === 'claim' && e.duties.length < DUTIES.length);
-      if (action.taps.some(({ type }) => type === 'line') && hasSharedDoor()) return false;
+      // A colleague's taps may still be on their way, so the players on show may not be those on.
+      const isShared = () => replay.entries.some((entry) => entry.deviceId !== deviceId);
       const before = benchAt(replay, at);
-      return action.taps.every((tap) => applyTap(before, tap, id, duties) === before);
+      const isIdle = action.taps.every((tap) => applyTap(before, tap, '') === before);
+      return isIdle && !(action.taps.some(({ type }) => type === 'ice') && isShared());
     }
     default:
       return false;
@@ -57,30 +53,42 @@ function changesNothing(replay: Replay, action: Action, { id, deviceId, at }: Si
 }
 
 /** A tap follows the device's own. A mend or a claim follows everything that its author has seen. */
-function inItsPlace(entry: Entry, { entries }: SessionLog): Entry {
-  for (let index = entries.length - 1; index >= 0; index--) {
-    const { deviceId, at, serial } = entries[index] as Entry;
-    if (deviceId === entry.deviceId || !isLiveEntry(entry))
-      return { ...entry, at: Math.max(entry.at, at), serial: serial + 1 };
+function placeFor({ log }: Replay, entry: Entry): Pick<Entry, 'at' | 'serial'> {
+  let { at, serial } = entry;
+  for (const { entries } of Object.values(log.sessions)) {
+    let index = entries.length - 1;
+    while (isLive(entry) && index >= 0 && entries[index]?.deviceId !== entry.deviceId) index--;
+    at = Math.max(at, entries[index]?.at ?? at);
+    serial = Math.max(serial, (entries[index]?.serial ?? -1) + 1);
   }
-  return entry;
+  return { at, serial };
 }
 
 /**
- * The entry to add for an action, or none if it would change nothing and so take an undo step.
- * Throws a `Refusal` if the action can't be so.
+ * The entries for one thing that a coach does, which one Undo takes back. There are none if it would
+ * change nothing. Throws a `Refusal` if it can't be so.
  */
-export function entryFor(
-  log: GameLog,
-  sessionId: string,
-  action: Action,
+export function entriesFor(
+  replay: Replay,
+  actions: readonly Action[],
   signature: Signature,
-): Entry | undefined {
-  const session = log.sessions[sessionId];
-  if (!session?.replay) return undefined;
-  const entry: Entry = { ...action, ...signature, sessionId, serial: 0 };
-  if (isLiveEntry(entry) && session.replay.timeline.endedAt !== null) return undefined;
-  if (changesNothing(session.replay, action, signature)) return undefined;
-  mustBeSoundAction(log, session.replay, action, signature.at);
-  return inItsPlace(entry, session);
+): Entry[] {
+  const { newId, ...author } = signature;
+  const own = replay.recordings.find(({ opening }) => opening.deviceId === author.deviceId);
+  const sessionId = (own?.opening.upload ? undefined : own?.sessionId) ?? replay.sessionId;
+  const entries = actions.map((action): Entry => ({
+    ...action,
+    ...author,
+    id: newId(),
+    sessionId,
+    serial: 0,
+  }));
+  const [first] = entries;
+  if (!first || (isLive(first) && (replay.end || changesNothing(replay, first, signature))))
+    return [];
+  for (const action of actions) mustBeSoundAction(replay, action);
+  const { at, serial } = placeFor(replay, first);
+  return entries.map((entry, index) => {
+    return { ...entry, at, serial: serial + index, ...(index > 0 && { partOf: first.id }) };
+  });
 }

@@ -1,49 +1,70 @@
 import type { Action, Entry } from '../../schemas/entry';
 import { periodLengthMs } from '../../schemas/format';
+import type { Replay } from '../bench/replay';
 import { lastOf, playedAt } from '../clock/marks';
-import type { Replay } from '../log/replay';
+import { isBackdated, isLive, momentOf } from '../standing/entryKinds';
 
 /** A start this fresh is taken for a stray tap, not for a game under way. */
 const STRAY_START_MS = 10_000;
 
-const isStartOrPause = ({ type }: Entry) => type === 'start' || type === 'pause';
+const isClockButton = (entry: Entry) =>
+  (entry.type === 'start' || entry.type === 'pause') && !isBackdated(entry);
 
 function isUndoable(entry: Entry): boolean {
   if (entry.type === 'change') return entry.taps.some(({ type }) => type !== 'lineup');
-  return !isStartOrPause(entry) && !['open', 'snapshot', 'undo'].includes(entry.type);
+  return (
+    !entry.partOf && !isClockButton(entry) && !['open', 'snapshot', 'undo'].includes(entry.type)
+  );
+}
+
+function latestOwn({ entries }: Replay, deviceId: string, counts: (entry: Entry) => boolean) {
+  for (let index = entries.length - 1; index >= 0; index--) {
+    const entry = entries[index] as Entry;
+    if (entry.deviceId === deviceId && isUndoable(entry) && counts(entry)) return entry;
+  }
+  return undefined;
 }
 
 /**
- * The device's own latest entry, a mend included. Starts and pauses stay as they happened, unless
+ * The device's own latest action, a mend included. Starts and pauses stay as they happened, unless
  * they are all there is and the game is not under way.
  */
 export function entryToUndo(replay: Replay, deviceId: string, now: number): Entry | undefined {
-  const { standing, timeline, opening } = replay;
-  for (let index = standing.length - 1; index >= 0; index--) {
-    const entry = standing[index] as Entry;
-    if (entry.deviceId !== deviceId || timeline.uncounted.includes(entry)) continue;
-    if (isUndoable(entry)) return entry;
-  }
-  const last = lastOf(timeline.marks);
+  const { entries, marks, opening } = replay;
+  const latest = latestOwn(replay, deviceId, () => true);
+  const last = lastOf(marks);
   const isUnderWay = last.running && playedAt(last, now) > STRAY_START_MS;
-  if (isUnderWay || opening.type === 'snapshot' || standing.some(isUndoable)) return undefined;
-  return standing.find((entry) => entry.type === 'start' && entry.deviceId === deviceId);
+  if (latest || isUnderWay || opening.upload || entries.some(isUndoable)) return latest;
+  return entries.find((entry) => entry.type === 'start' && entry.deviceId === deviceId);
 }
 
-/** Whether the period had no time left when `next` closed it, so that no later play belongs to it. */
-function hadRunOut({ timeline: { marks, format } }: Replay, next: Entry): boolean {
-  const closing = marks.find(({ entry }) => entry.id === next.id);
-  const wasFinished = 'finish' in next && next.finish !== undefined;
-  return !!closing && !wasFinished && closing.playedMs >= periodLengthMs(format, closing.period);
+/** The device's latest mend or correction, however many taps have followed it. */
+export const latestMend = (replay: Replay, deviceId: string): Entry | undefined =>
+  latestOwn(
+    replay,
+    deviceId,
+    (entry) => !isLive(entry) && entry.type !== 'claim' && entry.type !== 'discard',
+  );
+
+/** A period's end leaves a pause behind. A clock that was running past 0:00 runs on instead. */
+export function restartAfter({ marks, format }: Replay, entry: Entry): Action[] {
+  const index = marks.findIndex((mark) => mark.entry.id === entry.id);
+  const [before, closing] = [marks[index - 1], marks[index]];
+  if (!before?.running || !closing || (entry.type !== 'next' && entry.type !== 'end')) return [];
+  const hadRunOut = closing.playedMs >= periodLengthMs(format, closing.period);
+  return hadRunOut ? [{ type: 'start', when: momentOf(entry) }] : [];
 }
 
-/** Takes back an entry, and any starts and pauses that make no sense without it. */
-export function undoOf(replay: Replay, entry: Entry): Action {
-  const later = replay.standing.slice(replay.standing.indexOf(entry) + 1);
-  // Changes tapped since show that the rink played on, and a fit needs the time between them.
-  const hasPlayedOn = later.some(({ type }) => type === 'change');
-  const takesClockAlong =
-    entry.type === 'start' || (entry.type === 'next' && !hasPlayedOn && hadRunOut(replay, entry));
-  const along = takesClockAlong ? later.filter(isStartOrPause) : [];
-  return { type: 'undo', entryIds: [entry, ...along].map(({ id }) => id) };
+/** Takes back an entry, with any starts and pauses that make no sense without it. */
+export function undoOf(replay: Replay, entry: Entry): Action[] {
+  const later = replay.entries.slice(replay.entries.indexOf(entry) + 1);
+  const along = isClockButton(entry) ? later.filter(isClockButton) : [];
+  const entryIds = [entry, ...along].map(({ id }) => id);
+  return [{ type: 'undo', entryIds }, ...restartAfter(replay, entry)];
 }
+
+/** Removes a clock setting, or a period's end. Unlike an undo, it can be taken back. */
+export const removeEntry = (replay: Replay, entry: Entry): Action[] => [
+  { type: 'remove', entryIds: [entry.id] },
+  ...restartAfter(replay, entry),
+];

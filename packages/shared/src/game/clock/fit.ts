@@ -1,51 +1,69 @@
-import { sum } from '../spans';
-import { lastOf, type Mark } from './marks';
-import { shrink, type Stretch } from './shrink';
+import type { Spread } from '../../schemas/entry';
+import { periodLengthMs, settingsOf, type GameFormat } from '../../schemas/format';
+import { countBefore } from '../spans';
+import { quietMs } from '../standing/entryKinds';
+import { lastOf, marksOf, playedAt, type Mark } from './marks';
+import { sharedOut, stretchesToFit } from './stretches';
 
-/** The clock stood during play. Returns each stretch's length with the missing time added. */
-function grow(stretches: readonly Stretch[], missingMs: number): number[] {
-  let pauseMs = 0;
-  let pauseEnd = stretches.length;
-  for (let index = stretches.length - 1; index >= 0; index--) {
-    const stretch = stretches[index] as Stretch;
-    if (stretch.from.running) [pauseMs, pauseEnd] = [0, index];
-    else pauseMs += stretch.wallMs;
-    if (pauseMs < missingMs) continue;
-    const addedMs = ({ wallMs }: Stretch, other: number) =>
-      other < index || other >= pauseEnd ? 0 : wallMs - (other === index ? pauseMs - missingMs : 0);
-    return stretches.map((each, other) => each.playedMs + addedMs(each, other));
-  }
-  const pausesMs = stretches.map(({ from, wallMs }) => (from.running ? 0 : wallMs));
-  const weights = sum(pausesMs) >= missingMs ? pausesMs : stretches.map(({ wallMs }) => wallMs);
-  const perMs = missingMs / (sum(weights) || 1);
-  return stretches.map(({ playedMs }, index) => playedMs + perMs * (weights[index] ?? 0));
+function fitPlainly(marks: Mark[], playedMs: number): void {
+  const stretches = stretchesToFit(marks, playedMs);
+  let reachedMs = stretches[0]?.from.playedMs ?? 0;
+  sharedOut(stretches, Math.max(0, playedMs - reachedMs)).forEach((lengthMs, index) => {
+    reachedMs += lengthMs;
+    const place = marks.length - stretches.length + index;
+    const mark = marks[place] as Mark;
+    marks[place] = { ...mark, playedMs: Math.round(reachedMs), agreed: false, isFitted: true };
+  });
 }
 
-/** Moves the marks so that the last lies at `playedMs`, sharing the difference since the two clocks last agreed. */
-export function fit(marks: Mark[], playedMs: number): void {
-  const now = lastOf(marks);
-  // A reading with more time left than an earlier one says that the earlier one was wrong.
-  const isStart = (mark: Mark, index: number) =>
-    mark.period === now.period &&
-    ((mark.agreed && mark.playedMs <= playedMs) || marks[index - 1]?.period !== now.period);
-  let first = marks.length - 1;
-  while (!isStart(marks[first] as Mark, first)) first--;
-  const since = marks.slice(first);
-  const stretches = since.slice(1).map((to, index): Stretch => {
-    const from = since[index] as Mark;
-    const wallMs = to.at - from.at;
-    return { from, to, wallMs, playedMs: from.running ? wallMs : 0 };
-  });
+/** How much a spread says had been played some time ago. */
+function playedAgo(spread: Spread, agoMs: number): number {
+  const index = countBefore(spread, ([ago]) => ago < agoMs);
+  const [from = spread[0] as Spread[number], to = from] = [spread[index - 1], spread[index]];
+  return from[1] + ((to[1] - from[1]) * (from[0] - agoMs)) / (from[0] - to[0] || 1);
+}
 
-  const startMs = (since[0] as Mark).playedMs;
-  const missingMs = playedMs - startMs - sum(stretches.map((stretch) => stretch.playedMs));
-  const lengthsMs =
-    missingMs >= 0
-      ? grow(stretches, missingMs)
-      : shrink(stretches, Math.max(0, playedMs - startMs));
-  let reachedMs = startMs;
-  stretches.forEach(({ to }, index) => {
-    reachedMs += lengthsMs[index] ?? 0;
-    marks[first + 1 + index] = { ...to, playedMs: Math.round(reachedMs), agreed: false };
+/** A spread gives the shape alone, so it also places taps that arrive later, under any length. */
+function fitBySpread(marks: Mark[], playedMs: number, spread: Spread): void {
+  const now = lastOf(marks);
+  const since = now.at - (spread[0]?.[0] ?? 0);
+  const isStart = (mark: Mark, index: number) =>
+    (mark.at <= since && mark.playedMs <= playedMs) || marks[index - 1]?.period !== now.period;
+  let first = marks.length - 2;
+  while (!isStart(marks[first] as Mark, first)) first--;
+  const start = marks[first] as Mark;
+  const startMs = Math.min(playedAt(start, since), playedMs);
+  const shapeAt = (at: number) => playedAgo(spread, now.at - at);
+  const scale = (playedMs - startMs) / (shapeAt(now.at) - shapeAt(start.at) || 1);
+  for (let index = first + 1; index < marks.length; index++) {
+    const mark = marks[index] as Mark;
+    const reachedMs = startMs + Math.max(0, shapeAt(mark.at) - shapeAt(start.at)) * scale;
+    const inOrderMs = Math.max(Math.round(reachedMs), (marks[index - 1] as Mark).playedMs);
+    marks[index] = { ...mark, playedMs: inOrderMs, agreed: false, isFitted: true };
+  }
+}
+
+/** Moves the marks so that the last lies at `playedMs`. No change moves past another. */
+export const fit = (marks: Mark[], playedMs: number, spread?: Spread): void =>
+  spread ? fitBySpread(marks, playedMs, spread) : fitPlainly(marks, playedMs);
+
+/** The next period's starters are all tapped within this. */
+const STARTERS_MS = 30_000;
+
+/**
+ * When the horn went, for a period that is ended at `now`. If the changes past 0:00 stopped long
+ * before, the clock ran on into the intermission, and any last few are the next period's starters.
+ */
+export function hornAt(marks: readonly Mark[], now: Mark, format: GameFormat): number {
+  const lengthMs = periodLengthMs(format, now.period);
+  const late = marksOf(marks, now.period).filter(
+    ({ playedMs, taps }) => taps && playedMs >= lengthMs,
+  );
+  const startersFrom = (late.at(-1)?.at ?? 0) - STARTERS_MS;
+  const lastOfPlay = late.find((mark, index) => {
+    const following = late[index + 1] ?? now;
+    const isQuiet = following.playedMs - mark.playedMs > quietMs(format);
+    return isQuiet && following.at >= startersFrom;
   });
+  return lastOfPlay ? lastOfPlay.at + settingsOf(format).shiftSec * 1000 : now.at;
 }

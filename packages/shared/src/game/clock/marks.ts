@@ -1,5 +1,7 @@
-import type { Duty, Entry } from '../../schemas/entry';
+import type { Entry, Point } from '../../schemas/entry';
 import type { Tap } from '../../schemas/tap';
+import { countBefore } from '../spans';
+import { momentOf } from '../standing/entryKinds';
 
 /** An entry, placed on the game clock. Between two marks the clock either runs or stands. */
 export interface Mark {
@@ -13,9 +15,9 @@ export interface Mark {
   running: boolean;
   /** The clock is known to have matched the rink's here. */
   agreed?: boolean;
+  /** A fit has moved it. */
+  isFitted?: boolean;
   taps?: Tap[];
-  /** What the device held when it tapped. A mend needs none. */
-  duties?: Duty[];
   /** How far it has been retimed. */
   earlierMs?: number;
 }
@@ -29,12 +31,21 @@ export const playedAt = (mark: Mark, at: number): number =>
 export const onTheSecond = (playedMs: number): number => Math.floor(playedMs / 1000) * 1000;
 
 /** Where the clock stands when the entry is made. */
-export function markOf(marks: readonly Mark[], entry: Entry): Mark {
+export function markOf(marks: readonly Mark[], entry: Entry, moment = momentOf(entry)): Mark {
   const last = lastOf(marks);
   const { period, running } = last;
-  const at = Math.max(entry.at, last.at);
+  const at = Math.max(moment, last.at);
   return { entry, at, period, playedMs: playedAt(last, at), running };
 }
+
+/** Where a period's marks begin and end. */
+export const rangeOf = (marks: readonly Mark[], period: number): [number, number] => [
+  countBefore(marks, (mark) => mark.period >= period),
+  countBefore(marks, (mark) => mark.period > period),
+];
+
+export const marksOf = (marks: readonly Mark[], period: number): Mark[] =>
+  marks.slice(...rangeOf(marks, period));
 
 /** Time past `playedMs` never happened, so whatever was tapped in it moves there. */
 export function rewind(marks: Mark[], playedMs: number): void {
@@ -44,4 +55,37 @@ export function rewind(marks: Mark[], playedMs: number): void {
     if (mark.period !== period || mark.playedMs <= playedMs) return;
     marks[index] = { ...mark, playedMs };
   }
+}
+
+/** How fast the game went on from one mark to the next. */
+const paceOf = (from: Mark, to: Mark | undefined): number =>
+  to?.isFitted ? (to.playedMs - from.playedMs) / (to.at - from.at || 1) : Number(from.running);
+
+/** Where the game stood at a moment. */
+export function pointAt(marks: readonly Mark[], when: number): Point {
+  const index = Math.max(
+    1,
+    countBefore(marks, ({ at }) => at > when),
+  );
+  const from = marks[index - 1] as Mark;
+  const to = marks[index]?.period === from.period ? marks[index] : undefined;
+  const playedMs = from.playedMs + Math.round(Math.max(0, when - from.at) * paceOf(from, to));
+  return { period: from.period, playedMs: Math.min(playedMs, to?.playedMs ?? playedMs), when };
+}
+
+/** Where a stored point lies now. */
+export const placeOf = (marks: readonly Mark[], point: Point): Point =>
+  point.when === undefined ? point : pointAt(marks, point.when);
+
+/** A point to store, tied to its moment unless the clock jumped over it. */
+export function tiedPoint(marks: readonly Mark[], period: number, playedMs: number): Point {
+  const own = marksOf(marks, period);
+  const index = countBefore(own, (mark) => mark.playedMs >= playedMs);
+  const [from, to] = [own[index - 1], own[index]];
+  const between = from && from.at + Math.ceil((playedMs - from.playedMs) / paceOf(from, to));
+  // A point on a tap's own second must stay with that tap.
+  const when = to && onTheSecond(to.playedMs) === playedMs ? to.at : between;
+  const found = when !== undefined && Number.isFinite(when) ? pointAt(marks, when) : undefined;
+  const isRight = found?.period === period && onTheSecond(found.playedMs) === playedMs;
+  return { period, playedMs, ...(isRight && { when }) };
 }

@@ -1,79 +1,112 @@
-import { DUTIES, type Duty, type Entry } from '../../schemas/entry';
-import { periodLengthMs } from '../../schemas/format';
-import { beginNextPeriod, closePeriod, matchRink, takeOver, type Formats } from './clockEntries';
-import { lastOf, markOf, type Mark } from './marks';
+import type { Entry } from '../../schemas/entry';
+import { periodLengthMs, type GameFormat } from '../../schemas/format';
+import type { ClockReading } from '../spans';
+import { isBackdated, isLive, quietMs } from '../standing/entryKinds';
+import type { Standing } from '../standing/standing';
+import { beginNextPeriod, closePeriod, matchRink, takeOver } from './clockEntries';
+import { lastOf, markOf, playedAt, type Mark } from './marks';
 import { addMissed, replace, retime } from './mends';
 
-export type Holder = Pick<Entry, 'deviceId' | 'userId'>;
-
-/** A session's entries, placed on the game clock. It knows nothing of players. */
-export interface Timeline extends Formats {
+/** A game's entries, placed on the game clock. It knows nothing of players. */
+export interface Timeline {
+  format: GameFormat;
   marks: Mark[];
-  holders: Record<Duty, Holder>;
-  endedAt: number | null;
-  /** Taps of a device that held no duty for them. */
-  uncounted: Entry[];
+  /** The entry that ended the game. */
+  end: Entry | undefined;
 }
 
-export const dutiesOf = ({ holders }: Pick<Timeline, 'holders'>, deviceId: string): Duty[] =>
-  DUTIES.filter((duty) => holders[duty].deviceId === deviceId);
-
-const CLOCK_TYPES: Entry['type'][] = ['start', 'pause', 'set', 'nudge', 'fit', 'next', 'end'];
-
-/** Made as the game is played, so it takes a duty. Any editor can mend. */
-export const isLiveEntry = ({ type }: Entry): boolean =>
-  type === 'change' || CLOCK_TYPES.includes(type);
-
-function apply(timeline: Timeline, entry: Entry): void {
-  const { marks, format } = timeline;
-  const duties = dutiesOf(timeline, entry.deviceId);
-  if (isLiveEntry(entry)) {
-    if (timeline.endedAt !== null) return;
-    if (!(entry.type === 'change' ? duties.length > 0 : duties.includes('clock'))) {
-      timeline.uncounted = [...timeline.uncounted, entry];
-      return;
-    }
-  }
-  switch (entry.type) {
-    case 'start':
-    case 'pause':
-      marks.push({ ...markOf(marks, entry), running: entry.type === 'start' });
-      return;
-    case 'set':
-    case 'nudge':
-    case 'fit':
-      return matchRink(marks, entry, timeline);
-    case 'next':
-      if (periodLengthMs(format, lastOf(marks).period + 1) === 0) return;
-      closePeriod(marks, entry, format);
-      return beginNextPeriod(marks, entry);
-    case 'end':
-      timeline.endedAt = entry.at;
-      return closePeriod(marks, entry, format);
-    case 'change':
-      marks.push({ ...markOf(marks, entry), taps: entry.taps, duties });
-      return;
-    case 'claim': {
-      const holder = { deviceId: entry.deviceId, userId: entry.userId };
-      for (const duty of entry.duties) timeline.holders = { ...timeline.holders, [duty]: holder };
-      if (entry.duties.includes('clock')) timeline.endedAt = null;
-      return takeOver(marks, entry, timeline);
-    }
-    case 'format':
-      timeline.formatThen = entry.format;
-      return;
-    case 'missed':
-      return addMissed(marks, entry);
-    case 'retime':
-      return retime(marks, entry);
-    case 'replace':
-      return replace(marks, entry);
-  }
+/** Plain shifts leave the game where their upload did, unless other sessions tell it in taps. */
+function openingTimeline({ opening, format, recordings }: Standing): Timeline {
+  const upload = recordings.length === 1 ? opening.upload : undefined;
+  const period = upload?.period ?? 1;
+  const playedMs = upload ? Math.max(0, periodLengthMs(format, period) - upload.clockMs) : 0;
+  const at = recordings.reduce((first, each) => Math.min(first, each.opening.at), opening.at);
+  return {
+    format,
+    // An upload's own time may lie long after the entries that follow it.
+    marks: [
+      { entry: opening, at: upload ? 0 : at, period, playedMs, running: false, agreed: true },
+    ],
+    end: upload?.endedAt ? { ...upload, at: Date.parse(upload.endedAt) } : undefined,
+  };
 }
 
-/** The timeline after later entries. Marks that they don't move keep their identity. */
-export function extendTimeline(before: Timeline, entries: readonly Entry[]): Timeline {
-  const timeline = { ...before, marks: [...before.marks] };
-  for (const entry of entries) apply(timeline, entry);
+export function timelineOf(standing: Standing): Timeline {
+  const timeline = openingTimeline(standing);
+  const { format, marks } = timeline;
+  const formats = { format, formatThen: standing.opening.format };
+  const startedIds = new Set<string>();
+  let lastNext: Entry | undefined;
+
+  /** A session's first start follows a false one, which got no further than its last tap. */
+  function dropFalseStart({ at, sessionId }: Entry): void {
+    const last = lastOf(marks);
+    if (startedIds.has(sessionId) || startedIds.add(sessionId).size === 1) return;
+    if (last.period === 1) timeline.end = undefined;
+    if (last.period === 1 && at - last.at > quietMs(format))
+      marks[marks.length - 1] = { ...last, running: false };
+  }
+
+  /** Two coaches who each tap Next period at one horn mean one period. */
+  const repeatsNext = (entry: Entry) =>
+    lastNext?.deviceId !== entry.deviceId &&
+    !!lastNext &&
+    !isBackdated(entry) &&
+    markOf(marks, entry).playedMs < Math.min(quietMs(format), periodLengthMs(format, 1) / 2);
+
+  function apply(entry: Entry): void {
+    switch (entry.type) {
+      case 'start':
+      case 'pause':
+        return void marks.push({ ...markOf(marks, entry), running: entry.type === 'start' });
+      case 'change':
+        return void marks.push({ ...markOf(marks, entry), taps: entry.taps });
+      case 'set':
+      case 'nudge':
+      case 'fit':
+        return matchRink(marks, entry, formats);
+      case 'next':
+        if (periodLengthMs(format, lastOf(marks).period + 1) === 0 || repeatsNext(entry)) return;
+        lastNext = entry;
+        closePeriod(marks, entry, format);
+        return beginNextPeriod(marks, entry);
+      case 'end':
+        timeline.end = entry;
+        return closePeriod(marks, entry, format);
+      case 'claim':
+        if (entry.duties.includes('clock')) [timeline.end, lastNext] = [undefined, undefined];
+        if (entry.rink) startedIds.add(entry.sessionId);
+        return takeOver(marks, entry, formats);
+      case 'format':
+        return void (formats.formatThen = entry.format);
+      case 'missed':
+        return addMissed(marks, entry);
+      case 'retime':
+        return retime(marks, entry);
+      case 'replace':
+        return replace(marks, entry);
+    }
+  }
+
+  for (const entry of standing.told) {
+    if (standing.overruled.get(entry.id)?.includes('clock')) continue;
+    if (entry.type === 'start') dropFalseStart(entry);
+    if (!timeline.end || !(isLive(entry) || isBackdated(entry))) apply(entry);
+  }
   return timeline;
+}
+
+export interface Clock extends ClockReading {
+  /** It stays true past 0:00, where the clock runs on until the period is ended. */
+  running: boolean;
+  /** How long it has run past 0:00. */
+  overrunMs: number;
+}
+
+/** With its fractions. Nothing counts timer ticks, so a locked phone changes nothing. */
+export function clockAt({ marks, format }: Timeline, now: number): Clock {
+  const last = lastOf(marks);
+  const leftMs = periodLengthMs(format, last.period) - playedAt(last, now);
+  const { period, running } = last;
+  return { period, running, clockMs: Math.max(0, leftMs), overrunMs: Math.max(0, -leftMs) };
 }

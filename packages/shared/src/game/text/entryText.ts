@@ -1,11 +1,14 @@
 import type { Entry } from '../../schemas/entry';
 import type { Dressed, Tap } from '../../schemas/tap';
 import { playersIn } from '../bench/ice';
+import { isBackdated } from '../standing/entryKinds';
 import { formatClock } from './clockText';
 
 /** "F2", "F2 and D2", "F2, D2 and G2". */
 export const inWords = (items: readonly string[]): string =>
   items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+
+export const doorName = (door: 'F' | 'D'): string => (door === 'F' ? 'forwards' : 'defence');
 
 export const jerseysOf = (playerIds: readonly (string | null)[], players: Dressed): string =>
   playersIn(playerIds)
@@ -17,7 +20,7 @@ function sentBy(tap: Tap, players: Dressed): string | undefined {
   if (tap.type === 'line') return tap.line;
   if (tap.type === 'unit') return tap.unit;
   if (tap.type === 'send') return jerseysOf(tap.spots, players);
-  if (tap.type === 'ice') return jerseysOf(Object.values(tap.onIce).flat(), players);
+  if (tap.type === 'ice') return tap.as ?? jerseysOf(Object.values(tap.onIce).flat(), players);
   return tap.type === 'on' ? jerseysOf([tap.playerId], players) : undefined;
 }
 
@@ -29,7 +32,7 @@ function describeOther(tap: Tap, players: Dressed): string {
     case 'sit':
       return `${jersey} ${tap.reason === 'hurt' || tap.reason === 'absent' ? tap.reason : 'sits'}`;
     case 'penalty':
-      return `${jersey} penalty`;
+      return `${jersey} ${tap.isMajor ? 'major' : 'penalty'}`;
     case 'release':
       return `${jersey} out of the box`;
     case 'skaters':
@@ -68,6 +71,7 @@ const ENTRY_NAMES: Record<Entry['type'], string> = {
   retime: 'retiming',
   replace: 'replacement',
   remove: 'removal',
+  correct: 'shift edit',
   saveShift: 'shift edit',
   deleteShift: 'shift edit',
   discard: 'discard',
@@ -77,8 +81,11 @@ const ENTRY_NAMES: Record<Entry['type'], string> = {
 /** What Undo will take back, short enough for its button. */
 export function describeEntry(entry: Entry, players: Dressed): string {
   if (entry.type === 'change') return describeTaps(entry.taps, players);
+  if (entry.type === 'start' && isBackdated(entry)) return ENTRY_NAMES.next;
+  if (entry.type === 'replace' && entry.taps.some((tap) => 'isHeld' in tap))
+    return 'still in the box';
   if (entry.type === 'claim' && !entry.duties.includes('clock'))
-    return entry.duties.includes('F') ? 'forwards' : 'defence';
+    return doorName(entry.duties.includes('F') ? 'F' : 'D');
   const name = ENTRY_NAMES[entry.type];
   if (entry.type === 'nudge')
     return `${name} ${entry.byMs < 0 ? '−' : '+'}${Math.abs(entry.byMs) / 1000}s`;

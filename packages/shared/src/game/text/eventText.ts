@@ -1,25 +1,25 @@
 import type { Entry } from '../../schemas/entry';
 import type { Dressed } from '../../schemas/tap';
 import { countOf } from '../../roster/names';
-import type { LikelyMistake } from '../played/likelyMistakes';
-import type { PeriodEvent } from '../played/periodEvents';
+import type { LikelyMistake } from '../review/likelyMistakes';
+import type { PeriodEvent } from '../review/periodEvents';
 import { lengthOf } from '../spans';
 import { formatDuration } from './clockText';
-import { describeTaps, jerseysOf } from './entryText';
+import { describeTaps, doorName, jerseysOf } from './entryText';
 
 function describeClockEntry(entry: Entry): string {
-  if (entry.type === 'set') return 'Clock set';
-  if (entry.type === 'fit') return 'Clock fitted to the rink’s';
+  if (entry.type === 'set') return 'Matched the rink’s clock, in that shift';
+  if (entry.type === 'fit') return 'Matched the rink’s clock, over the period';
   if (entry.type === 'nudge')
     return `${Math.abs(entry.byMs) / 1000} s ${entry.byMs > 0 ? 'put back on' : 'taken off'} the clock`;
-  return entry.type === 'next' && entry.finish === 'fit'
-    ? 'Period fitted to the horn'
-    : 'Period ended';
+  const ended = entry.type === 'end' ? 'Game ended' : 'Period ended';
+  return 'finish' in entry && entry.finish === 'fit' ? `${ended}, fitted to the horn` : ended;
 }
 
 function describeMistake(mistake: LikelyMistake, players: Dressed): string {
   const length = formatDuration(lengthOf(mistake));
-  if (mistake.kind === 'unrecorded') return `Nobody recorded for ${length}`;
+  if (mistake.kind === 'unrecorded')
+    return `Nobody recorded ${mistake.door ? `the ${doorName(mistake.door)} ` : ''}for ${length}`;
   if (mistake.kind === 'headCount')
     return `${countOf(mistake.skaters, 'skater')} for ${length}. Right?`;
   const playerIds = mistake.shifts.map(({ playerId }) => playerId);

@@ -1,8 +1,9 @@
 import { periodLengthMs, type GameFormat } from '../../schemas/format';
-import type { PlayedGame } from '../played/playedGame';
-import { lengthOf, type Span } from '../spans';
+import { gapsOf, type PlayedGame } from '../corrections/playedGame';
+import { groupBy, lengthOf, type Span } from '../spans';
+import { untrackedMs } from '../totals/summary';
 import { formatClock } from './clockText';
-import { inWords } from './entryText';
+import { doorName, inWords } from './entryText';
 import { describeReading, periodName } from './periodNames';
 
 /** "18:26 to 13:26 in the 1st period", or "the 1st period" for all of it. */
@@ -15,20 +16,25 @@ export function describeStretch(format: GameFormat, span: Span): string {
 
 /** What a reader must know before trusting a game's totals, a sentence each. */
 export function gameNotes(game: PlayedGame, isCounted: boolean): string[] {
-  const { format, periods, unrecorded, isLive } = game;
+  const { format, periods, isLive } = game;
   const played = periods.filter((period) => lengthOf(period) > 0);
   const last = played.at(-1);
   const reached = last && describeReading(format, { ...last, clockMs: last.endClockMs });
-  const gaps = unrecorded.map((span) => describeStretch(format, span));
+  const gaps = [...groupBy(gapsOf(game), ({ door }) => door)].map(([door, spans]) => {
+    const where = inWords(spans.map((span) => describeStretch(format, span)));
+    return door
+      ? `Partial: no record of the ${doorName(door)} has arrived for ${where}.`
+      : `Partial: nobody recorded ${where}.`;
+  });
   const fitted = played
     .filter(({ isFitted }) => isFitted)
     .map(({ period }) => `the ${periodName(format, period)}`);
-  const endsEarly = !isLive && last && last.period < format.periodsSec.length;
   return [
     !isCounted && 'This is not the recording that counts for the game.',
     isLive && `Live: ${reached ? `totals up to ${reached}` : 'no time has been played yet'}.`,
-    gaps.length > 0 && `Partial: nobody recorded ${inWords(gaps)}.`,
-    endsEarly && `Partial: the recording ends at ${reached}.`,
+    ...gaps,
+    untrackedMs(game) > 0 && `Partial: the recording ends at ${reached}.`,
+    !isLive && !last && 'Partial: no record of the clock has arrived.',
     fitted.length > 0 &&
       `Fitted to the rink’s clock in ${inWords(fitted)}, so times are estimates.`,
   ].filter((note) => typeof note === 'string');

@@ -1,24 +1,30 @@
 import { countOf } from '../../roster/names';
 import type { Game } from '../../schemas/game';
-import type { Appearance, SeasonRow } from '../played/season';
-import { formatDuration, minutesAndSeconds } from './clockText';
-import { FAIR_SHARE_MEANING } from './summaryText';
+import type { Appearance, SeasonRow } from '../totals/season';
+import { shownBehindMs } from '../totals/tally';
+import { behindText, formatDuration, minutesAndSeconds } from './clockText';
+import { BEHIND_MEANING } from './summaryText';
 
-/** "12 games, average 14:20 a game, 98% of a fair share". */
-export const describeSeasonRow = ({ gameCount, averageMs, percentOfShare }: SeasonRow): string =>
+/** "12 games, average 14:20 a game, 2:10 behind". */
+export const describeSeasonRow = (row: SeasonRow): string =>
   [
-    countOf(gameCount, 'game'),
-    ...(averageMs === null ? [] : [`average ${formatDuration(averageMs)} a game`]),
-    ...(percentOfShare === null ? [] : [`${percentOfShare}% of a fair share`]),
+    countOf(row.gameCount, 'game') +
+      (row.partCount > 0 ? ` and part of ${row.partCount} more` : ''),
+    ...(row.averageMs === null ? [] : [`average ${formatDuration(row.averageMs)} a game`]),
+    ...(row.behindMs === null ? [] : [behindText(row.behindMs)]),
   ].join(', ');
 
-/** "14:02 in 18 shifts, fair share 14:30, late", or "absent". */
-export function describeAppearance({ iceSec, shareSec, shifts, attendance }: Appearance): string {
+/** "14:02 in 18 shifts, late, 1:10 behind", or "absent". */
+export function describeAppearance(appearance: Appearance): string {
+  const { iceSec, shareSec, shifts, attendance, unrecordedSec, game } = appearance;
   if (iceSec === 0 && attendance === 'absent') return 'absent';
+  const behindMs = shownBehindMs({ iceMs: iceSec * 1000, shareMs: shareSec * 1000 }, game.format);
+  const idle = unrecordedSec ? 'no shift recorded' : 'did not play';
   return [
-    iceSec === 0 ? 'did not play' : `${minutesAndSeconds(iceSec)} in ${countOf(shifts, 'shift')}`,
-    ...(shareSec > 0 ? [`fair share ${minutesAndSeconds(shareSec)}`] : []),
+    iceSec === 0 ? idle : `${minutesAndSeconds(iceSec)} in ${countOf(shifts, 'shift')}`,
     ...(attendance && attendance !== 'absent' ? [attendance] : []),
+    ...(behindMs === null ? [] : [behindText(behindMs)]),
+    ...(unrecordedSec ? [`${minutesAndSeconds(unrecordedSec)} of the game not recorded`] : []),
   ].join(', ');
 }
 
@@ -34,8 +40,6 @@ export function playerSeasonText(
       ...row.appearances.map((each) => `${nameGame(each.game)}: ${describeAppearance(each)}`),
     ].join('\n'),
   );
-  const key = rows.some(({ percentOfShare }) => percentOfShare !== null)
-    ? [FAIR_SHARE_MEANING]
-    : [];
+  const key = roles.some((text) => text.includes(' behind')) ? [BEHIND_MEANING] : [];
   return [heading, ...roles, ...key].join('\n\n');
 }

@@ -1,19 +1,15 @@
-import type { Group } from '../../lines/slots';
 import { countOf, numberAndName } from '../../roster/names';
 import type { Player } from '../../schemas/player';
-import type { IceTimeSummary, PlayerIceTime } from '../played/summary';
-import { formatDuration } from './clockText';
+import type { IceTimeSummary, PlayerIceTime } from '../totals/summary';
+import { behindText, formatDuration } from './clockText';
 
-export const GROUP_NAMES: Record<Group, string> = { F: 'Forwards', D: 'Defence', G: 'In net' };
-
-/** Why a player's time differs from the others': "late", "hurt", "22% under". */
-export function labelsOf(row: PlayerIceTime): string[] {
-  const { attendance, shifts, percentUnder } = row;
-  if (shifts.length === 0)
-    return [attendance === 'late' || !attendance ? 'did not play' : attendance];
+/** Why a player's time differs from the others': "late", "hurt", "2:10 behind". */
+export function labelsOf({ attendance, shifts, behindMs, unrecordedMs }: PlayerIceTime): string[] {
+  const idle = unrecordedMs > 0 ? 'no shift recorded' : 'did not play';
+  const away = attendance === 'late' || attendance === 'hurt' ? [attendance] : [];
   return [
-    ...(attendance && attendance !== 'absent' ? [attendance] : []),
-    ...(percentUnder === null ? [] : [`${percentUnder}% under`]),
+    ...(shifts.length > 0 ? away : [attendance === 'late' || !attendance ? idle : attendance]),
+    ...(behindMs === null ? [] : [behindText(behindMs)]),
   ];
 }
 
@@ -25,8 +21,8 @@ function playerLine(row: PlayerIceTime, roster: readonly Player[]): string {
   return `${name}: ${[...(shifts.length > 0 ? [time] : []), ...labelsOf(row)].join(', ')}`;
 }
 
-export const FAIR_SHARE_MEANING =
-  'A fair share is the ice time of a player’s group, split evenly among those available at the time.';
+export const BEHIND_MEANING =
+  '“Behind” is the time short of a fair share: the ice time of a player’s group, split evenly among those who could play.';
 
 /** One short line a player, since chat apps don't keep columns aligned. */
 export function summaryText(
@@ -36,13 +32,11 @@ export function summaryText(
   notes: readonly string[] = [],
 ): string {
   const top = [heading, `Ice time over ${formatDuration(summary.playedMs)} played`, ...notes];
-  const groups = summary.groups.map(({ group, averageMs, players }) => [
-    GROUP_NAMES[group] + (group === 'G' ? '' : ` (average ${formatDuration(averageMs)})`),
+  const groups = summary.groups.map(({ group, name, averageMs, players }) => [
+    name + (group === 'G' ? '' : ` (average ${formatDuration(averageMs)})`),
     ...players.map((row) => playerLine(row, roster)),
   ]);
-  const isAnyUnder = summary.groups.some(({ players }) =>
-    players.some((row) => row.shifts.length > 0 && row.percentUnder !== null),
-  );
-  const key = isAnyUnder ? [[`“Under” is under a fair share. ${FAIR_SHARE_MEANING}`]] : [];
+  const isAnyBehind = summary.groups.some(({ players }) => players.some((row) => row.behindMs));
+  const key = isAnyBehind ? [[BEHIND_MEANING]] : [];
   return [top, ...groups, ...key].map((lines) => lines.join('\n')).join('\n\n');
 }

@@ -1,0 +1,63 @@
+import { groupOfLine, type Group, type LineKey } from '../../lines/slots';
+import { periodLengthMs, settingsOf } from '../../schemas/format';
+import { isAvailable, isUsualCount, playersOfLine, strengthOf } from '../bench/availability';
+import type { BenchState } from '../bench/benchState';
+import { playersIn, playersOnIce, skatersOnIce, spotsAt, type SkaterGroup } from '../bench/ice';
+import { doorOf, isPool } from '../bench/lines';
+import type { PlayedGame } from '../corrections/playedGame';
+import { sum } from '../spans';
+import { behindMs, tallyOf } from '../totals/tally';
+
+export const hasNextPeriod = ({ format, period }: BenchState): boolean =>
+  periodLengthMs(format, period + 1) > 0;
+
+/** A count that is not usual is shown, and never blocked. */
+export function headCount(state: BenchState) {
+  const skaters = skatersOnIce(state.onIce).length;
+  const goalies = playersIn(state.onIce.G).length;
+  const strength = strengthOf(state);
+  return { skaters, goalies, strength, isUsual: isUsualCount(skaters, goalies, strength) };
+}
+
+/** It is on whole, or it was sent last and some of it still is. */
+export function isLineOn(state: BenchState, line: LineKey): boolean {
+  const group = groupOfLine(line);
+  const on = playersOfLine(state.lineup.slots, line).filter((id) =>
+    state.onIce[group].includes(id),
+  );
+  return on.length >= (state.sent[group].as === line ? 1 : spotsAt(strengthOf(state))[group]);
+}
+
+/** Game clock since the last of the line's waiting players came off. Null if it is on, or all sit. */
+export function lineRestMs(state: BenchState, line: LineKey): number | null {
+  const busy = playersOnIce(state.onIce);
+  const waiting = playersOfLine(state.lineup.slots, line).filter(
+    (playerId) => !busy.includes(playerId) && isAvailable(state, playerId),
+  );
+  if (waiting.length === 0 || isLineOn(state, line)) return null;
+  return state.gameMs - Math.max(...waiting.map((playerId) => state.lastOnMs[playerId] ?? 0));
+}
+
+/** Since the group was sent, or less once all who went on with it have been replaced. */
+export function shiftTimerMs(state: BenchState, group: Group): number {
+  const { onIce, cameOn, sent, gameMs, format, period, clockMs } = state;
+  const sinceMs = Math.min(...playersIn(onIce[group]).map((id) => cameOn[id]?.gameMs ?? 0));
+  const inPeriodMs = periodLengthMs(format, period) - clockMs;
+  return Math.max(0, Math.min(inPeriodMs, gameMs - Math.max(sent[group].gameMs, sinceMs)));
+}
+
+/** Two lines can only alternate, so under even time the one that is ahead is called in early. */
+export function isShiftOver(game: PlayedGame, group: SkaterGroup): boolean {
+  const { bench } = game;
+  const { shiftSec, rotation } = settingsOf(bench.format);
+  const timerMs = shiftTimerMs(bench, group);
+  const { members } = doorOf(bench, group);
+  const on = isPool(bench) ? skatersOnIce(bench.onIce) : playersIn(bench.onIce[group]);
+  const alternates = rotation !== 'position' && on.length > 0 && members.length === 2 * on.length;
+  // They have gained half of this shift on their share, and their lead is twice what is left.
+  const leadMs = alternates
+    ? (-2 * sum(on.map((id) => behindMs(tallyOf(game)[id])))) / on.length - timerMs
+    : 0;
+  const earlyMs = Math.max(0, Math.min(leadMs - shiftSec * 500, shiftSec * 250));
+  return timerMs >= shiftSec * 1000 - earlyMs;
+}
