@@ -1,11 +1,12 @@
 import type { SyncState } from '@hlm/api-client';
 import {
   EMPTY_LOG,
-  entryFor,
+  entriesFor,
   type Action,
   type Entry,
   type Game,
   type GameLog,
+  type Replay,
   type Signature,
 } from '@hlm/shared';
 import { useEffect, useState } from 'react';
@@ -53,7 +54,7 @@ export function useLogLoading(teamId: string, gameId: string) {
 export const gameNow = (): number => (isSyncOpen() ? syncClient().now() : Date.now());
 
 export const signature = (at = gameNow()): Signature => ({
-  id: newId(),
+  newId,
   userId: useAccount.getState().user?.id ?? '',
   deviceId: deviceId(),
   at: Math.round(at),
@@ -62,17 +63,17 @@ export const signature = (at = gameNow()): Signature => ({
 export const addEntries = (teamId: string, game: Game, entries: readonly Entry[]): void =>
   syncClient().addEntries(teamId, game, entries);
 
-/** Adds an action to the log. Returns its entry, or none if it changes nothing, or throws a `Refusal`. */
+/** Logs one thing that a coach did. Returns its entries, none if it changes nothing, or throws a `Refusal`. */
 export function enter(
   teamId: string,
   game: Game,
-  sessionId: string,
-  action: Action,
+  replay: Replay,
+  actions: readonly Action[],
   at?: number,
-): Entry | undefined {
-  const entry = entryFor(logOf(game.id), sessionId, action, signature(at));
-  if (entry) addEntries(teamId, game, [entry]);
-  return entry;
+): Entry[] {
+  const entries = entriesFor(replay, actions, signature(at));
+  if (entries.length > 0) addEntries(teamId, game, entries);
+  return entries;
 }
 
 /** Schedules a game that only this device still has, with its log. */
