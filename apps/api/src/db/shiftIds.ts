@@ -1,5 +1,5 @@
 import { expressionBuilder } from 'kysely';
-import { idInUse, idsOf, shiftRecordsOf, type Replay } from '@hlm/shared';
+import { idInUse, idsOf, replayAlone, shiftRecordsOf, type Entry, type GameLog } from '@hlm/shared';
 import type { Db, Tables } from './tables';
 import { batchesOf } from './upsert';
 
@@ -10,21 +10,25 @@ import { batchesOf } from './upsert';
 
 const PREFIX_LENGTH = 8;
 
-function chosenIdsOf(replay: Replay | undefined): Set<string> {
-  if (!replay || (replay.opening.type === 'open' && replay.corrections.length === 0))
-    return new Set();
-  const prefix = replay.sessionId.slice(0, PREFIX_LENGTH);
-  const ids = idsOf(shiftRecordsOf(replay));
-  return new Set(replay.opening.type === 'open' ? ids.filter((id) => !id.startsWith(prefix)) : ids);
+const NAMES_SHIFTS: Entry['type'][] = ['snapshot', 'saveShift', 'correct'];
+
+function chosenIdsOf(log: GameLog, sessionId: string): Set<string> {
+  const hasChosen = log.sessions[sessionId]?.entries.some(({ type }) =>
+    NAMES_SHIFTS.includes(type),
+  );
+  const replay = hasChosen ? replayAlone(log, sessionId) : undefined;
+  const ids = replay ? idsOf(shiftRecordsOf(replay)) : [];
+  const prefix = sessionId.slice(0, PREFIX_LENGTH);
+  return new Set(replay?.opening.upload ? ids : ids.filter((id) => !id.startsWith(prefix)));
 }
 
 export async function storeShiftIds(
   db: Db,
   sessionId: string,
-  before: Replay | undefined,
-  after: Replay | undefined,
+  before: GameLog,
+  after: GameLog,
 ): Promise<void> {
-  const [had, has] = [chosenIdsOf(before), chosenIdsOf(after)];
+  const [had, has] = [chosenIdsOf(before, sessionId), chosenIdsOf(after, sessionId)];
   for (const ids of batchesOf([...had].filter((id) => !has.has(id)))) {
     await db
       .deleteFrom('shiftIds')

@@ -1,11 +1,4 @@
-import {
-  gameFromLog,
-  mergedIdsOf,
-  recordedByDevice,
-  withMergedPlayers,
-  type Entry,
-  type Game,
-} from '@hlm/shared';
+import { gameFromLog, mergedIdsOf, withMergedPlayers, type Entry, type Game } from '@hlm/shared';
 import { STORED } from '../storage/names';
 import { setAndOverlay } from '../sync/overlay';
 import { omit, type SyncContext } from '../sync/state';
@@ -39,10 +32,7 @@ export class GameLogs {
   }
 
   isRecording(): boolean {
-    return this.all().some(
-      ({ log, refusal }) =>
-        refusal?.cause !== 'teamGone' && recordedByDevice(log, this.context.deviceId),
-    );
+    return this.all().some((held) => held.refusal?.cause !== 'teamGone' && held.isBeingRecorded);
   }
 
   /** The game's log, begun empty if the device has none. */

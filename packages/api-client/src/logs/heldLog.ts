@@ -1,6 +1,6 @@
 import {
   EMPTY_LOG,
-  recordedByDevice,
+  isRecordedBy,
   withEntries,
   type Entry,
   type Game,
@@ -46,7 +46,11 @@ export class HeldLog {
   get isCache(): boolean {
     if (this.unsent.size > 0) return false;
     if (!this.isLoaded) return !!this.stored.header.cached;
-    return !recordedByDevice(this.log, this.context.deviceId);
+    return !this.isBeingRecorded;
+  }
+
+  get isBeingRecorded(): boolean {
+    return isRecordedBy(this.log, this.game.sessionId, this.context.deviceId);
   }
 
   get digest(): string {

@@ -1,11 +1,12 @@
 import {
-  entriesOf,
   gameInput,
   idsOf,
   inSeason,
+  recordingsOf,
   Refusal,
-  replaysOf,
+  replayAlone,
   withIdsReplaced,
+  withPlayersReplaced,
   type Entry,
   type Game,
   type GameInput,
@@ -30,9 +31,9 @@ export function gameInputFor(data: TeamData, game: Game | GameInput): GameInput 
 export function matchByJersey(log: GameLog, data: TeamData, seasonId: string) {
   const roster = inSeason(data.players, seasonId).filter(({ archived }) => !archived);
   const jerseys = new Map<string, number | undefined>();
-  for (const { bench } of replaysOf(log)) {
-    for (const playerId of Object.keys(bench.lineup.players))
-      jerseys.set(playerId, bench.lineup.players[playerId]?.jersey);
+  for (const { sessionId } of recordingsOf(log)) {
+    const dressed = replayAlone(log, sessionId)?.bench.lineup.players ?? {};
+    for (const [playerId, { jersey }] of Object.entries(dressed)) jerseys.set(playerId, jersey);
   }
   const taken = new Set<string>();
   return [...jerseys].map(([playerId, jersey]) => {
@@ -47,21 +48,16 @@ function movedEntries(
   log: GameLog,
   matches: ReturnType<typeof matchByJersey>,
   newId: () => string,
-): Entry[] {
-  const players = new Map(matches.map(({ playerId, wearerId }) => [playerId, wearerId ?? newId()]));
-  const sessionHeads = new Map(
+): readonly Entry[] {
+  const players = matches.map(({ playerId, wearerId }) => [playerId, wearerId ?? newId()]);
+  const read = Object.values(log.sessions).flatMap((session) => session.read);
+  const entries = withPlayersReplaced(read, Object.fromEntries(players));
+  // A shift's id begins as its session's does, and ends as its entry's does, so only heads change.
+  const heads = new Map(
     Object.keys(log.sessions).map((id) => [id.slice(0, 8), newId().slice(0, 8)]),
   );
-  const middleOf = (playerId: string) => `${playerId.slice(-8, -4)}-${playerId.slice(-4)}`;
-  const middles = new Map([...players].map(([from, to]) => [middleOf(from), middleOf(to)]));
-  // A shift's id is made of its session's and its player's, and corrections name shifts by it.
-  const moved = (id: string) => {
-    const head = sessionHeads.get(id.slice(0, 8));
-    if (!head) return players.get(log.mergedIds[id] ?? id) ?? id;
-    const middle = id.slice(9, 18);
-    return `${head}-${middles.get(middle) ?? middle}${id.slice(18)}`;
-  };
-  return withIdsReplaced(entriesOf(log), moved);
+  const moved = (id: string) => (heads.get(id.slice(0, 8)) ?? id.slice(0, 8)) + id.slice(8);
+  return withIdsReplaced(entries, moved);
 }
 
 /** Queues the game's creation in a team, and gives it the log. The log is sent once the game lands. */

@@ -3,6 +3,7 @@ import {
   LIMITS,
   mergedIdsOf,
   mustFit,
+  openingOf,
   Refusal,
   withEntries,
   withMergedPlayers,
@@ -88,23 +89,21 @@ export async function addToLog(
   mustFitInSession(before?.entries ?? [], added);
   const log = withEntries(stored.log, added);
   const session = log.sessions[sessionId] as SessionLog;
-  const opening = session.replay?.opening;
-  if (opening?.type === 'snapshot')
-    mustFit(opening.shifts.length, LIMITS.shiftsPerSession, 'shifts in a game');
+  const upload = openingOf(session)?.upload;
+  if (upload) mustFit(upload.shifts.length, LIMITS.shiftsPerSession, 'shifts in a game');
 
-  const takesOver =
-    !before?.replay && opening?.type === 'snapshot' && opening.continues === stored.game.sessionId;
+  const takesOver = !(before && openingOf(before)) && upload?.continues === stored.game.sessionId;
   const game = await upToDate(scope, takesOver ? { ...stored.game, sessionId } : stored.game, log);
   const isSmall = JSON.stringify(added).length <= MOST_PUSHED_BYTES;
   return {
     changed: {
-      sessions: [sessionRecordOf(game.id, session, stamp.now)],
+      sessions: [sessionRecordOf(game.id, log, sessionId, stamp.now)],
       games: game === stored.game ? [] : [game],
     },
     entries: { gameId: game.id, ...(isSmall && { added }) },
     async storeDetail() {
       await storeEntries(db, team.id, session, added);
-      await storeShiftIds(db, sessionId, before?.replay, session.replay);
+      await storeShiftIds(db, sessionId, stored.log, log);
     },
   };
 }

@@ -5,6 +5,7 @@ import {
   isInForce,
   mustFind,
   playerIdResolver,
+  recordingsOf,
   Refusal,
   updateGame,
   withMarkedIds,
@@ -42,8 +43,7 @@ export async function editGame(scope: TeamScope, id: string, patch: GamePatch) {
   const { changed } = updateGame(data, id, withMarkedIds(patch, playerIdResolver(players)));
   if (!patch.sessionId) return { changed };
   const { log } = await loadGame(scope, id);
-  const replay = log.sessions[patch.sessionId]?.replay;
-  if (!replay || !isInForce(replay))
+  if (!recordingsOf(log).some((each) => each.sessionId === patch.sessionId && isInForce(each)))
     throw new Refusal(422, 'That recording is empty or discarded', 'sessionId');
   const game = await upToDate(scope, mustFind(changed?.games ?? [], id, 'game'), log);
   return { changed: { ...changed, games: [game] } };

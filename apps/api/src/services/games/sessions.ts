@@ -5,7 +5,6 @@ import {
   type Entry,
   type LogUpload,
   type SessionDetail,
-  type SessionLog,
 } from '@hlm/shared';
 import { addToLog, hasOthersPlayer, loadGame, readThroughRoster, sessionToWrite } from './gameLogs';
 import { sessionDetailOf } from './sessionRecords';
@@ -15,7 +14,7 @@ import type { Outcome } from '../teams/teamWrites';
 export async function listSessions(scope: TeamScope, gameId: string): Promise<SessionDetail[]> {
   const { game, sessions, log } = await loadGame(scope, gameId);
   const read = await readThroughRoster(scope, game, log);
-  return sessions.flatMap((own) => sessionDetailOf(own, read.sessions[own.id] as SessionLog));
+  return sessions.flatMap((own) => sessionDetailOf(own, read));
 }
 
 export async function readLog(scope: TeamScope, gameId: string) {

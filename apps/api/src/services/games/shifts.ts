@@ -4,6 +4,7 @@ import {
   mustFit,
   playerIdResolver,
   Refusal,
+  replayAlone,
   shiftRecordsOf,
   type Action,
   type GameSession,
@@ -24,7 +25,7 @@ async function openSession(scope: TeamScope, record: GameSession) {
   const stored = await loadGame(scope, record.gameId);
   const session = stored.log.sessions[record.id];
   const read = await readThroughRoster(scope, stored.game, stored.log);
-  const replay = read.sessions[record.id]?.replay;
+  const replay = replayAlone(read, record.id);
   return session && replay && { record, stored, session, replay };
 }
 type OpenSession = NonNullable<Awaited<ReturnType<typeof openSession>>>;
@@ -53,7 +54,7 @@ function mustFitAmongShifts(shift: Shift, replay: Replay): void {
   const own = others.filter(
     ({ playerId, period }) => playerId === shift.playerId && period === shift.period,
   );
-  mustBeSoundShifts([...own, shift], replay.timeline.format);
+  mustBeSoundShifts([...own, shift], replay.format);
 }
 
 export async function saveShift(
