@@ -1,7 +1,16 @@
-import { joinSessions, shownReplays, type Game, type Replay, type ShownGame } from '@hlm/shared';
+import {
+  isOffTheClock,
+  playedAsOf,
+  replayAlone,
+  replayOf,
+  type Game,
+  type Replay,
+} from '@hlm/shared';
 import { useFocusEffect } from '@react-navigation/native';
 import { useState } from 'react';
+import { deviceId } from '../stores/account/device';
 import { gameNow, selectLog, useLogLoading } from '../stores/game/gameLog';
+import type { ShownGame } from '../stores/game/mends';
 import { useOpenTeam } from '../stores/team/openTeam';
 import { useSyncInView } from './useSyncInView';
 import { useTeam } from './useTeam';
@@ -26,10 +35,10 @@ export function useLogOf({ id }: Game) {
   return { log: useSyncInView((state) => selectLog(state, id)), ...useLogLoading(teamId, id) };
 }
 
-/** The time, which moves on each second while a clock runs on a screen in view. */
-function useClockTime(replays: readonly Replay[]): number {
+/** The time, which moves on each second while play may be going on and the screen is in view. */
+function useClockTime(replay: Replay | undefined): number {
   const [now, setNow] = useState(gameNow);
-  const isRunning = replays.some(({ timeline }) => timeline.marks.at(-1)?.running);
+  const isRunning = replay && (replay.marks.at(-1)?.running || isOffTheClock(replay, deviceId()));
   useFocusEffect(() => {
     if (!isRunning) return;
     const timer = setInterval(() => setNow(gameNow()), 1000);
@@ -38,12 +47,14 @@ function useClockTime(replays: readonly Replay[]): number {
   return now;
 }
 
-/** `shown` is the whole game, or with `sessionId` a recording that doesn't count. */
-export function useShownGame(game: Game, sessionId?: string) {
+/** `shown` is the whole game, or with the `sessionId` of another recording, that one alone. */
+export function useShownGame(game: Game, sessionId = '') {
   const { log, isLoading, error } = useLogOf(game);
-  const { replays, isCounted } = shownReplays(log, game.sessionId, sessionId);
-  const now = useClockTime(replays);
-  const played = joinSessions(replays, now);
-  const shown: ShownGame | undefined = played && { game, replays, played, isCounted };
-  return { shown, log, isLoading, error };
+  const whole = replayOf(log, game.sessionId);
+  const alone = sessionId === whole?.sessionId ? undefined : replayAlone(log, sessionId);
+  const replay = alone ?? whole;
+  const now = useClockTime(replay);
+  const played = replay && playedAsOf(replay, now);
+  const shown: ShownGame | undefined = played && { game, played, isCounted: !alone, now };
+  return { shown, isLoading, error };
 }

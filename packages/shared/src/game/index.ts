@@ -1,5 +1,6 @@
 export * from './actions/changeMends';
 export * from './actions/clockMends';
+export * from './actions/discards';
 export * from './actions/record';
 export * from './actions/shiftEdits';
 export * from './actions/takeover';
@@ -14,7 +15,7 @@ export * from './advice/sending';
 export * from './bench/availability';
 export type * from './bench/benchState';
 export * from './bench/ice';
-export { isPool } from './bench/lines';
+export { isPool, poolSpots } from './bench/lines';
 export * from './bench/replay';
 export type { Mark } from './clock/marks';
 export { clockAt, type Clock } from './clock/timeline';

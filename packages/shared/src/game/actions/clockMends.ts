@@ -5,6 +5,7 @@ import { closingAtHorn, likelyClosing, type Closing } from '../advice/periodEnd'
 import { fitTo } from '../advice/rinkReading';
 import { replayOfStanding, type Replay } from '../bench/replay';
 import { lastOf, marksOf } from '../clock/marks';
+import { clockAt, type Clock } from '../clock/timeline';
 import type { PlayedGame } from '../corrections/playedGame';
 import { changesOf, type Change } from '../review/changes';
 import { lengthOf } from '../spans';
@@ -19,6 +20,10 @@ function replayUntil(replay: Replay, when: number, added: readonly Action[] = []
 }
 
 const justBefore = (entry: Entry) => momentOf(entry) - 1;
+
+/** What the phone's clock showed when a reading was typed or a period was ended. */
+export const clockBefore = (replay: Replay, entry: Entry): Clock =>
+  clockAt(replayUntil(replay, justBefore(entry)), momentOf(entry));
 
 /** The same reading, or the same end of a period, taken the other way: as of its own moment. */
 export function otherWay(replay: Replay, entry: Entry): Action[] {

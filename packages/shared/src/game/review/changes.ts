@@ -67,6 +67,10 @@ export function changesOf({ history, overruled }: Replay, period: number): Chang
   });
 }
 
+/** False for a period that was uploaded as plain shifts, which has no changes to mend. */
+export const recordsTaps = ({ opening, marks }: Replay, period: number): boolean =>
+  marks.slice(opening.upload ? 1 : 0).some((mark) => mark.period === period);
+
 /** The device's changes that don't count: another recorded the same door, or had ended the game. */
 export const uncountedChanges = ({ told, overruled, end }: Replay, deviceId: string) =>
   told.filter(

@@ -18,11 +18,14 @@ export interface Recording {
 }
 
 function recordingOf(opening: Opening, entries: Entry[]): Recording {
-  const isAlone = ({ deviceId }: Entry) =>
-    entries.every((entry) => entry.deviceId === deviceId || !beginsGame(entry));
+  const leavers = new Set<string>();
+  const haveAllLeft = () =>
+    entries.every((entry) => leavers.has(entry.deviceId) || !beginsGame(entry));
   let discard: Entry | undefined;
-  for (const entry of entries.filter(({ type }) => type === 'discard'))
-    if (!('onlyOwn' in entry && entry.onlyOwn) || isAlone(entry)) discard = entry;
+  for (const entry of entries.filter((each) => each.type === 'discard')) {
+    leavers.add(entry.deviceId);
+    if (!entry.onlyOwn || haveAllLeft()) discard = entry;
+  }
   // Whoever goes on recording hadn't heard of the discard, and their game must not vanish.
   if (discard && entries.slice(entries.indexOf(discard)).some(beginsGame)) discard = undefined;
   const hasBegun = !!opening.upload || entries.some(beginsGame);

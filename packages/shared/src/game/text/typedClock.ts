@@ -18,6 +18,13 @@ export function parseClock(typed: string): number | null {
   return (Number(minutes) * 60 + Number(seconds)) * 1000 + Number(tenths) * 100;
 }
 
+/** Also reads `+3:10`, the time past 0:00, as a negative reading. */
+export function parseReading(typed: string): number | null {
+  const [, past, rest = ''] = /^\s*([+＋]?)(.*)$/s.exec(typed) ?? [];
+  const clockMs = parseClock(rest);
+  return past && clockMs ? -clockMs : clockMs;
+}
+
 /** A typed clock reading, in milliseconds. */
 export const clockField = z
   .string()

@@ -19,7 +19,10 @@ export interface SeasonRow {
   partCount: number;
   /** Over the whole games. */
   averageMs: number | null;
-  /** Over all of them. Null under one shift length, and in net. */
+  /** Over all of them. */
+  iceMs: number;
+  shareMs: number;
+  /** Null under one shift length, and in net. */
   behindMs: number | null;
 }
 
@@ -44,6 +47,7 @@ function rowOf(player: Player, inNet: boolean, appearances: Appearance[]): Seaso
   const whole = dressed.filter(({ unrecordedSec }) => !unrecordedSec);
   return {
     ...{ player, inNet, appearances },
+    ...timesOf(appearances),
     gameCount: whole.length,
     partCount: dressed.length - whole.length,
     averageMs: whole.length > 0 ? timesOf(whole).iceMs / whole.length : null,
@@ -60,10 +64,8 @@ export function seasonIceTime(games: readonly Game[], roster: readonly Player[])
     .filter(({ status, totals }) => status === 'final' && totals?.some(({ iceSec }) => iceSec > 0))
     .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt));
   const all = tracked.flatMap((game) => (game.totals ?? []).map((row) => ({ ...row, game })));
-  const aheadMs = ({ appearances }: SeasonRow) => {
-    const { iceMs, shareMs } = timesOf(appearances);
-    return shareMs > 0 ? iceMs - shareMs : Number.MAX_VALUE;
-  };
+  const aheadMs = ({ iceMs, shareMs }: SeasonRow) =>
+    shareMs > 0 ? iceMs - shareMs : Number.MAX_VALUE;
   function rowsOf(inNet: boolean): SeasonRow[] {
     const own = all.filter(({ group }) => (group === 'G') === inNet);
     const byPlayer = groupBy(own, ({ playerId }) => playerId);
