@@ -6,9 +6,8 @@ import {
   EMPTY_LOG,
   EMPTY_SLOTS,
   gameLogSchema,
-  joinSessions,
   LINE_KEYS,
-  replaysOf,
+  playedGameOf,
   sessionDetailSchema,
   summarise,
   teamDataSchema,
@@ -131,7 +130,7 @@ async function expectReadable(gameId) {
   teamDataSchema.parse(await team.snapshot());
   z.array(sessionDetailSchema).parse(await team.owner.get(`/games/${gameId}/sessions`));
   const { entries } = gameLogSchema.parse(await team.owner.get(`/games/${gameId}/log`));
-  const played = joinSessions(replaysOf(withEntries(EMPTY_LOG, entries)), FACE_OFF + 100_000);
+  const played = playedGameOf(withEntries(EMPTY_LOG, entries), null, FACE_OFF + 100_000);
   for (const row of played ? summarise(played).groups.flatMap((group) => group.players) : [])
     expect(row.totalMs).toBeGreaterThanOrEqual(0);
   await team.owner.delete(`/games/${gameId}`);

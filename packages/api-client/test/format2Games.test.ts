@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { gameFromLog, preparedByDevice } from '@hlm/shared';
+import { gameFromLog, recordingsOf, replayAlone } from '@hlm/shared';
 import { byNumber, STORED_GAMES } from '../../../apps/api/test/support/storedGames';
 import { Unreachable } from '../src';
 import { benchOf } from './support/bench';
@@ -65,8 +65,9 @@ test.each(Object.entries(lines))(
   'a game that it made ready keeps its lines: %s',
   async (opponent, numbers) => {
     const { data, bench, written } = await openGame(opponent);
+    const prepared = recordingsOf(bench.log()).at(-1);
     const { slots } =
-      preparedByDevice(bench.log(), 'tablet')?.bench.lineup ??
+      (prepared && replayAlone(bench.log(), prepared.sessionId)?.bench.lineup) ??
       data.lineConfigs.find(({ id }) => id === bench.game().lineConfigId)!;
     const filled = Object.entries(slots).flatMap(([slot, playerId]) =>
       playerId ? [[slot, written.numberOf(playerId)]] : [],

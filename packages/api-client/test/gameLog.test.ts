@@ -106,9 +106,9 @@ describe('one phone', () => {
     phone.bench.open();
     phone.bench.line('F2');
     expect(await statuses()).toEqual(['live', 'live']);
-    phone.bench.enter({ type: 'discard' });
+    const discard = phone.bench.enter({ type: 'discard' });
     expect(await statuses()).toEqual(['scheduled', 'scheduled']);
-    phone.bench.enter(undoOf(phone.bench.replay()!, phone.bench.replay()!.discard!));
+    phone.bench.enter(undoOf(phone.bench.replay()!, discard));
     expect(await statuses()).toEqual(['live', 'live']);
     phone.bench.undo();
     expect(await statuses()).toEqual(['scheduled', 'scheduled']);

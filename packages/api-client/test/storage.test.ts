@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { clockAt, entriesOf, recordedByDevice, replaysOf, shiftRecordsOf } from '@hlm/shared';
+import { clockAt, entriesOf, recordingsOf, replayAlone, shiftRecordsOf } from '@hlm/shared';
 import { playSampleGame } from '../../../apps/api/src/demo/sampleGame';
 import { seedSampleTeam } from '../../../apps/api/src/demo/sampleTeam';
 import { clientOf } from '../../../apps/api/test/support/client';
@@ -71,15 +71,22 @@ test.each([1, 2])(
       ]);
       expect(hawks.secondsOf(9, 11, 30)).toEqual([5, 115, 120]);
 
-      const [corrected, resumed] = replaysOf(benchAgainst('Bears').log());
+      const log = benchAgainst('Bears').log();
+      const [corrected, resumed] = recordingsOf(log);
       const shifts = new Map(
-        shiftRecordsOf(corrected).map((shift) => [shift.id.slice(0, 8), shift]),
+        shiftRecordsOf(replayAlone(log, corrected.sessionId)!).map((shift) => [
+          shift.id.slice(0, 8),
+          shift,
+        ]),
       );
       expect([shifts.get('00000001')?.startClockMs, shifts.has('00000004')]).toEqual([
         1_199_000,
         false,
       ]);
-      expect(resumed.opening).toMatchObject({ continues: corrected.sessionId, endedAt: null });
+      expect(resumed.opening.upload).toMatchObject({
+        continues: corrected.sessionId,
+        endedAt: null,
+      });
       await device.syncClient.close();
     }
     expect([...items.keys()].filter((key) => /\/(recording\/|shift)/.test(key))).toEqual([]);
@@ -122,8 +129,7 @@ test('a format 1 game that was running and unsent runs on', async () => {
   let wallMs = taps[0].at + 10_000;
   device = await openOffline(items.set(key, JSON.stringify(stored)), { wallClock: () => wallMs });
   const hawks = benchAgainst('Hawks');
-  const replay = recordedByDevice(hawks.log(), 'tablet')!;
-  expect(clockAt(replay, wallMs)).toMatchObject({ running: true, clockMs: 1_170_000 });
+  expect(clockAt(hawks.replay()!, wallMs)).toMatchObject({ running: true, clockMs: 1_170_000 });
   hawks.line('F1');
   wallMs += 15_000;
   hawks.enter({ type: 'end' });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { DUTIES, inSeason, LINE_KEYS, placePlayer, recordedByDevice, SLOT_KEYS } from '@hlm/shared';
+import { DUTIES, inSeason, isRecordedBy, LINE_KEYS, placePlayer, SLOT_KEYS } from '@hlm/shared';
 import { GAME, PLAYER } from '../../../../apps/api/test/support/team';
 import { benchOf } from '../support/bench';
 import type { Device } from '../support/device';
@@ -15,8 +15,8 @@ export function act(device: Device, teamId: string, { below, chance, oneOf }: Di
   const edit = (write) => syncClient.edit(teamId, write);
   const seasonId = oneOf(data.seasons).id;
   const [player, lines, game] = [oneOf(data.players), oneOf(data.lineConfigs), oneOf(data.games)];
-  const running = Object.values(device.state().logs).find(({ log }) =>
-    recordedByDevice(log, device.deviceId),
+  const running = Object.values(device.state().logs).find(({ log, game }) =>
+    isRecordedBy(log, game.sessionId, device.deviceId),
   );
   const bench = game && benchOf(device, teamId, game.id);
 
@@ -86,10 +86,10 @@ export function act(device: Device, teamId: string, { below, chance, oneOf }: Di
     () => {
       const shift = bench?.replay() && oneOf(bench.played()?.shifts ?? []);
       if (!shift) return;
-      const { sessionId, inNet: _, ...fields } = shift;
+      const { inNet: _, ...fields } = shift;
       const later = { ...fields, startClockMs: shift.startClockMs - 1000 };
       const saving = { type: 'saveShift', shift: later, keepsEnd: false };
-      bench.enter(chance(50) ? { type: 'deleteShift', shiftId: shift.id } : saving, sessionId);
+      bench.enter(chance(50) ? { type: 'deleteShift', shiftId: shift.id } : saving);
     },
     () => {
       const refused = oneOf(device.state().refused);
