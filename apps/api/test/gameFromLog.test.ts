@@ -157,6 +157,30 @@ describe('single shifts', () => {
     expect(iceSecOf(await game())).toEqual({ [ana]: 200, [ben]: 180 });
   });
 
+  test('are refused in time that was never played, with the reason', async () => {
+    const device = newDevice({ format: { periodsSec: [600, 600], overtimesSec: [] } });
+    device.enter(0, { type: 'start' });
+    device.enter(400, { type: 'end' });
+    await device.upload();
+    const plainId = await team.addSession(await team.addGame(), { period: 2, endedAt: ENDED_AT });
+    const put = (sessionId, period, startSec, endSec) =>
+      putShift({ ...shiftOf(ben, startSec, endSec), sessionId, period });
+
+    expect(await put(device.id, 1, 250, 199)).toMatchObject(
+      refusal(422, /1st.* stopped at 3:20/, 'endClockMs'),
+    );
+    expect(await put(device.id, 2, 600, 550)).toMatchObject(
+      refusal(422, /2nd.* never played/, 'period'),
+    );
+    expect((await put(device.id, 1, 250, 200)).status).toBe(200);
+    expect(iceSecOf(await game())).toEqual({ [ana]: 400, [ben]: 50 });
+
+    expect(await put(plainId, 3, 60, 0)).toMatchObject(refusal(422, /3rd.* never played/));
+    expect((await put(plainId, 1, 60, 0)).status).toBe(200);
+    expect((await put(plainId, 2, 1200, 1100)).status).toBe(200);
+    expect(await put(plainId, 2, 60, 0)).toMatchObject(refusal(422, /stopped at 18:20/));
+  });
+
   test('close a shift that a plain session ended with open', async () => {
     const shift = shiftOf(ana, 60, null);
     const ended = { clockMs: 0, endedAt: ENDED_AT, shifts: [shift] };

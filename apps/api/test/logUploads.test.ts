@@ -103,11 +103,20 @@ describe('an upload', () => {
     await fc.assert(property, { seed: 20_260_131, numRuns: 15 });
   });
 
-  test('by a colleague keeps each entry’s author', async () => {
-    const device = playPeriod(newDevice());
-    await device.upload(undefined, await team.addStaff());
-    expect(await held()).toEqual(device.entries());
+  test('by a colleague keeps each entry’s author, and says who sent it', async () => {
+    const [device, colleague] = [playPeriod(newDevice()), await team.addStaff()];
+    const { body } = await device.upload(undefined, colleague);
+    const stored = device.entries().map((entry) => ({ ...entry, sentBy: colleague.id }));
+    expect([body.entries.added, await held()]).toEqual([stored, stored]);
     expect((await team.snapshot()).sessions).toMatchObject([{ recordedBy: owner.id }]);
+  });
+
+  test('can’t name its own sender', async () => {
+    const [device, colleague] = [playPeriod(newDevice()), await team.addStaff()];
+    const [opening, start] = device.entries();
+    await device.upload([{ ...opening, sentBy: colleague.id }]);
+    await device.upload([{ ...start, sentBy: owner.id }], colleague);
+    expect(await held()).toEqual([opening, { ...start, sentBy: colleague.id }]);
   });
 
   test('may carry fields that this server doesn’t know', async () => {

@@ -13,6 +13,7 @@ import {
   type PlainUpload,
   type SessionLog,
   type Snapshot,
+  type Span,
 } from '@hlm/shared';
 import { mustBeOwnShiftIds } from '../../db/shiftIds';
 import { addToLog, hasOthersPlayer, loadGame, sessionToWrite, type StoredGame } from './gameLogs';
@@ -104,6 +105,12 @@ export async function uploadStateOf({ db }: TeamScope, id: string, session: Sess
     version: closedAfterVersion ?? uploadedOf(session)?.version ?? -1,
     isClosed: closedAfterVersion !== null || countOwnEntries(session) > 0,
   };
+}
+
+/** An upload's clock says how far its game got, also where it has no shifts. */
+export function uploadReaches(session: SessionLog, { period, endClockMs }: Span): boolean {
+  const upload = uploadedOf(session);
+  return !!upload && (upload.period - period || endClockMs - upload.clockMs) >= 0;
 }
 
 export async function uploadShifts(

@@ -38,6 +38,11 @@ function mustBeginOnce(added: readonly Entry[], held: readonly Entry[]): void {
     throw new Refusal(409, 'This recording has been opened already', 'entries');
 }
 
+/** A device may pass on its colleagues' entries, so an author is only a claim. The sender is known. */
+function withSender({ sentBy: _, ...entry }: Entry, senderId: string): Entry {
+  return entry.userId === senderId ? entry : { ...entry, sentBy: senderId };
+}
+
 /** Every id in what an entry says, which takes in its players wherever they are. */
 function idsNamedBy({ id: _, sessionId: __, userId: ___, deviceId: ____, ...action }: Entry) {
   return idsNamedIn(action);
@@ -54,7 +59,7 @@ export async function uploadEntries(
   const stored = await loadGame(scope, gameId);
   const record = await sessionToWrite(scope, stored, id);
   const held = stored.log.sessions[id]?.entries ?? [];
-  const added = notYetHeld(entries, held);
+  const added = notYetHeld(entries, held).map((entry) => withSender(entry, scope.stamp.userId));
   if (record && added.length === 0) return { changed: { sessions: [record] } };
   mustBeginOnce(added, held);
   if (await hasOthersPlayer(scope, added.flatMap(idsNamedBy)))

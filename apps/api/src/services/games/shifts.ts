@@ -2,18 +2,28 @@ import {
   LIMITS,
   mustBeSoundShifts,
   mustFit,
+  mustHaveBeenPlayed,
+  playedAsOf,
   playerIdResolver,
   Refusal,
   replayAlone,
+  replayOf,
   shiftRecordsOf,
   type Action,
   type GameSession,
   type Replay,
   type Shift,
+  type Span,
 } from '@hlm/shared';
 import { sessionsNearShift } from '../../db/shiftIds';
 import { addToLog, loadGame, readThroughRoster } from './gameLogs';
-import { addSnapshot, mustBeOwnShifts, nextStamp, uploadStateOf } from './plainUploads';
+import {
+  addSnapshot,
+  mustBeOwnShifts,
+  nextStamp,
+  uploadReaches,
+  uploadStateOf,
+} from './plainUploads';
 import { uploadedOf } from './sessionRecords';
 import { gone, type TeamScope } from '../teams/teamAccess';
 import type { Outcome } from '../teams/teamWrites';
@@ -57,6 +67,15 @@ function mustFitAmongShifts(shift: Shift, replay: Replay): void {
   mustBeSoundShifts([...own, shift], replay.format);
 }
 
+/** A session that is part of the game was played as far as the game was. */
+function mustLieInPlay({ stamp }: TeamScope, open: OpenSession, span: Span): void {
+  const { stored, session, replay } = open;
+  if (uploadReaches(session, span)) return;
+  const whole = replayOf(replay.log, stored.game.sessionId);
+  const isPart = whole?.recordings.some(({ sessionId }) => sessionId === replay.sessionId);
+  mustHaveBeenPlayed(playedAsOf(whole && isPart ? whole : replay, Date.parse(stamp.now)), span);
+}
+
 export async function saveShift(
   scope: TeamScope,
   { sessionId, ...shift }: Shift,
@@ -75,6 +94,7 @@ export async function saveShift(
   const playerId = playerIdResolver(roster)(shift.playerId);
   mustFitAmongShifts({ ...shift, playerId, sessionId }, open.replay);
   const corrected = { ...shift, endClockMs };
+  mustLieInPlay(scope, open, corrected);
   return correct(scope, open, { type: 'saveShift', shift: corrected, keepsEnd: false });
 }
 
