@@ -9,8 +9,8 @@ export interface KeyValueStorage {
   removeItem(key: string): Promise<void>;
 }
 
-/** The version of everything a device stores. Raising it takes a migration. */
-export const DEVICE_FORMAT = 2;
+/** The version of everything a device stores. Every earlier one must still be read. */
+export const DEVICE_FORMAT = 3;
 
 /** Browsers give an app about 5 MB and Android 6. Caches leave the rest free for unsent data. */
 const CACHE_CEILING_CHARS = 3_000_000;
