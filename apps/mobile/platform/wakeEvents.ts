@@ -8,3 +8,10 @@ export function onWake(listener: () => void): () => void {
   );
   return () => subscription.remove();
 }
+
+/** Calls back at once, then as the app goes out of sight and as it returns. */
+export function onSightChange(listener: (isInFront: boolean) => void): () => void {
+  listener(AppState.currentState === 'active');
+  const subscription = AppState.addEventListener('change', (state) => listener(state === 'active'));
+  return () => subscription.remove();
+}

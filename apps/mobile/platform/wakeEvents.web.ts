@@ -5,3 +5,11 @@ export function onWake(listener: () => void): () => void {
   events.forEach((event) => addEventListener(event, ifVisible));
   return () => events.forEach((event) => removeEventListener(event, ifVisible));
 }
+
+/** Calls back at once, then as the app goes out of sight and as it returns. */
+export function onSightChange(listener: (isInFront: boolean) => void): () => void {
+  const report = () => listener(!document.hidden);
+  report();
+  addEventListener('visibilitychange', report);
+  return () => removeEventListener('visibilitychange', report);
+}

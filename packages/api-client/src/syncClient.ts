@@ -31,6 +31,8 @@ export interface SyncClientOptions {
   store: StoreApi<SyncState>;
   retryDelayMs?: (failures: number) => number;
   wallClock?: () => number;
+  /** One that nobody can set. It may stop while the device sleeps. */
+  steadyClock?: () => number;
 }
 
 const backOff = (failures: number) =>
@@ -57,6 +59,7 @@ export class SyncClient {
   private constructor(private readonly options: SyncClientOptions) {
     const { http, user, deviceId, newId, store: sharedStore } = options;
     const { retryDelayMs = backOff, wallClock = () => Date.now() } = options;
+    const { steadyClock = () => performance.now() } = options;
     // A request still in flight at closing must not write into the next account's state.
     const store = {
       ...sharedStore,
@@ -73,7 +76,7 @@ export class SyncClient {
     this.queue = new WriteQueue(context);
     this.logs = new GameLogs(context);
     this.migration = new Format1Migration(context, this.logs);
-    this.clock = new ServerClock(storage, () => this.logs.isRecording(), wallClock);
+    this.clock = new ServerClock(storage, () => this.logs.isRecording(), wallClock, steadyClock);
     this.confirmed = new ConfirmedCopy(context, {
       onTeamLeft: (teamId) => this.logs.removeCached((held) => held.teamId === teamId),
       onBehind: fetchTeams,
@@ -122,6 +125,11 @@ export class SyncClient {
   /** The time to stamp an entry with, and to read a game's clock at. */
   now(): number {
     return this.clock.now();
+  }
+
+  /** Time out of sight goes by the time of day, and time in front by the steady clock. */
+  setInFront(isInFront: boolean): void {
+    this.clock.setInFront(isInFront);
   }
 
   /** Shows and saves the entries at once, and sends them after a lull in the taps. */

@@ -3,6 +3,7 @@ import type { User } from '@hlm/shared';
 import { create } from 'zustand';
 import { deviceStorage } from '../../platform/deviceStorage';
 import { newId } from '../../platform/ids';
+import { onSightChange } from '../../platform/wakeEvents';
 import { deviceId } from '../account/device';
 import { server } from '../account/server';
 
@@ -12,6 +13,7 @@ export { selectLogStatus, type DeviceLog, type SyncState } from '@hlm/api-client
 export const useSync = create<SyncState>(() => EMPTY_SYNC_STATE);
 
 let opened: SyncClient | undefined;
+let stopWatchingSight: (() => void) | undefined;
 
 export const isSyncOpen = (): boolean => !!opened;
 
@@ -30,11 +32,13 @@ export async function openSyncClient(user: User): Promise<void> {
     newId,
     WebSocket,
   });
+  stopWatchingSight = onSightChange((isInFront) => opened?.setInFront(isInFront));
 }
 
 export async function closeSyncClient(forget?: Parameters<SyncClient['close']>[0]): Promise<void> {
   const closing = opened;
   opened = undefined;
+  stopWatchingSight?.();
   await closing?.close(forget);
 }
 

@@ -19,6 +19,8 @@ interface DeviceOptions {
   /** By default the same for every launch on one storage. */
   deviceId?: string;
   wallClock?: () => number;
+  /** By default it keeps step with `wallClock`. */
+  steadyClock?: () => number;
   /** How long each save takes. */
   saveMs?: number;
   /** Runs before each save, which fails if it throws. */
@@ -76,6 +78,7 @@ export async function openDevice(url: string, account, options: DeviceOptions = 
     user,
     deviceId,
     wallClock: options.wallClock,
+    steadyClock: options.steadyClock ?? options.wallClock,
     newId: randomUUID,
     WebSocket: class extends WebSocket {
       constructor(address) {

@@ -10,6 +10,7 @@ export async function phoneOf(rink: Rink, account, teamId: string, gameId: strin
     isOffline: false,
     isFull: false,
     fastByMs: 0,
+    sleptMs: 0,
     requests: [] as { method?: string; url: string; data? }[],
     ...options,
     device: undefined as never as Awaited<ReturnType<typeof openDevice>>,
@@ -22,6 +23,7 @@ export async function phoneOf(rink: Rink, account, teamId: string, gameId: strin
       phone.device = await openDevice(rink.url, as, {
         items: phone.device?.items,
         wallClock: () => rink.now() + phone.fastByMs,
+        steadyClock: () => rink.now() - phone.sleptMs,
         beforeRequest(request) {
           if (phone.isOffline) throw new Unreachable();
           phone.requests.push(request);
