@@ -1,80 +1,83 @@
-import {
-  clockField,
-  describeTaps,
-  formatClock,
-  periodLengthMs,
-  removeChange,
-  type ChangeEvent,
-  type Player,
-  type Tap,
-  type ShownGame,
-} from '@hlm/shared';
+import { describeTaps, type Change, type Player, type Tap } from '@hlm/shared';
 import { useState } from 'react';
-import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { beginNextPeriodAt, editChange, type ShownGame } from '../../stores/game/mends';
 import { attempt } from '../../stores/shell/feedback';
-import { editChange, mend } from '../../stores/game/mends';
 import { Box, Button, ErrorText, Sheet } from '../kit';
-import { ClockStepper } from './ClockStepper';
 import { TapPicker } from './TapPickers';
-
-const schema = z.object({ clockMs: clockField });
+import { timeSchema, type TimeInput } from './timeInput';
+import { TimeStepper } from './TimeStepper';
 
 interface ChangeSheetProps {
   shown: ShownGame;
-  event: ChangeEvent;
+  change: Change;
+  input: TimeInput;
   players: readonly Player[];
   onClose: () => void;
 }
 
-/** Retimes a change, gives it another line or player, or removes it. */
-export function ChangeSheet({
-  shown: { game, played },
-  event,
-  players,
-  onClose,
-}: ChangeSheetProps) {
-  const { replay, change } = event;
+/** Retimes a change, gives it another line or player, removes it, or begins a period with it. */
+export function ChangeSheet({ shown, change, input, players, onClose }: ChangeSheetProps) {
+  const { lineup, format } = shown.played;
   const [taps, setTaps] = useState<(Tap | null)[]>(change.taps);
-  const form = useSchemaForm(schema, { clockMs: formatClock(change.clockMs) });
-  const save = form.submit(({ clockMs }) => {
-    editChange(game, event, { clockMs, taps });
+  const shownTime = input.format(input.msOf(change));
+  const asTapped = input.timeOf(input.msOf(change));
+  const isByClock = 'period' in asTapped;
+  const form = useSchemaForm(timeSchema(input), { clockMs: shownTime });
+  const isDirty = form.isDirty || taps !== change.taps;
+  const closeAfter = (action: () => void) => {
+    action();
     onClose();
+  };
+  const save = form.submit(({ clockMs }) => {
+    const time = input.format(clockMs) === shownTime ? asTapped : input.timeOf(clockMs);
+    closeAfter(() => editChange(shown, change, { time, taps }));
   });
-  const remove = () =>
-    attempt(() => {
-      mend(game, replay.sessionId, removeChange(change));
-      onClose();
-    });
+  const remove = () => editChange(shown, change, { time: asTapped, taps: taps.map(() => null) });
+  const hasNextPeriod = change.period < format.periodsSec.length + format.overtimesSec.length;
   return (
     <Sheet
-      title={`${describeTaps(change.taps, played.lineup.players)} at ${formatClock(change.clockMs)}`}
+      title={
+        describeTaps(change.taps, lineup.players) +
+        (isByClock ? ` at ${shownTime}` : `, ${shownTime} ago`)
+      }
       onClose={onClose}
-      isDirty={form.isDirty || taps !== change.taps}
+      isDirty={isDirty}
       footer={
         <>
           <ErrorText message={form.error} />
           <Box className="flex-row gap-2">
-            <Button kind="danger" label="Remove" spokenLabel="Remove change" onPress={remove} />
+            <Button
+              kind="danger"
+              label="Remove"
+              spokenLabel="Remove change"
+              onPress={() => attempt(() => closeAfter(remove))}
+            />
             <Button label="Save change" onPress={save} className="flex-1" />
           </Box>
         </>
       }
     >
-      <ClockStepper
-        control={form.control}
-        lengthMs={periodLengthMs(played.format, change.period)}
-      />
+      <TimeStepper control={form.control} input={input} />
       {change.taps.map((tapped, index) => (
         <TapPicker
           key={index}
-          lineup={played.lineup}
+          lineup={lineup}
           players={players}
           tapped={tapped}
           tap={taps[index] ?? null}
           onChange={(tap) => setTaps(taps.map((other, place) => (place === index ? tap : other)))}
         />
       ))}
+      {isByClock && hasNextPeriod && (
+        <Button
+          kind="secondary"
+          icon="play-skip-forward"
+          label="The next period began here"
+          disabled={isDirty}
+          onPress={() => attempt(() => closeAfter(() => beginNextPeriodAt(shown, change)))}
+        />
+      )}
     </Sheet>
   );
 }

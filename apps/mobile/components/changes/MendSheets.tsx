@@ -1,76 +1,57 @@
 import {
-  describeEvent,
-  formatClock,
   periodName,
-  removeEntry,
   sortByJersey,
   withNumbersWorn,
   type ChangeEvent,
   type ClockEvent,
-  type ShownGame,
 } from '@hlm/shared';
 import { useSeasonRecords } from '../../hooks/useTeam';
-import { attempt } from '../../stores/shell/feedback';
-import { changePeriodLengths, mend } from '../../stores/game/mends';
-import { ActionSheet } from '../kit';
+import { mend, type ShownGame } from '../../stores/game/mends';
 import { FormatSheet } from '../schedule/FormatSheet';
 import { ChangeSheet } from './ChangeSheet';
+import { ClockEntrySheet } from './ClockEntrySheet';
 import { MissedChangeSheet } from './MissedChangeSheet';
+import type { TimeInput } from './timeInput';
 
 export type MendSheet =
   | ChangeEvent
   | ClockEvent
-  | { kind: 'missed'; period: number; clockMs?: number }
+  | { kind: 'missed'; period?: number; pointedMs?: number }
   | { kind: 'lengths' };
 
 interface MendSheetsProps {
   shown: ShownGame;
   sheet: MendSheet;
+  input: TimeInput;
   onClose: () => void;
 }
 
-function ClockEntrySheet({ shown, sheet, onClose }: MendSheetsProps & { sheet: ClockEvent }) {
-  const { replay, entry, period, clockMs } = sheet;
-  const { format, lineup } = shown.played;
-  const wording =
-    entry.type === 'next'
-      ? {
-          label: 'Take back the period’s end',
-          detail: `All that was tapped since goes into the ${periodName(format, period)}.`,
-        }
-      : {
-          label: 'Remove this clock setting',
-          detail: 'The changes around it go back to the times they were tapped at.',
-        };
-  const remove = () =>
-    attempt(() => mend(shown.game, replay.sessionId, removeEntry(replay, entry)));
-  return (
-    <ActionSheet
-      title={`${describeEvent(sheet, lineup.players).text} at ${formatClock(clockMs)}`}
-      onClose={onClose}
-      actions={[{ ...wording, icon: 'arrow-undo', destructive: true, onPress: remove }]}
-    />
-  );
-}
-
-export function MendSheets({ shown, sheet, onClose }: MendSheetsProps) {
+export function MendSheets({ shown, sheet, input, onClose }: MendSheetsProps) {
   const { game, played } = shown;
   const roster = withNumbersWorn(useSeasonRecords('players', game.seasonId), played.lineup);
   const players = sortByJersey(roster.filter(({ id }) => id in played.lineup.players));
-  const common = { shown, players, onClose };
+  const common = { shown, input, players, onClose };
   switch (sheet.kind) {
     case 'change':
-      return <ChangeSheet {...common} event={sheet} />;
-    case 'missed':
-      return <MissedChangeSheet {...common} period={sheet.period} clockMs={sheet.clockMs} />;
+      return <ChangeSheet {...common} change={sheet.change} />;
+    case 'missed': {
+      const where = sheet.period ? `, ${periodName(played.format, sheet.period)}` : '';
+      return (
+        <MissedChangeSheet
+          {...common}
+          title={`Missed change${where}`}
+          pointedMs={sheet.pointedMs}
+        />
+      );
+    }
     case 'clock':
-      return <ClockEntrySheet shown={shown} sheet={sheet} onClose={onClose} />;
+      return <ClockEntrySheet shown={shown} event={sheet} onClose={onClose} />;
     case 'lengths':
       return (
         <FormatSheet
           lengthsOnly
           format={played.format}
-          onSave={(format) => changePeriodLengths(shown, format)}
+          onSave={(format) => mend(game, played.replay, [{ type: 'format', format }])}
           onClose={onClose}
         />
       );

@@ -1,63 +1,69 @@
 import {
-  clockField,
-  formatClock,
-  GROUPS,
+  dressesGoalie,
   jerseysOf,
-  parseClock,
-  periodLengthMs,
-  periodName,
-  shiftsAt,
-  type Group,
+  playedUpTo,
+  playersOnIce,
+  Refusal,
+  type ChangeTime,
   type Player,
-  type Tap,
-  type ShownGame,
 } from '@hlm/shared';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { addMissedChange } from '../../stores/game/mends';
-import { Button, ErrorText, Sheet, Text } from '../kit';
-import { ClockStepper } from './ClockStepper';
-import { LinePicker, UnitPicker } from './TapPickers';
+import type { ShownGame } from '../../stores/game/mends';
+import { addMissed, type Missed } from '../../stores/game/missed';
+import { Button, Chips, ErrorText, optionsOf, Sheet, Text } from '../kit';
+import { GoaliePicker, PenaltyPicker, WentOnPicker } from './MissedPickers';
+import { timeSchema, type TimeInput } from './timeInput';
+import { TimeStepper } from './TimeStepper';
 
-const schema = z.object({ clockMs: clockField });
+const KIND_NAMES = { change: 'Players', penalty: 'Penalty', goalie: 'Goalie' };
+const UNCHOSEN: Record<Missed['kind'], Missed> = {
+  change: { kind: 'change', sent: {} },
+  penalty: { kind: 'penalty', penalty: 'minor' },
+  goalie: { kind: 'goalie' },
+};
+
+/** Undefined at a time that the game didn't reach. */
+function onIceAt({ played, now }: ShownGame, time: ChangeTime): string[] | undefined {
+  try {
+    return playersOnIce(playedUpTo(played.replay, time, now).bench.onIce);
+  } catch (error) {
+    if (error instanceof Refusal) return undefined;
+    throw error;
+  }
+}
 
 interface MissedChangeSheetProps {
   shown: ShownGame;
-  period: number;
+  title: string;
+  input: TimeInput;
   /** Where the coach pointed, if anywhere. */
-  clockMs: number | undefined;
+  pointedMs: number | undefined;
   players: readonly Player[];
   onClose: () => void;
 }
 
-/** A change that nobody tapped: a moment, and who went on. */
+/** Something that nobody tapped: when it was, and who went on or off. */
 export function MissedChangeSheet(props: MissedChangeSheetProps) {
-  const { shown, period, clockMs: pointedMs, players, onClose } = props;
-  const { format, lineup, periods, shifts } = shown.played;
-  const [chosen, setChosen] = useState<Partial<Record<Group | 'unit', Tap | null>>>({});
-  const form = useSchemaForm(schema, {
-    clockMs: pointedMs === undefined ? '' : formatClock(pointedMs),
+  const { shown, title, input, pointedMs, players, onClose } = props;
+  const { played } = shown;
+  const [missed, setMissed] = useState(UNCHOSEN.change);
+  const form = useSchemaForm(timeSchema(input), {
+    clockMs: pointedMs === undefined ? '' : input.format(pointedMs),
   });
-  const typedMs = parseClock(useWatch({ control: form.control, name: 'clockMs' }));
-  // No shift runs on from the latest reading yet, so there it is those that reach it.
-  const reachedMs = periods[period - 1]?.endClockMs;
-  const lookMs = typedMs === reachedMs ? typedMs + 1 : (typedMs ?? -1);
-  const onIceIds = shiftsAt(shifts, { period, clockMs: lookMs })
-    .sort((a, b) => Number(a.inNet) - Number(b.inNet))
-    .map(({ playerId }) => playerId);
-  const taps = Object.values(chosen).filter((tap) => tap !== null);
+  const typedMs = input.parse(useWatch({ control: form.control, name: 'clockMs' }));
+  const onIceIds = typedMs === null ? undefined : onIceAt(shown, input.timeOf(typedMs));
   const add = form.submit(({ clockMs }) => {
-    if (taps.length === 0) throw new Error('Choose who went on');
-    addMissedChange(shown, { period, clockMs }, taps);
+    addMissed(shown, input.timeOf(clockMs), missed);
     onClose();
   });
+  const picker = { played, players, onChange: setMissed };
   return (
     <Sheet
-      title={`Missed change, ${periodName(format, period)}`}
+      title={title}
       onClose={onClose}
-      isDirty={form.isDirty || taps.length > 0}
+      isDirty={form.isDirty || missed !== UNCHOSEN[missed.kind]}
       footer={
         <>
           <ErrorText message={form.error} />
@@ -65,31 +71,25 @@ export function MissedChangeSheet(props: MissedChangeSheetProps) {
         </>
       }
     >
-      <ClockStepper control={form.control} lengthMs={periodLengthMs(format, period)} />
+      <TimeStepper control={form.control} input={input} />
       <Text variant="detail" numberOfLines={1}>
-        {typedMs === null
-          ? 'The clock counts down. Type 1234 for 12:34.'
-          : `On the ice then: ${jerseysOf(onIceIds, lineup.players) || 'nobody'}`}
+        {onIceIds
+          ? `On the ice then: ${jerseysOf(onIceIds, played.lineup.players) || 'nobody'}`
+          : input.hint}
       </Text>
-      {GROUPS.map((group) => (
-        <LinePicker
-          key={group}
-          lineup={lineup}
-          players={players}
-          group={group}
-          onIceIds={onIceIds}
-          tap={chosen[group] ?? null}
-          onChange={(tap) =>
-            setChosen({ ...chosen, [group]: tap, ...(group !== 'G' && { unit: null }) })
-          }
-        />
-      ))}
-      <UnitPicker
-        lineup={lineup}
-        players={players}
-        tap={chosen.unit ?? null}
-        onChange={(unit) => setChosen({ G: chosen.G ?? null, unit })}
+      <Chips
+        label="What was missed"
+        options={optionsOf(KIND_NAMES).filter(
+          ({ value }) => value !== 'goalie' || dressesGoalie(played.bench),
+        )}
+        value={missed.kind}
+        onChange={(kind) => kind !== missed.kind && setMissed(UNCHOSEN[kind as Missed['kind']])}
       />
+      {missed.kind === 'change' && (
+        <WentOnPicker {...picker} missed={missed} onIceIds={onIceIds ?? []} />
+      )}
+      {missed.kind === 'penalty' && <PenaltyPicker {...picker} missed={missed} />}
+      {missed.kind === 'goalie' && <GoaliePicker {...picker} missed={missed} />}
     </Sheet>
   );
 }

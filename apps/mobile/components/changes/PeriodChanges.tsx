@@ -1,7 +1,7 @@
 import {
   changeOfShift,
+  describeOtherWay,
   formatClock,
-  leadingReplay,
   likelyMistakes,
   momentToMend,
   periodEvents,
@@ -9,10 +9,10 @@ import {
   periodName,
   recordsTaps,
   type PeriodEvent,
-  type ShownGame,
 } from '@hlm/shared';
 import { useState } from 'react';
 import { useMay } from '../../hooks/useTeam';
+import type { ShownGame } from '../../stores/game/mends';
 import { Box, Button, Callout, List, Text } from '../kit';
 import { CardSlice, placeIn } from '../roster/CardSlice';
 import { COLUMN, Screen } from '../shell/Screen';
@@ -21,6 +21,7 @@ import { LateTap } from './LateTap';
 import { MendButtons } from './MendButtons';
 import { MendSheets, type MendSheet } from './MendSheets';
 import { ShiftChart, type ChartPoint } from './ShiftChart';
+import { byTheClock } from './timeInput';
 
 /** The chart leaves room for about this many on a phone. The rest are drawn as they near the view. */
 const FIRST_ROWS = 6;
@@ -33,24 +34,25 @@ interface PeriodChangesProps {
 
 /** One period's late-tap choices, shift chart and list. */
 export function PeriodChanges({ shown, period, onLateTap }: PeriodChangesProps) {
-  const { game, replays, played } = shown;
+  const { game, played } = shown;
+  const { replay } = played;
   const canEdit = useMay('edit');
   const [sheet, setSheet] = useState<MendSheet>();
-  const mistakes = likelyMistakes({ ...played, periods: played.periods.slice(period - 1, period) });
-  const events = periodEvents(replays, played, mistakes, period);
-  const leading = leadingReplay(replays);
-  const isUnderWay = played.isLive && leading?.bench.period === period;
+  const events = periodEvents(played, period);
+  const isUnderWay = played.isLive && played.bench.period === period;
   const reachedMs = played.periods[period - 1]?.endClockMs ?? 0;
-  const hasTaps = replays.some((replay) => recordsTaps(replay, period));
+  const hasTaps = recordsTaps(replay, period);
   const canMend = canEdit && hasTaps;
 
-  const addAt = (clockMs?: number) => setSheet({ kind: 'missed', period, clockMs });
+  const addAt = (pointedMs?: number) => setSheet({ kind: 'missed', period, pointedMs });
   const addAfter = (event: PeriodEvent) =>
     addAt(
       event.kind !== 'clock' && event.mistake ? momentToMend(event.mistake).clockMs : undefined,
     );
   const open = (event: PeriodEvent) =>
     event.kind === 'mistake' ? addAfter(event) : setSheet(event);
+  const canOpen = (event: PeriodEvent) =>
+    event.kind !== 'clock' || event.canRemove || !!describeOtherWay(replay, event.entry);
   const openPoint = (point: ChartPoint | undefined) => {
     const change = point?.shift && changeOfShift(events, point.shift);
     if (change) setSheet(change);
@@ -59,11 +61,11 @@ export function PeriodChanges({ shown, period, onLateTap }: PeriodChangesProps) 
 
   const top = (
     <Box className="gap-3 pb-3">
-      {canEdit && isUnderWay && <LateTap game={game} replay={leading} onMoved={onLateTap} />}
+      {canEdit && isUnderWay && <LateTap game={game} replay={replay} onMoved={onLateTap} />}
       {played.shifts.length > 0 && (
         <ShiftChart
           game={played}
-          mistakes={mistakes}
+          mistakes={likelyMistakes(played)}
           period={period}
           disabled={!canMend}
           onPress={openPoint}
@@ -120,16 +122,21 @@ export function PeriodChanges({ shown, period, onLateTap }: PeriodChangesProps) 
           <CardSlice {...placeIn(events, index)}>
             <EventRow
               event={item}
+              time={formatClock(item.clockMs)}
               players={played.lineup.players}
-              canMend={canMend}
-              onOpen={open}
-              onAdd={addAfter}
+              onOpen={canMend && canOpen(item) ? () => open(item) : undefined}
+              onAdd={canMend ? () => addAfter(item) : undefined}
             />
           </CardSlice>
         )}
       />
       {sheet && canEdit && (
-        <MendSheets shown={shown} sheet={sheet} onClose={() => setSheet(undefined)} />
+        <MendSheets
+          shown={shown}
+          sheet={sheet}
+          input={byTheClock(played, period)}
+          onClose={() => setSheet(undefined)}
+        />
       )}
     </Screen>
   );

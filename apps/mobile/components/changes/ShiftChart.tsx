@@ -15,7 +15,7 @@ import { View, type GestureResponderEvent } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { palette } from '../../theme/tokens';
 import { Box, Card, Text, Touchable } from '../kit';
-import { CHART_WIDTH, chartPaths, ROW_HEIGHT, timeScale } from './chartLayout';
+import { axisOf, CHART_WIDTH, chartPaths, ROW_HEIGHT, timeScale } from './chartLayout';
 
 /** A bar is narrower than a fingertip, so a touch this many points from one is on it. */
 const REACH = 10;
@@ -38,14 +38,11 @@ interface ShiftChartProps {
 export function ShiftChart({ game, mistakes, period, onPress, disabled }: ShiftChartProps) {
   const { format, periods } = game;
   const rows = chartRowsOf(game);
-  const scale = timeScale(
-    period
-      ? periods.filter((each) => each.period === period).map((each) => ({ ...each, endClockMs: 0 }))
-      : periods.filter((each) => lengthOf(each) > 0),
-  );
+  const shownPeriod = periods.find((each) => each.period === period);
+  const axis = shownPeriod && axisOf(shownPeriod);
+  const scale = timeScale(axis ? [axis.span] : periods.filter((each) => lengthOf(each) > 0));
   const paths = chartPaths(rows, mistakes, scale);
   const height = rows.length * ROW_HEIGHT;
-  const lengthMs = scale.columns[0]?.startClockMs ?? 0;
 
   const width = useRef(1);
   const touch = useRef<{ x: number; y: number }>(undefined);
@@ -99,10 +96,10 @@ export function ShiftChart({ game, mistakes, period, onPress, disabled }: ShiftC
             <Path d={paths.long} fill={palette.amber} />
           </Svg>
           <Box className="flex-row justify-between">
-            {period
-              ? [1, 0.75, 0.5, 0.25, 0].map((part) => (
-                  <Text key={part} variant="detail" tabular fixedSize={13}>
-                    {formatClock(lengthMs * part)}
+            {axis
+              ? axis.readings.map((clockMs) => (
+                  <Text key={clockMs} variant="detail" tabular fixedSize={13}>
+                    {formatClock(clockMs)}
                   </Text>
                 ))
               : scale.columns.map((column) => (

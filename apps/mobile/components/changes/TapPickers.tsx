@@ -1,11 +1,14 @@
 import {
   filledLines,
   groupOfLine,
+  GROUPS,
+  isUnit,
   jerseysOf,
   numberAndName,
   ownGroup,
   playersIn,
   playersOfLine,
+  poolSpots,
   UNIT_KEYS,
   isUnitFilled,
   type GameLineup,
@@ -28,11 +31,11 @@ const GROUP_LABELS: Record<Group, string> = { F: 'Forwards', D: 'Defence', G: 'G
 
 interface PlayerChoicesProps {
   players: readonly Player[];
-  chosenIds: readonly string[];
+  chosenIds: readonly (string | undefined)[];
   onPress: (playerId: string) => void;
 }
 
-function PlayerChoices({ players, chosenIds, onPress }: PlayerChoicesProps) {
+export function PlayerChoices({ players, chosenIds, onPress }: PlayerChoicesProps) {
   return (
     <Choices>
       {players.map((player) => (
@@ -48,20 +51,51 @@ function PlayerChoices({ players, chosenIds, onPress }: PlayerChoicesProps) {
   );
 }
 
+/** The line or unit that a tap sends, or that its players went as. */
+function sentAs(tap: Tap | null) {
+  if (tap?.type === 'line') return tap.line;
+  return tap?.type === 'unit' ? tap.unit : tap?.type === 'ice' ? tap.as : undefined;
+}
+
+function playersSent(tap: Tap | null): string[] | undefined {
+  if (tap?.type === 'send') return playersIn(tap.spots);
+  return tap?.type === 'ice' ? playersIn(Object.values(tap.onIce).flat()) : undefined;
+}
+
+const toggled = (ids: readonly string[], id: string) =>
+  ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id];
+
+/** With no positions, any of the skaters. */
+export function SkatersPicker({ lineup, players, tap, onChange }: PickerProps) {
+  const sentIds = playersSent(tap) ?? [];
+  const send = (ids: string[]) =>
+    onChange(ids.length > 0 ? { type: 'ice', onIce: poolSpots(ids, ids.length) } : null);
+  return (
+    <FieldFrame label="Went on">
+      <PlayerChoices
+        players={players.filter(({ id }) => ownGroup(lineup, id) !== 'G' || sentIds.includes(id))}
+        chosenIds={sentIds}
+        onPress={(id) => send(toggled(sentIds, id))}
+      />
+    </FieldFrame>
+  );
+}
+
 /** One of a group's lines, or any players, starting from `onIceIds`. */
 export function LinePicker(props: PickerProps & { group: Group; onIceIds: readonly string[] }) {
   const { lineup, players, group, onIceIds, tap, onChange } = props;
   const isOwn = (playerId: string) => ownGroup(lineup, playerId) === group;
-  const sentIds = tap?.type === 'send' ? playersIn(tap.spots) : undefined;
-  const sendPlayers = (spots: string[]) =>
-    group !== 'G' && onChange({ type: 'send', group, spots });
+  const sentIds = sentAs(tap) ? undefined : playersSent(tap);
+  const sendPlayers = (ids: string[]) => onChange({ type: 'ice', onIce: { [group]: ids } });
   const startFrom =
-    tap?.type === 'line' ? playersOfLine(lineup.slots, tap.line) : onIceIds.filter(isOwn);
+    tap?.type === 'line'
+      ? playersOfLine(lineup.slots, tap.line)
+      : (playersSent(tap) ?? onIceIds.filter(isOwn));
   return (
     <FieldFrame label={GROUP_LABELS[group]}>
       <Choices>
         {filledLines(lineup.slots, group).map((line) => {
-          const isChosen = tap?.type === 'line' && tap.line === line;
+          const isChosen = sentAs(tap) === line;
           return (
             <Choice
               key={line}
@@ -89,11 +123,7 @@ export function LinePicker(props: PickerProps & { group: Group; onIceIds: readon
             ...players.filter(({ id }) => !isOwn(id)),
           ]}
           chosenIds={sentIds}
-          onPress={(id) =>
-            sendPlayers(
-              sentIds.includes(id) ? sentIds.filter((other) => other !== id) : [...sentIds, id],
-            )
-          }
+          onPress={(id) => sendPlayers(toggled(sentIds, id))}
         />
       )}
     </FieldFrame>
@@ -108,7 +138,7 @@ export function UnitPicker({ lineup, tap, onChange }: PickerProps) {
     <FieldFrame label="Special teams">
       <Choices>
         {units.map((unit) => {
-          const isChosen = tap?.type === 'unit' && tap.unit === unit;
+          const isChosen = sentAs(tap) === unit;
           return (
             <Choice
               key={unit}
@@ -137,11 +167,18 @@ const PLAYER_LABELS: Partial<Record<Tap['type'], string>> = {
 /** Whatever can be chosen anew in a tap that was made. `tap` is null once it has been dropped. */
 export function TapPicker({ tapped, ...props }: PickerProps & { tapped: Tap }) {
   const { players, tap, onChange } = props;
-  if (tapped.type === 'unit') return <UnitPicker {...props} />;
-  if (tapped.type === 'line')
-    return <LinePicker {...props} group={groupOfLine(tapped.line)} onIceIds={[]} />;
-  if (tapped.type === 'send')
-    return <LinePicker {...props} group={tapped.group} onIceIds={playersIn(tapped.spots)} />;
+  const as = sentAs(tapped);
+  if (as && isUnit(as)) return <UnitPicker {...props} />;
+  const groups = as
+    ? [groupOfLine(as)]
+    : GROUPS.filter((group) =>
+        tapped.type === 'ice'
+          ? tapped.onIce[group]
+          : tapped.type === 'send' && tapped.group === group,
+      );
+  if (groups.length > 1) return <SkatersPicker {...props} />;
+  if (groups[0])
+    return <LinePicker {...props} group={groups[0]} onIceIds={playersSent(tapped) ?? []} />;
   if (!('playerId' in tapped)) return null;
   const current = tap && 'playerId' in tap ? tap : undefined;
   return (

@@ -13,6 +13,19 @@ const BAR_HEIGHT = 12;
 export const CHART_WIDTH = 1000;
 const BETWEEN_PERIODS = 10;
 
+const QUARTERS = 4;
+
+/** A period's axis: its quarters, and as many more steps as it has run past 0:00. */
+export function axisOf({ period, startClockMs, endClockMs }: Span) {
+  const quarters = Math.ceil((QUARTERS * (startClockMs - Math.min(0, endClockMs))) / startClockMs);
+  const perStep = quarters > QUARTERS + 1 ? 2 * Math.ceil(quarters / (2 * QUARTERS)) : 1;
+  const readings = Array.from(
+    { length: Math.ceil(quarters / perStep) + 1 },
+    (_, index) => startClockMs - (index * perStep * startClockMs) / QUARTERS,
+  );
+  return { readings, span: { period, startClockMs, endClockMs: readings.at(-1) ?? 0 } };
+}
+
 /** Lays periods side by side, each as wide as it is long. */
 export function timeScale(periods: readonly Span[]) {
   const perMs = (CHART_WIDTH - BETWEEN_PERIODS * (periods.length - 1)) / sum(periods.map(lengthOf));

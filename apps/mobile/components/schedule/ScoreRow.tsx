@@ -5,7 +5,7 @@ import { changeGame } from '../../stores/season/schedule';
 import { Button, Card, ErrorText, Icon, Row, Sheet } from '../kit';
 import { ScoreFields } from './ScoreFields';
 
-function ScoreSheet({ game, onClose }: { game: Game; onClose: () => void }) {
+export function ScoreSheet({ game, onClose }: { game: Game; onClose: () => void }) {
   const [before] = useState(game);
   const { scoreFor, scoreAgainst } = before;
   const { control, submit, error, isDirty } = useSchemaForm(scoreFields, {

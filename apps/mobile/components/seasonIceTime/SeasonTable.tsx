@@ -1,15 +1,18 @@
 import {
+  BEHIND_MEANING,
+  behindText,
   countOf,
+  describeMissing,
   describeSeasonRow,
-  FAIR_SHARE_MEANING,
   formatDuration,
+  matchup,
   numberAndName,
   playerName,
   type Player,
   type SeasonIceTime,
   type SeasonRow,
 } from '@hlm/shared';
-import { Box, List, Text } from '../kit';
+import { Box, Callout, List, Text, useFormatMoment } from '../kit';
 import { CardSlice, placeIn } from '../roster/CardSlice';
 import { useRowsInView } from '../roster/useRowsInView';
 import { COLUMN } from '../shell/Screen';
@@ -20,28 +23,36 @@ interface SeasonTableProps {
   onOpen: (player: Player) => void;
 }
 
+const partOfShare = ({ iceMs, shareMs }: SeasonRow) => (shareMs > 0 ? iceMs / shareMs : 0);
+
 /** A skater's bar is their part of a fair share, and a goalie's their time in net. */
 export function SeasonTable({
-  season: { trackedGames, skaters, goalies },
+  season: { trackedGames, partGames, skaters, goalies },
   onOpen,
 }: SeasonTableProps) {
-  const topPercent = Math.max(100, ...skaters.map(({ percentOfShare }) => percentOfShare ?? 0));
+  const formatMoment = useFormatMoment();
+  const missing = partGames.map(
+    (game) => `${formatMoment(game.startsAt, 'date')} ${matchup(game)}: ${describeMissing(game)}.`,
+  );
+  const topPart = Math.max(1, ...skaters.map(partOfShare));
   const topNetMs = Math.max(...goalies.map(({ averageMs }) => averageMs ?? 0));
   const items = [skaters, goalies].flatMap((rows) =>
     rows.map((row, index) => ({ row, ...placeIn(rows, index) })),
   );
   const draw = (row: SeasonRow) => {
-    const { player, inNet, gameCount, averageMs, percentOfShare, isWellUnder } = row;
-    const share = percentOfShare === null ? '–' : `${percentOfShare}%`;
+    const { player, inNet, gameCount, partCount, averageMs, behindMs } = row;
     return (
       <TimeRow
         jersey={player.jersey}
         name={playerName(player)}
-        labels={isWellUnder ? ['under'] : []}
-        figures={[formatDuration(averageMs), String(gameCount), share]}
-        bar={inNet ? (averageMs ?? 0) / topNetMs : (percentOfShare ?? 0) / topPercent}
-        mark={inNet ? undefined : 100 / topPercent}
-        isUnder={isWellUnder}
+        labels={[
+          ...(partCount > 0 ? [countOf(partCount, 'partial game')] : []),
+          ...(behindMs === null ? [] : [behindText(behindMs)]),
+        ]}
+        figures={[formatDuration(averageMs), String(gameCount)]}
+        bar={inNet ? (averageMs ?? 0) / topNetMs : partOfShare(row) / topPart}
+        mark={inNet ? undefined : 1 / topPart}
+        isBehind={behindMs !== null}
         spokenLabel={`${numberAndName(player)}${inNet ? ', in net' : ''}: ${describeSeasonRow(row)}`}
         onPress={() => onOpen(player)}
       />
@@ -54,23 +65,28 @@ export function SeasonTable({
       firstCount={useRowsInView()}
       contentClassName={COLUMN}
       header={
-        <Text variant="detail">
-          {`${countOf(trackedGames, 'game')} tracked. The white mark is a fair share, and those furthest under it come first.`}
-        </Text>
+        <Box className="gap-3">
+          <Text variant="detail">
+            {`${countOf(trackedGames, 'game')} tracked. The white mark is a fair share, and those furthest behind come first.`}
+          </Text>
+          {missing.length > 0 && (
+            <Callout
+              stripe="blue"
+              message={['Partial, and left out of the averages:', ...missing].join('\n')}
+            />
+          )}
+        </Box>
       }
       footer={
         <Text variant="detail" className="pt-3">
-          {FAIR_SHARE_MEANING}
+          {BEHIND_MEANING}
         </Text>
       }
       renderItem={({ row, ...place }) => (
         <>
           {place.isFirst && (
             <Box className="pb-2 pt-3">
-              <TimeHeading
-                title={row.inNet ? 'In net' : 'Skaters'}
-                columns={['Avg', 'Games', 'Share']}
-              />
+              <TimeHeading title={row.inNet ? 'In net' : 'Skaters'} columns={['Avg', 'Games']} />
             </Box>
           )}
           <CardSlice {...place}>{draw(row)}</CardSlice>

@@ -3,28 +3,27 @@ import {
   gameHeading,
   gameNotes,
   likelyMistakes,
-  playedGameOf,
   scoreAndMatchup,
   summarise,
   summaryText,
   withNumbersWorn,
-  type GameLog,
-  type ShownGame,
 } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useHeader } from '../../hooks/useHeader';
 import { useLatest } from '../../hooks/useLatest';
 import { useMay, useSeasonRecords, useTeam } from '../../hooks/useTeam';
+import type { ShownGame } from '../../stores/game/mends';
 import { share } from '../../stores/shell/feedback';
 import { ShiftChart } from '../changes/ShiftChart';
 import { Button, Callout, Card, formatMoment, Icon, Row, SectionLabel } from '../kit';
 import { DiscardButton } from '../schedule/DiscardButton';
 import { IceTimeTables } from './IceTimeTables';
 import { KeyFigures } from './KeyFigures';
+import { MissingPeriod } from './MissingPeriod';
 import { NotCounted, RecordingStatus } from './RecordingStatus';
 
-export function GameSummary({ shown, log }: { shown: ShownGame; log: GameLog }) {
-  const { game, replays, played, isCounted } = shown;
+export function GameSummary({ shown }: { shown: ShownGame }) {
+  const { game, played, isCounted } = shown;
   const navigation = useNavigation();
   const canEdit = useMay('edit');
   const teamName = useTeam(({ team }) => team.name) ?? '';
@@ -32,7 +31,7 @@ export function GameSummary({ shown, log }: { shown: ShownGame; log: GameLog }) 
   const summary = summarise(played);
   const mistakes = likelyMistakes(played);
   const notes = gameNotes(played, true);
-  const alone = isCounted ? undefined : replays[0];
+  const alone = isCounted ? undefined : played.replay.recordings[0];
 
   const textNow = useLatest(() => {
     const heading = `${gameHeading(teamName, game)}, ${formatMoment(game.startsAt, 'date')}`;
@@ -51,15 +50,8 @@ export function GameSummary({ shown, log }: { shown: ShownGame; log: GameLog }) 
 
   return (
     <>
-      {alone ? (
-        <NotCounted
-          game={game}
-          replay={alone}
-          fillsIn={!!playedGameOf(log, game.sessionId, 0)?.sessionIds.includes(alone.sessionId)}
-        />
-      ) : (
-        <RecordingStatus shown={shown} />
-      )}
+      {alone ? <NotCounted shown={shown} /> : <RecordingStatus shown={shown} />}
+      {canEdit && <MissingPeriod shown={shown} />}
       {notes.length > 0 && <Callout stripe="blue" message={notes.join('\n')} />}
       <KeyFigures summary={summary} />
       <Card>

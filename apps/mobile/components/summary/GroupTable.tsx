@@ -1,7 +1,6 @@
 import {
   countOf,
   formatDuration,
-  GROUP_NAMES,
   labelsOf,
   numberAndName,
   playerName,
@@ -20,7 +19,7 @@ interface GroupTableProps {
 
 /** The white mark on a bar is that player's fair share. */
 export function GroupTable({
-  group: { group, averageMs, players },
+  group: { group, name, averageMs, players },
   roster,
   onOpen,
 }: GroupTableProps) {
@@ -28,7 +27,9 @@ export function GroupTable({
   return (
     <Box className="gap-2">
       <TimeHeading
-        title={GROUP_NAMES[group] + (group === 'G' ? '' : ` · avg ${formatDuration(averageMs)}`)}
+        title={
+          name + (group === 'G' || averageMs === 0 ? '' : ` · avg ${formatDuration(averageMs)}`)
+        }
         columns={['Time', 'Shifts', 'Avg']}
       />
       <Card>
@@ -54,7 +55,7 @@ export function GroupTable({
               figures={[total, String(row.shifts.length), average]}
               bar={row.totalMs / scaleMs}
               mark={row.shareMs > 0 ? row.shareMs / scaleMs : undefined}
-              isUnder={row.percentUnder !== null}
+              isBehind={row.behindMs !== null}
               spokenLabel={`${numberAndName(player)}: ${spoken.join(', ')}`}
               divided={index > 0}
               onPress={() => onOpen(row.playerId)}

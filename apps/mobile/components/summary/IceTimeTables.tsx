@@ -1,13 +1,13 @@
 import {
-  FAIR_SHARE_MEANING,
+  BEHIND_MEANING,
   numberAndName,
   sortByJersey,
   type IceTimeSummary,
   type Player,
-  type ShownGame,
 } from '@hlm/shared';
 import { useState } from 'react';
 import { useMay } from '../../hooks/useTeam';
+import type { ShownGame } from '../../stores/game/mends';
 import { ActionSheet, Button, Text } from '../kit';
 import { GroupTable } from './GroupTable';
 import { PlayerShiftsSheet } from './PlayerShiftsSheet';
@@ -32,7 +32,7 @@ export function IceTimeTables({ shown, summary, roster }: IceTimeTablesProps) {
       {summary.groups.map((group) => (
         <GroupTable key={group.group} group={group} roster={roster} onOpen={setOpenId} />
       ))}
-      <Text variant="detail">{`The white mark is the player’s fair share. ${FAIR_SHARE_MEANING}`}</Text>
+      <Text variant="detail">{`The white mark is the player’s fair share. ${BEHIND_MEANING}`}</Text>
       {canCorrect && unlisted.length > 0 && (
         <Button
           kind="link"

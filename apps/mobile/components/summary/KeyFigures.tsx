@@ -5,7 +5,6 @@ export function KeyFigures({ summary }: { summary: IceTimeSummary }) {
   const figures = {
     Played: summary.playedMs,
     'Avg shift': summary.averageSkaterShiftMs,
-    'Widest gap': summary.widestGapMs,
   };
   return (
     <Box className="flex-row gap-2">

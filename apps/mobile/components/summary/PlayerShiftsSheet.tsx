@@ -5,9 +5,9 @@ import {
   periodName,
   shiftsLengthMs,
   type PlayedShift,
-  type ShownGame,
 } from '@hlm/shared';
 import { Fragment, useState } from 'react';
+import type { ShownGame } from '../../stores/game/mends';
 import { Button, Card, Icon, Row, SectionLabel, Sheet, Text } from '../kit';
 import { ShiftSheet } from './ShiftSheet';
 
@@ -55,7 +55,7 @@ export function PlayerShiftsSheet(props: PlayerShiftsProps) {
             <Card>
               {inPeriod.map((shift, index) => (
                 <Row
-                  key={shift.id}
+                  key={shift.startClockMs}
                   divided={index > 0}
                   title={`${formatClock(shift.startClockMs)} to ${formatClock(shift.endClockMs)}`}
                   detail={shift.inNet ? 'In net' : undefined}

@@ -3,13 +3,14 @@ import {
   formatClock,
   lengthOf,
   periodOptions,
+  shiftEdit,
   type PlayedShift,
-  type ShownGame,
+  type Span,
 } from '@hlm/shared';
 import { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { askToConfirm, attempt } from '../../stores/shell/feedback';
-import { deleteShift, saveShift } from '../../stores/game/mends';
+import { mend, type ShownGame } from '../../stores/game/mends';
 import { Box, Button, ChoiceField, ErrorText, Sheet, Text, TextField } from '../kit';
 
 const schema = z.object({
@@ -27,7 +28,7 @@ interface ShiftSheetProps {
 }
 
 export function ShiftSheet({ shown, playerId, shift, onClose }: ShiftSheetProps) {
-  const { format, periods } = shown.played;
+  const { replay, format, periods } = shown.played;
   const playedOptions = periodOptions(format).filter(({ value }) =>
     periods.some((played) => played.period === Number(value) && lengthOf(played) > 0),
   );
@@ -39,22 +40,24 @@ export function ShiftSheet({ shown, playerId, shift, onClose }: ShiftSheetProps)
   // An uploaded shift may have fractions. A time left as shown keeps its own, so as to overlap nothing.
   const exact = (typedMs: number, beforeMs = typedMs) =>
     formatClock(typedMs) === formatClock(beforeMs) ? beforeMs : typedMs;
+  const correctTo = (span?: Span) =>
+    mend(shown.game, replay, shiftEdit(shown.played, playerId, shift, span));
   const save = submit(({ period, startClockMs, endClockMs }) => {
     const span = {
       period,
       startClockMs: exact(startClockMs, shift?.startClockMs),
       endClockMs: exact(endClockMs, shift?.endClockMs),
     };
-    saveShift(shown, playerId, span, shift);
+    correctTo(span);
     onClose();
   });
-  const remove = async (doomed: PlayedShift) => {
+  const remove = async () => {
     const confirmed = await askToConfirm({
       title: 'Delete this shift?',
       confirmLabel: 'Delete',
       destructive: true,
     });
-    if (confirmed && (await attempt(() => deleteShift(shown.game, doomed)))) onClose();
+    if (confirmed && (await attempt(() => correctTo()))) onClose();
   };
   return (
     <Sheet
@@ -84,7 +87,7 @@ export function ShiftSheet({ shown, playerId, shift, onClose }: ShiftSheetProps)
       </Box>
       <Text variant="detail">As on the game clock, which counts down. Type 1234 for 12:34.</Text>
       <ErrorText message={error} />
-      {shift && <Button kind="danger" label="Delete shift" onPress={() => remove(shift)} />}
+      {shift && <Button kind="danger" label="Delete shift" onPress={remove} />}
     </Sheet>
   );
 }

@@ -35,7 +35,7 @@ interface TimeRowProps {
   /** The bar and its mark, as parts of the whole width. */
   bar: number;
   mark: number | undefined;
-  isUnder: boolean;
+  isBehind: boolean;
   spokenLabel: string;
   divided?: boolean;
   onPress: () => void;
@@ -45,9 +45,10 @@ const capitalised = (label: string) => label.charAt(0).toUpperCase() + label.sli
 
 /** A player's line of a table and of a bar chart, in one. */
 export function TimeRow(props: TimeRowProps) {
-  const { jersey, name, labels, figures, bar, mark, isUnder, spokenLabel, divided, onPress } =
+  const { jersey, name, labels, figures, bar, mark, isBehind, spokenLabel, divided, onPress } =
     props;
-  const toneOf = (label: string): Tone => (isUnder && label === labels.at(-1) ? 'purple' : 'muted');
+  const toneOf = (label: string): Tone =>
+    isBehind && label === labels.at(-1) ? 'purple' : 'muted';
   return (
     <Touchable
       aria-label={spokenLabel}
@@ -79,7 +80,7 @@ export function TimeRow(props: TimeRowProps) {
       </Box>
       <Box className="relative h-2 rounded-full bg-raised">
         <Box
-          className={`h-2 rounded-full ${isUnder ? 'bg-purple' : 'bg-teal'}`}
+          className={`h-2 rounded-full ${isBehind ? 'bg-purple' : 'bg-teal'}`}
           style={{ width: percentOf(bar) }}
         />
         {mark !== undefined && (

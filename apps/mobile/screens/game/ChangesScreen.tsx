@@ -1,5 +1,6 @@
-import { joinedReplays, leadingReplay, type Game } from '@hlm/shared';
+import { isOffTheClock, type Game } from '@hlm/shared';
 import { useState } from 'react';
+import { DoorChanges } from '../../components/changes/DoorChanges';
 import { PeriodChanges } from '../../components/changes/PeriodChanges';
 import { PeriodTabs } from '../../components/changes/PeriodTabs';
 import { GameGone } from '../../components/schedule/GameGone';
@@ -8,23 +9,18 @@ import { NoIceTime } from '../../components/summary/NoIceTime';
 import { useRecordedGame, useShownGame } from '../../hooks/useGame';
 import { useHeader } from '../../hooks/useHeader';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectLog } from '../../stores/game/gameLog';
-import { useSync } from '../../stores/sync/sync';
+import { deviceId } from '../../stores/account/device';
 
 function Changes({ game, route: { params }, navigation }: ScreenProps<'Changes'> & { game: Game }) {
-  // The recording in which the game goes on is shown with whatever came before it.
-  const leadingId = useSync(
-    (state) => leadingReplay(joinedReplays(selectLog(state, game.id), game.sessionId))?.sessionId,
-  );
-  const aloneId = params.sessionId === leadingId ? undefined : params.sessionId;
-  const { shown, isLoading, error } = useShownGame(game, aloneId);
+  const { shown, isLoading, error } = useShownGame(game, params.sessionId);
   const [chosen, setChosen] = useState(Number(params.period) || undefined);
   const { format, periods = [] } = shown?.played ?? {};
   const count = periods.length;
   const period = Math.min(chosen ?? count, count);
+  const isDoor = !!shown?.isCounted && isOffTheClock(shown.played.replay, deviceId());
   useHeader(
     'Changes',
-    format && count > 1 && (
+    format && count > 1 && !isDoor && (
       <PeriodTabs format={format} count={count} period={period} onChange={setChosen} />
     ),
   );
@@ -32,6 +28,7 @@ function Changes({ game, route: { params }, navigation }: ScreenProps<'Changes'>
   const returnToBench = () => {
     if (navigation.getState().routes.at(-2)?.name === 'GameMode') navigation.goBack();
   };
+  if (isDoor) return <DoorChanges shown={shown} onLateTap={returnToBench} />;
   if (shown) return <PeriodChanges shown={shown} period={period} onLateTap={returnToBench} />;
   return (
     <Screen>

@@ -9,7 +9,7 @@ import { useRecordedGame, useShownGame } from '../../hooks/useGame';
 import type { ScreenProps } from '../../navigation/routes';
 
 function Summary({ game, sessionId }: { game: Game; sessionId?: string }) {
-  const { shown, log, isLoading, error } = useShownGame(game, sessionId);
+  const { shown, isLoading, error } = useShownGame(game, sessionId);
   return (
     <Screen>
       <RecordingNotice gameId={game.id} />
@@ -20,7 +20,7 @@ function Summary({ game, sessionId }: { game: Game; sessionId?: string }) {
         />
       )}
       {shown ? (
-        <GameSummary shown={shown} log={log} />
+        <GameSummary shown={shown} />
       ) : (
         <NoIceTime game={game} isLoading={isLoading} error={error} />
       )}

@@ -1,4 +1,4 @@
-import { joinedReplays, leadingReplay, matchup, resultOf, type Game } from '@hlm/shared';
+import { matchup, replayOf, resultOf, type Game } from '@hlm/shared';
 import { useState } from 'react';
 import { Button, Callout, Loading } from '../../components/kit';
 import { GameLines } from '../../components/lines/GameLines';
@@ -43,14 +43,14 @@ function AsPlayed({ game }: { game: Game }) {
   const canEdit = useMay('edit');
   const isRecordingHere = useIsRecording(game.id);
   const { log, error } = useLogOf(game);
-  const bench = leadingReplay(joinedReplays(log, game.sessionId))?.bench;
+  const bench = replayOf(log, game.sessionId)?.bench;
   return (
     <>
       {canEdit && game.status === 'final' && <ScoreRow game={game} />}
       {bench && <FormatRow format={bench.format} />}
       {!isRecordingHere && <RecordingList game={game} log={log} />}
       {bench ? (
-        <PlayedLines seasonId={game.seasonId} lineup={bench.lineup} />
+        <PlayedLines seasonId={game.seasonId} bench={bench} />
       ) : error ? (
         <Callout message="The lines that this game was played with will show when you’re connected." />
       ) : (

@@ -2,7 +2,8 @@ import {
   latestChange,
   lateTap,
   mendsOfChange,
-  missedChange,
+  nextPeriodBeganAt,
+  periodName,
   playedUpTo,
   replayOf,
   sendLine,
@@ -13,7 +14,6 @@ import {
   type Action,
   type Change,
   type ChangeEdit,
-  type ChangeTime,
   type Entry,
   type Game,
   type PlayedGame,
@@ -22,6 +22,7 @@ import {
   type Tap,
 } from '@hlm/shared';
 import { deviceId } from '../account/device';
+import { showToast } from '../shell/feedback';
 import { openTeamData } from '../team/openTeam';
 import { enter, gameNow, logOf } from './gameLog';
 import { mustBeFreeToRecord } from './gameMode';
@@ -65,14 +66,9 @@ export function editChange({ game, played }: ShownGame, change: Change, edit: Ch
   mend(game, replay, mendsOfChange(replay, change, { ...edit, taps }, now));
 }
 
-/** `tapsAt` is given the game as it stood at that time. */
-export function addMissedChange(
-  { game, played: { replay } }: ShownGame,
-  time: ChangeTime,
-  tapsAt: (then: PlayedGame) => Tap[],
-): void {
-  const now = gameNow();
-  mend(game, replay, [missedChange(replay, time, tapsAt(playedUpTo(replay, time, now)), now)]);
+export function beginNextPeriodAt({ game, played }: ShownGame, change: Change): void {
+  mend(game, played.replay, nextPeriodBeganAt(played.replay, change));
+  showToast(`The ${periodName(played.format, change.period + 1)} now begins with that change`);
 }
 
 export function undoEnd(game: Game, replay: Replay, end: Entry): void {

@@ -45,6 +45,14 @@ function enteredEvents(replay: Replay, period: number): PeriodEvent[] {
     });
 }
 
+/** One device's changes in the whole game, the latest first. */
+export const ownChangeEvents = (replay: Replay, deviceId: string): ChangeEvent[] =>
+  Array.from({ length: replay.bench.period }, (_, index) => enteredEvents(replay, index + 1))
+    .flat()
+    .filter((event) => event.kind === 'change')
+    .filter(({ change }) => change.moves[0].mark.entry.deviceId === deviceId)
+    .sort((a, b) => b.change.at - a.change.at);
+
 function beginsWith({ change, clockMs }: ChangeEvent, mistake: LikelyMistake): boolean {
   if (clockMs !== mistake.startClockMs || mistake.kind === 'unrecorded') return false;
   if (mistake.kind === 'headCount') return true;

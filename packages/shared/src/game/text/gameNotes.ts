@@ -1,6 +1,6 @@
 import { periodLengthMs, type GameFormat } from '../../schemas/format';
 import { gapsOf, type PlayedGame } from '../corrections/playedGame';
-import { groupBy, lengthOf, type Span } from '../spans';
+import { groupBy, lengthOf, sum, type Span } from '../spans';
 import { untrackedMs } from '../totals/summary';
 import { formatClock } from './clockText';
 import { doorName, inWords } from './entryText';
@@ -21,7 +21,10 @@ export function gameNotes(game: PlayedGame, isCounted: boolean): string[] {
   const last = played.at(-1);
   const reached = last && describeReading(format, { ...last, clockMs: last.endClockMs });
   const gaps = [...groupBy(gapsOf(game), ({ door }) => door)].map(([door, spans]) => {
-    const where = inWords(spans.map((span) => describeStretch(format, span)));
+    const isAll = sum(spans.map(lengthOf)) === sum(played.map(lengthOf));
+    const where = isAll
+      ? `the ${isLive ? 'game so far' : 'whole game'}`
+      : inWords(spans.map((span) => describeStretch(format, span)));
     return door
       ? `Partial: no record of the ${doorName(door)} has arrived for ${where}.`
       : `Partial: nobody recorded ${where}.`;
@@ -29,13 +32,14 @@ export function gameNotes(game: PlayedGame, isCounted: boolean): string[] {
   const fitted = played
     .filter(({ isFitted }) => isFitted)
     .map(({ period }) => `the ${periodName(format, period)}`);
+  const fittedIn =
+    fitted.length > 1 && fitted.length === played.length ? '' : ` in ${inWords(fitted)}`;
   return [
     !isCounted && 'This is not the recording that counts for the game.',
     isLive && `Live: ${reached ? `totals up to ${reached}` : 'no time has been played yet'}.`,
     ...gaps,
     untrackedMs(game) > 0 && `Partial: the recording ends at ${reached}.`,
     !isLive && !last && 'Partial: no record of the clock has arrived.',
-    fitted.length > 0 &&
-      `Fitted to the rink’s clock in ${inWords(fitted)}, so times are estimates.`,
+    fitted.length > 0 && `Fitted to the rink’s clock${fittedIn}, so times are estimates.`,
   ].filter((note) => typeof note === 'string');
 }

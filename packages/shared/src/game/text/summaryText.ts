@@ -33,7 +33,7 @@ export function summaryText(
 ): string {
   const top = [heading, `Ice time over ${formatDuration(summary.playedMs)} played`, ...notes];
   const groups = summary.groups.map(({ group, name, averageMs, players }) => [
-    name + (group === 'G' ? '' : ` (average ${formatDuration(averageMs)})`),
+    name + (group === 'G' || averageMs === 0 ? '' : ` (average ${formatDuration(averageMs)})`),
     ...players.map((row) => playerLine(row, roster)),
   ]);
   const isAnyBehind = summary.groups.some(({ players }) => players.some((row) => row.behindMs));
