@@ -4,12 +4,12 @@ import { useEffect } from 'react';
 import { useFeedback } from '../stores/shell/feedback';
 
 /** Shows toasts just under this screen's header, for a screen whose controls fill its foot. */
-export function useToastsAtTop(ownHeaderHeight = 0): void {
+export function useToastsAtTop(ownHeaderHeight = 0, { areToastsPlain = false } = {}): void {
   const isFocused = useIsFocused();
   const toastTop = useHeaderHeight() + ownHeaderHeight;
   useEffect(() => {
     if (!isFocused) return;
-    useFeedback.setState({ toastTop });
-    return () => useFeedback.setState({ toastTop: undefined });
-  }, [isFocused, toastTop]);
+    useFeedback.setState({ toastTop, areToastsPlain });
+    return () => useFeedback.setState({ toastTop: undefined, areToastsPlain: false });
+  }, [isFocused, toastTop, areToastsPlain]);
 }

@@ -11,7 +11,7 @@ const TAB_BAR_CLEARANCE = 88;
 export function ToastBar({ toast, isOverSheet }: { toast: Toast; isOverSheet?: boolean }) {
   const insets = useSafeAreaInsets();
   const top = useFeedback(({ toastTop }) => (isOverSheet ? insets.top : toastTop));
-  const { message, action } = toast;
+  const action = useFeedback(({ areToastsPlain }) => (areToastsPlain ? undefined : toast.action));
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(hideToast, toast.until - Date.now());
@@ -33,7 +33,7 @@ export function ToastBar({ toast, isOverSheet }: { toast: Toast; isOverSheet?: b
         className="min-h-11 max-w-full flex-row items-center gap-2 rounded-lg border border-muted bg-raised px-4"
       >
         <Text tone="white" className="shrink py-2">
-          {message}
+          {toast.message}
         </Text>
         {action && <Button kind="link" label={action.label} onPress={act} />}
       </Box>

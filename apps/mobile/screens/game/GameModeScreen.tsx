@@ -2,11 +2,9 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useLive } from '../../components/bench/benchContext';
 import { BenchLayout } from '../../components/bench/BenchLayout';
-import { useDiscardWarning } from '../../components/bench/colleagues/useDiscardWarning';
 import { GameGone } from '../../components/schedule/GameGone';
 import { useLiveGameOf } from '../../hooks/useLiveGameOf';
 import { useStayOnScreen } from '../../hooks/useStayOnScreen';
-import { useSeasonRecords } from '../../hooks/useTeam';
 import type { ScreenProps } from '../../navigation/routes';
 import { useStayAwake } from '../../platform/stayAwake';
 import { selectBenchSources } from '../../stores/game/benchSession';
@@ -16,18 +14,15 @@ type Props = ScreenProps<'GameMode'>;
 
 function Bench({ route, navigation }: Props) {
   const { gameId } = route.params;
-  const seasonId = useLive(({ game }) => game.seasonId);
-  const roster = useSeasonRecords('players', seasonId);
-  const hasEnded = useLive(({ replay }) => replay.timeline.endedAt !== null);
-  const isRecording = useLive(({ replay, duties }) => replay.hasBegun && duties.length > 0);
+  const hasEnded = useLive(({ replay }) => !!replay.end);
+  const isRecording = useLive(({ draft, duties }) => !draft && duties.length > 0);
   const isFocused = useIsFocused();
   useStayAwake();
-  useDiscardWarning();
   useStayOnScreen('Use the arrow at the top to leave game mode', isRecording);
   useEffect(() => {
     if (hasEnded && isFocused) navigation.replace('Summary', { gameId });
   }, [hasEnded, isFocused, navigation, gameId]);
-  return <BenchLayout gameId={gameId} roster={roster} />;
+  return <BenchLayout gameId={gameId} />;
 }
 
 export function GameModeScreen(props: Props) {

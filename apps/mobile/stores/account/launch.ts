@@ -10,6 +10,7 @@ import { openTeam, restoreOpenTeam } from '../team/openTeam';
 import { showPushMessages } from './push';
 import { revokeRetiredTokens } from './retiredTokens';
 import { announceLossOfEditing } from '../team/roleChanges';
+import { keepPreparedLines } from '../game/preparedLines';
 import { selectRunningGame } from '../game/runningGame';
 import { holdShownSeason } from '../season/shownSeason';
 import { closeSyncClient, refreshTeams, useSync } from '../sync/sync';
@@ -55,7 +56,9 @@ export function launch(): () => void {
   const stopNoting = noteLostTeams();
   const stopHolding = holdShownSeason();
   const stopAnnouncing = announceLossOfEditing();
+  const stopKeeping = keepPreparedLines();
   return () => {
+    stopKeeping();
     stopListening();
     stopShowingPush();
     stopNoting();

@@ -1,35 +1,42 @@
 import type { SyncState } from '@hlm/api-client';
 import {
-  draftOpening,
-  dressedOf,
+  draftReplay,
   dutiesOf,
-  EMPTY_SLOTS,
+  formatForTeam,
   inSeason,
+  isOffTheClock,
+  isRecordedBy,
+  lineupForGame,
   may,
-  preparedByDevice,
-  replayForDevice,
-  withEntries,
+  openingEntry,
+  replayOf,
+  rosterForGame,
+  sortByJersey,
+  uncountedChanges,
   type Duty,
   type Entry,
   type Game,
-  type GameLog,
+  type Player,
   type Replay,
 } from '@hlm/shared';
 import { useAccount } from '../account/account';
 import { deviceId } from '../account/device';
-import { selectLog, signature } from './gameLog';
 import { useOpenTeam } from '../team/openTeam';
+import { selectLog, signature } from './gameLog';
 
-/** The session that a bench shows, and what this device may do in it. */
+/** The game that a bench shows, and what this device may do in it. */
 export interface BenchSession {
   teamId: string;
   game: Game;
-  /** With the draft in it. */
-  log: GameLog;
   replay: Replay;
   /** The opening of a game that has not begun. It is stored only along with the first entry. */
   draft: Entry | undefined;
+  /** The game's players, by the numbers that they wear in it. */
+  roster: Player[];
   duties: Duty[];
+  /** It runs one door, and has no word from whoever runs the clock. */
+  isCutOff: boolean;
+  uncountedCount: number;
 }
 
 /** Everything that a bench's session depends on. A deleted game lives on in its log. */
@@ -39,30 +46,48 @@ export function selectBenchSources(state: SyncState, gameId: string) {
   if (!data || !game) return undefined;
   const userId = useAccount.getState().user?.id;
   return {
-    teamId: data.team.id,
+    team: data.team,
     game,
     log: selectLog(state, gameId),
-    lines: data.lineConfigs.find(({ id }) => id === game.lineConfigId),
+    lineConfigs: data.lineConfigs,
     players: data.players,
     role: data.memberships.find((member) => member.userId === userId)?.role ?? 'viewer',
+    isOffline: state.connection === 'offline',
   };
 }
 export type BenchSources = NonNullable<ReturnType<typeof selectBenchSources>>;
 
+function draftOf(sources: BenchSources, openedAt: number): Entry {
+  const { absentIds, ...lineup } = lineupForGame(sources, sources.game);
+  const format = formatForTeam(sources.game.format, sources.team);
+  return openingEntry({ format, lineup, absentIds }, signature(openedAt));
+}
+
+/** Whoever is in tonight's lines stays on the bench, even if they have since left the game's list. */
+function rosterOf(sources: BenchSources, { bench }: Replay): Player[] {
+  const listed = rosterForGame(sources, sources.game);
+  const { G1, G2 } = bench.lineup.slots;
+  const others = inSeason(sources.players, sources.game.seasonId).filter(
+    ({ id }) => (bench.groups[id] || id === G1 || id === G2) && !listed.some((p) => p.id === id),
+  );
+  return sortByJersey([...listed, ...others]);
+}
+
 export function benchSessionOf(sources: BenchSources, openedAt: number): BenchSession {
-  const { teamId, game, log, lines = { slots: EMPTY_SLOTS, units: {} }, role } = sources;
-  const begun = replayForDevice(log, game.sessionId, deviceId());
-  if (begun) {
-    const duties = dutiesOf(begun.timeline, deviceId());
-    return { teamId, game, log, replay: begun, draft: undefined, duties };
-  }
-  const prepared = preparedByDevice(log, deviceId());
-  const players = dressedOf(inSeason(sources.players, game.seasonId));
-  const draft = draftOpening({ game, lines, players, prepared }, signature(openedAt));
-  const drafted = draft ? withEntries(log, [draft]) : log;
-  const replay = (draft ? drafted.sessions[draft.id]?.replay : prepared) as Replay;
+  const { team, game, log, role, isOffline } = sources;
+  const begun = replayOf(log, game.sessionId);
+  const draft = begun ? undefined : draftOf(sources, openedAt);
+  const replay = begun ?? draftReplay(log, draft as Entry);
   // A live game whose log hasn't arrived is a colleague's, until this device takes over.
-  const mayBegin = game.status === 'scheduled' && may(role, 'edit');
-  const duties = mayBegin ? dutiesOf(replay.timeline, deviceId()) : [];
-  return { teamId, game, log: drafted, replay, draft, duties };
+  const mayRecord = begun
+    ? may(role, 'edit') || isRecordedBy(log, game.sessionId, deviceId())
+    : may(role, 'edit') && game.status === 'scheduled';
+  const hasNoWord = replay.holders.clock ? isOffline : replay.bench.period === 1;
+  return {
+    ...{ teamId: team.id, game, replay, draft },
+    roster: rosterOf(sources, replay),
+    duties: mayRecord ? dutiesOf(replay, deviceId()) : [],
+    isCutOff: !!begun && hasNoWord && isOffTheClock(replay, deviceId()),
+    uncountedCount: uncountedChanges(replay, deviceId()).length,
+  };
 }

@@ -1,11 +1,13 @@
-import type { Group, IceSpot, UnitKind } from '@hlm/shared';
+import type { Closing, Group, IceSpot, UnitKind } from '@hlm/shared';
 import { create } from 'zustand';
 import { hapticTick } from '../../platform/haptics';
+import type { Charge } from './benchPlayers';
 import { gameNow } from './gameLog';
 
 export type BenchSheet =
-  | { name: 'menu' | 'clock' | 'players' | 'others' | 'next' | 'end' | 'format' }
-  | { name: 'takeover' | 'otherRecording' }
+  | { name: 'menu' | 'clock' | 'players' | 'others' | 'format' | 'takeover' }
+  | { name: 'timeLeft'; type: Closing['type'] }
+  | { name: 'whoServes'; charge: Charge }
   | { name: 'sit'; playerId: string }
   | { name: 'callUp'; group: Group };
 
@@ -23,8 +25,8 @@ export const useBenchView = create<BenchView>(() => ({}));
 
 export const resetBenchView = (): void => useBenchView.setState({}, true);
 
-export const openBenchSheet = (sheet: BenchSheet): void =>
-  useBenchView.setState({ sheet: { ...sheet, openedAt: gameNow() } });
+export const openBenchSheet = (sheet: BenchSheet, openedAt = gameNow()): void =>
+  useBenchView.setState({ sheet: { ...sheet, openedAt } });
 
 export const closeBenchSheet = (): void => useBenchView.setState({ sheet: undefined });
 

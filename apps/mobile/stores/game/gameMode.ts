@@ -1,113 +1,141 @@
 import {
+  closingAtHorn,
+  describeClosing,
+  describeMatching,
   dressedOf,
-  entryFor,
-  recordedByDevice,
+  entriesFor,
+  idsNamedIn,
+  isOffTheClock,
+  likelyClosing,
+  lineupForGame,
+  matchingFor,
+  replayOf,
   settingsOf,
   undoOf,
   type Action,
-  type Entry,
+  type Closing,
   type Game,
   type GameFormat,
   type GamePatch,
-  type LineConfig,
   type Skaters,
   type Tap,
 } from '@hlm/shared';
+import { dequal } from 'dequal/lite';
 import { hapticTick } from '../../platform/haptics';
-import { clearPicked } from './benchView';
 import { deviceId } from '../account/device';
-import { attempt } from '../shell/feedback';
-import { addEntries, signature } from './gameLog';
-import { useLiveGame, type LiveGame } from './liveGame';
-import { openTeamData } from '../team/openTeam';
-import { selectRunningGame } from './runningGame';
 import { changeGame } from '../season/schedule';
+import { attempt, showToast } from '../shell/feedback';
 import { useSync } from '../sync/sync';
-
-export const hasPlayers = (lines: LineConfig | undefined): lines is LineConfig =>
-  !!lines && Object.values(lines.slots).some(Boolean);
+import { openTeamData } from '../team/openTeam';
+import { clearPicked, openBenchSheet } from './benchView';
+import { addEntries, gameNow, signature } from './gameLog';
+import { useLiveGame, type LiveGame } from './liveGame';
+import { selectRunningGame } from './runningGame';
 
 /** Running one door holds nothing up: that game is a colleague's to end, and word may not have come. */
 export function mustBeFreeToRecord(game: Game): void {
   const running = selectRunningGame(useSync.getState());
   if (!running || running.game.id === game.id) return;
-  if (recordedByDevice(running.log, deviceId())?.timeline.holders.clock.deviceId === deviceId())
+  const replay = replayOf(running.log, running.game.sessionId);
+  if (replay && !isOffTheClock(replay, deviceId()))
     throw new Error(`End or discard the ${running.game.opponent} game first`);
 }
 
 /** Call it before going to the bench. It records nothing, and throws if the game can't be played. */
 export function openGameMode(game: Game): void {
   if (game.status !== 'scheduled') return;
-  const lines = openTeamData().lineConfigs.find(({ id }) => id === game.lineConfigId);
-  if (!hasPlayers(lines)) throw new Error('Attach lines with players in them first');
+  if (!Object.values(lineupForGame(openTeamData(), game).slots).some(Boolean))
+    throw new Error('Attach lines with players in them first');
   mustBeFreeToRecord(game);
 }
 
 /** For actions. Components select from `useLiveGame`. */
 export const liveGame = () => useLiveGame.getState().live as LiveGame;
 
-/** Adds to the bench's session, and throws what the log refuses. `at` is the moment meant. */
-export function enterOnBench(action: Action, at?: number): Entry | undefined {
-  const { teamId, game, log, replay, draft } = liveGame();
-  if (action.type === 'claim' || !replay.hasBegun) mustBeFreeToRecord(game);
+/** Logs what one Undo takes back, and throws what the log refuses. `at` is the moment meant. */
+export function enterOnBench(actions: readonly Action[], at?: number): boolean {
+  const { teamId, game, replay, draft } = liveGame();
+  if (draft || actions[0]?.type === 'claim') mustBeFreeToRecord(game);
   clearPicked();
-  const entry = entryFor(log, replay.sessionId, action, signature(at));
-  if (!entry) return undefined;
+  const entries = entriesFor(replay, actions, signature(at));
+  if (entries.length === 0) return false;
   hapticTick();
-  addEntries(teamId, game, draft ? [draft, entry] : [entry]);
-  return entry;
+  addEntries(teamId, game, draft ? [draft, ...entries] : entries);
+  return true;
 }
 
 /** The same for a button, which has no form to show a refusal in. */
-export const actOnBench = (action: Action, at?: number): void =>
-  void attempt(() => enterOnBench(action, at));
+export const actOnBench = (actions: readonly Action[], at?: number): void =>
+  void attempt(() => enterOnBench(actions, at));
 
-/** The log learns the numbers of players who joined the roster after the game opened. */
+/** The log learns the number of a player who joined the game after it opened. */
 function tapsToDress(taps: readonly Tap[]): Tap[] {
-  const { bench, game } = liveGame();
-  if (taps.every(({ type }) => type !== 'sub' && type !== 'on' && type !== 'lineup')) return [];
-  const newcomers = openTeamData().players.filter(
-    ({ id, seasonId }) => seasonId === game.seasonId && !bench.lineup.players[id],
+  const { bench, roster } = liveGame();
+  const newcomers = roster.filter(
+    ({ id }) => !bench.lineup.players[id] && idsNamedIn(taps).includes(id),
   );
   return newcomers.length > 0 ? [{ type: 'lineup', players: dressedOf(newcomers) }] : [];
 }
 
-/** One change, which one Undo takes back. */
-export const tapBench = (taps: Tap[], at?: number): void =>
-  actOnBench({ type: 'change', taps: [...tapsToDress(taps), ...taps] }, at);
+export function tapBench(taps: readonly Tap[], at?: number): void {
+  if (taps.length > 0) actOnBench([{ type: 'change', taps: [...tapsToDress(taps), ...taps] }], at);
+}
 
-export const takeBack = (entry: Entry): void => actOnBench(undoOf(liveGame().replay, entry));
+export function undoOnBench(): void {
+  const { replay, undoable } = liveGame();
+  if (undoable) actOnBench(undoOf(replay, undoable));
+}
 
 /** A game that a colleague deleted is still recorded, but has no record left to change. */
 export function changeGameIfThere(game: Game, patch: GamePatch): void {
   if (openTeamData().games.some(({ id }) => id === game.id)) changeGame(game, patch);
 }
 
-/** Before the game, the format is the game's alone, and the bench follows it. */
-export function changeFormat(format: GameFormat, at?: number): void {
+export function matchRink(clockMs: number, at: number): void {
+  const { replay } = liveGame();
+  const matching = matchingFor(replay, clockMs, at);
+  enterOnBench([matching], at);
+  showToast(describeMatching(replay, matching, at));
+}
+
+/** The team's next game starts from the settings that this one ended with. */
+export function closePeriod(closing: Closing, at: number): void {
   const { game, replay } = liveGame();
-  if (replay.hasBegun) enterOnBench({ type: 'format', format }, at);
-  changeGameIfThere(game, { format });
+  if (!enterOnBench([closing], at)) return;
+  if (closing.type === 'next') showToast(describeClosing(replay, closing, at));
+  else if (replay.format !== replay.opening.format)
+    changeGameIfThere(game, { format: replay.format });
+}
+
+export const closeAtHorn = (type: Closing['type'], at: number): void =>
+  closePeriod(closingAtHorn(liveGame().replay, type, at), at);
+
+/** Next period or End game. It asks only if time is left. A door that is cut off just stops. */
+export function endPeriod(type: Closing['type']): void {
+  const { replay, isCutOff } = liveGame();
+  const at = gameNow();
+  const closing = isCutOff && type === 'end' ? { type } : likelyClosing(replay, type, at);
+  if (closing) void attempt(() => closePeriod(closing, at));
+  else openBenchSheet({ name: 'timeLeft', type }, at);
 }
 
 /** During the game it lasts until it is changed back, so the team's next game doesn't inherit it. */
 export function changeSkaters(skaters: Skaters, at?: number): void {
-  const { game, replay } = liveGame();
-  if (replay.hasBegun) tapBench([{ type: 'skaters', skaters }], at);
-  else changeGameIfThere(game, { format: { ...game.format, skaters } });
+  const { game, draft } = liveGame();
+  if (draft) changeGameIfThere(game, { format: { ...game.format, skaters } });
+  else tapBench([{ type: 'skaters', skaters }], at);
 }
 
-export function changeSettings(format: GameFormat): void {
-  const { replay, bench } = liveGame();
-  if (!replay.hasBegun) return changeFormat(format);
-  changeFormat({ ...format, skaters: bench.format.skaters });
-  changeSkaters(settingsOf(format).skaters);
-}
-
-/** Before the game it marks an absence, for all staff, and starts nothing. */
-export function setAvailable(playerId: string, isAvailable: boolean): void {
-  const { game, replay } = liveGame();
-  if (replay.hasBegun) tapBench([{ type: isAvailable ? 'back' : 'sit', playerId }]);
-  if (!replay.hasBegun || (isAvailable && game.absentIds.includes(playerId)))
-    void attempt(() => changeGameIfThere(game, { absent: { [playerId]: !isAvailable } }));
+/** Until the faceoff they are the game's settings. After it they go to the log alone. */
+export function changeSettings(settings: GameFormat): void {
+  const { game, bench, draft } = liveGame();
+  if (draft) return changeGameIfThere(game, { format: settings });
+  const { skaters } = settingsOf(settings);
+  const format = { ...settings, skaters: settingsOf(bench.format).skaters };
+  const inFull = (each: GameFormat) => ({ ...each, ...settingsOf(each) });
+  const actions: Action[] = [];
+  if (!dequal(inFull(format), inFull(bench.format))) actions.push({ type: 'format', format });
+  if (skaters !== bench.skaters)
+    actions.push({ type: 'change', taps: [{ type: 'skaters', skaters }] });
+  enterOnBench(actions);
 }

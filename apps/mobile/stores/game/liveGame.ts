@@ -1,23 +1,29 @@
 import {
-  benchAt,
-  benchTally,
   clockAt,
   entryToUndo,
+  isPool,
+  isShiftOver,
+  playedAsOf,
+  playersIn,
   playersOnIce,
   settingsOf,
   shiftTimerMs,
   SKATER_GROUPS,
+  tallyOf,
   unitKindFor,
   type BenchState,
   type Clock,
   type Entry,
-  type Group,
+  type PlayedGame,
+  type SkaterGroup,
   type Tally,
 } from '@hlm/shared';
+import { dequal } from 'dequal/lite';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import { hapticTick } from '../../platform/haptics';
 import { onWake } from '../../platform/wakeEvents';
+import { offersOf, type Offers } from './benchOffers';
 import {
   benchSessionOf,
   selectBenchSources,
@@ -38,6 +44,8 @@ export interface LiveGame extends BenchSession {
   clock: Clock;
   onIceIds: ReadonlySet<string>;
   tally: Tally;
+  offers: Offers;
+  shifts: Record<SkaterGroup, { timerMs: number; isOver: boolean }>;
   undoable: Entry | undefined;
   /** How much clock ran while the app was last away for long, until the next entry. */
   ranUnseenMs: number;
@@ -46,37 +54,57 @@ export interface LiveGame extends BenchSession {
 /** The game on the bench, as of its latest entry or second. `live` is stale unless it is followed. */
 export const useLiveGame = create<{ live?: LiveGame; followedId?: string }>(() => ({}));
 
-export const isLongShift = (bench: BenchState, group: Group): boolean =>
-  shiftTimerMs(bench, group) >= settingsOf(bench.format).shiftSec * 1000;
+/** A door with no running clock to go by times its shifts by the time of day. */
+function shiftOf(game: PlayedGame, group: SkaterGroup, timeOfDay: number | undefined) {
+  const { bench, replay } = game;
+  if (timeOfDay === undefined)
+    return { timerMs: shiftTimerMs(bench, group), isOver: isShiftOver(game, group) };
+  const entryIds = playersIn(bench.onIce[group]).map((id) => bench.cameOn[id]?.entryId);
+  const sentAt = replay.marks.find(({ entry, taps }) => taps && entryIds.includes(entry.id))?.at;
+  const timerMs = Math.max(0, timeOfDay - (sentAt ?? timeOfDay));
+  return { timerMs, isOver: timerMs >= settingsOf(bench.format).shiftSec * 1000 };
+}
+
+/** Between two entries, only a penalty or a sit that runs out changes who can be sent. */
+const outCount = ({ penalties, sitting }: BenchState) =>
+  penalties.length + Object.keys(sitting).length;
 
 function readSession(session: BenchSession, before: LiveGame | undefined): LiveGame {
-  const { log, game, replay } = session;
+  const { replay, duties, roster, isCutOff } = session;
   const at = gameNow();
-  const [bench, clock] = [benchAt(replay, at), clockAt(replay, at)];
+  const [played, clock] = [playedAsOf(replay, at), clockAt(replay, at)];
+  const { bench } = played;
   const isUnchanged = before?.replay === replay;
-  const seenAt = Math.max(before?.at ?? 0, replay.standing.at(-1)?.at ?? 0);
+  const offersHold =
+    isUnchanged && dequal(before.duties, duties) && outCount(before.bench) === outCount(bench);
+  const timeOfDay = isCutOff && !clock.running ? at : undefined;
+  const seenAt = Math.max(before?.at ?? 0, replay.entries.at(-1)?.at ?? 0);
   const ranMs = clockAt(replay, seenAt).clockMs - clock.clockMs;
   return {
     ...session,
     at,
     bench,
     clock,
+    // Every tile is redrawn when the roster is another list.
+    roster: before && dequal(before.roster, roster) ? before.roster : roster,
     onIceIds: new Set(playersOnIce(bench.onIce)),
-    tally: benchTally(log, game.sessionId, replay, bench, at),
+    tally: tallyOf(played),
+    offers: offersHold ? before.offers : offersOf(played, duties),
+    shifts: { F: shiftOf(played, 'F', timeOfDay), D: shiftOf(played, 'D', timeOfDay) },
     undoable: entryToUndo(replay, deviceId(), at),
     ranUnseenMs: ranMs >= LONG_ABSENCE_MS ? ranMs : isUnchanged ? before.ranUnseenMs : 0,
   };
 }
 
+const unitsCalledFor = ({ bench }: LiveGame) => (isPool(bench) ? undefined : unitKindFor(bench));
+
 /** The units come up when the strength calls for them, and a shift's end is felt. */
 function announce(live: LiveGame, before: LiveGame | undefined): void {
-  const unitKind = unitKindFor(live.bench);
-  if (unitKind !== (before && unitKindFor(before.bench))) showUnits(unitKind);
+  const unitKind = unitsCalledFor(live);
+  if (unitKind !== (before && unitsCalledFor(before))) showUnits(unitKind);
   if (before?.replay !== live.replay) return;
-  const isDue = (group: 'F' | 'D') =>
-    live.duties.includes(group) &&
-    isLongShift(live.bench, group) &&
-    !isLongShift(before.bench, group);
+  const isDue = (group: SkaterGroup) =>
+    live.duties.includes(group) && live.shifts[group].isOver && !before.shifts[group].isOver;
   if (SKATER_GROUPS.some(isDue)) hapticTick();
 }
 
@@ -96,7 +124,8 @@ function followGame(gameId: string): () => void {
     useLiveGame.setState({ live, followedId: gameId });
     // Timers only say when to redraw. The reading always comes from the time of day.
     const { running, clockMs, overrunMs } = live.clock;
-    if (running) timer = setTimeout(() => publish(), clockMs % 1000 || 1000 - (overrunMs % 1000));
+    const dueMs = running ? clockMs % 1000 || 1000 - (overrunMs % 1000) : 1000;
+    if (running || live.isCutOff) timer = setTimeout(() => publish(), dueMs);
   }
 
   function follow(): void {

@@ -1,14 +1,14 @@
 import type { DeviceLog, SyncState } from '@hlm/api-client';
-import { recordedByDevice, remembered } from '@hlm/shared';
+import { isRecordedBy, remembered, replayOf } from '@hlm/shared';
 import { deviceId } from '../account/device';
 import { useSync } from '../sync/sync';
 
-const openedAt = ({ log }: DeviceLog) => recordedByDevice(log, deviceId())?.opening.at ?? 0;
+const openedAt = ({ log, game }: DeviceLog) => replayOf(log, game.sessionId)?.opening.at ?? 0;
 
 // Every screen that is mounted asks at each tap.
 const recordedAmong = remembered((logs: SyncState['logs']) =>
   Object.values(logs)
-    .filter(({ log }) => recordedByDevice(log, deviceId()))
+    .filter(({ log, game }) => isRecordedBy(log, game.sessionId, deviceId()))
     .sort((a, b) => openedAt(b) - openedAt(a)),
 );
 

@@ -20,6 +20,8 @@ interface FeedbackState {
   toast?: Toast;
   /** Where the screen in view wants its toasts, if not at its foot. */
   toastTop?: number;
+  /** The screen in view has no spot to spare, so a toast over it takes no taps. */
+  areToastsPlain?: boolean;
   question?: Question & { answer: (confirmed: boolean) => void };
 }
 
