@@ -21,9 +21,8 @@ export const LIMITS = {
   gamesPerSeason: 500,
   sessionsPerGame: 50,
   shiftsPerSession: 5000,
+  /** Items in one list of an entry. Stored entries were allowed this many. */
   entriesPerSession: 20_000,
-  fitsPerSession: 500,
-  mendsPerSession: 5000,
   tapsPerChange: 30,
   pointsPerSpread: 1000,
 } as const;

@@ -69,10 +69,11 @@ export function withCorrections(replay: Replay, recorded: PlayedShift[]): Played
     const { playerId, period } = shift;
     const taken = take(shift.id);
     const was = taken?.playerId === playerId && taken.period === period ? taken : undefined;
-    const longerMs = periodLengthMs(replay.format, period) - periodLengthMs(formatThen, period);
+    const lengthMs = periodLengthMs(replay.format, period);
+    const longerMs = lengthMs - periodLengthMs(formatThen, period);
     const saved: PlayedShift = {
       ...shift,
-      startClockMs: shift.startClockMs + longerMs,
+      startClockMs: Math.min(lengthMs, shift.startClockMs + longerMs),
       endClockMs: was && keepsEnd ? was.endClockMs : Math.max(0, shift.endClockMs + longerMs),
       inNet: was?.inNet ?? ownGroup(replay.bench.lineup, playerId) === 'G',
     };
