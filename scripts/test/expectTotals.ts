@@ -1,6 +1,7 @@
 import { playScript } from '../gameScript/play';
+import { gameScriptSchema } from '../gameScript/schema';
 
-const players = {
+export const players = {
   '2': 'D',
   '3': 'D',
   '4': 'D',
@@ -59,5 +60,5 @@ export function expectTotals(steps, totals: Record<string, number[]>, setup = {}
     steps: steps.split(', '),
     ...setup,
   };
-  expect(playScript(script)).toEqual(Object.fromEntries(expected));
+  expect(playScript(gameScriptSchema.parse(script))).toEqual(Object.fromEntries(expected));
 }

@@ -9,7 +9,7 @@ import { clockAt, type Clock } from '../clock/timeline';
 import type { PlayedGame } from '../corrections/playedGame';
 import { changesOf, type Change } from '../review/changes';
 import { lengthOf } from '../spans';
-import { momentOf } from '../standing/entryKinds';
+import { isBackdated, momentOf } from '../standing/entryKinds';
 import { inOrderTold } from '../standing/standing';
 
 /** The game as it stood at a moment, with some backdated actions in it. */
@@ -19,7 +19,7 @@ function replayUntil(replay: Replay, when: number, added: readonly Action[] = []
   return replayOfStanding({ ...replay, told });
 }
 
-const justBefore = (entry: Entry) => momentOf(entry) - 1;
+const justBefore = (entry: Entry) => (isBackdated(entry) ? entry.when : entry.at - 1);
 
 /** What the phone's clock showed when a reading was typed or a period was ended. */
 export const clockBefore = (replay: Replay, entry: Entry): Clock =>

@@ -10,7 +10,7 @@ import { holdsWholeShift, spreadOf } from './spread';
 /** A clock this near 0:00 was only a little slow. */
 const NEAR_THE_HORN_MS = 30_000;
 /** A change this shortly before Next period is for the next period. */
-const STARTERS_MS = 5000;
+const STARTERS_MS = 10_000;
 
 export type Closing = ActionOf<'next' | 'end'>;
 
@@ -36,11 +36,9 @@ function wasPlayedPastZero({ marks, format, history }: Replay, at: number): bool
   const late = moves.filter(({ mark }) => mark.playedMs >= lengthMs);
   const [first] = late;
   if (!first || holdsWholeShift(late)) return !!first;
-  const own = marksOf(marks, now.period);
-  const pauses = own.filter(({ entry, playedMs }) => entry.type === 'pause' && playedMs < lengthMs);
   const beforeMs = moves[moves.indexOf(first) - 1]?.mark.playedMs ?? 0;
   const followsPlay = first.mark.playedMs - beforeMs <= quietMs(format);
-  return pauses.length < 3 && followsPlay && now.playedMs - first.mark.playedMs > STARTERS_MS;
+  return followsPlay && now.playedMs - first.mark.playedMs > STARTERS_MS;
 }
 
 /**

@@ -4,6 +4,7 @@ import type { Replay } from '../bench/replay';
 import { lastOf, markOf } from '../clock/marks';
 import { stretchesToFit } from '../clock/stretches';
 import { clockAt } from '../clock/timeline';
+import { sum } from '../spans';
 import { holdsWholeShift, spreadOf } from './spread';
 
 const ONE_STOPPAGE_MS = 60_000;
@@ -31,12 +32,11 @@ export function matchingFor(replay: Replay, clockMs: number, at: number): Matchi
   const undone = history.moves.filter(
     (m) => m.period === now.period && m.mark.playedMs >= playedMs,
   );
-  const hasStood = () =>
-    stretchesToFit([...marks, now], playedMs).some(
-      ({ from, wallMs }) =>
-        !from.running && wallMs >= -aheadMs && (from.playedMs > 0 || !!from.taps),
-    );
-  const aroseNow = aheadMs >= 0 ? !holdsWholeShift(undone) : !hasStood();
+  const pauses = stretchesToFit([...marks, now], playedMs).filter(
+    ({ from }) => !from.running && (from.playedMs > 0 || !!from.taps),
+  );
+  const hasStood = sum(pauses.map(({ wallMs }) => wallMs)) >= -aheadMs;
+  const aroseNow = aheadMs >= 0 ? !holdsWholeShift(undone) : !hasStood;
   return aroseNow && Math.abs(aheadMs) <= ONE_STOPPAGE_MS
     ? { type: 'set', clockMs }
     : fitTo(replay, clockMs, at);

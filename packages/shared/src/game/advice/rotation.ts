@@ -18,8 +18,31 @@ import { behindMs, tallyOf } from '../totals/tally';
 export const filledLines = (slots: Slots, group: Group): LineKey[] =>
   LINE_KEYS.filter((line) => groupOfLine(line) === group && playersOfLine(slots, line).length > 0);
 
-/** With even time, someone this much further behind than a chosen player goes in their place. */
+/** With even time, linemates are parted only for someone this much further behind. */
 const WORTH_A_SWAP_MS = 20_000;
+
+interface Line {
+  key: LineKey;
+  ids: string[];
+}
+
+/** The lines that take turns, if enough are whole for that to be fair, and whether none may be parted. */
+function linesOf(bench: BenchState, group: SkaterGroup, members: readonly string[]) {
+  const { slots } = bench.lineup;
+  const size = spotsAt(bench.skaters)[group];
+  const all: Line[] = filledLines(slots, group)
+    .map((key) => ({ key, ids: playersOfLine(slots, key).filter((id) => members.includes(id)) }))
+    .filter(({ ids }) => ids.length > 0);
+  const broken = all.filter(({ ids }) => ids.length < size);
+  const whole = all.length - broken.length;
+  const lostOne = ({ key, ids }: Line) =>
+    ids.length === size - 1 && playersOfLine(slots, key).length === LINE_SLOTS[key].length;
+  const isAsDrawn = broken.length <= 1 && broken.every(lostOne);
+  const takeTurns = (whole >= 3 || (whole === 2 && isAsDrawn)) && size > 1 && !isPool(bench);
+  const lines = takeTurns ? all.filter(({ ids }) => ids.length > 1) : [];
+  const holdAll = sum(lines.map(({ ids }) => ids.length)) === members.length;
+  return { lines, staysWhole: isAsDrawn && holdAll && lines.length >= 3 };
+}
 
 /**
  * A group at its door. Everyone who waits falls behind at one rate, so comparing them gives the
@@ -29,46 +52,40 @@ function queueOf(game: PlayedGame, group: SkaterGroup, count: number, taken: rea
   const { bench } = game;
   const door = doorOf(bench, group);
   const members = door.members.filter((id) => !taken.includes(id));
+  const { lines, staysWhole } = linesOf(bench, group, count > 1 ? members : []);
   const on = skatersOnIce(bench.onIce).filter((id) => members.includes(id));
   // Filling in is no turn, unless the whole group went on one by one.
   const sent = on.filter((id) => !bench.fillIns.includes(id));
   const waiting = members.filter((id) => !(sent.length > 0 ? sent : on).includes(id));
+
   const behind = (id: string) => behindMs(tallyOf(game)[id]);
   const furtherBy = (one: string, other: string) => Math.round(behind(one) - behind(other));
   const mostBehindFirst = (ids: readonly string[]) => [...ids].sort((a, b) => furtherBy(b, a));
   const waited = (id: string) => bench.sent[group].count - (bench.cameOn[id]?.turn ?? 0);
+  const changesUntil = (place: number) =>
+    staysWhole
+      ? lines.filter(({ ids }) => waiting.slice(0, place + 1).some((id) => ids.includes(id))).length
+      : Math.ceil((place + 1) / count);
   const twoRounds = 2 * Math.ceil(members.length / count);
-  const isDue = (id: string, place: number) =>
-    waited(id) + Math.floor(place / count) >= twoRounds - 1;
-  const overdue = waiting.slice(0, Math.min(count, waiting.map(isDue).lastIndexOf(true) + 1));
-  const isEven = settingsOf(bench.format).rotation !== 'position';
-  return { ...door, members, waiting, overdue, isEven, behind, furtherBy, mostBehindFirst, waited };
+  const isDue = (id: string, place: number) => waited(id) + changesUntil(place) >= twoRounds;
+  return {
+    ...door,
+    members,
+    waiting,
+    lines,
+    staysWhole,
+    overdue: waiting.slice(0, Math.min(count, waiting.map(isDue).lastIndexOf(true) + 1)),
+    isEven: settingsOf(bench.format).rotation !== 'position',
+    behind,
+    furtherBy,
+    mostBehindFirst,
+    waited,
+  };
 }
 type Queue = ReturnType<typeof queueOf>;
 
-interface Line {
-  key: LineKey;
-  ids: string[];
-}
-
-/** The lines that take turns, if enough of them are whole for that to be fair. */
-function turnTakers(bench: BenchState, group: SkaterGroup, { members }: Queue) {
-  const { slots } = bench.lineup;
-  const size = spotsAt(bench.skaters)[group];
-  const lines = filledLines(slots, group)
-    .map((key) => ({ key, ids: playersOfLine(slots, key).filter((id) => members.includes(id)) }))
-    .filter(({ ids }) => ids.length > 0);
-  const broken = lines.filter(({ ids }) => ids.length < size);
-  const whole = lines.length - broken.length;
-  const lostOne = ({ key, ids }: Line) =>
-    ids.length === size - 1 && playersOfLine(slots, key).length === LINE_SLOTS[key].length;
-  const takeTurns = whole >= 3 || (whole === 2 && broken.length <= 1 && broken.every(lostOne));
-  return takeTurns && size > 1 && !isPool(bench) ? lines.filter(({ ids }) => ids.length > 1) : [];
-}
-
 /** The rested lines, next first. One player's extra shift doesn't cost a line its place. */
-function inTurn(lines: readonly Line[], queue: Queue): Line[] {
-  const { members, waiting, overdue, isEven, behind } = queue;
+function linesInTurn({ lines, members, waiting, overdue, isEven, behind }: Queue): Line[] {
   const place = ({ ids }: Line) =>
     ids.map((id) => members.indexOf(id)).sort((a, b) => b - a)[1] ?? 0;
   const lag = ({ ids }: Line) => (isEven ? sum(ids.map(behind)) / ids.length : 0);
@@ -95,23 +112,6 @@ function fromDoor({ waiting, centres, wingers, isByPosition }: Queue, count: num
   return isLine ? playersIn([wings[0], centre, wings[1]]) : waiting.slice(0, count);
 }
 
-/** Each claimant in turn takes the place of the chosen player who is furthest ahead, if they should. */
-function swappedIn(
-  chosen: readonly string[],
-  claimants: readonly string[],
-  { mostBehindFirst, overdue }: Queue,
-  shouldSwap: (claimant: string, leader: string) => boolean,
-): string[] {
-  return claimants.reduce(
-    (going, claimant) => {
-      const leader = mostBehindFirst(going.filter((id) => !overdue.includes(id))).at(-1);
-      const swaps = leader && !going.includes(claimant) && shouldSwap(claimant, leader);
-      return swaps ? going.map((id) => (id === leader ? claimant : id)) : going;
-    },
-    [...chosen],
-  );
-}
-
 /** Who of a group goes on next, leaving out `taken`, and the line that they go as. */
 export function nextOfGroup(
   game: PlayedGame,
@@ -120,40 +120,34 @@ export function nextOfGroup(
   taken: readonly string[] = [],
 ): { playerIds: string[]; line?: LineKey } {
   const queue = queueOf(game, group, count, taken);
-  const { members, waiting, overdue, isEven, furtherBy, mostBehindFirst, waited } = queue;
-  const lines = count > 1 ? turnTakers(game.bench, group, queue) : [];
-  const [line, following] = inTurn(lines, queue);
+  const { members, waiting, lines, overdue, isEven, furtherBy, mostBehindFirst, waited } = queue;
   if (waiting.length < count) {
     const on = members.filter((id) => !waiting.includes(id));
     return { playerIds: [...waiting, ...(isEven ? mostBehindFirst(on) : on)].slice(0, count) };
   }
-
+  const [line, following] = linesInTurn(queue);
   let going = line ? fromLine(line, following, queue, count) : fromDoor(queue, count);
-  const loners = waiting.filter((id) => !lines.some(({ ids }) => ids.includes(id)));
-  const inLines = sum(lines.map(({ ids }) => ids.length));
-  const keepsLines =
-    line && inLines === members.length && lines.length >= 3 && keptWhole(game, lines);
-  if (isEven && !keepsLines) {
-    const isWorthIt = (one: string, other: string) => furtherBy(one, other) > WORTH_A_SWAP_MS;
-    going = swappedIn(going, mostBehindFirst(waiting), queue, isWorthIt);
-  } else if (line) {
-    const lineWaited = Math.min(...line.ids.map(waited));
-    const isOwed = (one: string, other: string) =>
-      waited(one) >= lineWaited && furtherBy(one, other) > 0 && !loners.includes(other);
-    going = swappedIn(going, loners, queue, isOwed);
-  }
-  going = swappedIn(going, overdue, queue, () => true);
-  const isAsLine =
-    line && going.filter((id) => line.ids.includes(id)).length >= Math.min(count, line.ids.length);
-  return { playerIds: going, line: isAsLine ? line.key : undefined };
-}
 
-/** Lines that were drawn whole, and have lost one player at most, stay together under even time too. */
-function keptWhole({ bench }: PlayedGame, lines: readonly Line[]): boolean {
-  const size = spotsAt(bench.skaters)[groupOfLine(lines[0]?.key ?? 'F1')];
-  const short = lines.filter(({ ids }) => ids.length < size);
-  return (
-    short.length <= 1 &&
-    short.every(({ key }) => playersOfLine(bench.lineup.slots, key).length >= size)
-  );
+  /** Each claimant may take the place of the chosen player who is furthest ahead. */
+  function offerTo(claimants: readonly string[], isOwed: (one: string, over: string) => boolean) {
+    for (const claimant of claimants) {
+      const leader = mostBehindFirst(going.filter((id) => !overdue.includes(id))).at(-1);
+      if (leader && !going.includes(claimant) && isOwed(claimant, leader))
+        going = going.map((id) => (id === leader ? claimant : id));
+    }
+  }
+
+  const keptLine = queue.staysWhole ? line : undefined;
+  if (isEven && !keptLine) {
+    const leastMs = isPool(game) ? 0 : WORTH_A_SWAP_MS;
+    offerTo(mostBehindFirst(waiting), (one, over) => furtherBy(one, over) > leastMs);
+  } else if (line) {
+    const loners = waiting.filter((id) => !lines.some(({ ids }) => ids.includes(id)));
+    const lineWaited = Math.min(...line.ids.map(waited));
+    offerTo(loners, (one, over) => waited(one) >= lineWaited && furtherBy(one, over) > 0);
+  }
+  offerTo(overdue, (one) => !keptLine || keptLine.ids.includes(one));
+  const ofLine = going.filter((id) => line?.ids.includes(id)).length;
+  const isAsLine = line && ofLine >= Math.min(count, line.ids.length);
+  return { playerIds: going, line: isAsLine ? line.key : undefined };
 }

@@ -95,27 +95,38 @@ function toppedUp(
   return filled(spots, nextOfGroup(game, group, short, playersIn([...spots, ...taken])).playerIds);
 }
 
-/** One group changes. If that leaves the other short, or with a player just out of the box, it is mended. */
-function nextAlone(game: PlayedGame, group: SkaterGroup, doors: Doors): Sending {
+/** Adds the taps that bring the other group, of whom `stay` may stay, to the right count. */
+function withOtherGroup(game: PlayedGame, group: SkaterGroup, own: Sending, stay: Spots): Sending {
   const { bench } = game;
   const other = otherThan(group);
-  const isOutOfPlace = (id: string | null) =>
-    !!id && bench.fillIns.includes(id) && bench.groups[id] === group && isFromBox(game, id);
-  const mends = doors.includes(other);
-  const stay = bench.onIce[other].map((id) => (mends && isOutOfPlace(id) ? null : id));
+  const count = Math.min(skatersWanted(bench) - own.playerIds.length, shapeOf(bench)[other] + 1);
+  const staying = playersIn(stay).filter((id) => !own.playerIds.includes(id));
+  const kept = stay.map((id) => (id && staying.slice(0, count).includes(id) ? id : null));
+  const spots = toppedUp(game, other, kept, count, own.playerIds);
+  const added = playersIn(spots).filter((id) => !kept.includes(id));
+  const leaving = playersIn(bench.onIce[other]).filter(
+    (id) => ![...kept, ...own.playerIds].includes(id),
+  );
+  const taps = [
+    ...own.taps,
+    ...leaving.map((playerId): Tap => ({ type: 'off', playerId })),
+    ...added.map((playerId): Tap => ({ type: 'on', playerId, group: other })),
+  ];
+  return { ...own, taps, playerIds: [...own.playerIds, ...added] };
+}
+
+/** One group changes. A player who came out of the box into the other's spot gives it back. */
+function nextAlone(game: PlayedGame, group: SkaterGroup, doors: Doors): Sending {
+  const { bench } = game;
+  const hasBoth = doors.includes(otherThan(group));
+  const isOutOfPlace = (id: string) =>
+    bench.fillIns.includes(id) && bench.groups[id] !== otherThan(group) && isFromBox(game, id);
+  const stay = bench.onIce[otherThan(group)].map((id) =>
+    id && hasBoth && isOutOfPlace(id) ? null : id,
+  );
   const { playerIds, line } = nextOfGroup(game, group, countAlone(bench, group), playersIn(stay));
   const own = sending({ [group]: inSpots(bench, group, playerIds) }, line);
-  const count = Math.min(skatersWanted(bench) - playerIds.length, shapeOf(bench)[other] + 1);
-  const mended = mends ? toppedUp(game, other, stay, count, playerIds) : stay;
-  const fillIns = mended.flatMap((playerId, spot): Tap[] => {
-    const replaces = bench.onIce[other][spot];
-    if (!playerId || playerId === replaces) return [];
-    return [
-      replaces ? { type: 'sub', playerId, replaces } : { type: 'on', playerId, group: other, spot },
-    ];
-  });
-  const added = playersIn(mended).filter((id) => !stay.includes(id));
-  return { ...own, taps: [...fillIns, ...own.taps], playerIds: [...own.playerIds, ...added] };
+  return hasBoth ? withOtherGroup(game, group, own, stay) : own;
 }
 
 const isFromBox = ({ bench, replay }: PlayedGame, playerId: string): boolean =>
@@ -142,7 +153,7 @@ export function nextUp(game: PlayedGame, groups: Doors, doors: Doors = SKATER_GR
 }
 
 /** A line goes out as it is, holes and all. Short-handed, it is cut down or filled to the right count. */
-export function sendLine(game: PlayedGame, line: LineKey): Sending {
+export function sendLine(game: PlayedGame, line: LineKey, doors: Doors = SKATER_GROUPS): Sending {
   const { bench } = game;
   const group = groupOfLine(line);
   if (group === 'G') return sending({ G: availableOfLine(bench, line) }, line);
@@ -152,9 +163,9 @@ export function sendLine(game: PlayedGame, line: LineKey): Sending {
   const count = countAlone(bench, group);
   const own = availableOfLine(bench, line, count - (extra ? 1 : 0));
   const others = bench.onIce[otherThan(group)];
-  const movers = playersIn(own).filter((id) => others.includes(id)).length;
   const spots = extra && !own.includes(extra) ? filled(own, [extra]) : own;
-  return sending({ [group]: toppedUp(game, group, spots, count + movers, others) }, line);
+  const sent = sending({ [group]: toppedUp(game, group, spots, count, others) }, line);
+  return doors.includes(otherThan(group)) ? withOtherGroup(game, group, sent, others) : sent;
 }
 
 /** A unit is cut down to the strength, and its unavailable players are replaced from the order. */

@@ -7,17 +7,21 @@ import { lastOf, markOf, type Mark } from '../clock/marks';
 import { sharedOut, stretchesToFit, type Stretch } from '../clock/stretches';
 import { lengthOf, overlapMs, sum } from '../spans';
 
-/** Anything shorter is a wrong line put right, or one change tapped player by player. */
-export const SHORTEST_SHIFT_MS = 15_000;
+/** Anything shorter is a wrong line put right. */
+const SHORTEST_SHIFT_MS = 15_000;
 
-/** Someone went on in one of the moves, and came off in a later one. */
-export function holdsWholeShift(moves: readonly Move[]): boolean {
+/** How long each player was on who went on in one of the moves, and came off in a later one. */
+function wholeShiftsMs(moves: readonly Move[]): number[] {
   const onSince = new Map<string, number>();
-  return moves.some(({ mark: { at }, incoming, outgoing }) => {
-    for (const playerId of incoming) onSince.set(playerId, at);
-    return outgoing.some((playerId) => at - (onSince.get(playerId) ?? at) >= SHORTEST_SHIFT_MS);
-  });
+  return moves
+    .flatMap(({ mark: { at }, incoming, outgoing }) => {
+      for (const playerId of incoming) onSince.set(playerId, at);
+      return outgoing.map((playerId) => at - (onSince.get(playerId) ?? at));
+    })
+    .filter((lengthMs) => lengthMs >= SHORTEST_SHIFT_MS);
 }
+
+export const holdsWholeShift = (moves: readonly Move[]): boolean => wholeShiftsMs(moves).length > 0;
 
 /** A stretch, with the part of it that is known to have been play. */
 type Part = Stretch & { knownMs: number };
@@ -74,15 +78,15 @@ function withPenaltiesKept(replay: Replay, parts: readonly Part[], now: number):
   });
 }
 
-/** Players who change one by one make the median short, and a whole shift is no injury. */
-const LONG_MS = 120_000;
-
-/** An injury or an intermission is cut to the length of an ordinary stretch before the rest give. */
-function withLongOnesCut(parts: readonly Part[], totalMs: number): Part[] {
-  const lengthsMs = parts.map(({ playedMs }) => playedMs).filter((ms) => ms >= SHORTEST_SHIFT_MS);
-  const medianMs = lengthsMs.sort((a, b) => a - b)[(lengthsMs.length - 1) >> 1] ?? Infinity;
+/** An injury or an intermission is cut to an ordinary shift's length before the rest give. */
+function withLongOnesCut({ history, bench }: Replay, parts: readonly Part[], totalMs: number) {
+  const lengthsMs = wholeShiftsMs(history.moves.filter(({ period }) => period === bench.period));
+  // The usual length joins them, so that one long shift alone is not its own median.
+  const usualMs = Array<number>(bench.skaters).fill(settingsOf(bench.format).shiftSec * 1000);
+  const sorted = [...lengthsMs, ...usualMs].sort((a, b) => a - b);
+  const medianMs = sorted[(sorted.length - 1) >> 1] as number;
   const overMs = parts.map(({ playedMs, knownMs }) =>
-    playedMs - knownMs > Math.max(3 * medianMs, LONG_MS) ? playedMs - knownMs - medianMs : 0,
+    playedMs - knownMs > 3 * medianMs ? playedMs - knownMs - medianMs : 0,
   );
   const excessMs = sum(parts.map(({ playedMs }) => playedMs)) - totalMs;
   const share = Math.min(1, Math.max(0, excessMs) / (sum(overMs) || 1));
@@ -111,7 +115,7 @@ function lengthsOf(replay: Replay, stretches: Stretch[], totalMs: number, now: n
   const stood = sum(stretches.map(({ playedMs }) => playedMs)) <= totalMs;
   const keepsShifts = played.every(({ playedMs }, index) => 2 * (plain[index] ?? 0) >= playedMs);
   if (stood && keepsShifts) return plain;
-  return shrunk(withLongOnesCut(withPenaltiesKept(replay, played, now), totalMs), totalMs);
+  return shrunk(withLongOnesCut(replay, withPenaltiesKept(replay, played, now), totalMs), totalMs);
 }
 
 /**

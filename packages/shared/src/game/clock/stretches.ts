@@ -69,8 +69,9 @@ const PLAYERS_SENT: Partial<Record<Tap['type'], number>> = {
 /** How much of each stretch looks like a stoppage that the clock ran through. */
 function likelyStoppagesMs(stretches: readonly Stretch[]): number[] {
   const sentAt = new Map<number, number>();
-  for (const { at, taps = [] } of stretches.map(({ to }) => to))
-    sentAt.set(at, (sentAt.get(at) ?? 0) + sum(taps.map(({ type }) => PLAYERS_SENT[type] ?? 0)));
+  for (const { at, taps = [], entry } of stretches.map(({ to }) => to))
+    if (entry.type !== 'claim')
+      sentAt.set(at, (sentAt.get(at) ?? 0) + sum(taps.map(({ type }) => PLAYERS_SENT[type] ?? 0)));
   return stretches.map(({ from, to, playedMs }) => {
     const lineChanges = [from, to].filter(({ at }) => (sentAt.get(at) ?? 0) >= A_LINE).length;
     const likelyMs = Math.max(0, playedMs - PLAY_MS) + lineChanges * HALF_STOPPAGE_MS;

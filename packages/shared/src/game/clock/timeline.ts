@@ -3,7 +3,7 @@ import { periodLengthMs, type GameFormat } from '../../schemas/format';
 import type { ClockReading } from '../spans';
 import { isBackdated, isLive, quietMs } from '../standing/entryKinds';
 import type { Standing } from '../standing/standing';
-import { beginNextPeriod, closePeriod, matchRink, takeOver } from './clockEntries';
+import { beginNextPeriod, closePeriod, matchRink, takeOver, type Formats } from './clockEntries';
 import { lastOf, markOf, playedAt, type Mark } from './marks';
 import { addMissed, replace, retime } from './mends';
 
@@ -15,85 +15,101 @@ export interface Timeline {
   end: Entry | undefined;
 }
 
+/** A timeline, with what it takes to go on with it. */
+interface Fold extends Timeline, Formats {
+  /** The sessions that have run the clock. */
+  startedIds: readonly string[];
+  lastNext: Entry | undefined;
+}
+
 /** Plain shifts leave the game where their upload did, unless other sessions tell it in taps. */
-function openingTimeline({ opening, format, recordings }: Standing): Timeline {
+function openingFold({ opening, format, recordings }: Standing): Fold {
   const upload = recordings.length === 1 ? opening.upload : undefined;
   const period = upload?.period ?? 1;
   const playedMs = upload ? Math.max(0, periodLengthMs(format, period) - upload.clockMs) : 0;
-  const at = recordings.reduce((first, each) => Math.min(first, each.opening.at), opening.at);
+  // An upload's own time may lie long after the entries that follow it.
+  const at = upload ? 0 : Math.min(...recordings.map((each) => each.opening.at));
   return {
     format,
-    // An upload's own time may lie long after the entries that follow it.
-    marks: [
-      { entry: opening, at: upload ? 0 : at, period, playedMs, running: false, agreed: true },
-    ],
+    formatThen: opening.format,
+    marks: [{ entry: opening, at, period, playedMs, running: false, agreed: true }],
     end: upload?.endedAt ? { ...upload, at: Date.parse(upload.endedAt) } : undefined,
+    startedIds: [],
+    lastNext: undefined,
   };
 }
 
+/** A later session's first start may follow a false one, which got no further than its last tap. */
+function noteStart(fold: Fold, { type, at, sessionId }: Entry): void {
+  const { marks, startedIds, format } = fold;
+  const last = lastOf(marks);
+  if (startedIds.includes(sessionId)) return;
+  fold.startedIds = [...startedIds, sessionId];
+  if (type !== 'start' || startedIds.length === 0 || last.period > 1) return;
+  fold.end = undefined;
+  if (at - last.at > quietMs(format)) marks[marks.length - 1] = { ...last, running: false };
+}
+
+/** Two coaches who each tap Next period at one horn mean one period. */
+const repeatsNext = ({ marks, format, lastNext }: Fold, entry: Entry) =>
+  !!lastNext &&
+  lastNext.deviceId !== entry.deviceId &&
+  !isBackdated(entry) &&
+  markOf(marks, entry).playedMs < Math.min(quietMs(format), periodLengthMs(format, 1) / 2);
+
+function apply(fold: Fold, entry: Entry): void {
+  const { marks, format } = fold;
+  if (entry.type === 'start' || (entry.type === 'claim' && entry.rink)) noteStart(fold, entry);
+  if (fold.end && (isLive(entry) || isBackdated(entry))) return;
+  switch (entry.type) {
+    case 'start':
+    case 'pause':
+      return void marks.push({ ...markOf(marks, entry), running: entry.type === 'start' });
+    case 'change':
+      return void marks.push({ ...markOf(marks, entry), taps: entry.taps });
+    case 'set':
+    case 'nudge':
+    case 'fit':
+      return matchRink(marks, entry, fold);
+    case 'next':
+      if (periodLengthMs(format, lastOf(marks).period + 1) === 0 || repeatsNext(fold, entry))
+        return;
+      fold.lastNext = entry;
+      closePeriod(marks, entry, format);
+      return beginNextPeriod(marks, entry);
+    case 'end':
+      fold.end = entry;
+      return closePeriod(marks, entry, format);
+    case 'claim':
+      if (entry.duties.includes('clock')) [fold.end, fold.lastNext] = [undefined, undefined];
+      return takeOver(marks, entry, fold);
+    case 'format':
+      return void (fold.formatThen = entry.format);
+    case 'missed':
+      return addMissed(marks, entry);
+    case 'retime':
+      return retime(marks, entry);
+    case 'replace':
+      return replace(marks, entry);
+  }
+}
+
+/** Each game's latest timeline, which a new entry only extends. */
+const folds = new WeakMap<Entry, { entries: readonly Entry[]; fold: Fold; sessions: number }>();
+
 export function timelineOf(standing: Standing): Timeline {
-  const timeline = openingTimeline(standing);
-  const { format, marks } = timeline;
-  const formats = { format, formatThen: standing.opening.format };
-  const startedIds = new Set<string>();
-  let lastNext: Entry | undefined;
-
-  /** A session's first start follows a false one, which got no further than its last tap. */
-  function dropFalseStart({ at, sessionId }: Entry): void {
-    const last = lastOf(marks);
-    if (startedIds.has(sessionId) || startedIds.add(sessionId).size === 1) return;
-    if (last.period === 1) timeline.end = undefined;
-    if (last.period === 1 && at - last.at > quietMs(format))
-      marks[marks.length - 1] = { ...last, running: false };
-  }
-
-  /** Two coaches who each tap Next period at one horn mean one period. */
-  const repeatsNext = (entry: Entry) =>
-    lastNext?.deviceId !== entry.deviceId &&
-    !!lastNext &&
-    !isBackdated(entry) &&
-    markOf(marks, entry).playedMs < Math.min(quietMs(format), periodLengthMs(format, 1) / 2);
-
-  function apply(entry: Entry): void {
-    switch (entry.type) {
-      case 'start':
-      case 'pause':
-        return void marks.push({ ...markOf(marks, entry), running: entry.type === 'start' });
-      case 'change':
-        return void marks.push({ ...markOf(marks, entry), taps: entry.taps });
-      case 'set':
-      case 'nudge':
-      case 'fit':
-        return matchRink(marks, entry, formats);
-      case 'next':
-        if (periodLengthMs(format, lastOf(marks).period + 1) === 0 || repeatsNext(entry)) return;
-        lastNext = entry;
-        closePeriod(marks, entry, format);
-        return beginNextPeriod(marks, entry);
-      case 'end':
-        timeline.end = entry;
-        return closePeriod(marks, entry, format);
-      case 'claim':
-        if (entry.duties.includes('clock')) [timeline.end, lastNext] = [undefined, undefined];
-        if (entry.rink) startedIds.add(entry.sessionId);
-        return takeOver(marks, entry, formats);
-      case 'format':
-        return void (formats.formatThen = entry.format);
-      case 'missed':
-        return addMissed(marks, entry);
-      case 'retime':
-        return retime(marks, entry);
-      case 'replace':
-        return replace(marks, entry);
-    }
-  }
-
-  for (const entry of standing.told) {
-    if (standing.overruled.get(entry.id)?.includes('clock')) continue;
-    if (entry.type === 'start') dropFalseStart(entry);
-    if (!timeline.end || !(isLive(entry) || isBackdated(entry))) apply(entry);
-  }
-  return timeline;
+  const { opening, told, overruled, format, recordings } = standing;
+  const counts = ({ id }: Entry) => !overruled.get(id)?.includes('clock');
+  const entries = overruled.size > 0 ? told.filter(counts) : told;
+  const known = folds.get(opening);
+  const goesOn =
+    known?.fold.format === format &&
+    known.sessions === recordings.length &&
+    known.entries.every((entry, index) => entry === entries[index]);
+  const fold = goesOn ? { ...known.fold, marks: [...known.fold.marks] } : openingFold(standing);
+  for (const entry of entries.slice(goesOn ? known.entries.length : 0)) apply(fold, entry);
+  folds.set(opening, { entries, fold, sessions: recordings.length });
+  return { format, marks: fold.marks, end: fold.end };
 }
 
 export interface Clock extends ClockReading {

@@ -65,7 +65,12 @@ function gameOf(replay: Replay, { bench, shifts: tapped, phases }: ReturnType<ty
   const corrected = withCorrections(replay, recorded);
   const dressed = recordings.map((each) => each.opening.lineup.players);
   return {
-    ...{ replay, bench, format, phases, unwatched, isLive: !end },
+    replay,
+    bench,
+    format,
+    phases,
+    unwatched,
+    isLive: !end,
     lineup: { ...bench.lineup, players: Object.assign({}, ...dressed, bench.lineup.players) },
     periods:
       corrected === recorded ? periods : periodsOf(replay, bench, [...periods, ...corrected]),

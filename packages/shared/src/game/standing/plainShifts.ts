@@ -29,7 +29,12 @@ function openingOfUpload(upload: Snapshot): Opening {
   // Plain shifts don't say who sat when. Someone sitting at the end who never played was absent.
   const playedIds = new Set(shifts.map(({ playerId }) => playerId));
   return {
-    ...{ id, sessionId, userId, deviceId, serial, upload },
+    id,
+    sessionId,
+    userId,
+    deviceId,
+    serial,
+    upload,
     type: 'open',
     at: Date.parse(upload.startedAt),
     format: bench.format,

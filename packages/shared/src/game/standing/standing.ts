@@ -49,7 +49,14 @@ export function standingOf(
   const { holders, overruled } = overlapsOf(kept, opening);
   const stayers = Object.entries(holders).filter(([, { deviceId }]) => !leavers.includes(deviceId));
   return {
-    ...{ log, recordings, sessionId, opening, hasBegun, entries, leavers, overruled },
+    log,
+    recordings,
+    sessionId,
+    opening,
+    hasBegun,
+    entries,
+    leavers,
+    overruled,
     format: entries.filter((entry) => entry.type === 'format').at(-1)?.format ?? opening.format,
     told: inOrderTold(kept),
     holders: Object.fromEntries(stayers) as Holders,

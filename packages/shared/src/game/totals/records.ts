@@ -50,7 +50,9 @@ export function progressOf(replay: Replay, now: number) {
   const upload = untouchedUpload(replay);
   const { deviceId, userId } = holders.clock ?? opening;
   return {
-    ...{ deviceId, recordedBy: userId, period },
+    deviceId,
+    recordedBy: userId,
+    period,
     clockMs: upload?.clockMs ?? clockMs,
     running: upload?.running ?? (running && clockMs > 0),
     onIceForward: upload?.onIceForward ?? lineNumber('F'),

@@ -46,7 +46,9 @@ function rowOf(player: Player, inNet: boolean, appearances: Appearance[]): Seaso
   );
   const whole = dressed.filter(({ unrecordedSec }) => !unrecordedSec);
   return {
-    ...{ player, inNet, appearances },
+    player,
+    inNet,
+    appearances,
     ...timesOf(appearances),
     gameCount: whole.length,
     partCount: dressed.length - whole.length,

@@ -1,9 +1,10 @@
 import { remembered } from '../../remembered';
 import { settingsOf, type GameFormat } from '../../schemas/format';
+import type { Phase } from '../bench/benchState';
 import type { SkaterGroup } from '../bench/ice';
 import { isPool } from '../bench/lines';
 import type { PlayedGame } from '../corrections/playedGame';
-import { countBefore, inPlayingOrder, lengthOf, overlapMs } from '../spans';
+import { groupBy, inPlayingOrder, lengthOf, overlapMs, sum } from '../spans';
 
 export interface PlayerTally {
   /** On the ice and out of the net. */
@@ -18,43 +19,49 @@ export type Tally = Readonly<Record<string, PlayerTally>>;
 
 export const NO_TIME: PlayerTally = { iceMs: 0, netMs: 0, shareMs: 0 };
 
-/** Everyone's ice time and fair share. A group's shares add up to its ice time. */
-export const tallyOf = remembered((game: PlayedGame): Tally => {
-  const { shifts, phases, bench } = game;
-  const tally: Record<string, PlayerTally> = {};
-  const timeOf = (playerId: string) => (tally[playerId] ??= { ...NO_TIME });
-  const isOneGroup = isPool(game);
-  const sharing = (group: SkaterGroup) => (isOneGroup ? 'F' : group);
-  const shared = phases.map((phase) => ({ phase, F: 0, D: 0 }));
-
+/** Each player's time in net, and out of it in all and in each phase. */
+function timesOf({ shifts, phases }: PlayedGame) {
+  const times = new Map<string, { netMs: number; iceMs: number; phasesMs: number[] }>();
+  let first = 0;
   for (const shift of shifts) {
-    const own = timeOf(shift.playerId);
+    let own = times.get(shift.playerId);
+    if (!own) times.set(shift.playerId, (own = { netMs: 0, iceMs: 0, phasesMs: [] }));
     own[shift.inNet ? 'netMs' : 'iceMs'] += lengthOf(shift);
     if (shift.inNet) continue;
-    // A correction can put on someone who was not available, and that time is theirs alone.
-    let unsharedMs = lengthOf(shift);
-    const first = Math.max(0, countBefore(phases, (phase) => inPlayingOrder(phase, shift) > 0) - 1);
-    for (let index = first, each = shared[index]; each; each = shared[++index]) {
-      const lengthMs = overlapMs(each.phase, shift);
+    while (first + 1 < phases.length && inPlayingOrder(phases[first + 1] as Phase, shift) <= 0)
+      first++;
+    for (let index = first; index < phases.length; index++) {
+      const lengthMs = overlapMs(phases[index] as Phase, shift);
       if (lengthMs === 0 && index > first) break;
-      const group = each.phase.squad.available[shift.playerId];
-      if (!group) continue;
-      each[sharing(group)] += lengthMs;
-      unsharedMs -= lengthMs;
+      own.phasesMs[index] = (own.phasesMs[index] ?? 0) + lengthMs;
     }
-    own.shareMs += unsharedMs;
-    own.group ??= sharing(bench.groups[shift.playerId] ?? 'F');
   }
+  return times;
+}
 
-  for (const each of shared) {
-    const members = Object.entries(each.phase.squad.available);
-    const sizes = { F: 0, D: 0 };
-    for (const [, group] of members) sizes[sharing(group)] += 1;
-    for (const [playerId, group] of members) {
-      timeOf(playerId).group = sharing(group);
-      timeOf(playerId).shareMs += each[sharing(group)] / sizes[sharing(group)];
-    }
+/** Everyone's ice time and fair share. A group's shares add up to its ice time. */
+export const tallyOf = remembered((game: PlayedGame): Tally => {
+  const times = timesOf(game);
+  const sharing = (group: SkaterGroup = 'F') => (isPool(game) ? 'F' : group);
+  const tally: Record<string, PlayerTally> = {};
+  // A correction can put on someone who was not available. Time that nobody shared stays theirs.
+  for (const [playerId, { iceMs, netMs }] of times) {
+    const group = iceMs > 0 ? sharing(game.bench.groups[playerId]) : undefined;
+    tally[playerId] = { iceMs, netMs, shareMs: iceMs, group };
   }
+  game.phases.forEach(({ squad: { available } }, index) => {
+    const iceMsOf = (playerId: string) => times.get(playerId)?.phasesMs[index] ?? 0;
+    for (const [group, playerIds] of groupBy(Object.keys(available), (id) =>
+      sharing(available[id]),
+    )) {
+      const eachMs = sum(playerIds.map(iceMsOf)) / playerIds.length;
+      for (const playerId of playerIds) {
+        const own = (tally[playerId] ??= { ...NO_TIME });
+        own.group = group;
+        own.shareMs = own.shareMs - iceMsOf(playerId) + eachMs;
+      }
+    }
+  });
   return tally;
 });
 
