@@ -2,7 +2,7 @@ import type { Spread } from '../../schemas/entry';
 import { periodLengthMs, settingsOf, type GameFormat } from '../../schemas/format';
 import { countBefore } from '../spans';
 import { quietMs } from '../standing/entryKinds';
-import { lastOf, marksOf, playedAt, type Mark } from './marks';
+import { lastOf, marksOf, movedTo, playedAt, type Mark } from './marks';
 import { sharedOut, stretchesToFit } from './stretches';
 
 function fitPlainly(marks: Mark[], playedMs: number): void {
@@ -11,8 +11,7 @@ function fitPlainly(marks: Mark[], playedMs: number): void {
   sharedOut(stretches, Math.max(0, playedMs - reachedMs)).forEach((lengthMs, index) => {
     reachedMs += lengthMs;
     const place = marks.length - stretches.length + index;
-    const mark = marks[place] as Mark;
-    marks[place] = { ...mark, playedMs: Math.round(reachedMs), agreed: false, isFitted: true };
+    marks[place] = movedTo(marks[place] as Mark, Math.round(reachedMs), true);
   });
 }
 
@@ -34,12 +33,13 @@ function fitBySpread(marks: Mark[], playedMs: number, spread: Spread): void {
   const start = marks[first] as Mark;
   const startMs = Math.min(playedAt(start, since), playedMs);
   const shapeAt = (at: number) => playedAgo(spread, now.at - at);
-  const scale = (playedMs - startMs) / (shapeAt(now.at) - shapeAt(start.at) || 1);
+  const shapeAtStart = shapeAt(start.at);
+  const scale = (playedMs - startMs) / (shapeAt(now.at) - shapeAtStart || 1);
   for (let index = first + 1; index < marks.length; index++) {
     const mark = marks[index] as Mark;
-    const reachedMs = startMs + Math.max(0, shapeAt(mark.at) - shapeAt(start.at)) * scale;
+    const reachedMs = startMs + Math.max(0, shapeAt(mark.at) - shapeAtStart) * scale;
     const inOrderMs = Math.max(Math.round(reachedMs), (marks[index - 1] as Mark).playedMs);
-    marks[index] = { ...mark, playedMs: inOrderMs, agreed: false, isFitted: true };
+    marks[index] = movedTo(mark, inOrderMs, true);
   }
 }
 

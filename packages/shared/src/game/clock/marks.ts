@@ -47,13 +47,20 @@ export const rangeOf = (marks: readonly Mark[], period: number): [number, number
 export const marksOf = (marks: readonly Mark[], period: number): Mark[] =>
   marks.slice(...rangeOf(marks, period));
 
+/** Field by field, since a fit moves hundreds of marks and a spread costs ten times as much. */
+export function movedTo(mark: Mark, playedMs: number, isByFit: boolean): Mark {
+  const { entry, at, period, running, taps, earlierMs } = mark;
+  const [agreed, isFitted] = isByFit ? [false, true] : [mark.agreed, mark.isFitted];
+  return { entry, at, period, playedMs, running, agreed, isFitted, taps, earlierMs };
+}
+
 /** Time past `playedMs` never happened, so whatever was tapped in it moves there. */
 export function rewind(marks: Mark[], playedMs: number): void {
   const { period } = lastOf(marks);
   for (let index = marks.length - 1; index >= 0; index--) {
     const mark = marks[index] as Mark;
     if (mark.period !== period || mark.playedMs <= playedMs) return;
-    marks[index] = { ...mark, playedMs };
+    marks[index] = movedTo(mark, playedMs, false);
   }
 }
 

@@ -15,7 +15,12 @@ function place(marks: Mark[], change: Placed, now: number): void {
   // Within one second of the clock, changes keep the order in which they were entered.
   const comesLater = (mark: Mark) =>
     (onTheSecond(mark.playedMs) - onTheSecond(wantedMs) || mark.entry.at - change.entry.at) > 0;
-  let index = start + 1;
+  const isEarlier = ({ period, playedMs }: Mark) =>
+    (period - change.period || playedMs - onTheSecond(wantedMs)) < 0;
+  let index = Math.max(
+    start + 1,
+    countBefore(marks, (mark) => !isEarlier(mark)),
+  );
   while (index < end && !comesLater(marks[index] as Mark)) index++;
   const [before, after] = [marks[index - 1] as Mark, index < end ? marks[index] : undefined];
   const playedMs = Math.min(Math.max(wantedMs, before.playedMs), after?.playedMs ?? endMs);
