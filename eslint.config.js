@@ -17,6 +17,19 @@ const forbidImports = (files, group, message) => ({
   },
 });
 
+/** The game engine's five steps, and then what reads their result. */
+const gameFolders = [
+  'standing',
+  'clock',
+  'bench',
+  'corrections',
+  'totals',
+  'advice',
+  'review',
+  'text',
+  'actions',
+];
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'test-results', 'data']),
   expo,
@@ -44,6 +57,13 @@ module.exports = defineConfig([
     ['packages/shared/src/**'],
     [...react, ...io, '@hlm/*'],
     'shared is pure: no I/O, no React, no other workspace.',
+  ),
+  gameFolders.map((folder, index) =>
+    forbidImports(
+      [`packages/shared/src/game/${folder}/**`],
+      [...react, ...io, '@hlm/*', ...gameFolders.slice(index + 1).map((later) => `../${later}/*`)],
+      `The engine is pure, and imports point one way: ${gameFolders.join(' <- ')}.`,
+    ),
   ),
   forbidImports(
     ['packages/api-client/src/**'],

@@ -44,7 +44,10 @@ describe('a game’s notes', () => {
 });
 
 test('the shared text labels late, hurt and absent players, with the numbers that they wore', () => {
-  const phone = new Phone().open(0, { format: HALVES, absentIds: [slots.F2C, slots.F4C] });
+  const phone = new Phone().open(0, {
+    format: { periodsSec: [600], overtimesSec: [] },
+    absentIds: [slots.F2C, slots.F4C],
+  });
   phone.play(
     [0, start],
     [300, tap({ type: 'sit', playerId: slots.F1C, reason: 'hurt' })],
@@ -61,7 +64,7 @@ test('the shared text labels late, hurt and absent players, with the numbers tha
   expect(text).toContain('\n2 Player No2: 5:00 (1 shift, avg 5:00), hurt\n');
   expect(text).toContain('\n5 Player No5: 5:00 (1 shift, avg 5:00), late\n');
   expect(text).toContain('\n11 Player No11: absent\n');
-  expect(text).toContain('\n7 Player No7: did not play\n');
+  expect(text).toContain('\n7 Player No7: did not play, 3:00 behind\n');
 });
 
 describe('a season', () => {
@@ -78,46 +81,49 @@ describe('a season', () => {
     startsAt: `2026-01-0${day}T19:00:00Z`,
     opponent: `Team ${day}`,
     homeAway: 'home',
+    format: HALVES,
     status,
     totals,
   });
-  const players = [playerWith(1), playerWith(2, { formerIds: [uuid(22)] }), playerWith(3)];
+  const players = [playerWith(1), playerWith(2), playerWith(3)];
   const season = seasonIceTime(
     [
       gameOn(3, [time(1, 1200, 0, { group: 'G' }), time(2, 0, 0, { attendance: 'absent' })]),
-      gameOn(1, [time(1, 900, 600), time(22, 300, 600), time(99, 600, 600)]),
+      gameOn(1, [time(1, 900, 600), time(2, 300, 600), time(99, 600, 600)]),
       gameOn(2, [time(1, 600, 600), time(2, 300, 300, { attendance: 'late' })]),
+      gameOn(5, [time(2, 120, 120, { unrecordedSec: 600 })]),
       gameOn(4, null, 'scheduled'),
     ],
     players,
   );
-  const figures = ({ player, gameCount, averageMs, percentOfShare, isWellUnder }) => [
-    player.jersey,
-    gameCount,
-    averageMs / 1000,
-    percentOfShare,
-    isWellUnder,
+  const figures = (row) => [
+    row.player.jersey,
+    row.gameCount,
+    row.partCount,
+    row.averageMs / 1000,
+    row.behindMs,
   ];
 
-  test('counts merged players as one, skips absences, and keeps time in net apart', () => {
-    expect(season.trackedGames).toBe(3);
+  test('skips absences, and keeps part games out of the average and time in net apart', () => {
+    expect(season.trackedGames).toBe(4);
     expect(season.skaters.map(figures)).toEqual([
-      [2, 2, 300, 67, true],
-      [1, 2, 750, 125, false],
+      [2, 2, 1, 300, 300_000],
+      [1, 2, 0, 750, null],
     ]);
-    expect(season.goalies.map(figures)).toEqual([[1, 1, 1200, null, false]]);
+    expect(season.goalies.map(figures)).toEqual([[1, 1, 0, 1200, null]]);
   });
 
   test('a player’s text has their games and nobody else’s', () => {
     expect(playerSeasonText('Player No2', [season.skaters[0]], matchup).split('\n')).toEqual([
       'Player No2',
       '',
-      'Ice time: 2 games, average 5:00 a game, 67% of a fair share',
-      'vs Team 1: 5:00 in 5 shifts, fair share 10:00',
-      'vs Team 2: 5:00 in 5 shifts, fair share 5:00, late',
+      'Ice time: 2 games and 1 partly recorded game, average 5:00 a game, 5:00 behind',
+      'vs Team 1: 5:00 in 5 shifts, 5:00 behind',
+      'vs Team 2: 5:00 in 5 shifts, late',
       'vs Team 3: absent',
+      'vs Team 5: 2:00 in 2 shifts, no record of 10:00 of the game',
       '',
-      expect.stringMatching(/^A fair share is/),
+      expect.stringMatching(/^“Behind” is/),
     ]);
   });
 });

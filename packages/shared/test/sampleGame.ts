@@ -1,13 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import {
   benchAt,
+  draftReplay,
   dressedOf,
   EMPTY_LOG,
-  entryFor,
+  entriesFor,
+  entriesOf,
+  entryToUndo,
+  gameStatusOf,
+  LINE_SLOTS,
+  nextUp,
   openingEntry,
+  playedAsOf,
   playedGameOf,
+  replayOf,
+  sendLine,
   STANDARD_FORMAT,
   tallyOf,
+  undoOf,
   withEntries,
 } from '../src';
 import { roster, slots, uuid } from './sample';
@@ -19,44 +29,75 @@ export const [start, pause, next, end] = ['start', 'pause', 'next', 'end'].map((
   type,
 }));
 export const tap = (...taps) => ({ type: 'change', taps });
+export const spotsOf = (key) => LINE_SLOTS[key].map((slot) => slots[slot]);
+
+/** Lines by name, which the replay looks up. */
 export const line = (...keys) => tap(...keys.map((key) => ({ type: 'line', line: key })));
 
-/** One device's copy of a game's log. */
+/** Lines as the bench sends them, by their players. */
+export const send =
+  (...keys) =>
+  (replay, now) =>
+    tap(...keys.flatMap((key) => sendLine(playedAsOf(replay, now), key, []).taps));
+
+export const roll = (replay, now) => tap(...nextUp(playedAsOf(replay, now), ['F', 'D']).taps);
+export const undo = (replay, now, deviceId) => undoOf(replay, entryToUndo(replay, deviceId, now));
+export const claim = (...duties) => ({ type: 'claim', duties });
+
+export const takeOver = (period, clockSec, F = 'F1', D = 'D1') => ({
+  ...claim('clock', 'F', 'D'),
+  rink: {
+    period,
+    clockMs: clockSec * 1000,
+    onIce: { F: spotsOf(F), D: spotsOf(D), G: spotsOf('G1') },
+    running: true,
+  },
+});
+
+/** One device's copy of a game's log, and the bench that it would open. */
 export class Phone {
   log = EMPTY_LOG;
   sessionId;
+  private draft;
 
-  constructor(readonly deviceId = 'phone') {}
+  constructor(
+    readonly deviceId = 'phone',
+    private readonly newId = randomUUID,
+  ) {}
 
   open(seconds = 0, { format = STANDARD_FORMAT, lines = slots, absentIds = [] } = {}) {
     const lineup = { slots: lines, units: {}, players: dressedOf(roster) };
-    const entry = openingEntry({ format, lineup, absentIds }, this.sign(seconds));
-    this.sessionId = entry.sessionId;
-    this.log = withEntries(this.log, [entry]);
+    this.draft = openingEntry({ format, lineup, absentIds }, this.sign(seconds));
+    this.sessionId = this.draft.sessionId;
     return this;
   }
 
-  /** Enters `[seconds since the start, action]` pairs. An action may be made from the replay. */
+  /** Enters `[seconds since the start, actions]` pairs. Actions may be made from the replay. */
   play(...steps) {
     for (const [seconds, given] of steps) {
-      const action = typeof given === 'function' ? given(this.replay, at(seconds)) : given;
-      const entry = action && entryFor(this.log, this.sessionId, action, this.sign(seconds));
-      if (entry) this.log = withEntries(this.log, [entry]);
+      const { replay, deviceId } = this;
+      const actions = typeof given === 'function' ? given(replay, at(seconds), deviceId) : given;
+      const entries = entriesFor(replay, [actions ?? []].flat(), this.sign(seconds));
+      if (entries.length > 0) this.log = withEntries(replay.log, entries);
     }
     return this;
   }
 
-  hear(other: Phone) {
-    this.sessionId ??= other.sessionId;
-    this.log = withEntries(
-      this.log,
-      Object.values(other.log.sessions).flatMap(({ entries }) => entries),
-    );
+  hear(...others: Phone[]) {
+    for (const other of others) {
+      this.sessionId ??= other.sessionId;
+      this.log = withEntries(this.log, entriesOf(other.log));
+    }
     return this;
   }
 
   get replay() {
-    return this.log.sessions[this.sessionId].replay;
+    const opening = this.draft ?? this.log.sessions[this.sessionId].entries[0];
+    return replayOf(this.log, null) ?? draftReplay(this.log, opening);
+  }
+
+  get status() {
+    return gameStatusOf(this.log, null).status;
   }
 
   bench(seconds) {
@@ -75,7 +116,7 @@ export class Phone {
     );
   }
 
-  private sign(seconds) {
-    return { id: randomUUID(), userId: uuid(700), deviceId: this.deviceId, at: at(seconds) };
+  sign(seconds) {
+    return { newId: this.newId, userId: uuid(700), deviceId: this.deviceId, at: at(seconds) };
   }
 }

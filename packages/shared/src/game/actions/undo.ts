@@ -51,7 +51,8 @@ export function restartAfter({ marks, format }: Replay, entry: Entry): Action[] 
   const index = marks.findIndex((mark) => mark.entry.id === entry.id);
   const [before, closing] = [marks[index - 1], marks[index]];
   if (!before?.running || !closing || (entry.type !== 'next' && entry.type !== 'end')) return [];
-  const hadRunOut = closing.playedMs >= periodLengthMs(format, closing.period);
+  const hadRunOut =
+    entry.finish !== 'runOut' && closing.playedMs >= periodLengthMs(format, closing.period);
   return hadRunOut ? [{ type: 'start', when: momentOf(entry) }] : [];
 }
 

@@ -108,7 +108,11 @@ export function overlapsOf(entries: readonly Entry[], opening: Opening): Overlap
       const isPocketed = around(deviceOf(entry)?.times, entry.at)[1] === Infinity;
       return after - before <= quiet && (isPocketed || entry.sessionId !== lead?.sessionId);
     }
-    return (entry.type === 'end' ? entry.at : after) - before <= quiet || isStale(entry);
+    // Ending the game must not stop a colleague who has been recording alongside.
+    const isAlongside = before > (deviceOf(entry)?.times[0] ?? Infinity);
+    return (
+      (entry.type === 'end' && isAlongside ? entry.at : after) - before <= quiet || isStale(entry)
+    );
   }
 
   /** The controls pass to whoever goes on recording once their holder has fallen silent. */
