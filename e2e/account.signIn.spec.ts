@@ -24,7 +24,7 @@ test('a wrong password is shown, and the address is read whatever its case', asy
   await expect(button(page, /^Wolves U14/)).toBeVisible();
 });
 
-test('a new coach signs up with a code, and later signs in with another', async ({
+test('a new coach signs up with a code, through a restart, and later signs in with another', async ({
   page,
   server,
 }) => {
@@ -43,9 +43,15 @@ test('a new coach signs up with a code, and later signs in with another', async 
   await expectAccessible(page);
   await tap(page, 'Send a new code');
   await expect(field(page, 'Code')).toHaveValue('');
+  await page.reload();
   await enterCode(page, server, email);
 
+  await button(page, 'Create your first team').waitFor();
+  await page.context().setOffline(true);
   await tap(page, 'Settings');
+  await expect(text(page, 'Needs a connection')).toBeVisible();
+  await expect(button(page, 'Change password')).toHaveCount(0);
+  await page.context().setOffline(false);
   await expect(text(page, 'Jo Park')).toBeVisible();
   await expect(button(page, 'Set a password')).toBeVisible();
   await tap(page, 'Sign out');
@@ -63,6 +69,10 @@ test('a server that sends no email says where the code is', async ({ page, serve
   await field(page, 'Email').fill('jo@example.com');
   await tap(page, 'Send code');
   await expect(text(page, /is in the server’s console/)).toBeVisible();
+  server.context.isShared = true;
+  await tap(page, 'Change email');
+  await tap(page, 'Send code');
+  await expect(text(page, /Ask whoever runs it to make a sign-in code/)).toBeVisible();
 });
 
 test('the first code sign-in voids the password, says why, and asks for a new one', async ({

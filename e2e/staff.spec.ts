@@ -71,7 +71,7 @@ test('an invite is shared with its code, and stops working once revoked', async 
   await tap(page, 'Share invite');
   await expect
     .poll(() => page.evaluate('window.shared?.text'))
-    .toMatch(new RegExp(`Wolves U14.*${code}`));
+    .toMatch(new RegExp(`Wolves U14.*enter ${code}`, 's'));
   await tap(page, 'Close');
   await expectAccessible(page);
   await tap(page, new RegExp(`^${code}.*Viewer$`));

@@ -1,6 +1,9 @@
 import { networkInterfaces } from 'node:os';
 import { renderANSI } from 'uqr';
 
+export const isLoopback = (host: string): boolean =>
+  /^(localhost|127(\.\d+){3}|::1|\[::1\])$/i.test(host);
+
 /** How a phone finds a server that listens on every interface. Any other server has nothing to say. */
 export function directionsForPhones(
   host: string,

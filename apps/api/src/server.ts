@@ -8,7 +8,7 @@ import type { Context } from './services/context';
 import { purgeExpired } from './services/housekeeping';
 import { consoleMailer, smtpMailer } from './services/accounts/mail';
 import { argon2Passwords } from './services/accounts/passwords';
-import type { Settings } from './settings';
+import { isShared, type Settings } from './settings';
 import { HOUR_MS } from './time';
 
 export interface RunningServer {
@@ -52,6 +52,7 @@ export async function startServer(
     mailer: smtpUrl ? smtpMailer(smtpUrl, mailFrom) : consoleMailer,
     passwords: replacements.passwords ?? argon2Passwords(),
     rates: RATES,
+    isShared: isShared(settings),
     now: () => new Date().toISOString(),
     ...replacements,
     storage,

@@ -1,6 +1,9 @@
 import { z } from 'zod';
+import { isLoopback } from './networkAddress';
 
 const PORT_RULE = 'must be a whole number from 0 to 65535';
+
+export const POSTGRES_URL = /^postgres(ql)?:\/\//;
 
 const urlWith = (protocol: RegExp, example: string) =>
   z.string().regex(protocol, `must look like ${example}`).optional();
@@ -21,7 +24,7 @@ const settingsSchema = z
       .default(4000),
     HOST: z.string().default('127.0.0.1'),
     DATA_DIR: z.string().default('data'),
-    DATABASE_URL: urlWith(/^postgres(ql)?:\/\//, 'postgres://user:password@host/database'),
+    DATABASE_URL: urlWith(POSTGRES_URL, 'postgres://user:password@host/database'),
     SMTP_URL: urlWith(/^smtps?:\/\//, 'smtps://user:password@host:465'),
     MAIL_FROM: z.string().default('Hockey Lineup Manager <no-reply@localhost>'),
     TRUST_PROXY: z.string().transform(readTrustProxy).default(false),
@@ -37,6 +40,10 @@ const settingsSchema = z
   }));
 
 export type Settings = z.infer<typeof settingsSchema>;
+
+/** Whether other machines are meant to reach the server, directly or through a proxy. */
+export const isShared = ({ host, trustProxy }: Settings): boolean =>
+  !isLoopback(host) || trustProxy !== false;
 
 /** A blank variable counts as unset. */
 export function readSettings(env: NodeJS.ProcessEnv): Settings {

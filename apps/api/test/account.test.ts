@@ -105,16 +105,19 @@ test('deleting an account takes no team that the coach did not agree to', async 
   expect(await handed.owner.get('/teams')).toEqual([]);
 });
 
-test('a former owner’s open invites end with their account', async () => {
-  const team = await newTeam(await server.signUp());
-  const heir = await team.addStaff();
-  const { code } = await team.invite();
-  await team.owner.patch(`/memberships/${heir.membershipId}`, { role: 'owner' });
-  await team.owner.delete('/account');
-  expect((await (await server.signUp()).send('POST', '/invites/redeem', { code })).status).toBe(
-    410,
-  );
-});
+test.each(['/account', '/memberships/'])(
+  'a former owner’s open invites pass to the new one after DELETE %s',
+  async (path) => {
+    const team = await newTeam(await server.signUp());
+    const heir = await team.addStaff();
+    const { id, code } = await team.invite();
+    await team.owner.patch(`/memberships/${heir.membershipId}`, { role: 'owner' });
+    await team.owner.delete(path === '/account' ? path : path + team.id);
+    expect(await heir.get(`/invites/${id}`)).toMatchObject({ status: 'open', createdBy: heir.id });
+    const newcomer = await server.signUp();
+    expect(await newcomer.post('/invites/redeem', { code })).toMatchObject({ teamId: team.id });
+  },
+);
 
 test('a deleted team is gone at once, and its data after 30 days', async () => {
   const team = await fullTeam(server.url);

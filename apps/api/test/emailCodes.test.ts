@@ -5,6 +5,7 @@ import { IN_MEMORY } from '../src/db/sqlite';
 import { RATES } from '../src/rates';
 import { startServer } from '../src/server';
 import { smtpTransport } from '../src/services/accounts/mail';
+import { issueCode } from '../src/services/accounts/signInCodes';
 import { readSettings } from '../src/settings';
 import { MINUTE_MS } from '../src/time';
 import { clientOf, newEmail, PASSWORD } from './support/client';
@@ -207,4 +208,30 @@ test('without SMTP_URL the code goes to the console, and not in the answer', asy
   log.mockRestore();
   expect(answer).toEqual({ delivery: 'console' });
   expect(signedIn.status).toBe(200);
+});
+
+test.each([
+  ['TRUST_PROXY is set', { TRUST_PROXY: 'true' }, {}],
+  ['a proxy passed the request on', {}, { 'x-forwarded-for': '192.0.2.1' }],
+  ['the request names another host', {}, { host: 'hockey.example.org' }],
+  ['the page came from another host', {}, { origin: 'https://hockey.example.org' }],
+])('without SMTP_URL no code is logged or voided when %s', async (_when, env, headers) => {
+  const log = jest.spyOn(console, 'log').mockImplementation();
+  const shared = await startServer({
+    ...readSettings({ PORT: '0', DATA_DIR: IN_MEMORY, ...env }),
+    logLevel: 'silent',
+  });
+  const email = newEmail();
+  const code = await issueCode(shared.context.storage.db, email, shared.context.now());
+  const answer = await shared.app.inject({
+    method: 'POST',
+    url: '/auth/code/request',
+    payload: { email },
+    headers,
+  });
+  const signedIn = await clientOf(shared.url).send('POST', '/auth/code/verify', { email, code });
+  await shared.close();
+  const logged = log.mock.calls.flat();
+  log.mockRestore();
+  expect([answer.json(), logged, signedIn.status]).toEqual([{ delivery: 'operator' }, [], 200]);
 });

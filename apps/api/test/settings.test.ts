@@ -1,4 +1,4 @@
-import { readSettings } from '../src/settings';
+import { isShared, readSettings } from '../src/settings';
 
 test('with nothing set, the server keeps to this machine', () => {
   expect(readSettings({ DATABASE_URL: '', SMTP_URL: ' ', PORT: '' })).toMatchObject({
@@ -27,4 +27,14 @@ test.each([
 ])('a bad %s is named, and its value is not printed', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must`));
   expect(() => readSettings({ [name]: value })).not.toThrow(/secret/);
+});
+
+test.each([
+  [{}, false],
+  [{ HOST: '::1' }, false],
+  [{ HOST: '0.0.0.0' }, true],
+  [{ HOST: '192.168.1.2' }, true],
+  [{ TRUST_PROXY: '127.0.0.1' }, true],
+])('with %j, whether others can reach the server is %s', (env, shared) => {
+  expect(isShared(readSettings(env))).toBe(shared);
 });

@@ -54,6 +54,22 @@ describe('invites', () => {
     expect(await redeem(await server.signUp(), orphaned.code)).toMatchObject(INVALID);
   });
 
+  test.each(
+    [
+      (code) => `${code}.`,
+      (code) => `“${code.toLowerCase()}”`,
+      (code) => `https://hockey.example.org/#invite=${code}`,
+      (code) =>
+        `Join HAWTHRNE in Hockey Lineup Manager: https://hockey.example.org/#invite=${code}Already have the app?`,
+      (code) =>
+        `Join HAWTHRNE in Hockey Lineup Manager. Sign in, tap “Join with a code” and enter ${code}. It works once, until Sun, Jan 17, 9:15 AM. See you there, teammate`,
+      (code) => `the code is ${code.toLowerCase()}, thanks`,
+    ].map((paste) => [paste('CODE'), paste] as const),
+  )('the code is found in %s', async (_text, paste) => {
+    const { code } = await team.invite();
+    expect((await redeem(await server.signUp(), paste(code))).status).toBe(200);
+  });
+
   test('a member who enters a code neither uses it up nor changes role', async () => {
     const viewer = await team.addStaff('viewer');
     const invite = await team.invite('editor');

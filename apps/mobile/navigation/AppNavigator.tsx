@@ -29,6 +29,7 @@ import { HEADER_FITTINGS } from './headerFittings';
 import { stackTo, type StackRoutes } from './routes';
 import { putPageBeneath } from './systemBack';
 import { TeamTabs } from './TeamTabs';
+import { useInviteLink } from './useInviteLink';
 
 // A phone does this by itself. Without it, a browser's hidden tabs still take the keyboard's focus.
 if (Platform.OS === 'web') enableScreens();
@@ -72,6 +73,7 @@ export function AppNavigator() {
   }, [initialState]);
   useEffect(keepDataForOffline, []);
   const navigation = useNavigationContainerRef<StackRoutes>();
+  useInviteLink(navigation);
   const teamId = useTeam(({ team }) => team.id);
   // A team made offline has no socket until the server knows of it.
   const isOnServer = useSync(({ confirmed }) => teamId !== undefined && teamId in confirmed);

@@ -65,7 +65,9 @@ test('an invite goes to the system’s share sheet', async () => {
   fireEvent(screen.UNSAFE_getByType(Modal), 'show');
   await press('Share invite');
   await waitFor(() => expect(share).toHaveBeenCalled());
-  expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/Wolves U14.*ACDE3467/) });
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringMatching(/Wolves U14.*http.*#invite=ACDE3467/),
+  });
 });
 
 test('with no signal, a team can be renamed', async () => {

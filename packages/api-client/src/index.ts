@@ -1,7 +1,7 @@
 export { accountEndpoints } from './endpoints/account';
 export { heldAccounts, hintOf, type HeldAccount } from './storage/heldAccounts';
 export { staffEndpoints } from './endpoints/staff';
-export { isRefusal, Unreachable } from './errors';
+export { isFinal, isRefusal, Unreachable } from './errors';
 export { createHttp, type Http } from './http';
 export type { DeviceLog } from './logs/deviceLog';
 export { selectLogStatus, type LogStatus } from './logs/logStatus';

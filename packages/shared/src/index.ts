@@ -1,4 +1,5 @@
 export * from './game';
+export * from './inviteCodes';
 export * from './limits';
 export * from './lines';
 export * from './namedIds';

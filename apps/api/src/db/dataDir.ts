@@ -7,6 +7,13 @@ const OPEN_TO_OTHERS = 0o077;
 
 export const sqliteFileIn = (dataDir: string) => join(dataDir, 'hockey.db');
 
+/** Where a restore looks for the database that it replaces. */
+export const setAsideFolder = (dataDir: string) => `${resolve(dataDir)}.old`;
+
+export function mustExist(file: string): void {
+  if (!existsSync(file)) throw new Error(`There is no database at ${resolve(file)}`);
+}
+
 /** SQLite gives the side files that it makes later the mode of their database. */
 function makePrivate(database: string): void {
   if (!existsSync(database)) writeFileSync(database, '', { mode: OWNER_ONLY, flag: 'a' });

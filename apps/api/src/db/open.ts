@@ -1,13 +1,15 @@
 import { Migrator } from 'kysely';
+import { mustExist, sqliteFileIn } from './dataDir';
 import { format1 } from './migrations/format1';
 import { format2Accounts } from './migrations/format2Accounts';
 import { format2Lines } from './migrations/format2Lines';
 import { format2Log } from './migrations/format2Log';
 import { format2Players } from './migrations/format2Players';
 import { format3Lines } from './migrations/format3Lines';
+import { format3Accounts } from './migrations/format3Accounts';
 import { openPostgres } from './postgres';
 import { openPool } from './postgresPool';
-import { openSqlite } from './sqlite';
+import { connectSqlite, openSqlite } from './sqlite';
 import type { Storage } from './storage';
 import type { Db } from './tables';
 
@@ -19,6 +21,7 @@ const MIGRATIONS = {
   '0004_format2Accounts': format2Accounts,
   '0005_format2Log': format2Log,
   '0006_format3Lines': format3Lines,
+  '0007_format3Accounts': format3Accounts,
 };
 
 export interface StoragePlace {
@@ -48,4 +51,14 @@ export async function openStorage(place: StoragePlace): Promise<Storage & { isNe
     await storage.close();
     throw error;
   }
+}
+
+/** Uses a database as it is, with no migration, and beside any server that is running on it. */
+export async function visitDatabase<T>(
+  { dataDir, databaseUrl }: StoragePlace,
+  work: (db: Db) => Promise<T>,
+): Promise<T> {
+  if (!databaseUrl) mustExist(sqliteFileIn(dataDir));
+  const db = databaseUrl ? openPool(databaseUrl) : connectSqlite(sqliteFileIn(dataDir));
+  return work(db).finally(() => db.destroy());
 }

@@ -4,14 +4,12 @@ import Libsql from 'libsql';
 import { claimDataDir, sqliteFileIn } from './dataDir';
 import { LibsqlDialect } from './sqliteDialect';
 import { collectAnnouncements, type News, type Storage } from './storage';
-import type { Tables } from './tables';
+import type { Db, Tables } from './tables';
 
 export const IN_MEMORY = ':memory:';
 
-export function openSqlite(dataDir: string): Storage {
-  const onDisk = dataDir !== IN_MEMORY;
-  const release = onDisk ? claimDataDir(dataDir) : undefined;
-  const database = new Libsql(onDisk ? sqliteFileIn(dataDir) : IN_MEMORY);
+export function connectSqlite(file: string): Db {
+  const database = new Libsql(file);
   database.exec(`
     pragma busy_timeout = 5000;
     pragma journal_mode = wal;
@@ -19,7 +17,13 @@ export function openSqlite(dataDir: string): Storage {
     pragma foreign_keys = on;
     pragma secure_delete = on;
   `);
-  const db = new Kysely<Tables>({ dialect: new LibsqlDialect(database) });
+  return new Kysely<Tables>({ dialect: new LibsqlDialect(database) });
+}
+
+export function openSqlite(dataDir: string): Storage {
+  const onDisk = dataDir !== IN_MEMORY;
+  const release = onDisk ? claimDataDir(dataDir) : undefined;
+  const db = connectSqlite(onDisk ? sqliteFileIn(dataDir) : IN_MEMORY);
   const news = new EventEmitter<News>();
 
   async function scrub() {

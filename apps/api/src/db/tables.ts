@@ -17,11 +17,26 @@ import type {
 type OfTeam<T> = T & { teamId: string; sortKey: number };
 
 export interface Tables {
-  users: User & { passwordHash: string | null; emailProvedAt: string | null };
+  users: User & {
+    passwordHash: string | null;
+    emailProvedAt: string | null;
+    /** A restore may have brought back a password that had been changed. */
+    passwordInDoubt: boolean;
+    /** A deleted account's row stays, nameless, until the teams that it owned are erased. */
+    isBeingErased: boolean;
+  };
+  /** The hashes of the keys of the devices that have signed in to an account. */
+  knownDevices: { userId: string; hash: string };
   /** The hashes of their ids. */
   deletedAccounts: { hash: string };
   tokens: { hash: string; userId: string; byCode: boolean; createdAt: string };
-  signInCodes: { email: string; hash: string; triesLeft: number; expiresAt: string };
+  signInCodes: {
+    email: string;
+    forKnownDevice: boolean;
+    hash: string;
+    triesLeft: number;
+    expiresAt: string;
+  };
   attempts: { hash: string; count: number; expiresAt: string };
   purchases: Purchase;
   receipts: {

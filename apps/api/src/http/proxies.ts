@@ -1,36 +1,23 @@
-import { BlockList, isIPv6 } from 'node:net';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { isLoopback } from '../networkAddress';
 
-const NEARBY = new BlockList();
-NEARBY.addSubnet('127.0.0.0', 8);
-NEARBY.addSubnet('10.0.0.0', 8);
-NEARBY.addSubnet('172.16.0.0', 12);
-NEARBY.addSubnet('192.168.0.0', 16);
-NEARBY.addAddress('::1', 'ipv6');
-NEARBY.addSubnet('fc00::', 7, 'ipv6');
+const PROXY_HEADERS = ['x-forwarded-for', 'x-real-ip', 'forwarded', 'via'];
 
-/** The client that a nearby proxy names, when TRUST_PROXY doesn't vouch for that proxy. */
-function unvouchedClient({ headers, ip, socket }: FastifyRequest): string | undefined {
-  const forwarded = headers['x-forwarded-for'];
-  if (!forwarded || ip !== socket.remoteAddress) return undefined;
-  const client = String(forwarded).split(',').at(-1)?.trim();
-  return client !== ip && NEARBY.check(ip, isIPv6(ip) ? 'ipv6' : 'ipv4') ? client : undefined;
-}
+const namesThisMachine = (url: string) => URL.canParse(url) && isLoopback(new URL(url).hostname);
 
-/**
- * Tells apart those who try passwords, so that one can't lock out another behind the same proxy.
- * A forged name gains little, since the count for the email alone still holds.
- */
-export const guesserOf = (request: FastifyRequest): string =>
-  `${request.ip} ${unvouchedClient(request) ?? ''}`;
+/** A proxy or a tunnel can open a server on loopback to others, with no setting to say so. */
+export const wasRelayed = ({ headers }: FastifyRequest): boolean =>
+  PROXY_HEADERS.some((name) => name in headers) ||
+  ![`http://${headers.host}`, headers.origin ?? []].flat().every(namesThisMachine);
 
 export function warnOfUntrustedProxy(app: FastifyInstance): void {
   let hasWarned = false;
-  app.addHook('onRequest', async (request) => {
-    if (hasWarned || !request.ip || !unvouchedClient(request)) return;
+  app.addHook('onRequest', async ({ headers, ip, socket, log }) => {
+    const client = headers['x-forwarded-for'];
+    if (hasWarned || !ip || !client || client === ip || ip !== socket.remoteAddress) return;
     hasWarned = true;
-    request.log.warn(
-      `Requests come through a proxy at ${request.ip}, so its clients share the rate limits of one address. Set TRUST_PROXY`,
+    log.warn(
+      `X-Forwarded-For from ${ip} is ignored. If that is your proxy, its clients share the rate limits of one address. Set TRUST_PROXY`,
     );
   });
 }

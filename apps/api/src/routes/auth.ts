@@ -1,19 +1,33 @@
+import type { FastifyRequest } from 'fastify';
 import {
   codeRequestInput,
   codeSentSchema,
   codeSignInInput,
   passwordSignInInput,
   signInSchema,
+  signOutInput,
   signUpInput,
 } from '@hlm/shared';
-import { guesserOf } from '../http/proxies';
-import { requestCode, signInByCode } from '../services/accounts/codeSignIn';
+import { wasRelayed } from '../http/proxies';
+import type { Rate } from '../rates';
+import { signInByCode } from '../services/accounts/codeSignIn';
+import { isKnownDevice, type Applicant } from '../services/accounts/knownDevices';
+import { requestCode } from '../services/accounts/signInCodes';
 import type { Context } from '../services/context';
 import { signInByPassword, signOut, signUp } from '../services/accounts/passwordSignIn';
 import { nothing, type Api } from './shapes';
 
 export function authRoutes(api: Api, context: Context): void {
-  const config = { public: true, rateLimit: context.rates.signInsFromNetwork };
+  /** Strangers on a rink's Wi-Fi can't use up the rate of a device that the account knows. */
+  async function keyGenerator({ body, ip }: FastifyRequest) {
+    const applicant = body as Applicant;
+    return (await isKnownDevice(context.storage.db, applicant)) ? applicant.email : ip;
+  }
+  const publicAt = (rate: Rate) => ({
+    public: true,
+    rateLimit: { ...rate, keyGenerator, hook: 'preHandler' as const },
+  });
+  const config = publicAt(context.rates.signInsFromNetwork);
 
   api.post(
     '/auth/signup',
@@ -34,20 +48,20 @@ export function authRoutes(api: Api, context: Context): void {
         response: { 200: signInSchema },
       },
     },
-    (request) => signInByPassword(context, request.body, guesserOf(request)),
+    (request) => signInByPassword(context, request.body, request.ip),
   );
 
   api.post(
     '/auth/code/request',
     {
-      config: { ...config, rateLimit: context.rates.codesFromNetwork },
+      config: publicAt(context.rates.codesFromNetwork),
       schema: {
         summary: 'Send a one-time code',
         body: codeRequestInput,
         response: { 200: codeSentSchema },
       },
     },
-    ({ body }) => requestCode(context, body.email),
+    (request) => requestCode(context, request.body, !context.isShared && !wasRelayed(request)),
   );
 
   api.post(
@@ -65,9 +79,9 @@ export function authRoutes(api: Api, context: Context): void {
 
   api.post(
     '/auth/logout',
-    { schema: { summary: 'End this sign-in', response: { 200: nothing } } },
-    async ({ caller }) => {
-      await signOut(context, caller);
+    { schema: { summary: 'End this sign-in', body: signOutInput, response: { 200: nothing } } },
+    async ({ caller, body }) => {
+      await signOut(context, caller, body?.deviceKey);
       return {};
     },
   );

@@ -1,5 +1,5 @@
 import { membershipPatch } from '@hlm/shared';
-import { changeRole, removeMember } from '../services/teams/memberships';
+import { changeRole, confirmStaff, removeMember } from '../services/teams/memberships';
 import type { TeamRouter } from './teamRouter';
 
 export function membershipRoutes(team: TeamRouter): void {
@@ -9,6 +9,13 @@ export function membershipRoutes(team: TeamRouter): void {
     anchor: 'memberships',
     body: membershipPatch,
     run: (scope, { id, body }) => changeRole(scope, id, body.role),
+  });
+
+  team.write('POST', '/teams/:id/confirm-staff', {
+    summary: 'Confirm that the staff is right after a restore',
+    needs: 'manage',
+    anchor: 'teams',
+    run: confirmStaff,
   });
 
   team.write('DELETE', '/memberships/:id', {

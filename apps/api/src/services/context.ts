@@ -9,5 +9,7 @@ export interface Context {
   mailer: Mailer;
   passwords: Passwords;
   rates: Rates;
+  /** Other machines are meant to reach this server. */
+  isShared: boolean;
   now(): string;
 }

@@ -52,3 +52,19 @@ test('a proxy without TRUST_PROXY, and a lockout, are each logged once', async (
   expect(output.match(/limit on wrongPasswordsFromNetwork/g)).toHaveLength(1);
   expect(output).not.toContain(guess.email);
 });
+
+test('behind a proxy with no mail, codes stay out of the log, and a command makes one', async () => {
+  site = await newSite();
+  const server = await site.start({ TRUST_PROXY: 'true' });
+  const [anyone, email] = [clientOf(server.url), 'coach@example.com'];
+  expect(await anyone.post('/auth/code/request', { email })).toEqual({ delivery: 'operator' });
+
+  const made = await runServer(site.env, 'code', ' Coach@Example.com').exited;
+  const [code] = /\d{6}/.exec(made.output)!;
+  expect(await anyone.post('/auth/code/verify', { email, code })).toMatchObject({
+    user: { email },
+  });
+  const { output } = await server.stop();
+  expect(output).toContain('hockey-lineup-manager code EMAIL');
+  expect(output).not.toContain(email);
+});

@@ -81,6 +81,7 @@ export const EXAMPLES: Record<string, Example> = {
   'GET /teams/:id': ['viewer', (t) => [`/teams/${t.id}`]],
   'GET /teams/:id/snapshot': ['viewer', (t) => [`/teams/${t.id}/snapshot`]],
   'PATCH /teams/:id': ['editor', (t) => [`/teams/${t.id}`, { name: 'Lynx', level: 'other' }]],
+  'POST /teams/:id/confirm-staff': ['owner', (t) => [`/teams/${t.id}/confirm-staff`]],
   'DELETE /teams/:id': ['owner', (t) => [`/teams/${t.id}`]],
 
   'GET /memberships': ['viewer', (t) => [`/memberships?teamId=${t.id}`]],

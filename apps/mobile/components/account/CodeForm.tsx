@@ -1,10 +1,11 @@
 import { codeSignInInput, Refusal } from '@hlm/shared';
-import { useAction } from '../../hooks/useAction';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { requestCode, verifyCode } from '../../stores/account/account';
-import { askToConfirm, showToast } from '../../stores/shell/feedback';
-import { Box, Button, ErrorText, TextField } from '../kit';
-import { finishCodeSignIn, type StepProps } from './signInSteps';
+import { verifyCode } from '../../stores/account/account';
+import { askToConfirm } from '../../stores/shell/feedback';
+import { Box, Button, ErrorText } from '../kit';
+import { CodeField } from './fields';
+import { ResendButton } from './ResendButton';
+import { finishCodeSignIn, type CodePurpose, type StepProps } from './signInSteps';
 import { StepHeading } from './StepHeading';
 
 const schema = codeSignInInput.pick({ code: true });
@@ -17,9 +18,17 @@ const VOIDING = {
   cancelLabel: 'Keep it',
 };
 
-export function CodeForm({ step: { typed, purpose, delivery }, goTo }: StepProps<'code'>) {
+const WHERE_IT_IS = {
+  email: (email: string) => `We sent a 6-digit code to ${email}.`,
+  console: (email: string) =>
+    `This server sends no email, so the code for ${email} is in the server’s console.`,
+  operator: (email: string) =>
+    `This server sends no email. Ask whoever runs it to make a sign-in code for ${email}.`,
+};
+
+export function CodeForm({ step, purpose, goTo }: StepProps<'code'> & { purpose: CodePurpose }) {
+  const { typed } = step;
   const { control, submit, error, isSubmitting, reset } = useSchemaForm(schema, { code: '' });
-  const { run, isBusy } = useAction();
   async function signIn(code: string, mayVoidPassword: boolean): Promise<void> {
     const input = { ...typed, code, mayVoidPassword, mayCreateAccount: purpose === 'signUp' };
     try {
@@ -33,34 +42,14 @@ export function CodeForm({ step: { typed, purpose, delivery }, goTo }: StepProps
     }
   }
   const verify = submit(({ code }) => signIn(code, purpose === 'reset'));
-  const resend = async () => {
-    await requestCode(typed.email);
-    reset();
-    showToast('A new code replaces the last one');
-  };
   return (
     <>
-      <StepHeading
-        title="Enter your code"
-        message={
-          delivery === 'email'
-            ? `We sent a 6-digit code to ${typed.email}.`
-            : `This server sends no email, so the code for ${typed.email} is in the server’s console. Ask whoever runs it.`
-        }
-      />
-      <TextField
-        control={control}
-        name="code"
-        label="Code"
-        autoFocus
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        onSubmitEditing={verify}
-      />
+      <StepHeading title="Enter your code" message={WHERE_IT_IS[step.delivery](typed.email)} />
+      <CodeField control={control} onSubmitEditing={verify} />
       <ErrorText message={error} />
       <Button label="Continue" busy={isSubmitting} onPress={verify} />
       <Box className="flex-row flex-wrap justify-around">
-        <Button kind="link" label="Send a new code" busy={isBusy} onPress={() => run(resend)} />
+        <ResendButton step={step} goTo={goTo} onSent={reset} />
         <Button
           kind="link"
           label="Change email"

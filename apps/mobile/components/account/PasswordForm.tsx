@@ -1,21 +1,30 @@
-import { passwordSignInInput, signUpInput } from '@hlm/shared';
+import { passwordSignInInput, Refusal, signUpInput, type PasswordSignInInput } from '@hlm/shared';
 import { useState } from 'react';
+import type { z } from 'zod';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { signInWithPassword, signUp } from '../../stores/account/account';
+import { requestCode, signInWithPassword, signUp } from '../../stores/account/account';
 import { Box, Button, ErrorText } from '../kit';
 import { EmailField, NameField, PasswordField } from './fields';
 import type { CodePurpose, StepProps } from './signInSteps';
 
 /** Sign-in and sign-up, which share what has been typed. */
 export function PasswordForm({ step, goTo }: StepProps<'password'>) {
-  const [isNew, setIsNew] = useState(false);
+  const [isNew, setIsNew] = useState(!!step.isNew);
+  const schema: z.ZodType<PasswordSignInInput> = isNew ? signUpInput : passwordSignInInput;
   const { control, submit, error, isSubmitting, getValues, reset, setFocus } = useSchemaForm(
-    isNew ? signUpInput : passwordSignInInput,
+    schema,
     { ...step.typed, password: '' },
   );
-  const enter = submit((values) =>
-    isNew ? signUp(signUpInput.parse(values)) : signInWithPassword(values),
-  );
+  async function signIn({ email, password }: PasswordSignInInput) {
+    try {
+      await signInWithPassword({ email, password });
+    } catch (error) {
+      if (!(error instanceof Refusal && error.field === 'code')) throw error;
+      const typed = { email, displayName: '' };
+      goTo({ name: 'code', purpose: 'confirm', typed, password, ...(await requestCode(email)) });
+    }
+  }
+  const enter = submit((values) => (isNew ? signUp(signUpInput.parse(values)) : signIn(values)));
   const switchForm = () => {
     reset(getValues());
     setIsNew(!isNew);

@@ -37,3 +37,14 @@ export const PasswordField = ({ isNew, ...props }: Props & { isNew?: boolean }) 
     {...props}
   />
 );
+
+export const CodeField = (props: Props) => (
+  <TextField
+    name="code"
+    label="Code"
+    autoFocus
+    inputMode="numeric"
+    autoComplete="one-time-code"
+    {...props}
+  />
+);

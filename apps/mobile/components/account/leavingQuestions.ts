@@ -55,6 +55,9 @@ export async function confirmAccountDeletion(): Promise<void> {
     destructive: true,
   };
   if (!(await askToConfirm(question))) return;
-  await deleteAccount(owned.map(({ team }) => team.id));
+  await deleteAccount(
+    id,
+    owned.map(({ team }) => team.id),
+  );
   showToast('Your account was deleted');
 }

@@ -1,18 +1,17 @@
-import type { CodeSent, SignIn } from '@hlm/shared';
+import type { SignIn } from '@hlm/shared';
 import { enterAccount } from '../../stores/account/account';
+import type { AwaitedCode } from '../../stores/account/awaitedCode';
 
 /** What has been typed so far, carried from step to step. */
-export interface Typed {
-  email: string;
-  displayName: string;
-}
+export type Typed = AwaitedCode['typed'];
 
-export type CodePurpose = 'signIn' | 'signUp' | 'reset';
+export type CodePurpose = Exclude<AwaitedCode['purpose'], 'confirm'>;
 
 export type SignInStep =
-  | { name: 'password'; typed: Typed }
+  | { name: 'password'; typed: Typed; isNew?: boolean }
   | { name: 'codeRequest'; typed: Typed; purpose: CodePurpose }
-  | ({ name: 'code'; typed: Typed; purpose: CodePurpose } & CodeSent)
+  /** The password is never stored, so after a restart it is asked for again. */
+  | ({ name: 'code'; password?: string } & AwaitedCode)
   | { name: 'newAccount'; typed: Typed; purpose: CodePurpose; code: string }
   | { name: 'newPassword'; signIn: SignIn };
 

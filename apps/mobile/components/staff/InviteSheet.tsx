@@ -1,7 +1,7 @@
 import type { Invite } from '@hlm/shared';
 import { useAction } from '../../hooks/useAction';
 import { share, showToast } from '../../stores/shell/feedback';
-import { revokeInvite } from '../../stores/team/staff';
+import { linkTo, revokeInvite } from '../../stores/team/staff';
 import { Button, Card, Sheet, Text, useFormatMoment } from '../kit';
 import { ROLE_TAGS } from '../teams/labels';
 
@@ -15,7 +15,7 @@ export function InviteSheet({ invite, teamName, onClose }: InviteSheetProps) {
   const formatMoment = useFormatMoment();
   const { run, isBusy } = useAction();
   const terms = `It works once, until ${formatMoment(invite.expiresAt, 'dateAndTime')}.`;
-  const message = `Join ${teamName} in Hockey Lineup Manager. Sign in, tap “Join with a code” and enter ${invite.code}. ${terms}`;
+  const message = `Join ${teamName} in Hockey Lineup Manager: ${linkTo(invite)}\n\nAlready have the app? Tap “Join with a code” and enter ${invite.code}. ${terms}`;
   const revoke = async () => {
     await revokeInvite(invite);
     onClose();
@@ -32,7 +32,7 @@ export function InviteSheet({ invite, teamName, onClose }: InviteSheetProps) {
           {invite.code}
         </Text>
       </Card>
-      <Text>Give this code to one person. {terms}</Text>
+      <Text>Share this with one person. They get a link to the team, and this code. {terms}</Text>
       <Button kind="danger" label="Revoke invite" busy={isBusy} onPress={() => run(revoke)} />
     </Sheet>
   );

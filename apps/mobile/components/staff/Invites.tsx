@@ -30,7 +30,7 @@ function OpenInvites({ team }: { team: Team }) {
       <FetchedList
         label={LABEL}
         fetched={fetched}
-        emptyMessage="Invite an assistant or a manager with a code. No password is shared."
+        emptyMessage="Invite an assistant or a manager with a link. No password is shared."
         renderRow={(invite, divided) => (
           <Row
             key={invite.id}

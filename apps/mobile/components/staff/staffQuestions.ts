@@ -26,7 +26,8 @@ export const confirmRemoval = (member: Membership) =>
   confirmThen(
     {
       title: `Remove ${member.displayName}?`,
-      message: 'They lose access at once, and need a new invite to come back.',
+      message:
+        'They lose access at once, and need a new invite to come back. Any invites that they made stop working.',
       confirmLabel: 'Remove',
     },
     () => removeMember(member),

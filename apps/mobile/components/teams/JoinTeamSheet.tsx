@@ -27,7 +27,9 @@ export function JoinTeamSheet({ onClose }: { onClose: () => void }) {
         autoCorrect={false}
         onSubmitEditing={join}
       />
-      <Text variant="detail">The team’s owner makes a code on the Staff tab.</Text>
+      <Text variant="detail">
+        Type the code, or paste the whole invite. The team’s owner makes one on the Staff tab.
+      </Text>
       <ErrorText message={error} />
     </Sheet>
   );

@@ -15,7 +15,7 @@ export function SettingsScreen() {
   const account = useFetched(loadAccount);
   const [sheet, setSheet] = useState<'name' | 'password'>();
   if (!user) return null;
-  const hasPassword = account.value?.hasPassword ?? true;
+  const hasPassword = account.value?.hasPassword;
   const close = () => setSheet(undefined);
   return (
     <Screen>
@@ -29,12 +29,21 @@ export function SettingsScreen() {
           detail={user.displayName}
           onPress={() => setSheet('name')}
         />
-        <ActionRow
-          divided
-          icon="key"
-          label={hasPassword ? 'Change password' : 'Set a password'}
-          onPress={() => setSheet('password')}
-        />
+        {hasPassword === undefined ? (
+          <Row
+            divided
+            title="Password"
+            detail={account.error && 'Needs a connection'}
+            leading={<Icon name="key" colour="muted" />}
+          />
+        ) : (
+          <ActionRow
+            divided
+            icon="key"
+            label={hasPassword ? 'Change password' : 'Set a password'}
+            onPress={() => setSheet('password')}
+          />
+        )}
         <NotificationsRow />
         <ActionRow divided icon="log-out" label="Sign out" onPress={confirmSignOut} />
       </Card>
@@ -61,7 +70,7 @@ export function SettingsScreen() {
       </Card>
       {sheet === 'name' && <NameSheet displayName={user.displayName} onClose={close} />}
       {sheet === 'password' && (
-        <PasswordSheet hasPassword={hasPassword} onClose={close} onSaved={account.reload} />
+        <PasswordSheet hasPassword={!!hasPassword} onClose={close} onSaved={account.reload} />
       )}
     </Screen>
   );

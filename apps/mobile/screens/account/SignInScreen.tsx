@@ -3,7 +3,9 @@ import { Image } from 'react-native';
 import icon from '../../assets/icon.png';
 import { CodeForm } from '../../components/account/CodeForm';
 import { CodeRequestForm } from '../../components/account/CodeRequestForm';
+import { ConfirmPasswordForm } from '../../components/account/ConfirmPasswordForm';
 import { HeldAccounts } from '../../components/account/HeldAccounts';
+import { InviteWelcome } from '../../components/account/InviteWelcome';
 import { NewAccountForm } from '../../components/account/NewAccountForm';
 import { NewPasswordForm } from '../../components/account/NewPasswordForm';
 import { PasswordForm } from '../../components/account/PasswordForm';
@@ -14,19 +16,31 @@ import { CentredPage } from '../../components/shell/CentredPage';
 import { OfflineAdvice } from '../../components/shell/OfflineAdvice';
 import { clearAddress } from '../../navigation/addressBar';
 import { useAccount } from '../../stores/account/account';
+import { awaitedCode, setAwaitedCode } from '../../stores/account/awaitedCode';
 import { watchHeldAccounts } from '../../stores/account/heldAccounts';
+import { usePendingInvite } from '../../stores/team/pendingInvite';
 
 const ICON_SIZE = { width: 112, height: 80 };
 
+function firstStep(email: string): SignInStep {
+  const awaited = awaitedCode();
+  if (awaited) return { name: 'code', ...awaited };
+  // Most who come by an invite's link have no account yet.
+  const isNew = !email && !!usePendingInvite.getState().code;
+  return { name: 'password', typed: { email, displayName: '' }, isNew };
+}
+
 function SignInSteps({ email }: { email: string }) {
-  const [step, goTo] = useState<SignInStep>({
-    name: 'password',
-    typed: { email, displayName: '' },
-  });
+  const [step, setStep] = useState(() => firstStep(email));
+  const goTo = (next: SignInStep) => {
+    setAwaitedCode(next.name === 'code' ? next : undefined);
+    setStep(next);
+  };
   switch (step.name) {
     case 'password':
       return (
         <>
+          <InviteWelcome />
           <OfflineAdvice />
           <WhySignedOut />
           <PasswordForm step={step} goTo={goTo} />
@@ -36,7 +50,8 @@ function SignInSteps({ email }: { email: string }) {
     case 'codeRequest':
       return <CodeRequestForm step={step} goTo={goTo} />;
     case 'code':
-      return <CodeForm step={step} goTo={goTo} />;
+      if (step.purpose === 'confirm') return <ConfirmPasswordForm step={step} goTo={goTo} />;
+      return <CodeForm step={step} purpose={step.purpose} goTo={goTo} />;
     case 'newAccount':
       return <NewAccountForm step={step} goTo={goTo} />;
     case 'newPassword':

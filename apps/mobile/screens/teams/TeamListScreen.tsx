@@ -5,9 +5,11 @@ import { Button, IconButton, ListTitle, Loading, Placeholder } from '../../compo
 import { KeptGames } from '../../components/refused/KeptGames';
 import { OfflineAdvice } from '../../components/shell/OfflineAdvice';
 import { Screen } from '../../components/shell/Screen';
+import { InviteNotice } from '../../components/teams/InviteNotice';
 import { JoinTeamSheet } from '../../components/teams/JoinTeamSheet';
 import { LostTeams } from '../../components/teams/LostTeams';
 import { NewTeamSheet } from '../../components/teams/NewTeamSheet';
+import { StaffToConfirm } from '../../components/teams/StaffToConfirm';
 import { TeamCard } from '../../components/teams/TeamCard';
 import { useAction } from '../../hooks/useAction';
 import { useHeader } from '../../hooks/useHeader';
@@ -71,6 +73,10 @@ export function TeamListScreen({ navigation }: ScreenProps<'TeamList'>) {
     openTeam(teamId);
     navigation.navigate('TeamHome');
   };
+  const openStaff = (teamId: string) => {
+    openTeam(teamId);
+    navigation.navigate('TeamHome', { screen: 'Staff' });
+  };
   const showNewTeam = (wantsImport: boolean) => {
     navigation.navigate('TeamHome');
     if (wantsImport) navigation.navigate('ImportRoster');
@@ -81,6 +87,8 @@ export function TeamListScreen({ navigation }: ScreenProps<'TeamList'>) {
         <IconButton filled icon="add" label="New team" onPress={() => setSheet('new')} />
       </ListTitle>
       <OfflineAdvice />
+      <InviteNotice />
+      <StaffToConfirm onOpen={openStaff} />
       <LostTeams />
       <KeptGames />
       {teamIds.map((teamId) => (

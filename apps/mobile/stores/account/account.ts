@@ -1,4 +1,10 @@
-import { accountEndpoints, heldAccounts, type SyncState } from '@hlm/api-client';
+import {
+  accountEndpoints,
+  heldAccounts,
+  isRefusal,
+  Unreachable,
+  type SyncState,
+} from '@hlm/api-client';
 import {
   userSchema,
   type Account,
@@ -13,7 +19,8 @@ import {
 import { create } from 'zustand';
 import { deviceStorage } from '../../platform/deviceStorage';
 import { tokenVault } from '../../platform/tokenVault';
-import { deviceValues } from './device';
+import { setAwaitedCode } from './awaitedCode';
+import { deviceKey, deviceValues } from './device';
 import { clearOpenTeam } from '../team/openTeam';
 import { retireToken, revokeRetiredTokens } from './retiredTokens';
 import { server, useToken } from './server';
@@ -25,6 +32,8 @@ const STORED_USER = 'user';
 export const useAccount = create<{ user?: User }>(() => ({}));
 
 const endpoints = () => accountEndpoints(server());
+
+const fromHere = async <Input>(input: Input) => ({ ...input, deviceKey: await deviceKey() });
 
 /** Opens the account that was signed in last, with no need of the network. */
 export async function restoreAccount(): Promise<void> {
@@ -56,6 +65,8 @@ export async function enterAccount({ token, user }: SignIn): Promise<void> {
   // The other account's queue must be closed before this token can be used.
   if (before && before.id !== user.id) await leaveAccount('cache');
   await leaving;
+  await heldAccounts(deviceStorage).eraseDeletedBefore(user, endpoints().wasDeleted);
+  setAwaitedCode(undefined);
   await tokenVault.write(token);
   await deviceValues.write(STORED_USER, user);
   useToken.setState({ token });
@@ -66,16 +77,17 @@ export async function enterAccount({ token, user }: SignIn): Promise<void> {
 }
 
 export const signUp = async (input: SignUpInput): Promise<void> =>
-  enterAccount(await endpoints().signUp(input));
+  enterAccount(await endpoints().signUp(await fromHere(input)));
 
 export const signInWithPassword = async (input: PasswordSignInInput): Promise<void> =>
-  enterAccount(await endpoints().signInWithPassword(input));
+  enterAccount(await endpoints().signInWithPassword(await fromHere(input)));
 
-export const requestCode = (email: string): Promise<CodeSent> => endpoints().requestCode(email);
+export const requestCode = async (email: string): Promise<CodeSent> =>
+  endpoints().requestCode(await fromHere({ email }));
 
 /** Stops short of `enterAccount`, since a new password may be due first. */
-export const verifyCode = (input: CodeSignInInput): Promise<SignIn> =>
-  endpoints().signInWithCode(input);
+export const verifyCode = async (input: CodeSignInInput): Promise<SignIn> =>
+  endpoints().signInWithCode(await fromHere(input));
 
 export async function enterWithNewPassword(signIn: SignIn, password: string): Promise<void> {
   await endpoints().choosePassword(signIn.token, password);
@@ -117,7 +129,19 @@ export const forgetAccount = (id: string): Promise<void> =>
     ? leaveAccount('everything')
     : heldAccounts(deviceStorage).erase(id);
 
-export async function deleteAccount(ownedTeamIds: string[]): Promise<void> {
-  await endpoints().delete(ownedTeamIds);
-  await leaveAccount('everything');
+const UNSURE_OF_DELETION =
+  'The connection was lost, so your account may have been deleted. If it was, this device clears itself once it reconnects.';
+
+export async function deleteAccount(id: string, ownedTeamIds: string[]): Promise<void> {
+  try {
+    await endpoints().delete(ownedTeamIds);
+  } catch (error) {
+    // The answer may be all that was lost. A browser then repeats the request, and gets 401.
+    if (!(error instanceof Unreachable || isRefusal(error, 401))) throw error;
+    const wasDeleted = await endpoints()
+      .wasDeleted(id)
+      .catch(() => Promise.reject(new Error(UNSURE_OF_DELETION)));
+    if (!wasDeleted) throw error;
+  }
+  await forgetAccount(id);
 }

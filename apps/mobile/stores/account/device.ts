@@ -10,8 +10,16 @@ let id = '';
 
 export const deviceId = (): string => id;
 
-export async function loadDeviceId(): Promise<void> {
-  const stored = await deviceValues.read('id', z.string());
-  id = stored ?? newId();
-  if (!stored) await deviceValues.write('id', id);
+async function lastingId(name: string): Promise<string> {
+  const stored = await deviceValues.read(name, z.string());
+  const value = stored ?? newId();
+  if (!stored) await deviceValues.write(name, value);
+  return value;
 }
+
+export async function loadDeviceId(): Promise<void> {
+  id = await lastingId('id');
+}
+
+/** Spares this device a lockout for strangers' guesses. Unlike its id, no colleague ever sees it. */
+export const deviceKey = (): Promise<string> => lastingId('key');

@@ -3,10 +3,12 @@ import { claimStorage } from '../../platform/deviceStorage';
 import { keepAppForOffline } from '../../platform/offlineShell';
 import { onWake } from '../../platform/wakeEvents';
 import { restoreAccount, useAccount } from './account';
+import { restoreAwaitedCode } from './awaitedCode';
 import { loadDeviceId } from './device';
 import { reasonOf } from '../shell/feedback';
 import { noteLostTeams } from '../team/lostTeams';
 import { openTeam, restoreOpenTeam } from '../team/openTeam';
+import { restorePendingInvite, watchInviteLinks } from '../team/pendingInvite';
 import { showPushMessages } from './push';
 import { revokeRetiredTokens } from './retiredTokens';
 import { announceLossOfEditing } from '../team/roleChanges';
@@ -34,7 +36,12 @@ export async function openApp(): Promise<void> {
   try {
     releaseStorage?.();
     releaseStorage = claimStorage(stepAside);
-    await Promise.all([loadDeviceId().then(restoreAccount), restoreOpenTeam()]);
+    await Promise.all([
+      loadDeviceId().then(restoreAccount),
+      restoreOpenTeam(),
+      restoreAwaitedCode(),
+      restorePendingInvite(),
+    ]);
     const running = selectRunningGame(useSync.getState());
     if (running) openTeam(running.teamId, running.game.seasonId);
     useLaunch.setState({ phase: 'ready' });
@@ -55,7 +62,9 @@ export function launch(): () => void {
   const stopNoting = noteLostTeams();
   const stopHolding = holdShownSeason();
   const stopAnnouncing = announceLossOfEditing();
+  const stopWatchingLinks = watchInviteLinks();
   return () => {
+    stopWatchingLinks();
     stopListening();
     stopShowingPush();
     stopNoting();

@@ -1,5 +1,6 @@
 import { accountEndpoints, isRefusal } from '@hlm/api-client';
 import { retiredTokens } from '../../platform/tokenVault';
+import { deviceKey } from './device';
 import { server } from './server';
 
 /** Tried at sign-out, at launch, on waking and at the next sign-in, until the server has heard. */
@@ -7,7 +8,7 @@ export async function revokeRetiredTokens(): Promise<void> {
   try {
     for (const token of await retiredTokens.read()) {
       await accountEndpoints(server())
-        .revokeToken(token)
+        .revokeToken(token, await deviceKey())
         .catch((error: unknown) => isRefusal(error, 401) || Promise.reject(error));
       await retiredTokens.write((await retiredTokens.read()).filter((other) => other !== token));
     }

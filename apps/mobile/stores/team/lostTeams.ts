@@ -12,7 +12,7 @@ export async function giveUpTeam(teamId: string, call: () => Promise<unknown>): 
   await call().finally(() => givenUpIds.delete(teamId));
 }
 
-/** Teams that someone else took away, until the coach has read so. */
+/** Teams that went without this device asking, until the coach has read so. */
 export const useLostTeams = create<{ lost: Team[] }>(() => ({ lost: [] }));
 
 export const dismissLostTeam = (teamId: string): void =>

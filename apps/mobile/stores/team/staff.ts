@@ -1,5 +1,12 @@
 import { staffEndpoints, Unreachable } from '@hlm/api-client';
-import type { ChangeSet, Invite, InviteRole, Membership, Role } from '@hlm/shared';
+import {
+  inviteLink,
+  type ChangeSet,
+  type Invite,
+  type InviteRole,
+  type Membership,
+  type Role,
+} from '@hlm/shared';
 import { server } from '../account/server';
 import { refreshTeams, useSync, syncClient } from '../sync/sync';
 
@@ -55,3 +62,8 @@ export const setRole = ({ id, teamId }: Membership, role: Role): Promise<ChangeS
 
 export const removeMember = ({ id, teamId }: Membership): Promise<ChangeSet> =>
   changeOnServer(teamId, (endpoints) => endpoints.removeMember(id));
+
+export const confirmStaff = (teamId: string): Promise<ChangeSet> =>
+  changeOnServer(teamId, (endpoints) => endpoints.confirmStaff(teamId));
+
+export const linkTo = ({ code }: Invite): string => inviteLink(server().baseUrl, code);

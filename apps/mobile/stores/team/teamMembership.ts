@@ -6,10 +6,13 @@ import { useSync } from '../sync/sync';
 
 let unansweredJoin: { code: string; key: string } | undefined;
 
-/** Resolves to the team, unless the connection was lost just after joining it. */
-export async function joinTeam(code: string): Promise<Team | undefined> {
+function keyForTyped(code: string): string {
   if (unansweredJoin?.code !== code) unansweredJoin = { code, key: newId() };
-  const { key } = unansweredJoin;
+  return unansweredJoin.key;
+}
+
+/** Resolves to the team, unless the connection was lost just after joining it. */
+export async function joinTeam(code: string, key = keyForTyped(code)): Promise<Team | undefined> {
   const { teamId } = await changeOnServer(undefined, ({ redeemInvite }) => redeemInvite(code, key));
   unansweredJoin = undefined;
   return useSync.getState().teams[teamId]?.team;

@@ -4,6 +4,7 @@ import {
   codeSentSchema,
   signInSchema,
   type AccountPatch,
+  type CodeRequestInput,
   type CodeSignInInput,
   type PasswordSignInInput,
   type SignUpInput,
@@ -27,15 +28,15 @@ export const accountEndpoints = ({ request }: Http) => ({
   signUp: (input: SignUpInput) => request(signInSchema, anonymousPost('/auth/signup', input)),
   signInWithPassword: (input: PasswordSignInInput) =>
     request(signInSchema, anonymousPost('/auth/login', input)),
-  requestCode: (email: string) =>
-    request(codeSentSchema, anonymousPost('/auth/code/request', { email })),
+  requestCode: (input: CodeRequestInput) =>
+    request(codeSentSchema, anonymousPost('/auth/code/request', input)),
   signInWithCode: (input: CodeSignInInput) =>
     request(signInSchema, anonymousPost('/auth/code/verify', input)),
-  revokeToken: (token: string) =>
+  revokeToken: (token: string, deviceKey?: string) =>
     request(emptyAnswer, {
       method: 'POST',
       url: '/auth/logout',
-      data: {},
+      data: { deviceKey },
       headers: bearing(token),
     }),
   /** Straight after a code sign-in, before its token is the app's own. */

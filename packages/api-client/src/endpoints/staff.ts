@@ -24,6 +24,8 @@ export const staffEndpoints = ({ request }: Http) => ({
     }),
   removeMember: (membershipId: string) =>
     request(changeSetSchema, { method: 'DELETE', url: `/memberships/${membershipId}` }),
+  confirmStaff: (teamId: string) =>
+    request(changeSetSchema, { method: 'POST', url: `/teams/${teamId}/confirm-staff`, data: {} }),
   deleteTeam: (teamId: string) =>
     request(changeSetSchema, { method: 'DELETE', url: `/teams/${teamId}` }),
 });

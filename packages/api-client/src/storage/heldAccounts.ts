@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { ACCOUNTS, prefixOfAccount } from './accounts';
+import { ACCOUNTS, formerAccountIds, prefixOfAccount, type Heir } from './accounts';
 import { STORED } from './names';
 import { VersionedStorage, type KeyValueStorage } from './versionedStorage';
 
@@ -25,6 +25,14 @@ async function holdsAnything(account: VersionedStorage): Promise<boolean> {
 
 export function heldAccounts(storage: KeyValueStorage) {
   const storageOf = (id: string) => new VersionedStorage(storage, prefixOfAccount(id));
+
+  /** The account must not be open. */
+  async function erase(id: string): Promise<void> {
+    const account = storageOf(id);
+    const held = (await account.names()).filter((name) => name !== STORED.email);
+    for (const name of [...held, STORED.email]) await account.remove(name);
+  }
+
   return {
     async list(): Promise<HeldAccount[]> {
       const names = await new VersionedStorage(storage, ACCOUNTS).names();
@@ -38,10 +46,12 @@ export function heldAccounts(storage: KeyValueStorage) {
       return held;
     },
 
-    /** The account must not be open. */
-    async erase(id: string): Promise<void> {
-      const account = storageOf(id);
-      for (const name of await account.names()) await account.remove(name);
+    erase,
+
+    /** Comes before an account opens, which would otherwise inherit from a deleted one. */
+    async eraseDeletedBefore(user: Heir, wasDeleted: (id: string) => Promise<boolean>) {
+      for (const id of await formerAccountIds(storage, user))
+        if (await wasDeleted(id)) await erase(id);
     },
   };
 }

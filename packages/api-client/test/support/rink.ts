@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { EMPTY_SLOTS } from '@hlm/shared';
-import { backUp, restore } from '../../../../apps/api/src/db/backup';
+import { backUp, restore } from '../../../../apps/api/src/backup/backup';
 import { clientOf, PASSWORD, signUp } from '../../../../apps/api/test/support/client';
 import { startStandIn } from '../../../../apps/api/test/support/standIn';
 import { newTeam } from '../../../../apps/api/test/support/team';
@@ -21,10 +21,11 @@ export async function openRink() {
   const { url } = server;
   const accounts: { token: string; user }[] = [];
 
-  async function restartOn(fill: (dir: string) => void) {
+  async function restartOn(fill: (dir: string, replacedDir: string) => unknown) {
     await server.close();
+    const replacedDir = dataDir();
     generation++;
-    fill(dataDir());
+    await fill(dataDir(), replacedDir);
     server = await start(Number(new URL(url).port));
     // Clients must first notice that their kept-alive connections are gone.
     await until(() =>
@@ -71,7 +72,7 @@ export async function openRink() {
       const file = join(folder, `backup-${generation}.db`);
       backUp(dataDir(), file);
       return async () => {
-        await restartOn((dir) => restore(file, dir));
+        await restartOn((dir, replacedDir) => restore(file, dir, { dataDir: replacedDir }));
         for (const account of accounts) {
           const input = { email: account.user.email, password: PASSWORD };
           account.token = (await clientOf(url).post('/auth/login', input)).token;

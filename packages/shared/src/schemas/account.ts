@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { cleaned, flag, optionalLine, requiredLine } from './fields';
+import { cleaned, flag, idField, optionalLine, requiredLine } from './fields';
 
 export const userSchema = z.object({
   id: z.string(),
@@ -33,7 +33,8 @@ export const signInSchema = z.object({
 });
 export type SignIn = z.infer<typeof signInSchema>;
 
-export const codeSentSchema = z.object({ delivery: z.enum(['email', 'console']) });
+/** With `operator`, no code was made: whoever runs the server makes one by a command. */
+export const codeSentSchema = z.object({ delivery: z.enum(['email', 'console', 'operator']) });
 export type CodeSent = z.infer<typeof codeSentSchema>;
 
 export const accountFateSchema = z.object({ deleted: z.boolean() });
@@ -69,22 +70,33 @@ const newPassword = passwordOf(
 );
 export const displayNameField = requiredLine('Name', LIMITS.nameLength);
 
+/** A secret of the device's own making, by which the server knows it at its next sign-in. */
+const deviceKey = idField('deviceKey').optional();
+
+const code = z
+  .string({ error: 'Code is required' })
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'The code has 6 digits');
+
 export const signUpInput = z.object({
   email,
+  deviceKey,
   password: newPassword,
   displayName: displayNameField,
 });
 export const passwordSignInInput = z.object({
   email,
+  deviceKey,
   password: passwordOf(1, 'Password is required'),
+  /** Needed once after a restore that may have brought an old password back. */
+  code: code.optional(),
 });
-export const codeRequestInput = z.object({ email });
+export const codeRequestInput = z.object({ email, deviceKey });
+export const signOutInput = z.object({ deviceKey }).nullish();
 export const codeSignInInput = z.object({
   email,
-  code: z
-    .string({ error: 'Code is required' })
-    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, 'The code has 6 digits'),
+  deviceKey,
+  code,
   /** Names the account when the code creates one. */
   displayName: optionalLine('Name', LIMITS.nameLength).optional(),
   /** With `false`, a right code is refused instead, and stays good, so that the coach can be asked. */
@@ -103,5 +115,6 @@ export const accountPatch = z
 
 export type SignUpInput = z.infer<typeof signUpInput>;
 export type PasswordSignInInput = z.infer<typeof passwordSignInInput>;
+export type CodeRequestInput = z.infer<typeof codeRequestInput>;
 export type CodeSignInInput = z.infer<typeof codeSignInInput>;
 export type AccountPatch = z.infer<typeof accountPatch>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { inviteCodeIn } from '../inviteCodes';
 import { choice, cleaned, idField } from './fields';
 
 export const INVITE_ROLES = ['editor', 'viewer'] as const;
@@ -20,14 +21,13 @@ export const inviteInput = z.object({
   role: choice('Role', INVITE_ROLES),
 });
 
+/** Room for the whole of a pasted invite. */
+const INVITE_MESSAGE_LENGTH = 500;
+
 export const redeemInput = z.object({
   code: cleaned(
-    8,
-    (typed) =>
-      typed
-        .normalize('NFKC')
-        .replace(/[\s\p{Pd}]/gu, '')
-        .toUpperCase(),
+    INVITE_MESSAGE_LENGTH,
+    (typed) => inviteCodeIn(typed) ?? typed,
     z
       .string({ error: 'Invite code is required' })
       .regex(/^[A-Z0-9]{8}$/, 'An invite code has 8 letters and digits'),

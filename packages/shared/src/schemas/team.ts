@@ -17,6 +17,8 @@ export const teamSchema = z.object({
   ownerId: z.string(),
   /** The period lengths chosen last, which a new game starts from. */
   lastFormat: gameFormatSchema,
+  /** From a restore of the server until the owner has checked who is on the staff. */
+  staffUnconfirmed: z.boolean().default(false),
   createdAt: z.string(),
   deletedAt: z.string().nullable(),
 });

@@ -15,6 +15,7 @@ export function newTeamData(input: TeamInput, ownerName: string, { userId, now }
       ownerId: userId,
       lastFormat: STANDARD_FORMAT,
       createdAt: now,
+      staffUnconfirmed: false,
       deletedAt: null,
     },
     memberships: [

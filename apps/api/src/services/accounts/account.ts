@@ -1,14 +1,16 @@
 import { Refusal, type Account, type AccountPatch } from '@hlm/shared';
 import type { Transaction } from '../../db/storage';
+import type { Db } from '../../db/tables';
 import { MINUTE_MS, shifted } from '../../time';
 import { limitWrongGuesses } from './attempts';
 import type { Context } from '../context';
+import { eraseAccount } from '../erasing';
 import { endMembership } from '../teams/memberships';
 import { lockTeam, scopeOfMember, type TeamScope } from '../teams/teamAccess';
 import { commitChanges, type Outcome } from '../teams/teamWrites';
 import { deleteTeam, listTeams } from '../teams/teams';
 import { digest, revokeTokens, signedOut, type Caller } from './tokens';
-import { lockCaller, toUser } from './users';
+import { lockCaller, toUser, type UserRow } from './users';
 
 /** How long a code sign-in stands in for the current password. */
 const RESET_WINDOW_MS = 30 * MINUTE_MS;
@@ -71,7 +73,12 @@ export async function updateAccount(
     const name = displayName ?? before.displayName;
     await transaction.db
       .updateTable('users')
-      .set({ displayName: name, pushToken, passwordHash })
+      .set({
+        displayName: name,
+        pushToken,
+        passwordHash,
+        ...(password && { passwordInDoubt: false }),
+      })
       .where('id', '=', caller.id)
       .execute();
     if (password) await revokeTokens(transaction, caller.id, { except: caller.tokenHash });
@@ -83,6 +90,21 @@ export async function updateAccount(
   return readAccount(context, caller);
 }
 
+/** Nobody can sign in to it from here on, and its address is free. */
+export async function beginErasingAccount(db: Db, { id, email }: UserRow): Promise<void> {
+  await db
+    .updateTable('users')
+    .set({ isBeingErased: true, email: id, displayName: '', passwordHash: null, pushToken: null })
+    .where('id', '=', id)
+    .execute();
+  await db.deleteFrom('signInCodes').where('email', '=', email).execute();
+  await db
+    .insertInto('deletedAccounts')
+    .values({ hash: digest(id) })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
 /** With `agreedTeamIds`, no other team may go with the account. */
 export async function deleteAccount(
   context: Context,
@@ -91,7 +113,7 @@ export async function deleteAccount(
 ): Promise<void> {
   await context.storage.transact(async (transaction) => {
     const { db } = transaction;
-    const { email } = await lockCaller(db, caller);
+    const user = await lockCaller(db, caller);
     await revokeTokens(transaction, caller.id);
     await changeEachTeam(transaction, caller, context.now(), (scope) => {
       const { member, team } = scope;
@@ -103,14 +125,9 @@ export async function deleteAccount(
         'ownedTeamIds',
       );
     });
-    // The foreign keys take the user's teams along, with all that they hold.
-    await db.deleteFrom('users').where('id', '=', caller.id).execute();
-    await db.deleteFrom('signInCodes').where('email', '=', email).execute();
-    await db
-      .insertInto('deletedAccounts')
-      .values({ hash: digest(caller.id) })
-      .execute();
+    await beginErasingAccount(db, user);
   });
+  await eraseAccount(context.storage.db, caller.id);
   await context.storage.scrub();
 }
 

@@ -1,9 +1,10 @@
 import { createTransport } from 'nodemailer';
-import type { CodeSent } from '@hlm/shared';
+import { isLoopback } from '../../networkAddress';
 
 export const CODE_MINUTES = 10;
 
-export interface Mailer extends CodeSent {
+export interface Mailer {
+  delivery: 'email' | 'console';
   sendCode(email: string, code: string): Promise<void>;
 }
 
@@ -14,12 +15,10 @@ export const consoleMailer: Mailer = {
   },
 };
 
-const THIS_MACHINE = /^(localhost|127(\.\d+){3}|\[::1\])$/;
-
 /** Codes and the mail password cross no network in the clear, unless the URL asks for that. */
 function needsTls({ hostname, searchParams }: URL): boolean {
   const asked = searchParams.get('requireTLS');
-  return asked === null ? !THIS_MACHINE.test(hostname) : asked !== 'false';
+  return asked === null ? !isLoopback(hostname) : asked !== 'false';
 }
 
 export const smtpTransport = (url: string) =>

@@ -13,11 +13,22 @@ export const toUser = ({ id, email, displayName, createdAt, pushToken }: UserRow
   pushToken,
 });
 
+type NewUser = Pick<
+  UserRow,
+  'email' | 'displayName' | 'passwordHash' | 'emailProvedAt' | 'createdAt'
+>;
+
 /** Answers nothing when the address already has an account. */
-export const addUser = (db: Db, fields: Omit<UserRow, 'id' | 'pushToken'>) =>
+export const addUser = (db: Db, fields: NewUser) =>
   db
     .insertInto('users')
-    .values({ ...fields, id: randomUUID(), pushToken: null })
+    .values({
+      ...fields,
+      id: randomUUID(),
+      pushToken: null,
+      passwordInDoubt: false,
+      isBeingErased: false,
+    })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returningAll()
     .executeTakeFirst();

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import {
+  INVITE_CODE_CHARACTERS,
   LIMITS,
   mustFind,
   mustFit,
@@ -22,11 +23,9 @@ import { lockCaller } from '../accounts/users';
 
 const LIFETIME_MS = 7 * DAY_MS;
 
-/** Without 0 and O, 1, I and L, 2 and Z, 5 and S, 8 and B, or U and V. */
-const CODE_CHARACTERS = 'ACDEFGHJKMNPQRTWXY34679';
+const newCharacter = () => INVITE_CODE_CHARACTERS[randomInt(INVITE_CODE_CHARACTERS.length)];
 
-const newCode = () =>
-  Array.from({ length: 8 }, () => CODE_CHARACTERS[randomInt(CODE_CHARACTERS.length)]).join('');
+const newCode = () => Array.from({ length: 8 }, newCharacter).join('');
 
 const noLongerValid = (field?: string) => new Refusal(410, 'This invite is no longer valid', field);
 
@@ -83,10 +82,14 @@ export async function editInvite(
   return edited;
 }
 
-export async function revokeInvitesOf({ db, team }: TeamScope, userId: string): Promise<void> {
+export async function changeOpenInvitesOf(
+  { db, team }: TeamScope,
+  userId: string,
+  change: Partial<Pick<Invite, 'status' | 'createdBy'>>,
+): Promise<void> {
   await db
     .updateTable('invites')
-    .set({ status: 'revoked' })
+    .set(change)
     .where('teamId', '=', team.id)
     .where('createdBy', '=', userId)
     .where('status', '=', 'open')

@@ -1,5 +1,5 @@
 import { mustBeAllowed, Refusal, type Changes, type Membership, type Role } from '@hlm/shared';
-import { revokeInvitesOf } from './invites';
+import { changeOpenInvitesOf } from './invites';
 import type { TeamScope } from './teamAccess';
 import type { Outcome } from './teamWrites';
 
@@ -22,8 +22,13 @@ export async function changeRole(scope: TeamScope, id: string, role: Role): Prom
 
 export const endMembership = (scope: TeamScope, { id, userId }: Membership): Outcome => ({
   removed: { memberships: [id] },
-  // A former owner knows their own codes, and could let themselves back in.
-  storeDetail: () => revokeInvitesOf(scope, userId),
+  // A former owner's invites pass to the present one, unless they are removed: they know the codes.
+  storeDetail: () =>
+    changeOpenInvitesOf(
+      scope,
+      userId,
+      id === scope.member.id ? { createdBy: scope.team.ownerId } : { status: 'revoked' },
+    ),
 });
 
 /** Anyone but the owner can leave, and the owner can remove anyone else. */
@@ -34,3 +39,7 @@ export async function removeMember(scope: TeamScope, id: string): Promise<Outcom
   if (target.role === 'owner') throw transferFirst();
   return endMembership(scope, target);
 }
+
+export const confirmStaff = ({ team }: TeamScope): Changes => ({
+  changed: { team: { ...team, staffUnconfirmed: false } },
+});
