@@ -13,7 +13,7 @@ function generate(serverAddress: string) {
   try {
     cpSync('apps/mobile', app, {
       recursive: true,
-      filter: (path) => !/mobile.(dist|ios|android)$/.test(path),
+      filter: (path) => !/mobile.(dist|ios|android|\.expo)$/.test(path),
     });
     symlinkSync(resolve('node_modules'), join(root, 'node_modules'));
     const template = resolve('node_modules/expo/template.tgz');

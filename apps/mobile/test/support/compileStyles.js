@@ -1,6 +1,6 @@
 // Compiles the classes once for a whole run, as Metro does for a phone.
 const { execFileSync } = require('node:child_process');
-const { mkdirSync, writeFileSync } = require('node:fs');
+const { mkdirSync, renameSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 const { cssToReactNativeRuntimeOptions } = require('nativewind/dist/metro/common');
 const { cssToReactNativeRuntime } = require('react-native-css-interop/dist/css-to-rn');
@@ -23,6 +23,9 @@ module.exports = () => {
       ...cssToReactNativeRuntimeOptions,
       inlineRem: 16,
     });
-    writeFileSync(join(APP_DIR, `.expo/styles.${platform}.json`), JSON.stringify(styles));
+    // Another run may be reading the file.
+    const file = join(APP_DIR, `.expo/styles.${platform}.json`);
+    writeFileSync(`${file}.${process.pid}`, JSON.stringify(styles));
+    renameSync(`${file}.${process.pid}`, file);
   }
 };
