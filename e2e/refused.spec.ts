@@ -94,13 +94,13 @@ test('a taken number holds up nothing behind it, and is fixed from the list', as
   );
 });
 
-for (const [what, pathsOf, expected] of [
+for (const [what, pathsOf, keepsLines] of [
   [
     'game and its lines',
     (sample) => [`/games/${sample.todayGameId}`, `/line-configs/${sample.lineConfigId}`],
-    'seasonId',
+    false,
   ],
-  ['whole season', (sample) => [`/seasons/${sample.seasonId}`], 'lastSeasonId'],
+  ['whole season', (sample) => [`/seasons/${sample.seasonId}`], true],
 ] as const) {
   test(`a recording is saved after a colleague deleted the ${what}`, async ({
     page,
@@ -110,8 +110,9 @@ for (const [what, pathsOf, expected] of [
     const assistant = apiAs(server, sample.assistant);
     await openSampleTeam(page, server.url, sample.coach);
     await holdRecording(page, server, sample);
+    await page.goto('about:blank');
     for (const path of pathsOf(sample)) await assistant.delete(path);
-    await page.reload();
+    await page.goto(server.url);
     await tap(page, ONE_REFUSED);
     await tap(page, 'Restore game: Ice time of the Hawks game');
     await expect(text(page, 'Nothing to fix')).toBeVisible();
@@ -121,9 +122,10 @@ for (const [what, pathsOf, expected] of [
       .toMatchObject({
         opponent: 'Hawks',
         status: 'final',
-        lineConfigId: null,
-        seasonId: sample[expected],
+        lineConfigId: keepsLines ? sample.lineConfigId : null,
+        seasonId: sample.seasonId,
       });
+    expect(await assistant.get(`/players?seasonId=${sample.seasonId}`)).toHaveLength(20);
     const [session] = await assistant.get(`/games/${sample.todayGameId}/sessions`);
     expect(session.shifts).toHaveLength(6);
   });

@@ -55,7 +55,7 @@ test('a namesake is made one player, and another is left out', async ({
   await expect.poll(() => api.playersOf(intoId)).toHaveLength(4);
 });
 
-test('players typed into a season that a colleague deleted go into another', async ({
+test('players typed into a season that a colleague deleted bring it back', async ({
   page,
   context,
   server,
@@ -67,13 +67,45 @@ test('players typed into a season that a colleague deleted go into another', asy
   await api.delete(`/seasons/${intoId}`);
   await context.setOffline(false);
 
+  await expect(text(page, /^Season B was deleted/)).toBeVisible();
   await tap(page, ONE_REFUSED);
   await expect(text(page, 'Add 61 Noa Weiss')).toBeVisible();
   await expect(button(page, /^Try again/)).toHaveCount(0);
-  await field(page, 'Season for: Add 60 Eli Stone').selectOption(sample.seasonId);
   await expectAccessible(page);
-  await tap(page, /^Add to /);
-  await expect.poll(() => api.playersOf(sample.seasonId)).toHaveLength(22);
+  await tap(page, 'Bring back Season B: Add 60 Eli Stone');
+  await tap(page, 'Done');
+  await expect(rosterRows(page)).toHaveText([/^60Eli/, /^61Noa/]);
+  await queueEmptied(page);
+  expect(await api.playersOf(intoId)).toHaveLength(2);
+});
+
+test('the editor merges two players, shows the result first, and can still save their stats', async ({
+  page,
+  context,
+  server,
+  sample,
+}) => {
+  const api = rosterApi(server, sample);
+  const { intoId } = await api.addSeasonPair(0);
+  const notes = (word: string) => `${word} `.repeat(250).trim();
+  await api.addPlayer(intoId, 11, 'Michael Smith', { notes: notes('Nuts') });
+  await api.addPlayer(intoId, 12, 'Mike Smith', { notes: notes('Late'), stats: { G: 3 } });
+  await openSampleTeam(page, server.url, sample.coach);
+  await context.setOffline(true);
+  await rosterRow(page, '11 Michael Smith').tap();
+  await tap(page, 'Merge with another player');
+  await field(page, 'The same player as').selectOption({ label: '12 Mike Smith' });
+  await expect(page.getByRole('dialog')).toContainText(/As one player11Michael Smith.*3\sG/);
+  await expectAccessible(page);
+  await tap(page, 'Make them one player');
+
+  await rosterRow(page, '11 Michael Smith').tap();
+  await field(page, 'A').fill('2');
+  await tap(page, 'Save');
+  await context.setOffline(false);
+  await expect
+    .poll(() => api.playersOf(intoId))
+    .toMatchObject([{ notes: `${notes('Nuts')}\n${notes('Late')}`, stats: { G: 3, A: 2 } }]);
 });
 
 test('a season that a colleague filled is deleted only after asking again', async ({

@@ -11,8 +11,10 @@ import { STORED } from './storage/names';
 import { loadTeams } from './storage/storedTeams';
 import { VersionedStorage, type KeyValueStorage } from './storage/versionedStorage';
 import { ConfirmedCopy } from './sync/confirmedCopy';
+import { lostSeason, type KeptSeason } from './sync/keptSeason';
 import { setAndOverlay } from './sync/overlay';
 import { RetryLoop } from './sync/retryLoop';
+import { SeasonKeeper } from './sync/seasonKeeper';
 import { Sender } from './sync/sender';
 import { ServerClock } from './sync/serverClock';
 import { EMPTY_SYNC_STATE, type Author, type SyncContext, type SyncState } from './sync/state';
@@ -44,6 +46,7 @@ export class SyncClient {
   private readonly context: SyncContext;
   private readonly queue: WriteQueue;
   private readonly logs: GameLogs;
+  private readonly seasons: SeasonKeeper;
   private readonly migration: Format1Migration;
   private readonly clock: ServerClock;
   private readonly confirmed: ConfirmedCopy;
@@ -72,11 +75,16 @@ export class SyncClient {
     this.context = context;
     this.queue = new WriteQueue(context);
     this.logs = new GameLogs(context);
+    this.seasons = new SeasonKeeper(context, this.queue, this.logs);
     this.migration = new Format1Migration(context, this.logs);
     this.clock = new ServerClock(storage, () => this.logs.isRecording(), wallClock);
     this.confirmed = new ConfirmedCopy(context, {
       onTeamLeft: (teamId) => this.logs.removeCached((held) => held.teamId === teamId),
       onBehind: fetchTeams,
+      onReplaced: (before, after, isSnapshot) => {
+        if (isSnapshot && this.seasons.refillPlayers(before, after)) void this.loops.writes.run();
+        this.seasons.keepLost(before, after);
+      },
     });
     this.logSync = new LogSync(context, this.logs, this.confirmed);
     const sender = new Sender(context, this.queue, this.confirmed);
@@ -115,6 +123,12 @@ export class SyncClient {
     void this.loops.writes.run();
   }
 
+  /** Puts back a season that a colleague deleted, and sends all that this device did in it. */
+  bringSeasonBack(lost: KeptSeason): void {
+    this.seasons.bringBack(lost);
+    void this.loops.writes.run();
+  }
+
   discardRefused(key: string): void {
     this.queue.discard(key);
   }
@@ -144,6 +158,10 @@ export class SyncClient {
 
   /** Schedules a kept game again: in its own team, or in another, whose players take it by number. */
   moveLogToTeam(gameId: string, teamId: string): void {
+    const held = this.logs.get(gameId);
+    const state = this.context.store.getState();
+    const lost = held?.teamId === teamId && lostSeason(state, teamId, held.game.seasonId);
+    if (lost) return this.bringSeasonBack(lost);
     moveLog(this.context, this.logs, gameId, teamId, (body) =>
       this.edit(teamId, { type: 'createGame', body }),
     );
@@ -215,7 +233,11 @@ export class SyncClient {
   private async load(): Promise<void> {
     const { storage, store } = this.context;
     store.setState(EMPTY_SYNC_STATE);
-    const [confirmed] = await Promise.all([loadTeams(storage), this.clock.load()]);
+    const [confirmed] = await Promise.all([
+      loadTeams(storage),
+      this.clock.load(),
+      this.seasons.load(),
+    ]);
     setAndOverlay(this.context, { confirmed });
     await this.logs.open();
     const outbox = await this.migration.run();
@@ -224,14 +246,18 @@ export class SyncClient {
     this.unsubscribe = store.subscribe((state, before) => {
       if (state.confirmed !== before.confirmed || state.refused !== before.refused)
         void this.loops.logs.run();
+      if (state.refused !== before.refused || state.logs !== before.logs) this.seasons.dropUnused();
     });
   }
 
   private async clearCaches(): Promise<void> {
     const { confirmed, connection, queue, refused } = this.context.store.getState();
-    for (const teamId of Object.keys(confirmed)) await this.confirmed.forget(teamId);
     // A server that is down, or ended the sign-in, may have lost the games recorded here.
     await this.logs.removeCached(({ isOwn }) => !isOwn || connection === 'online');
+    for (const data of Object.values(confirmed)) {
+      this.seasons.keepLost(data);
+      await this.confirmed.forget(data.team.id);
+    }
     const kept = [...queue, ...refused, ...this.logs.all().filter(({ isEmpty }) => !isEmpty)];
     if (kept.length === 0) await this.context.storage.remove(STORED.email);
   }

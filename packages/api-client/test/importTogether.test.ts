@@ -257,23 +257,259 @@ test('a restored player whose number was taken stays in their slot', async () =>
   expect((await savedSlots(linesId)).G2).toBe(id);
 });
 
-test('players typed into a season that was deleted wait on one card, and go into another', async () => {
-  const ids = [40, 41, 1].map((jersey) =>
-    coach.addPlayer(intoId, { ...nameOf(`N${jersey}`), jersey }),
-  );
-  const linesId = coach.addLines(intoId, 'Tonight', { F1C: ids[1] });
-  coach.edit({ type: 'updateSeason', id: intoId, body: { label: 'Renamed' } });
-  colleague.deleteSeason(intoId);
-  await reconnect();
+describe('a season that a colleague deleted', () => {
+  const contentsOf = ({ players, lineConfigs, games }, seasonId) =>
+    [players, lineConfigs, games].map((records) => inSeason(records, seasonId));
 
-  const [{ key, write, dependants, subjectName }, ...others] = coach.refused();
-  expect([dependants.length, subjectName, others]).toEqual([4, 'the Next season', []]);
-  coach.syncClient.retryRefused(key, { ...write, body: { ...write.body, seasonId: fromId } });
-  await coach.sync();
-  expect((await savedRoster(fromId)).slice(15).map(({ id }) => id)).toEqual(ids);
-  expect((await savedSlots(linesId)).F1C).toBe(ids[1]);
-  expect(coach.clashes()).toMatchObject([{ wantedJersey: 1 }]);
-  expect(coach.data().seasons).toMatchObject([{ label: '2025–26' }]);
+  test('comes back from one card with all that was done in it, and the source stays as it was', async () => {
+    const typedId = await team.addPlayer(40, { ...ROOKIE, seasonId: intoId, notes: 'Nut allergy' });
+    await reconnect();
+    failCoach({ drop: 'before' });
+    const source = contentsOf(await team.snapshot(), fromId);
+    coach.changePlayer(typedId, { stats: { G: 1 } });
+    const { players, lineConfigs } = coach.importSeason(fromId, intoId, { withLines: true });
+    coach.changePlayer(players[0].id, { jersey: 71, stats: { G: 9 } });
+    coach.place(lineConfigs[0].id, { G2: typedId });
+    colleague.deleteSeason(intoId);
+    await reconnect();
+    await coach.syncClient.close();
+    coach = await launch(account, coach.items);
+
+    expect(coach.refused()).toMatchObject([{ dependants: [{}, {}, {}] }]);
+    coach.bringBack();
+    expect(coach.roster()).toHaveLength(16);
+    await expectSettled();
+    expect(contentsOf(await team.snapshot(), fromId)).toEqual(source);
+    expect(await savedPlayer(typedId)).toMatchObject({ notes: 'Nut allergy', stats: { G: 1 } });
+    expect(await savedPlayer(players[0].id)).toMatchObject({ jersey: 71, stats: { G: 9 } });
+    expect((await savedSlots(lineConfigs[0].id)).G2).toBe(typedId);
+    expect(coach.data().seasons.map(({ label }) => label)).toEqual(['2025–26', 'Next']);
+    expect([...coach.items.keys()].join()).not.toContain('kept-seasons');
+  });
+
+  test('joins the one that the colleague has started in its place', async () => {
+    coach.importSeason(fromId, intoId);
+    coach.changePlayer(coach.wearing(9).id, { notes: 'Captain' });
+    colleague.deleteSeason(intoId);
+    intoId = colleague.startSeason('Next');
+    colleague.importSeason(fromId, intoId);
+    await reconnect();
+    coach.bringBack();
+    await expectSettled();
+    expect(numbersOf(await savedRoster())).toEqual(ONE_TO_15);
+    expect(colleague.wearing(9).notes).toBe('Captain');
+  });
+
+  test('comes back under its label on a device that has no copy of it', async () => {
+    coach.addPlayer(intoId, { ...ROOKIE, jersey: 40 });
+    colleague.deleteSeason(intoId);
+    await reconnect();
+    await coach.syncClient.close();
+    coach = await launch(
+      account,
+      new Map([...coach.items].filter(([key]) => !key.includes('kept'))),
+    );
+    coach.bringBack();
+    await expectSettled();
+    expect([coach.data().seasons[1].label, await savedRoster()]).toMatchObject(['Next', [ROOKIE]]);
+  });
+
+  test('holds up no import from it', async () => {
+    coach.changePlayer(coach.roster(fromId)[0].id, { notes: 'Captain' });
+    coach.importSeason(fromId, intoId);
+    colleague.deleteSeason(fromId);
+    await reconnect();
+    expect(await savedRoster()).toHaveLength(15);
+  });
+});
+
+test('a season that was renamed before it was sent is not a colleague’s of its first label', async () => {
+  const id = coach.startSeason('2027–28');
+  coach.edit({ type: 'updateSeason', id, body: { label: 'Spring 2027' } });
+  colleague.startSeason('2027–28');
+  await reconnect();
+  await expectSettled();
+  expect(
+    coach
+      .data()
+      .seasons.map(({ label }) => label)
+      .slice(2),
+  ).toEqual(['2027–28', 'Spring 2027']);
+});
+
+test('a new season is never taken for its source, though a colleague gave that its label', async () => {
+  intoId = coach.startSeason('2026–27');
+  coach.importSeason(fromId, intoId);
+  coach.changePlayer(coach.wearing(9).id, { stats: { G: 9 } });
+  colleague.edit({ type: 'updateSeason', id: fromId, body: { label: '2026–27' } });
+  const source = await savedRoster(fromId);
+  await reconnect();
+  expect([await savedRoster(fromId), (await savedRoster()).length]).toEqual([source, 15]);
+});
+
+test('a near name on the same number is asked about, and Yes adds nobody', async () => {
+  const typedId = colleague.addPlayer(intoId, {
+    firstName: 'Michael',
+    lastName: 'Last11',
+    jersey: 11,
+  });
+  await reconnect();
+  const choices = { [coach.roster(fromId)[10].id]: { isSame: true } };
+  const { lineConfigs } = coach.importSeason(fromId, intoId, { choices, withLines: true });
+  await expectSettled();
+  expect(numbersOf(await savedRoster())).toEqual(ONE_TO_15);
+  expect(coach.wearing(11)).toMatchObject({ id: typedId, firstName: 'Michael' });
+  expect((await savedSlots(lineConfigs[0].id))[SLOT_KEYS[10]]).toBe(typedId);
+  expect(coach.importSeason(fromId, intoId).players).toEqual([]);
+});
+
+test('a row left unticked as a namesake is imported if a colleague deletes the namesake', async () => {
+  colleague.addPlayer(intoId, { ...nameOf(9), jersey: 9 });
+  await reconnect();
+  failCoach({ drop: 'before' });
+  const { lineConfigs } = coach.importSeason(fromId, intoId, { withLines: true });
+  expect(coach.roster()).toHaveLength(15);
+  colleague.deletePlayer(colleague.wearing(9));
+  await reconnect();
+  await expectSettled();
+  expect(numbersOf(await savedRoster())).toEqual(ONE_TO_15);
+  expect((await savedSlots(lineConfigs[0].id))[SLOT_KEYS[8]]).toBe(coach.wearing(9).id);
+});
+
+test.each(['first', 'later'])(
+  'a player whom both import stays absent, marked by the %s import',
+  async (which) => {
+    const gameId = await team.addGame({ seasonId: intoId });
+    await reconnect();
+    failCoach({ drop: 'before' });
+    for (const device of [coach, colleague]) device.importSeason(fromId, intoId);
+    const marker = which === 'first' ? colleague : coach;
+    marker.edit({
+      type: 'updateGame',
+      id: gameId,
+      body: { absent: { [marker.wearing(9).id]: true } },
+    });
+    await reconnect();
+    await expectSettled();
+    expect(coach.data().games[0].absentIds).toEqual([coach.wearing(9).id]);
+  },
+);
+
+test('a mark that names a merged player reaches the one who remains', async () => {
+  const gameId = await team.addGame();
+  await reconnect();
+  failCoach({ drop: 'before' });
+  const [merged, kept] = coach.roster(fromId);
+  const absentIds = async () => (await team.owner.get(`/games/${gameId}`)).absentIds;
+  coach.edit({ type: 'updateGame', id: gameId, body: { absent: { [merged.id]: true } } });
+  colleague.merge({ player: merged, namesake: kept });
+  await reconnect();
+  expect(await absentIds()).toEqual([kept.id]);
+  await team.owner.patch(`/games/${gameId}`, { absent: { [merged.id]: false } });
+  expect(await absentIds()).toEqual([]);
+});
+
+test('two who import one player each keep their note and their stats', async () => {
+  for (const device of [coach, colleague]) device.importSeason(fromId, intoId);
+  colleague.changePlayer(colleague.wearing(9).id, { notes: 'Nut allergy', stats: { G: 5, A: 1 } });
+  coach.changePlayer(coach.wearing(9).id, { notes: 'Captain', stats: { G: 3 } });
+  coach.changePlayer(coach.wearing(9).id, { notes: 'Captain in March' });
+  await reconnect();
+  await expectSettled();
+  expect(coach.wearing(9)).toMatchObject({
+    notes: 'Nut allergy\nAlso entered: 5 G\nCaptain in March',
+    stats: { G: 3, A: 1 },
+  });
+});
+
+test('an imported player who was also called up by one name keeps the fuller record', async () => {
+  coach.importSeason(fromId, intoId);
+  coach.changePlayer(coach.wearing(9).id, { position: 'RW', stats: { GP: 4, G: 3 } });
+  const callUp = { firstName: 'Call-up', lastName: 'Last9', callUp: true, stats: { GP: 1, A: 1 } };
+  const id = colleague.addPlayer(intoId, { ...callUp, jersey: 9 });
+  await reconnect();
+  coach.merge(coach.clashes()[0]);
+  await expectSettled();
+  expect(await savedPlayer(id)).toMatchObject({
+    ...nameOf(9),
+    jersey: 9,
+    position: 'RW',
+    callUp: false,
+    stats: { GP: 4, G: 3, A: 1 },
+    notes: 'Also entered: 1 GP',
+  });
+});
+
+test('No stands against a Yes that arrives later', async () => {
+  coach.importSeason(fromId, intoId);
+  colleague.addPlayer(intoId, { ...nameOf(9), jersey: 71 });
+  await reconnect();
+  failCoach({ drop: 'before' });
+  coach.merge(coach.clashes()[0]);
+  colleague.changePlayer(colleague.clashes()[0].player.id, { namesakeId: null });
+  await reconnect();
+  expect([coach.roster().length, (await savedRoster()).length]).toEqual([16, 16]);
+  expect(coach.refused()).toMatchObject([
+    { reason: 'A colleague has answered that these are two players' },
+  ]);
+});
+
+describe('players who come in two imports take their old slots, in one set of lines', () => {
+  const [early, late] = [({ jersey }) => jersey <= 9, ({ jersey }) => jersey > 9];
+  async function expectOneFullSet() {
+    await expectSettled();
+    const sets = inSeason(coach.data().lineConfigs, intoId).map(({ slots }) => placedIn(slots));
+    expect(sets).toEqual([ONE_TO_15.map((jersey) => coach.wearing(jersey).id)]);
+  }
+
+  test('by one coach, who renamed the lines in between', async () => {
+    const [{ id }] = coach.importSeason(fromId, intoId, {
+      wants: early,
+      withLines: true,
+    }).lineConfigs;
+    coach.edit({ type: 'updateLineConfig', id, body: { name: 'This year' } });
+    coach.importSeason(fromId, intoId, { withLines: true });
+    await reconnect();
+    await expectOneFullSet();
+  });
+
+  test.each([
+    [true, true],
+    [true, false],
+    [false, true],
+  ])('by two coaches, who bring the lines: %s and %s', async (first, second) => {
+    colleague.importSeason(fromId, intoId, { wants: early, withLines: first });
+    coach.importSeason(fromId, intoId, { wants: late, withLines: second });
+    await reconnect();
+    await expectOneFullSet();
+  });
+
+  test('but take no slot that was filled, and put back nobody who was taken off', async () => {
+    const [{ id }] = coach.importSeason(fromId, intoId, {
+      wants: early,
+      withLines: true,
+    }).lineConfigs;
+    coach.place(id, { [SLOT_KEYS[9]]: coach.wearing(1).id, [SLOT_KEYS[1]]: null });
+    coach.importSeason(fromId, intoId);
+    await reconnect();
+    const jerseys = placedIn(await savedSlots(id)).map(
+      (one) => coach.roster().find((player) => player.id === one)!.jersey,
+    );
+    expect(jerseys).toEqual([3, 4, 5, 6, 7, 8, 9, 1, 11, 12, 13, 14, 15]);
+  });
+});
+
+test('a player who was left out is asked for a number on returning', async () => {
+  const { idsInGame } = importAndPlace();
+  const rookieId = colleague.addPlayer(intoId, { ...ROOKIE, jersey: 9 });
+  await reconnect();
+  coach.changePlayer(idsInGame[8], { archived: true });
+  const restore = () => coach.changePlayer(idsInGame[8], { archived: false });
+  expect(restore).toThrow('Number 9 is already taken');
+  coach.changePlayer(rookieId, { jersey: 40 });
+  restore();
+  await expectSettled();
+  expect(coach.wearing(9).id).toBe(idsInGame[8]);
 });
 
 test('deleting one’s own copy asks before it takes a colleague’s', async () => {

@@ -97,3 +97,61 @@ test('on an empty server, the same address inherits the device’s games, and an
   await phone.launch(accountOf(reborn as never));
   await expectMoveToNewTeam(phone, reborn);
 });
+
+describe('a player added since the backup', () => {
+  async function playWithNewcomer() {
+    const restore = day.rink.backUp();
+    const id = await day.team.addPlayer(40, { lastName: 'Newcomer', notes: 'Nut allergy' });
+    const lineConfigId = await day.team.addLines({ ...day.team.slots, F1C: id });
+    day.gameId = await day.team.addGame({ lineConfigId });
+    const phone = await day.phone();
+    await playGame(phone);
+    return { id, phone, restore };
+  }
+
+  test.each(['stays signed in', 'is signed out by the restore'])(
+    'is refilled with their ice time, by a phone that %s',
+    async (how) => {
+      const { id, phone, restore } = await playWithNewcomer();
+      const player = await day.rink.api().get(`/players/${id}`);
+      if (how !== 'stays signed in') {
+        phone.device.store.setState({ connection: 'signedOut' });
+        await phone.device.syncClient.close('cache');
+      }
+      await restore();
+      await phone.launch();
+      await phone.sync();
+      expect(await day.rink.api().get(`/players/${id}`)).toEqual({
+        ...player,
+        updatedAt: expect.any(String),
+      });
+      expect(iceSecOf((await serverGame()).totals)[id]).toBe(30);
+      expect(phone.device.state()).toMatchObject({ keptSeasons: [], queue: [], refused: [] });
+    },
+  );
+
+  test('is not mistaken for one whom a colleague deleted', async () => {
+    const { id, phone } = await playWithNewcomer();
+    await day.rink.api().delete(`/players/${id}`);
+    await phone.sync();
+    await phone.sync();
+    expect((await day.rink.api().send('GET', `/players/${id}`)).status).toBe(404);
+    expect(phone.device.state()).toMatchObject({ queue: [], refused: [] });
+  });
+
+  test('is refilled with a season that was started since, and its game goes there', async () => {
+    const restore = day.rink.backUp();
+    const seasonId = await day.team.addSeason();
+    const id = await day.team.addPlayer(40, { seasonId });
+    const lineConfigId = await day.team.addLines({ F1C: id }, { seasonId });
+    day.gameId = await day.team.addGame({ seasonId, lineConfigId });
+    const phone = await day.phone();
+    faceOff(phone);
+    end(phone);
+    await phone.sync();
+    await restore();
+    for (let round = 0; round < 3; round++) await phone.sync();
+    expect(await serverGame()).toMatchObject({ seasonId, totals: [{ playerId: id, iceSec: 30 }] });
+    expect(await day.rink.api().get(`/players?seasonId=${seasonId}`)).toMatchObject([{ id }]);
+  });
+});

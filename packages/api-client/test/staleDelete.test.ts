@@ -49,3 +49,31 @@ describe.each([
     expect((await day.rink.api().send('DELETE', url)).status).toBe(200);
   });
 });
+
+test('Restore game brings back a deleted season, with its players and lines', async () => {
+  await day.team.addSeason();
+  const phone = await day.phone();
+  const before = await day.team.snapshot();
+  phone.isOffline = true;
+  day.faceOff(phone);
+  day.end(phone);
+  const score = { scoreFor: 3, scoreAgainst: 0 };
+  phone.device.syncClient.edit(day.team.id, { type: 'updateGame', id: day.gameId, body: score });
+  await day.rink.api().delete(`/seasons/${day.team.seasonId}`);
+  phone.isOffline = false;
+  await phone.sync();
+  expect(phone.status().state).toBe('refused');
+
+  phone.device.syncClient.moveLogToTeam(day.gameId, day.team.id);
+  await phone.sync();
+  const { players, lineConfigs, games } = await day.team.snapshot();
+  expect(players).toEqual(
+    before.players.map((player) => ({ ...player, updatedAt: expect.any(String) })),
+  );
+  expect(lineConfigs).toMatchObject([{ slots: day.team.slots }]);
+  expect(games).toMatchObject([
+    { ...score, seasonId: day.team.seasonId, lineConfigId: lineConfigs[0].id },
+  ]);
+  expect(await day.serverIceSec()).toEqual({ F1C: 30, D1L: 30, G1: 30 });
+  expect([phone.status().state, phone.device.state().refused]).toEqual(['uploaded', []]);
+});

@@ -173,6 +173,7 @@ test('signing out clears the cache, and keeps the queue and unsent games for tha
     'clock',
     'email',
     `entries/${sample.todayGameId}/00000`,
+    'kept-seasons',
     `log/${sample.todayGameId}`,
     'outbox',
   ]);

@@ -3,6 +3,8 @@ export const LIMITS = {
   nameLength: 60,
   locationLength: 120,
   notesLength: 2000,
+  /** Several coaches' notes on one player, once joined. */
+  joinedNotesLength: 10_000,
   emailLength: 254,
   passwordMinLength: 8,
   passwordMaxLength: 200,

@@ -4,7 +4,8 @@ import { playerWith, uuid } from './sample';
 
 const [fromId, intoId] = [uuid(901), uuid(902)];
 const old = (serial, fields = {}) => playerWith(serial, { seasonId: fromId, ...fields });
-const here = (serial, fields = {}) => playerWith(serial, { seasonId: intoId, ...fields });
+const here = (serial, fields = {}) =>
+  playerWith(serial, { seasonId: intoId, firstName: 'Newcomer', ...fields });
 const copyOf = (serial, fields = {}) => here(serial + 50, { lineageId: uuid(serial), ...fields });
 const preview = (players, choices = {}) => previewImport(players, { fromId, intoId }, choices);
 const typing = (serial, typedJersey) => ({ [uuid(serial)]: { ticked: true, typedJersey } });
@@ -37,6 +38,38 @@ test('a player typed in by hand starts unticked, whatever the case, accents or p
   ];
   expect(preview(players)).toMatchObject([{ ticked: false, namesake: { jersey: 8 } }]);
   expect(preview(players, typing(1, undefined))).toMatchObject([{ ticked: true }]);
+});
+
+describe('a near name', () => {
+  const michael = here(60, { firstName: 'Michael', lastName: 'Smith', jersey: 11 });
+  const players = [old(11, { firstName: 'Mike', lastName: 'Smith' }), michael];
+  const answer = (isSame) => preview(players, { [uuid(11)]: { isSame } });
+
+  test('on the same number holds the import up with a question', () => {
+    expect(preview(players)).toEqual([
+      expect.objectContaining({ asksIfSame: true, problem: 'Is this 11 Michael Smith?' }),
+    ]);
+  });
+
+  test('answered Yes is sent as that player, and answered No needs a number', () => {
+    expect(importOfRows(answer(true), [], idMaker()).players).toMatchObject([
+      { sameAsId: michael.id },
+    ]);
+    expect(answer(false)).toMatchObject([
+      { problem: 'Number 11 is already taken', suggestion: 12 },
+    ]);
+  });
+
+  test('is not asked about on another number, or for someone whose whole name is in the list', () => {
+    expect(preview([players[0], { ...michael, jersey: 12 }])[0].namesake).toBeUndefined();
+    const brother = old(12, { firstName: 'Michael', lastName: 'Smith' });
+    expect(preview([...players, brother]).map((row) => row.namesake)).toEqual([undefined, michael]);
+  });
+
+  test('is asked about for a call-up of one name, on any number', () => {
+    const callUp = here(61, { firstName: '', lastName: 'Smith', callUp: true });
+    expect(preview([players[0], callUp])).toMatchObject([{ asksIfSame: true }]);
+  });
 });
 
 test('of two team-mates with one name, importing one leaves the other ticked', () => {
@@ -108,22 +141,23 @@ describe('a clash', () => {
 });
 
 test('lines come with holes where players don’t return, and games’ own copies stay behind', () => {
-  const typedIn = here(60, { lastName: 'No3' });
-  const rows = preview([old(1), old(2), old(3), old(4, { callUp: true }), copyOf(2), typedIn]);
+  const typedIn = here(60, { firstName: 'Player', lastName: 'No3' });
+  const players = [old(1), old(2), old(3), old(4, { callUp: true }), copyOf(2), typedIn];
+  const rows = preview(players);
   const slots = { F1LW: uuid(1), F1C: uuid(2), F1RW: uuid(3), G1: uuid(4) };
-  const saved = { name: 'Home', kind: 'game', slots, units: { PP1F1: uuid(1) } };
+  const saved = { id: uuid(70), name: 'Home', kind: 'game', slots, units: { PP1F1: uuid(1) } };
   const from = [saved, { ...saved, name: 'Hawks', madeForGameId: uuid(9) }, { name: 'Away' }];
   const lines = linesToImport(from as never, [{ name: 'away' }] as never);
-  expect(importOfRows(rows, lines, idMaker())).toMatchObject({
-    players: [{ id: uuid(500), sourcePlayerId: uuid(1) }],
-    lineConfigs: [
-      {
-        name: 'Home',
-        slots: { F1LW: uuid(500), F1C: uuid(52), F1RW: typedIn.id, G1: null },
-        units: { PP1F1: uuid(500) },
-      },
-    ],
-  });
+  const input = importOfRows(rows, lines, idMaker());
+  const data = { seasons: [{ id: intoId }], players, lineConfigs: [], games: [] };
+  const { changed } = importPlayers(data as never, intoId, input, { userId: '', now: '' });
+  expect(changed?.lineConfigs).toMatchObject([
+    {
+      name: 'Home',
+      slots: { F1LW: uuid(500), F1C: uuid(52), F1RW: typedIn.id, G1: null },
+      units: { PP1F1: uuid(500) },
+    },
+  ]);
 });
 
 test('the preview objects exactly when the server would, and its suggestions always import', () => {

@@ -69,6 +69,7 @@ test('a save carries only the fields and stats that changed', () => {
     jersey: 0,
     notes: null,
     stats: { G: 2 },
+    was: { notes: 'Captain', stats: { G: 0 } },
   });
 });
 

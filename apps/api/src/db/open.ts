@@ -5,6 +5,7 @@ import { format2Accounts } from './migrations/format2Accounts';
 import { format2Lines } from './migrations/format2Lines';
 import { format2Log } from './migrations/format2Log';
 import { format2Players } from './migrations/format2Players';
+import { format3Imports } from './migrations/format3Imports';
 import { format3Lines } from './migrations/format3Lines';
 import { format3Accounts } from './migrations/format3Accounts';
 import { openPostgres } from './postgres';
@@ -22,6 +23,7 @@ const MIGRATIONS = {
   '0005_format2Log': format2Log,
   '0006_format3Lines': format3Lines,
   '0007_format3Accounts': format3Accounts,
+  '0008_format3Imports': format3Imports,
 };
 
 export interface StoragePlace {

@@ -5,10 +5,11 @@ import {
   mergeInput,
   playerInput,
   playerPatch,
+  restoreInput,
 } from '@hlm/shared';
 import { addPlayer, editPlayer, mergePlayer, removePlayer } from '../services/seasons/players';
-import { importRoster } from '../services/seasons/rosterImport';
-import { bySeasonId, withClashQuery, type TeamRouter } from './teamRouter';
+import { bringSeasonBack, importRoster } from '../services/seasons/rosterImport';
+import { bySeasonId, byTeamId, withClashQuery, type TeamRouter } from './teamRouter';
 
 /** Room for a season's limit of players and of lines. */
 const IMPORT_BYTES = 2 * 1024 * 1024;
@@ -46,7 +47,7 @@ export function playerRoutes(team: TeamRouter): void {
     needs: 'edit',
     anchor: 'players',
     body: mergeInput,
-    run: (scope, { id, body }) => mergePlayer(scope, id, body.intoId),
+    run: (scope, { id, body }) => mergePlayer(scope, id, body),
   });
 
   team.write('POST', '/seasons/:id/import', {
@@ -58,5 +59,14 @@ export function playerRoutes(team: TeamRouter): void {
     status: 201,
     bodyLimit: IMPORT_BYTES,
     run: (scope, { id, body, query }) => importRoster(withClashQuery(scope, query), id, body),
+  });
+
+  team.write('POST', '/seasons/restore', {
+    summary: 'Put back a season, or its players, from a device’s copy',
+    needs: 'edit',
+    anchor: ({ body }) => byTeamId(body.season),
+    body: restoreInput,
+    bodyLimit: IMPORT_BYTES,
+    run: (scope, { body }) => bringSeasonBack(scope, body),
   });
 }

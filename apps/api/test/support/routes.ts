@@ -114,6 +114,16 @@ export const EXAMPLES: Record<string, Example> = {
     (t) => [`/seasons/${t.nextSeasonId}`, { label: 'Fall', isCurrent: true }],
   ],
   'DELETE /seasons/:id': ['editor', (t) => [`/seasons/${t.seasonId}`]],
+  'POST /seasons/restore': [
+    'editor',
+    (t) => [
+      '/seasons/restore',
+      {
+        season: { id: id(), teamId: t.id, label: 'Spring' },
+        players: [{ id: id(), lineageId: id(), jersey: 4, ...PLAYER, formerIds: [id()] }],
+      },
+    ],
+  ],
   'POST /seasons/:id/import': [
     'editor',
     (t) => [

@@ -14,13 +14,15 @@ export function RefusedCard({ entry }: { entry: RefusedWrite }) {
   const user = useAccount((account) => account.user);
   const teams = useSync((state) => state.teams);
   const confirmed = useSync((state) => state.confirmed);
+  const keptSeasons = useSync((state) => state.keptSeasons);
   const formatMoment = useFormatMoment();
   const data = teams[teamId];
   const nameOf = namesIn(data, [entry, ...dependants]);
   const title = describeWrite(write, nameOf);
   const stake = describeStake(write, data, nameOf, formatMoment);
   const mayEdit = data ? may(roleOf(data, user?.id), 'edit') : write.type === 'createTeam';
-  const remedy = user && mayEdit ? remedyFor(entry, { teams, confirmed }, user) : undefined;
+  const remedy =
+    user && mayEdit ? remedyFor(entry, { teams, confirmed, keptSeasons }, user) : undefined;
   const waiting = new Set(dependants.map((queued) => describeWrite(queued.write, nameOf)));
   const discardLabel = remedy?.type === 'deleteAnyway' ? 'Keep' : 'Discard';
   return (
@@ -31,7 +33,11 @@ export function RefusedCard({ entry }: { entry: RefusedWrite }) {
           {nameOf(teamId) ?? 'A former team'} · {formatMoment(at, 'dateAndTime')}
         </Text>
         {stake ? <Text>{stake}</Text> : null}
-        <Text tone="red">{reason}</Text>
+        <Text tone="red">
+          {remedy?.type === 'bringSeasonBack'
+            ? `The ${remedy.lost.season.label} season was deleted`
+            : reason}
+        </Text>
         {!mayEdit && (
           <Text variant="detail">
             You can try again once the team’s owner{' '}

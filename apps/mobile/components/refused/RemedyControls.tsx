@@ -1,14 +1,12 @@
-import type { Season } from '@hlm/shared';
-import { useState } from 'react';
 import { askToConfirm, attempt, showToast } from '../../stores/shell/feedback';
 import { keepAsCopy } from '../../stores/season/lines';
 import {
-  moveToSeason,
+  bringSeasonBack,
   retryRefused,
   type RefusedWrite,
   type Remedy,
 } from '../../stores/sync/refused';
-import { Box, Button, Select } from '../kit';
+import { Button } from '../kit';
 
 interface ActionProps {
   label: string;
@@ -33,39 +31,15 @@ interface CardProps {
   title: string;
 }
 
-function SeasonMove({ entry, title, seasons }: CardProps & { seasons: Season[] }) {
-  const [chosenId, setChosenId] = useState<string>();
-  const season =
-    seasons.find(({ id }) => id === chosenId) ?? seasons.find(({ isCurrent }) => isCurrent);
-  if (!season) return null;
-  const move = () => {
-    moveToSeason(entry, season.id);
-    showToast(`Added to ${season.label}`);
-  };
-  return (
-    <>
-      {seasons.length > 1 && (
-        <Box className="w-full">
-          <Select
-            label={`Season for: ${title}`}
-            options={seasons.map(({ id, label }) => ({ value: id, label }))}
-            value={season.id}
-            onChange={setChosenId}
-          />
-        </Box>
-      )}
-      <Action label={`Add to ${season.label}`} title={title} run={move} />
-    </>
-  );
-}
-
 /** The controls of a card that put its write right. */
 export function RemedyControls({ entry, title, remedy }: CardProps & { remedy: Remedy }) {
   switch (remedy.type) {
     case 'retry':
       return <Action label="Try again" title={title} run={() => retryRefused(entry)} />;
-    case 'moveToSeason':
-      return <SeasonMove entry={entry} title={title} seasons={remedy.seasons} />;
+    case 'bringSeasonBack': {
+      const label = `Bring back ${remedy.lost.season.label}`;
+      return <Action label={label} title={title} run={() => bringSeasonBack(remedy.lost)} />;
+    }
     case 'addAsNew':
       return (
         <Action

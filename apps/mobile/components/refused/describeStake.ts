@@ -2,6 +2,7 @@ import {
   gamesUsing,
   spotsOf,
   statsLine,
+  typedStatsLine,
   type GamePatch,
   type PlayerPatch,
   type TeamData,
@@ -20,9 +21,7 @@ const playerValues = (values: PlayerPatch) =>
     [values.firstName, values.lastName].filter(Boolean).join(' '),
     values.position,
     values.shoots && `Shoots ${values.shoots}`,
-    ...Object.entries(values.stats ?? {}).map(
-      ([name, count]) => `${count} ${name === 'plusMinus' ? '+/-' : name}`,
-    ),
+    typedStatsLine(values.stats ?? {}),
     values.notes,
   ]);
 

@@ -17,6 +17,7 @@ import {
 } from '../../stores/season/roster';
 import { Box, Button, Callout, ErrorText, Sheet, Text } from '../kit';
 import { ArchivedNote } from './ArchivedNote';
+import { MergeSheet } from './MergeSheet';
 import { typedValuesOf, usePlayerForm } from './playerForm';
 import { PlayerInputs } from './PlayerInputs';
 
@@ -35,11 +36,12 @@ export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetPr
   const player = live ?? opened;
   const mayEdit = useMay('edit');
   const disabled = !mayEdit || !live;
-  const form = usePlayerForm(opened);
+  const [isMerging, setIsMerging] = useState(false);
+  const [shown, setShown] = useState(opened);
+  const form = usePlayerForm(opened, shown.notes);
   const { isDirty, reset } = form;
 
   // An untouched form follows colleagues' edits. A save carries only what differs from it.
-  const [shown, setShown] = useState(opened);
   if (!isDirty && live && live !== shown) setShown(live);
   const filledFrom = useRef(opened);
   useEffect(() => {
@@ -56,6 +58,12 @@ export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetPr
   const archive = saveWith((changes) => archivePlayer(player, changes));
   const restore = saveWith((changes) => restorePlayer(player, changes));
 
+  // What was typed is saved first, so that the merge shows it and keeps it.
+  const merge = form.submit((fields) => {
+    changePlayer(player.id, changedPlayerFields(shown, fields));
+    setIsMerging(true);
+  });
+
   const remove = async () => {
     const isSure = await askToConfirm({
       title: `Delete ${playerName(player)}?`,
@@ -66,6 +74,8 @@ export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetPr
     });
     if (isSure && (await attempt(() => removePlayer(player)))) onClose();
   };
+
+  if (isMerging && live) return <MergeSheet player={live} onClose={onClose} />;
 
   const footer = (
     <>
@@ -121,6 +131,7 @@ export function EditPlayerSheet({ opened, onClose, children }: EditPlayerSheetPr
           className="flex-1"
         />
       </Box>
+      <Button kind="link" label="Merge with another player" onPress={merge} disabled={disabled} />
     </Sheet>
   );
 }

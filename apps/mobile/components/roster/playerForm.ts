@@ -1,4 +1,4 @@
-import { NO_STATS, playerFields, type PlayerFields } from '@hlm/shared';
+import { NO_STATS, notesField, notesLimitOf, playerFields, type PlayerFields } from '@hlm/shared';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 const schema = playerFields.omit({ archived: true, callUp: true });
@@ -16,7 +16,10 @@ export const typedValuesOf = (player: Partial<PlayerFields> = {}) => ({
   ),
 });
 
-export const usePlayerForm = (player?: Partial<PlayerFields>) =>
-  useSchemaForm(schema, typedValuesOf(player));
+export const usePlayerForm = (player?: Partial<PlayerFields>, heldNotes?: string | null) =>
+  useSchemaForm(
+    schema.extend({ notes: notesField(notesLimitOf(heldNotes)) }),
+    typedValuesOf(player),
+  );
 
 export type PlayerForm = ReturnType<typeof usePlayerForm>;

@@ -1,13 +1,15 @@
-import { numberAndName, playerName, type Player, type PlayerPatch } from '@hlm/shared';
+import { onePlayerOf, playerName, type Player, type PlayerPatch } from '@hlm/shared';
 import { showToast } from '../shell/feedback';
 import { syncClient } from '../sync/sync';
 
 const change = (teamId: string, { id }: Player, body: PlayerPatch) =>
   syncClient().edit(teamId, { type: 'updatePlayer', id, body });
 
-export function makeOnePlayer(teamId: string, player: Player, namesake: Player): void {
-  syncClient().edit(teamId, { type: 'mergePlayers', id: player.id, body: { intoId: namesake.id } });
-  showToast(`${playerName(namesake)} is now one player`);
+export function makeOnePlayer(teamId: string, player: Player, into: Player): void {
+  const ifInDoubt = player.namesakeId === into.id || into.namesakeId === player.id;
+  const body = { intoId: into.id, ifInDoubt };
+  syncClient().edit(teamId, { type: 'mergePlayers', id: player.id, body });
+  showToast(`${playerName(onePlayerOf(into, player))} is now one player`);
 }
 
 export const keepTwoPlayers = (teamId: string, player: Player): void =>
@@ -21,5 +23,5 @@ export function giveNumber(teamId: string, player: Player, jersey: number): void
 /** Archived, so that any ice time keeps its name. */
 export function leaveOut(teamId: string, player: Player): void {
   change(teamId, player, { archived: true });
-  showToast(`Archived ${numberAndName(player)}`);
+  showToast(`Archived ${playerName(player)}`);
 }

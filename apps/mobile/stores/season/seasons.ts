@@ -1,5 +1,5 @@
 import { covering } from '@hlm/api-client';
-import { Refusal, seasonLabelled, type TeamData } from '@hlm/shared';
+import { idsOf, Refusal, seasonLabelled, type TeamData } from '@hlm/shared';
 import { newId } from '../../platform/ids';
 import { editTeam, openSeason, openTeamData } from '../team/openTeam';
 
@@ -12,7 +12,8 @@ function mustBeUnused(label: string, ownId?: string): void {
 
 export function startSeason(label: string, isCurrent: boolean): void {
   mustBeUnused(label);
-  const body = { id: newId(), teamId: openTeamData().team.id, label, isCurrent };
+  const { team, seasons } = openTeamData();
+  const body = { id: newId(), teamId: team.id, label, isCurrent, apartFrom: idsOf(seasons) };
   editTeam({ type: 'createSeason', body });
   openSeason(body.id);
 }

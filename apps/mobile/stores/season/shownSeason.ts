@@ -5,7 +5,7 @@ import { useSync } from '../sync/sync';
 
 /**
  * Keeps the screens on the season that they show, when a colleague makes another one current or
- * turns out to have started the same one. Returns the function that stops.
+ * turns out to have started the same one, and says so when it is deleted. Returns the function that stops.
  */
 export const holdShownSeason = (): (() => void) =>
   useSync.subscribe(({ teams, confirmed }, before) => {
@@ -15,6 +15,7 @@ export const holdShownSeason = (): (() => void) =>
     const shown = seasonShown(earlier, seasonId);
     const held = shown && sameSeasonIn(seasons, shown);
     const next = seasonShown(seasons, seasonId);
+    if (shown && !held) return showToast(`${shown.label} was deleted. Showing ${next?.label}`);
     if (!held || !next || held.id === next.id) return;
     if (seasonId === shown.id) return openSeason(held.id);
     // Not stored, so the next launch opens on the current season.

@@ -1,9 +1,10 @@
 import {
   covering,
   gameInputFor,
-  seasonAddedTo,
+  lostSeasonOf,
   wouldBeAccepted,
   type Author,
+  type KeptSeason,
   type QueuedWrite,
   type RefusedWrite,
   type SyncState,
@@ -12,14 +13,15 @@ import {
 import {
   idsOf,
   importedFieldsOf,
-  sortSeasons,
+  sameSeasonIn,
   type GameInput,
   type ImportPick,
   type LineConfigInput,
-  type Season,
   type TeamData,
 } from '@hlm/shared';
-import { syncClient } from './sync';
+import { showToast } from '../shell/feedback';
+import { openSeason, useOpenTeam } from '../team/openTeam';
+import { syncClient, useSync } from './sync';
 
 export {
   gameName,
@@ -34,7 +36,7 @@ export type { QueuedWrite, RefusedWrite, Write };
 /** What can put a refused write right. */
 export type Remedy =
   | { type: 'retry' }
-  | { type: 'moveToSeason'; seasons: Season[] }
+  | { type: 'bringSeasonBack'; lost: KeptSeason }
   | { type: 'addAsNew' | 'deleteAnyway'; fixed: Write }
   | { type: 'keepAsCopy'; before: LineConfigInput }
   | { type: 'restoreGame'; game: GameInput };
@@ -59,17 +61,16 @@ function withoutSources(write: Write, data: TeamData): Write | undefined {
 /** Sending a write again as it is counts only where it can work. */
 export function remedyFor(
   entry: RefusedWrite,
-  { teams, confirmed }: Pick<SyncState, 'teams' | 'confirmed'>,
+  { teams, confirmed, keptSeasons }: Pick<SyncState, 'teams' | 'confirmed' | 'keptSeasons'>,
   user: Author,
 ): Remedy | undefined {
   const { teamId, write, field } = entry;
   const data = teams[teamId];
   if (data) {
+    const lost = lostSeasonOf({ teams, keptSeasons }, entry);
+    if (lost) return { type: 'bringSeasonBack', lost };
     const game = gameToRestore(write, data);
     if (game) return { type: 'restoreGame', game };
-    const seasonId = seasonAddedTo(write);
-    if (seasonId && !idsOf(data.seasons).includes(seasonId))
-      return { type: 'moveToSeason', seasons: sortSeasons(data.seasons).reverse() };
     const before = write.type === 'updateLineConfig' && write.before;
     if (before && !idsOf(data.lineConfigs).includes(before.id))
       return idsOf(data.seasons).includes(before.seasonId)
@@ -89,14 +90,12 @@ export function remedyFor(
 export const retryRefused = ({ key }: RefusedWrite, fixed?: Write): void =>
   syncClient().retryRefused(key, fixed);
 
-/** Adds what a deleted season would have held to another, with whatever was waiting behind it. */
-export function moveToSeason(entry: RefusedWrite, seasonId: string): void {
-  const { write } = entry;
-  if (write.type === 'importPlayers') retryRefused(entry, { ...write, seasonId });
-  if (write.type === 'createPlayer')
-    retryRefused(entry, { ...write, body: { ...write.body, seasonId } });
-  if (write.type === 'createLineConfig')
-    retryRefused(entry, { ...write, body: { ...write.body, seasonId } });
+export function bringSeasonBack(lost: KeptSeason): void {
+  const { id, teamId, label } = lost.season;
+  syncClient().bringSeasonBack(lost);
+  const back = sameSeasonIn(useSync.getState().teams[teamId]?.seasons ?? [], lost.season);
+  if (useOpenTeam.getState().teamId === teamId) openSeason(back?.id ?? id);
+  showToast(`${label} is back`);
 }
 
 export const discardRefused = ({ key }: RefusedWrite): void => syncClient().discardRefused(key);

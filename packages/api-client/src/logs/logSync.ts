@@ -155,7 +155,14 @@ export class LogSync {
   /** The server was restored to before the game existed. A colleague may be putting it back too. */
   private async putGameBack(held: HeldLog): Promise<void> {
     const { data } = this.standingOf(held);
-    if (!data) return;
+    // Its season may be on its way back too.
+    const isSeasonQueued = this.context.store
+      .getState()
+      .queue.some(
+        ({ write }) =>
+          write.type === 'restoreSeason' && write.body.season.id === held.game.seasonId,
+      );
+    if (!data || isSeasonQueued) return;
     held.markUnsentExcept([]);
     this.logs.publish(held);
     try {

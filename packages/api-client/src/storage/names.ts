@@ -1,6 +1,7 @@
 /** Where each value lies in an account's storage. A key per team and per page keeps each one small. */
 export const STORED = {
   outbox: 'outbox',
+  keptSeasons: 'kept-seasons',
   clock: 'clock',
   email: 'email',
   team: (teamId: string) => `team/${teamId}`,

@@ -37,6 +37,8 @@ export class ConfirmedCopy {
       /** The team was deleted, or this account left it. A team that is merely missing may be back. */
       onTeamLeft: (teamId: string) => Promise<void>;
       onBehind: () => void;
+      /** Runs before the new copy is saved over the old. */
+      onReplaced: (before: TeamData | undefined, after: TeamData, isSnapshot: boolean) => void;
     },
   ) {}
 
@@ -113,7 +115,7 @@ export class ConfirmedCopy {
         if (answer.teamId === teamId && answer.revision > data.revision)
           data = this.withLanded(data, { answer, queued }) ?? data;
       }
-      await this.keep(data);
+      await this.keep(data, true);
     } catch (error) {
       if (!isRefusal(error, 404)) throw error;
       await this.forget(teamId);
@@ -145,8 +147,10 @@ export class ConfirmedCopy {
     });
   }
 
-  private keep(data: TeamData): Promise<void> {
+  private keep(data: TeamData, isSnapshot = false): Promise<void> {
+    const before = this.get(data.team.id);
     this.show(data);
+    this.listeners.onReplaced(before, data, isSnapshot);
     const { storage, store } = this.context;
     const seasonIds = Object.values(store.getState().logs)
       .filter(({ game, hasUnsent }) => hasUnsent || game.status === 'live')

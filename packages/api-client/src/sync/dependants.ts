@@ -1,5 +1,5 @@
 import { splitSpots, spotsOf } from '@hlm/shared';
-import { idsCreatedBy, idsNeededBy, withNeededIds, type QueuedWrite } from './writes';
+import { idsCreatedBy, idsNeededBy, subjectIdOf, type QueuedWrite } from './writes';
 
 /** New lines go ahead without the missing players, so that no game ever waits on a player. */
 function splitOffPlacements(
@@ -24,35 +24,27 @@ function splitOffPlacements(
   ];
 }
 
-/** Divides `writes` into those that need a missing record, directly or not, and the rest. */
+/**
+ * Divides `writes` into those that need a missing record, directly or not, and the rest. Records
+ * that are `lost` with their season hold up only their own edits: an import carries what it copies.
+ */
 export function splitOffDependants(
   writes: readonly QueuedWrite[],
   missing: readonly string[],
   newKey: () => string,
+  lost: readonly string[] = [],
 ) {
   const missingIds = new Set(missing);
   const dependants: QueuedWrite[] = [];
   const rest: QueuedWrite[] = [];
   for (const whole of writes) {
     for (const queued of splitOffPlacements(whole, missingIds, newKey)) {
-      const depends = [queued.teamId, ...idsNeededBy(queued.write)].some((id) =>
-        missingIds.has(id),
-      );
+      const depends =
+        lost.includes(subjectIdOf(queued.write)) ||
+        [queued.teamId, ...idsNeededBy(queued.write)].some((id) => missingIds.has(id));
       if (depends) for (const id of idsCreatedBy(queued.write)) missingIds.add(id);
       (depends ? dependants : rest).push(queued);
     }
   }
   return { dependants, rest };
 }
-
-/** What the writes add goes into another season. Their edits to the first season stay behind. */
-export const movedToSeason = (
-  writes: readonly QueuedWrite[],
-  fromId: string,
-  toId: string,
-): QueuedWrite[] =>
-  writes.map((queued) =>
-    queued.write.type === 'updateSeason' || queued.write.type === 'deleteSeason'
-      ? queued
-      : { ...queued, write: withNeededIds(queued.write, (id) => (id === fromId ? toId : id)) },
-  );

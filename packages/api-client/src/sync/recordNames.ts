@@ -16,4 +16,5 @@ export function nameOfRecord(data: TeamData, id: string): string | undefined {
 
 export const gameName = ({ opponent }: { opponent: string }) => `the ${opponent} game`;
 export const seasonName = ({ label }: { label: string }) => `the ${label} season`;
+export const labelIn = (name: string) => /^the (.+) season$/.exec(name)?.[1];
 export const linesName = ({ name }: { name: string }) => `the lines “${name}”`;

@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Http } from '../http';
 import type { DeviceLog } from '../logs/deviceLog';
 import type { VersionedStorage, StorageHealth } from '../storage/versionedStorage';
+import type { KeptSeason } from './keptSeason';
 import type { Outbox } from './writes';
 
 export interface SyncState extends Outbox, StorageHealth {
@@ -12,6 +13,8 @@ export interface SyncState extends Outbox, StorageHealth {
   teams: Record<string, TeamData>;
   /** By game: the logs that are running or unsent, and those loaded since launch. */
   logs: Record<string, DeviceLog>;
+  /** Seasons that the confirmed copy has lost, and that unsent work or a log still needs. */
+  keptSeasons: KeptSeason[];
   connection: 'connecting' | 'online' | 'offline' | 'signedOut';
   /** Why something won't sync although the server can be reached, in words for the coach. */
   problem?: string;
@@ -23,6 +26,7 @@ export const EMPTY_SYNC_STATE: SyncState = {
   queue: [],
   refused: [],
   logs: {},
+  keptSeasons: [],
   unsaved: [],
   unreadable: [],
   connection: 'connecting',

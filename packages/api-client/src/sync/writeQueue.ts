@@ -1,19 +1,28 @@
 import type { Refusal } from '@hlm/shared';
 import { STORED } from '../storage/names';
-import { movedToSeason, splitOffDependants } from './dependants';
+import { splitOffDependants } from './dependants';
+import { idsIn, lostSeasonOf } from './keptSeason';
 import { mustFitWhatIsShown, redirected, setAndOverlay, staysInView, withWrite } from './overlay';
 import type { SyncContext } from './state';
 import { withoutUndoneMove } from './undoneMoves';
 import { nameOfRecord } from './recordNames';
 import {
   idsCreatedBy,
-  seasonAddedTo,
   subjectIdOf,
   writeSchema,
   type Outbox,
   type QueuedWrite,
   type Write,
 } from './writes';
+
+/** An unsent season arrives under its latest label, since that decides whether it is a colleague's too. */
+function relabelled(earlier: QueuedWrite, later: Write): QueuedWrite {
+  const { write } = earlier;
+  if (write.type !== 'createSeason' || later.type !== 'updateSeason') return earlier;
+  const { label } = later.body;
+  if (!label || later.id !== write.body.id) return earlier;
+  return { ...earlier, write: { ...write, body: { ...write.body, label } } };
+}
 
 /** The writes that wait for the server, in order, and those it refused. */
 export class WriteQueue {
@@ -32,6 +41,13 @@ export class WriteQueue {
       ...this.outboxWith(queued),
     });
     this.save();
+  }
+
+  /** Queues writes that the coach didn't type, and leaves it to the server to judge them. */
+  append(teamId: string, writes: readonly Write[]): void {
+    this.update({
+      queue: [...this.outbox.queue, ...writes.map((write) => this.stamp(teamId, write))],
+    });
   }
 
   /** Drops a write that has landed. `skipped` redirects later ones to records that were already there. */
@@ -54,26 +70,23 @@ export class WriteQueue {
     // A deleted player holds up nothing: lines leave a hole, and an import carries what it copies.
     const isAboutPlayer = ['updatePlayer', 'mergePlayers'].includes(queued.write.type);
     const isSubjectGone = status === 404 && !field && !isAboutPlayer;
+    const lost = status === 404 && lostSeasonOf(this.context.store.getState(), queued);
     const { dependants, rest } = splitOffDependants(
       queue.filter(({ key }) => key !== queued.key),
       [...idsCreatedBy(queued.write), ...(isSubjectGone ? [subjectIdOf(queued.write)] : [])],
       this.context.newId,
+      lost ? idsIn(lost) : [],
     );
     this.update({ queue: rest, refused: [...refused, { ...queued, reason, field, dependants }] });
   }
 
-  /**
-   * Queues a refused write again, as it was or fixed, with its dependants behind it. If the fix
-   * adds to another season, so do they.
-   */
+  /** Queues a refused write again, as it was or fixed, with its dependants behind it. */
   retry(key: string, fixed?: Write): void {
     const entry = this.outbox.refused.find((other) => other.key === key);
     if (!entry) return;
     const queued = this.stamp(entry.teamId, fixed ?? entry.write);
-    const [from, to] = [seasonAddedTo(entry.write), seasonAddedTo(queued.write)];
-    const dependants = from && to ? movedToSeason(entry.dependants, from, to) : entry.dependants;
     this.update({
-      queue: [...this.outbox.queue, queued, ...dependants],
+      queue: [...this.outbox.queue, queued, ...entry.dependants],
       refused: this.outbox.refused.filter((other) => other !== entry),
     });
   }
@@ -100,7 +113,10 @@ export class WriteQueue {
       refused = refused.map((other) => (other === entry ? extended : other));
       sendable = rest;
     }
-    return { queue: [...withoutUndoneMove(queue, queued.write), ...sendable], refused };
+    const waiting = withoutUndoneMove(queue, queued.write).map((earlier) =>
+      relabelled(earlier, queued.write),
+    );
+    return { queue: [...waiting, ...sendable], refused };
   }
 
   private stamp(teamId: string, write: Write): QueuedWrite {

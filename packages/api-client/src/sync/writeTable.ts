@@ -52,6 +52,17 @@ export const WRITE_KINDS = [
     title: ({ id }, named) => `Edit ${named(id, 'a season')}`,
   }),
   writeKind({
+    type: 'restoreSeason',
+    fields: { body: shared.restoreInput },
+    route: () => 'POST /seasons/restore',
+    rule: (data, { body }, stamp) => shared.restoreSeason(data, body, stamp),
+    subject: ({ body }) => body.season.teamId,
+    creates: ({ body: { season, players, lineConfigs = [], unlessDeleted } }) =>
+      unlessDeleted ? [] : idsOf([season, ...players, ...lineConfigs]),
+    title: ({ body: { season, unlessDeleted } }) =>
+      `Bring back ${unlessDeleted ? 'players of ' : ''}${seasonName(season)}`,
+  }),
+  writeKind({
     type: 'deleteSeason',
     fields: { id, covers },
     route: ({ id }) => `DELETE /seasons/${id}`,
@@ -68,16 +79,20 @@ export const WRITE_KINDS = [
     settlesClashes: true,
     rule: (data, { seasonId, body }, stamp) => shared.importPlayers(data, seasonId, body, stamp),
     subject: ({ seasonId }) => seasonId,
-    creates: ({ body }) => idsOf([...body.players, ...(body.lineConfigs ?? [])]),
+    creates: ({ body }) => idsOf([...body.players, ...shared.additionsOf(body).lineConfigs]),
     needs: ({ seasonId, body }, replace) => ({
       seasonId: replace(seasonId),
       body: {
-        players: body.players.map((pick) => replaceIn(pick, replace, ['sourcePlayerId'])),
+        players: body.players.map((pick) =>
+          replaceIn(pick, replace, ['sourcePlayerId', 'sameAsId']),
+        ),
         lineConfigs: body.lineConfigs?.map((lines) => withPlacedIds(lines, replace)),
       },
     }),
-    title: ({ seasonId, body: { players, lineConfigs = [] } }, named) =>
-      `Import ${shared.describeImport(players.length, lineConfigs.length)} into ${named(seasonId, 'a season')}`,
+    title({ seasonId, body }, named) {
+      const { players, lineConfigs } = shared.additionsOf(body);
+      return `Import ${shared.describeImport(players.length, lineConfigs.length)} into ${named(seasonId, 'a season')}`;
+    },
   }),
   writeKind({
     type: 'createPlayer',
@@ -114,7 +129,7 @@ export const WRITE_KINDS = [
     type: 'mergePlayers',
     fields: { id, body: shared.mergeInput },
     route: ({ id }) => `POST /players/${id}/merge`,
-    rule: (data, { id, body }, stamp) => shared.mergePlayers(data, id, body.intoId, stamp),
+    rule: (data, { id, body }, stamp) => shared.mergePlayers(data, id, body, stamp),
     subject: itself,
     needs: ({ body }, replace) => ({ body: replaceIn(body, replace, ['intoId']) }),
     title: ({ id, body }, named) =>

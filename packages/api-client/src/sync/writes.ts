@@ -28,7 +28,7 @@ export const subjectIdOf = (write: Write): string => kindOf(write).subject(write
 export const idsCreatedBy = (write: Write): string[] => kindOf(write).creates?.(write) ?? [];
 
 export const seasonAddedTo = (write: Write): string | undefined =>
-  kindOf(write).creates && !['createTeam', 'createSeason'].includes(write.type)
+  kindOf(write).creates && !['createTeam', 'createSeason', 'restoreSeason'].includes(write.type)
     ? subjectIdOf(write)
     : undefined;
 

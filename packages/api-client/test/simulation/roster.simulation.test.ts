@@ -3,6 +3,7 @@ import { signUp } from '../../../../apps/api/test/support/client';
 import { follow } from '../../../../apps/api/test/support/socket';
 import { startStandIn } from '../../../../apps/api/test/support/standIn';
 import { newTeam } from '../../../../apps/api/test/support/team';
+import { lostSeasonOf } from '../../src';
 import { openDevice, until, type Device } from '../support/device';
 import { inIdOrder, rosterActions } from '../support/rosterActions';
 import { diceFor, type Dice } from './dice';
@@ -126,15 +127,10 @@ test.each(SEEDS)('nobody is doubled or lost (seed %i)', async (seed) => {
 
     server.switchboard.clear();
     await syncAll();
-    // Whatever was meant for a deleted season goes into one that remains.
+    // Whatever was meant for a deleted season brings it back.
     for (const device of devices) {
-      for (const { key, write, reason } of device.state().refused as never[]) {
-        if (reason !== 'This season no longer exists') continue;
-        const seasonId = device.state().teams[team.id].seasons[0].id;
-        const { type, body } = write as { type; body };
-        const moved = type === 'importPlayers' ? { seasonId } : { body: { ...body, seasonId } };
-        device.syncClient.retryRefused(key, { ...(write as object), ...moved } as never);
-      }
+      for (const entry of device.state().refused)
+        if (lostSeasonOf(device.state(), entry)) rosterActions(device, team.id).bringBack(entry);
       await syncAll();
     }
     const owner = rosterActions(devices[0], team.id);

@@ -1,8 +1,9 @@
 import { remembered } from '../remembered';
 import { Refusal } from '../refusal';
 import { MAX_JERSEY, type Player } from '../schemas/player';
-import { jerseyTakenMessage } from './jerseys';
-import { looseSpelling, playerName } from './names';
+import { inSeason } from '../writes/changes';
+import { jerseyTakenMessage, nearestFreeJersey, takenJerseys } from './jerseys';
+import { hasFullName, looseSpelling, playerName } from './names';
 import { playerIdResolver } from './playerIds';
 
 export const jerseyTaken = (jersey: number) =>
@@ -23,37 +24,46 @@ export function withStandInJersey(
   return { ...player, jersey, wantedJersey: player.jersey };
 }
 
-const isAlike = (one: string, other: string) => looseSpelling(one) === looseSpelling(other);
-
 /** An import compares every name with every other. */
-const looseNameOf = remembered((player: Player) => looseSpelling(playerName(player)));
+const looseNamesOf = remembered((player: Player) => ({
+  whole: looseSpelling(playerName(player)),
+  first: hasFullName(player) && looseSpelling(player.firstName),
+  last: looseSpelling(player.lastName),
+}));
 
-function sameNameIn(players: readonly Player[], player: Player): Player | undefined {
-  const name = looseNameOf(player);
-  return players.find(
-    (other) =>
-      other !== player && other.seasonId === player.seasonId && looseNameOf(other) === name,
-  );
+export const haveSameName = (one: Player, other: Player): boolean =>
+  looseNamesOf(one).whole === looseNamesOf(other).whole;
+
+/** `other` wears the newcomer's number and has half their name, or is known by that half alone. */
+export function isNearMatch(newcomer: Player, other: Player): boolean {
+  if (other.archived) return false;
+  const [own, theirs] = [looseNamesOf(newcomer), looseNamesOf(other)];
+  if (!theirs.first) return theirs.last === own.first || theirs.last === own.last;
+  const sharesHalf = theirs.last === own.last || theirs.first === (own.first || own.last);
+  return sharesHalf && other.jersey === (newcomer.wantedJersey ?? newcomer.jersey);
 }
 
-/** Marks a newcomer who has the name of someone on the roster, or their number and half the name. */
+const sameNameIn = (players: readonly Player[], player: Player) =>
+  players.find(
+    (other) =>
+      other !== player && other.seasonId === player.seasonId && haveSameName(other, player),
+  );
+
+/** Marks a newcomer who may be someone on the roster. */
 export function withNamesake(player: Player, roster: readonly Player[]): Player {
-  const namesake =
-    sameNameIn(roster, player) ??
-    roster.find(
-      (other) =>
-        !other.archived &&
-        other.jersey === player.wantedJersey &&
-        (isAlike(other.firstName, player.firstName) || isAlike(other.lastName, player.lastName)),
-    );
+  const namesake = sameNameIn(roster, player) ?? roster.find((other) => isNearMatch(player, other));
   return namesake ? { ...player, namesakeId: namesake.id } : player;
 }
 
 /** A player about whom staff have something to decide. Who they are comes before their number. */
-export type Clash = { player: Player; namesake: Player } | { player: Player; wantedJersey: number };
+export type Clash =
+  | { player: Player; namesake: Player }
+  /** `suggestion` is a free number that is offered to nobody else. */
+  | { player: Player; wantedJersey: number; suggestion: number };
 
 export function openClashes(players: readonly Player[]): Clash[] {
   const currentId = playerIdResolver(players);
+  const offered: Player[] = [];
   return players.flatMap((player): Clash[] => {
     const { archived, namesakeId, wantedJersey } = player;
     if (archived) return [];
@@ -63,6 +73,12 @@ export function openClashes(players: readonly Player[]): Clash[] {
       (players.find((other) => other !== player && other.id === currentId(namesakeId)) ??
         sameNameIn(players, player));
     if (namesake) return [{ player, namesake }];
-    return wantedJersey === null ? [] : [{ player, wantedJersey }];
+    if (wantedJersey === null) return [];
+    const others = inSeason([...players, ...offered], player.seasonId);
+    const taken = takenJerseys(others.filter((other) => other !== player));
+    const free = taken.has(wantedJersey) ? nearestFreeJersey(wantedJersey, taken) : wantedJersey;
+    const suggestion = free ?? player.jersey;
+    offered.push({ ...player, jersey: suggestion });
+    return [{ player, wantedJersey, suggestion }];
   });
 }

@@ -2,7 +2,9 @@ import { idInUse, Refusal } from '../refusal';
 import { NO_STATS, type Player } from '../schemas/player';
 import type { ImportedFields, ImportPick } from '../schemas/rosterImport';
 import { takenJerseys } from './jerseys';
+import { onePlayerOf } from './onePlayer';
 import { allIdsOf } from './playerIds';
+import { joinedValues } from './typedValues';
 
 export interface ImportSources {
   /** Those of the season that is imported into, and the sources. */
@@ -15,8 +17,8 @@ export interface ImportPlan {
   copies: Player[];
   /** The id of each pick that is already in the season, with the id of the player there. */
   skipped: Record<string, string>;
-  /** The players there, with the ids that were skipped for them. */
-  alreadyThere: Player[];
+  /** The season's players, with whatever was skipped for them joined in. */
+  stayed: Player[];
   /** Copies whose number is held by the roster or by an earlier pick. */
   clashes: Player[];
 }
@@ -47,56 +49,84 @@ const copyOf = (
   updatedAt: now,
 });
 
-/** What importing `picks` into a season would do. */
-export function planImport(
+/** A player on their way into a season, who may be there already as `sameAsId`. */
+export interface Arrival {
+  player: Player;
+  sameAsId?: string;
+}
+
+export function arrivalsOf(
   { players, deletedPlayerIds }: ImportSources,
   seasonId: string,
   picks: readonly ImportPick[],
   now: string,
-): ImportPlan {
-  const byId = new Map(players.map((player) => [player.id, player]));
-  const roster = players.filter((player) => player.seasonId === seasonId);
-  const byLineage = new Map(roster.map((player) => [player.lineageId, player]));
-  const rosterIds = new Set(roster.flatMap(allIdsOf));
-  const copies: Player[] = [];
-  const skipped: ImportPlan['skipped'] = {};
-
-  function sourceOf({ sourcePlayerId: id, source: seen }: ImportPick): ImportedFields {
+): Arrival[] {
+  const byId = new Map(players.flatMap((player) => allIdsOf(player).map((id) => [id, player])));
+  return picks.map((pick) => {
+    const id = pick.sourcePlayerId;
+    const found = byId.get(id ?? '');
     const mayUseSeen = !id || (deletedPlayerIds?.includes(id) ?? true);
-    const source = byId.get(id ?? '') ?? (mayUseSeen ? seen : undefined);
-    if (source) return source;
-    throw new Refusal(404, 'A chosen player is not on a team that you can edit', 'sourcePlayerId');
-  }
+    const source = found ?? (mayUseSeen ? pick.source : undefined);
+    if (!source)
+      throw new Refusal(
+        404,
+        'A chosen player is not on a team that you can edit',
+        'sourcePlayerId',
+      );
+    const player = copyOf({ ...pick, sourcePlayerId: found?.id ?? id }, source, seasonId, now);
+    return { player, sameAsId: pick.sameAsId };
+  });
+}
 
-  for (const pick of picks) {
-    const source = sourceOf(pick);
-    const existing = byLineage.get(source.lineageId);
-    if (existing) {
-      skipped[pick.id] = existing.id;
-      continue;
+/** A copy that is there stays as it is. Anyone else takes the fuller details, and a number that is free. */
+function joined(there: Player, arrival: Player, season: Iterable<Player>): Player {
+  if (there.lineageId === arrival.lineageId) {
+    const formerIds = [...there.formerIds, ...allIdsOf(arrival)];
+    return { ...there, ...joinedValues(there, arrival), formerIds };
+  }
+  const jersey = takenJerseys([...season]).has(arrival.jersey) ? there.jersey : arrival.jersey;
+  return onePlayerOf(there, { ...arrival, jersey, archived: there.archived });
+}
+
+/** What letting `arrivals` into a season would do. */
+export function planImport(
+  players: readonly Player[],
+  seasonId: string,
+  arrivals: readonly Arrival[],
+): ImportPlan {
+  const roster = players.filter((player) => player.seasonId === seasonId);
+  const season = new Map<string, Player>();
+  const [idNow, idOfLineage] = [new Map<string, string>(), new Map<string, string>()];
+  const usedIds = new Set(players.flatMap(allIdsOf));
+  function put(player: Player) {
+    season.set(player.id, player);
+    idOfLineage.set(player.lineageId, player.id);
+    for (const id of allIdsOf(player)) {
+      idNow.set(id, player.id);
+      usedIds.add(id);
     }
-    if (byId.has(pick.id) || rosterIds.has(pick.id)) throw idInUse();
-    const copy = copyOf(pick, source, seasonId, now);
-    copies.push(copy);
-    byId.set(copy.id, copy);
-    byLineage.set(copy.lineageId, copy);
+  }
+  roster.forEach(put);
+
+  const skipped: ImportPlan['skipped'] = {};
+  for (const { player, sameAsId = '' } of arrivals) {
+    const knownId = [sameAsId, ...player.formerIds].find((id) => idNow.has(id)) ?? '';
+    const there = season.get(idOfLineage.get(player.lineageId) ?? idNow.get(knownId) ?? '');
+    const arrival = { ...player, formerIds: player.formerIds.filter((id) => !usedIds.has(id)) };
+    if (there) skipped[player.id] = there.id;
+    if (!usedIds.has(player.id)) put(there ? joined(there, arrival, season.values()) : arrival);
+    else if (!there) throw idInUse();
   }
 
-  const unusedIds = Object.keys(skipped).filter((id) => !byId.has(id) && !rosterIds.has(id));
-  const withSkippedIds = (player: Player): Player => {
-    const ids = unusedIds.filter((id) => skipped[id] === player.id);
-    return ids.length > 0 ? { ...player, formerIds: [...player.formerIds, ...ids] } : player;
-  };
-  const plan: ImportPlan = {
-    copies: copies.map(withSkippedIds),
+  const after = [...season.values()];
+  const [stayed, copies] = [after.slice(0, roster.length), after.slice(roster.length)];
+  const taken = takenJerseys(stayed);
+  return {
+    copies,
     skipped,
-    alreadyThere: roster.map(withSkippedIds).filter((player) => player !== byId.get(player.id)),
-    clashes: [],
+    stayed,
+    clashes: copies.filter(
+      ({ jersey, archived }) => !archived && (taken.has(jersey) || !taken.add(jersey)),
+    ),
   };
-  const taken = takenJerseys(roster);
-  for (const copy of plan.copies) {
-    if (taken.has(copy.jersey)) plan.clashes.push(copy);
-    taken.add(copy.jersey);
-  }
-  return plan;
 }

@@ -1,23 +1,31 @@
 import { jerseyField, type Player } from '../schemas/player';
 import { inSeason } from '../writes/changes';
-import { planImport } from './importPlan';
+import { haveSameName, isNearMatch } from './clashes';
+import { arrivalsOf, planImport } from './importPlan';
 import { jerseyTakenMessage, nearestFreeJersey, sortByJersey, takenJerseys } from './jerseys';
-import { looseSpelling, playerName } from './names';
+import { numberAndName } from './names';
 
 /** What the coach has changed on a row, by the source player's id. */
-export type ImportChoices = Record<string, { ticked?: boolean; typedJersey?: string }>;
+export type ImportChoices = Record<
+  string,
+  { ticked?: boolean; typedJersey?: string; isSame?: boolean }
+>;
 
 export interface ImportRow {
   source: Player;
   ticked: boolean;
   /** The same person, already in the season. Such a row is never ticked. */
   copy?: Player;
-  /** Someone of the same name who came into the season another way. */
+  /** Someone who came into the season another way, and may be this person. */
   namesake?: Player;
+  /** The namesake is this person. Such a row is never ticked. */
+  isSame?: boolean;
+  /** The namesake's name is only near, and the coach has yet to say. `problem` is the question. */
+  asksIfSame?: boolean;
   /** The number that the player would get. */
   jersey: number;
   typedJersey?: string;
-  /** Why the number can't be used. The import waits until no row has one. */
+  /** Why the number can't be used, or an open question. The import waits until no row has one. */
   problem?: string;
   /** A free number, offered to this row alone. */
   suggestion?: number;
@@ -29,22 +37,45 @@ function numberOf(source: Player, typed = ''): Pick<ImportRow, 'jersey' | 'probl
   return { jersey: data ?? source.jersey, problem: error?.issues[0]?.message };
 }
 
+/** By source. Whole names are paired first, and nobody on the roster is taken for two people. */
+function namesakesOf(sources: readonly Player[], strangers: readonly Player[]) {
+  const unpaired = new Set(strangers);
+  const namesakes = new Map<Player, Player>();
+  for (const matches of [haveSameName, isNearMatch]) {
+    for (const source of sources) {
+      const match = !namesakes.has(source) && [...unpaired].find((other) => matches(source, other));
+      if (match && unpaired.delete(match)) namesakes.set(source, match);
+    }
+  }
+  return namesakes;
+}
+
+function rowOf(
+  source: Player,
+  namesake: Player | undefined,
+  choice: ImportChoices[string] = {},
+): ImportRow {
+  const row = { source, namesake, jersey: source.jersey };
+  const isExact = namesake && haveSameName(source, namesake);
+  const isSame = namesake && (choice.isSame ?? (isExact ? !choice.ticked : undefined));
+  const { ticked = !source.archived && !source.callUp, typedJersey } = choice;
+  if (isSame || !ticked) return { ...row, isSame, ticked: false };
+  if (namesake && isSame === undefined)
+    return { ...row, ticked, asksIfSame: true, problem: `Is this ${numberAndName(namesake)}?` };
+  return { ...row, isSame, ticked, typedJersey, ...numberOf(source, typedJersey) };
+}
+
 function rowsOf(sources: Player[], roster: Player[], choices: ImportChoices): ImportRow[] {
   const copies = new Map(roster.map((player) => [player.lineageId, player]));
   const sourceLineages = new Set(sources.map(({ lineageId }) => lineageId));
-  const unrelated = new Map(
-    roster
-      .filter(({ lineageId }) => !sourceLineages.has(lineageId))
-      .map((player) => [looseSpelling(playerName(player)), player]),
+  const namesakes = namesakesOf(
+    sources.filter(({ lineageId }) => !copies.has(lineageId)),
+    roster.filter(({ lineageId }) => !sourceLineages.has(lineageId)),
   );
   return sortByJersey(sources).map((source) => {
     const copy = copies.get(source.lineageId);
     if (copy) return { source, copy, ticked: false, jersey: source.jersey };
-    const namesake = unrelated.get(looseSpelling(playerName(source)));
-    const { ticked = !source.archived && !source.callUp && !namesake, typedJersey } =
-      choices[source.id] ?? {};
-    if (!ticked) return { source, namesake, ticked, jersey: source.jersey };
-    return { source, namesake, ticked, typedJersey, ...numberOf(source, typedJersey) };
+    return rowOf(source, namesakes.get(source), choices[source.id]);
   });
 }
 
@@ -69,14 +100,15 @@ export function previewImport(
     sourcePlayerId: id,
     jersey,
   }));
-  const { copies, clashes } = planImport({ players: [...sources, ...roster] }, intoId, picks, '');
+  const arrivals = arrivalsOf({ players: sources }, intoId, picks, '');
+  const { copies, clashes } = planImport(roster, intoId, arrivals);
   const clashing = new Set(clashes.map(({ sourcePlayerId }) => sourcePlayerId));
   const taken = takenJerseys([...roster, ...copies]);
   // An unticked player may yet be ticked, so their number is offered last.
   const spokenFor = new Set([...taken, ...sources.map(({ jersey }) => jersey)]);
   return rows.map((row) => {
     const problem = clashing.has(row.source.id) ? jerseyTakenMessage(row.jersey) : row.problem;
-    if (!problem) return row;
+    if (!problem || row.asksIfSame) return row;
     const suggestion =
       nearestFreeJersey(row.jersey, spokenFor) ?? nearestFreeJersey(row.jersey, taken);
     if (suggestion !== undefined) [taken, spokenFor].forEach((set) => set.add(suggestion));

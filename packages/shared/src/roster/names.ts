@@ -19,6 +19,9 @@ export function splitCallUpName(name: string): Named {
     : { firstName: 'Call-up', lastName: firstName };
 }
 
+/** A call-up may have one word for a name. Earlier releases put "Call-up" before it. */
+export const hasFullName = ({ firstName }: Named): boolean => !['', 'Call-up'].includes(firstName);
+
 /** "1 shift", "2 shifts". */
 export const countOf = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;

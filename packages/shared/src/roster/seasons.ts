@@ -22,8 +22,10 @@ export const seasonLabelled = (seasons: readonly Season[], label: string): Seaso
   seasons.find((season) => looseSpelling(season.label) === looseSpelling(label));
 
 /** The season as it is now. Two of one label become one, under the id that arrived first. */
-export const sameSeasonIn = (seasons: readonly Season[], { id, label }: Season) =>
-  seasons.find((season) => season.id === id) ?? seasonLabelled(seasons, label);
+export const sameSeasonIn = (
+  seasons: readonly Season[],
+  { id, label }: Pick<Season, 'id' | 'label'>,
+) => seasons.find((season) => season.id === id) ?? seasonLabelled(seasons, label);
 
 export function wouldBeLatest(seasons: readonly Season[], label: string, now: Date): boolean {
   const added = { label, startDate: null, createdAt: now.toISOString() };

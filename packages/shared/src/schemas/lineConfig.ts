@@ -43,6 +43,8 @@ export const lineConfigSchema = z.object({
   ...linesSchema.shape,
   /** Set on lines that were built or customised for one game. */
   madeForGameId: z.string().nullable().default(null),
+  /** The lines of another season that these were imported from. */
+  sourceId: z.string().nullable().default(null),
   updatedAt: z.string(),
   updatedBy: z.string(),
   /** The latest edit by anyone but `updatedBy`, for a device whose own edit came after it. */
@@ -73,6 +75,7 @@ export const lineConfigInput = lineConfigFields.extend({
   id: idField('id'),
   seasonId: idField('seasonId'),
   madeForGameId: idField('madeForGameId').optional(),
+  sourceId: idField('sourceId').optional(),
 });
 export const lineConfigPatch = lineConfigFields.partial().extend({
   /** Who the writer saw in the spots that the patch names. */

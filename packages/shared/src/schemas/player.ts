@@ -56,6 +56,9 @@ export const jerseyField = typedNumber(integerBetween('Jersey number', 0, MAX_JE
 const stat = (label: string, min = 0) =>
   typedNumber(integerBetween(label, min, LIMITS.statValue), 0);
 
+export const notesField = (maxLength: number) => optionalParagraphs('Notes', maxLength).optional();
+const joinedNotes = notesField(LIMITS.joinedNotesLength);
+
 /** What the player editor fills in. */
 export const playerFields = z.object({
   firstName: requiredLine('First name', LIMITS.nameLength),
@@ -63,7 +66,7 @@ export const playerFields = z.object({
   jersey: jerseyField,
   position: choice('Position', POSITIONS),
   shoots: choice('Shoots', SIDES).nullable().optional(),
-  notes: optionalParagraphs('Notes', LIMITS.notesLength).optional(),
+  notes: notesField(LIMITS.notesLength),
   stats: z
     .object(
       {
@@ -85,7 +88,15 @@ export const playerInput = playerFields.extend({
   seasonId: idField('seasonId'),
 });
 export const playerPatch = playerFields
-  .extend({ namesakeId: z.null({ error: 'namesakeId can only be cleared' }) })
+  .extend({
+    notes: joinedNotes,
+    namesakeId: z.null({ error: 'namesakeId can only be cleared' }),
+    /** What the writer saw in the notes and stats that the patch names. */
+    was: z.object(
+      { notes: joinedNotes, stats: playerFields.shape.stats },
+      { error: 'was must hold notes or stats' },
+    ),
+  })
   .partial();
 export type PlayerInput = z.infer<typeof playerInput>;
 export type PlayerPatch = z.infer<typeof playerPatch>;
@@ -95,4 +106,20 @@ export const callUpFields = z.object({
   name: requiredLine('Name', LIMITS.nameLength),
 });
 
-export const mergeInput = z.object({ intoId: idField('intoId') });
+export const mergeInput = z.object({
+  intoId: idField('intoId'),
+  /** It answers "Is this the same player?", so an earlier No refuses it. */
+  ifInDoubt: flag('ifInDoubt').optional(),
+});
+export type MergeInput = z.infer<typeof mergeInput>;
+
+/** A player as a device last held them. */
+export const heldPlayer = playerFields.extend({
+  id: idField('id'),
+  notes: joinedNotes,
+  lineageId: idField('lineageId'),
+  sourcePlayerId: idField('sourcePlayerId').nullable().default(null),
+  formerIds: z.array(idField('A former id'), { error: 'formerIds must be a list' }).default([]),
+  wantedJersey: jerseyField.nullable().default(null),
+  namesakeId: idField('namesakeId').nullable().default(null),
+});

@@ -25,6 +25,10 @@ export const seasonInput = seasonPatch.extend({
   id: idField('id'),
   teamId: idField('teamId'),
   label: seasonLabel,
+  /** The seasons that the writer knew. Whatever they are called now, this is none of them. */
+  apartFrom: z
+    .array(idField('An entry of apartFrom'), { error: 'apartFrom must be a list' })
+    .optional(),
 });
 export type SeasonInput = z.infer<typeof seasonInput>;
 export type SeasonPatch = z.infer<typeof seasonPatch>;

@@ -70,7 +70,7 @@ export function createLineConfig(
   stamp: Stamp,
 ): Changes {
   mustFind(data.seasons, input.seasonId, 'season');
-  const { slots, spareSpots, units, madeForGameId = null, ...fields } = input;
+  const { slots, spareSpots, units, madeForGameId = null, sourceId = null, ...fields } = input;
   // Two staff who give one game its own lines arrive at one id, and their edits then merge.
   const twin = data.lineConfigs.find(({ id }) => id === input.id);
   if (madeForGameId && twin?.madeForGameId === madeForGameId) return {};
@@ -83,7 +83,7 @@ export function createLineConfig(
   const made = { updatedAt: stamp.now, updatedBy: stamp.userId, earlierEdit: null };
   return saveLineConfig(
     data,
-    { ...fields, ...made, madeForGameId, ...linesOf({}) },
+    { ...fields, ...made, madeForGameId, sourceId, ...linesOf({}) },
     { slots, spareSpots, units },
     stamp,
   );

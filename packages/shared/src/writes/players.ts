@@ -5,14 +5,16 @@ import { jerseyTaken, withNamesake, withStandInJersey } from '../roster/clashes'
 import { takenJerseys } from '../roster/jerseys';
 import { gamesAfterMerge } from '../roster/mergedGames';
 import { playerName } from '../roster/names';
+import { onePlayerOf } from '../roster/onePlayer';
 import { allIdsOf, withPlacedIds } from '../roster/playerIds';
+import { editedValues } from '../roster/typedValues';
 import type { LineConfig } from '../schemas/lineConfig';
 import {
   NO_STATS,
+  type MergeInput,
   type Player,
   type PlayerInput,
   type PlayerPatch,
-  type Stats,
 } from '../schemas/player';
 import type { Changes, TeamData } from '../schemas/sync';
 import { inSeason, mustBeCovered, patched, type Stamp } from './changes';
@@ -35,6 +37,9 @@ function withFreeJersey(
 
 export const mustHaveRoomForPlayers = (count: number): void =>
   mustFit(count, LIMITS.playersPerSeason, 'players in a season');
+
+export const mustHaveRoomForNotes = ({ notes }: Player): void =>
+  mustFit(notes?.length ?? 0, LIMITS.joinedNotesLength, 'characters in a player’s joined notes');
 
 /** The lines that hold a player, with someone else in their spots, or nobody. */
 const linesReplacing = (
@@ -77,6 +82,16 @@ export function createPlayer(
   return { changed: { players: [stamp.settlesClashes ? withNamesake(player, roster) : player] } };
 }
 
+/** Notes that were joined may be over the limit. They can be edited, but not made longer. */
+export const notesLimitOf = (notes: string | null | undefined): number =>
+  Math.max(LIMITS.notesLength, notes?.length ?? 0);
+
+function mustBeTypable(notes: string | null | undefined, seen: string | null): void {
+  const limit = notesLimitOf(seen);
+  if (notes && notes.length > limit)
+    throw new Refusal(400, `Notes can have at most ${limit} characters`, 'notes');
+}
+
 export function updatePlayer(
   data: RostersAndLines,
   id: string,
@@ -84,13 +99,17 @@ export function updatePlayer(
   stamp: Stamp,
 ): Changes {
   const before = mustFind(data.players, id, 'player');
-  const isNumberDecided = patch.jersey !== undefined || patch.archived;
+  const { was, ...fields } = patch;
+  mustBeTypable(patch.notes, was?.notes ?? before.notes);
   const edited = patched(before, {
-    ...patch,
-    stats: patched(before.stats, patch.stats),
-    wantedJersey: isNumberDecided ? null : undefined,
+    ...fields,
+    ...editedValues(before, patch),
+    // An archived player holds no number, so the stand-in goes, and Restore asks for their own.
+    jersey: patch.jersey ?? (patch.archived ? (before.wantedJersey ?? undefined) : undefined),
+    wantedJersey: patch.jersey !== undefined || patch.archived ? null : undefined,
     updatedAt: stamp.now,
   });
+  mustHaveRoomForNotes(edited);
   const player = withFreeJersey(data.players, edited, stamp, before.jersey);
   const lineConfigs = player.archived ? linesReplacing(data.lineConfigs, id, null, stamp) : [];
   return { changed: { players: [player], lineConfigs } };
@@ -115,34 +134,25 @@ export function deletePlayer(
   };
 }
 
-/** What `kept` says stands, and `merged` fills in what it leaves blank. */
-function combined(kept: Player, merged: Player): Player {
-  const { lineageId, sourcePlayerId } =
-    kept.sourcePlayerId || !merged.sourcePlayerId ? kept : merged;
-  const { jersey, wantedJersey, archived } = kept.archived ? merged : kept;
-  const notes = [...new Set([kept.notes, merged.notes])].filter(Boolean).join('\n');
-  const counted = Object.entries(kept.stats).filter(([, count]) => count !== 0);
-  const formerIds = [...kept.formerIds, ...allIdsOf(merged)];
-  return {
-    ...kept,
-    lineageId,
-    sourcePlayerId,
-    jersey,
-    wantedJersey,
-    archived,
-    formerIds,
-    shoots: kept.shoots ?? merged.shoots,
-    notes: notes || null,
-    stats: patched(merged.stats, Object.fromEntries(counted) as Partial<Stats>),
-    callUp: kept.callUp && merged.callUp,
-  };
-}
+/** Those who named `formerId` as their namesake, source or first record, and now name `one`. */
+const playersAfterMerge = (players: readonly Player[], formerId: string, one: Player): Player[] =>
+  players.flatMap((player) => {
+    const { id, namesakeId, sourcePlayerId, lineageId } = player;
+    if (id === formerId || id === one.id) return [];
+    if (![namesakeId, sourcePlayerId, lineageId].includes(formerId)) return [];
+    return {
+      ...player,
+      namesakeId: namesakeId === formerId ? one.id : namesakeId,
+      sourcePlayerId: sourcePlayerId === formerId ? one.id : sourcePlayerId,
+      lineageId: lineageId === formerId ? one.lineageId : lineageId,
+    };
+  });
 
-/** Makes two players one. A game's log goes on naming the merged id, which `playerIdResolver` follows. */
+/** Makes two players one. Only a game's log goes on naming the merged id, and is read through `formerIds`. */
 export function mergePlayers(
   data: RostersAndLines & Pick<TeamData, 'games'>,
   id: string,
-  intoId: string,
+  { intoId, ifInDoubt }: MergeInput,
   stamp: Stamp,
 ): Changes {
   const merged = mustFind(data.players, id, 'player');
@@ -150,11 +160,14 @@ export function mergePlayers(
   if (id === intoId) return {};
   if (merged.seasonId !== kept.seasonId)
     throw new Refusal(422, 'Only players of one season can be merged', 'intoId');
-  const players = [{ ...combined(kept, merged), updatedAt: stamp.now }];
+  if (ifInDoubt && !merged.namesakeId && !kept.namesakeId)
+    throw new Refusal(409, 'A colleague has answered that these are two players', 'ifInDoubt');
+  const one = { ...onePlayerOf(kept, merged), updatedAt: stamp.now };
+  mustHaveRoomForNotes(one);
   return {
     changed: {
-      players,
-      games: gamesAfterMerge(data.games, players),
+      players: [one, ...playersAfterMerge(data.players, id, one)],
+      games: gamesAfterMerge(data.games, [one]),
       lineConfigs: linesReplacing(data.lineConfigs, id, intoId, stamp),
     },
     removed: { players: [id] },

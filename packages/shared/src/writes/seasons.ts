@@ -20,7 +20,8 @@ export function createSeason(
   { now, settlesClashes }: Stamp,
 ): Changes {
   mustBeNew(data.seasons, input.id);
-  const twin = settlesClashes && seasonLabelled(data.seasons, input.label);
+  const unseen = data.seasons.filter(({ id }) => !input.apartFrom?.includes(id));
+  const twin = settlesClashes && seasonLabelled(unseen, input.label);
   if (twin) {
     const changes = input.isCurrent ? saveSeason(data, { ...twin, isCurrent: true }) : {};
     return { ...changes, skipped: { [input.id]: twin.id } };

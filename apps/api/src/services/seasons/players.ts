@@ -2,13 +2,13 @@ import {
   createPlayer,
   deletePlayer,
   mergePlayers,
-  mustFind,
-  playerIdResolver,
   updatePlayer,
+  type MergeInput,
   type PlayerInput,
   type PlayerPatch,
 } from '@hlm/shared';
-import type { TeamScope } from '../teams/teamAccess';
+import { gone, type TeamScope } from '../teams/teamAccess';
+import { loadMergedInto } from './departedPlayers';
 
 export async function addPlayer({ load, stamp }: TeamScope, input: PlayerInput) {
   const { id, seasonId } = input;
@@ -20,11 +20,11 @@ export async function addPlayer({ load, stamp }: TeamScope, input: PlayerInput) 
 }
 
 /** Also finds a player by an id that was merged into theirs while a write waited. */
-async function findPlayer({ load }: TeamScope, id: string) {
-  const [player] = await load('players', { id });
-  if (player) return player;
-  const players = await load('players');
-  return mustFind(players, playerIdResolver(players)(id), 'player');
+async function findPlayer(scope: TeamScope, id: string) {
+  const [own] = await scope.load('players', { id });
+  const [player] = own ? [own] : await loadMergedInto(scope, [id]);
+  if (!player) throw gone('players');
+  return player;
 }
 
 export async function editPlayer(scope: TeamScope, givenId: string, patch: PlayerPatch) {
@@ -43,13 +43,19 @@ export async function removePlayer(scope: TeamScope, id: string, covers?: string
   return deletePlayer({ players: [player], lineConfigs }, player.id, scope.stamp, covers);
 }
 
-export async function mergePlayer(scope: TeamScope, id: string, intoId: string) {
-  const [merged, kept] = [await findPlayer(scope, id), await findPlayer(scope, intoId)];
+export async function mergePlayer(scope: TeamScope, id: string, input: MergeInput) {
+  const [merged, kept] = [await findPlayer(scope, id), await findPlayer(scope, input.intoId)];
   const { seasonId } = merged;
   const data = {
-    players: [merged, kept],
+    players: await scope.load(
+      'players',
+      { id: [merged.id, kept.id] },
+      { namesakeId: merged.id },
+      { sourcePlayerId: merged.id },
+      { lineageId: merged.id },
+    ),
     lineConfigs: await scope.load('lineConfigs', { seasonId }),
     games: await scope.load('games', { seasonId }),
   };
-  return mergePlayers(data, merged.id, kept.id, scope.stamp);
+  return mergePlayers(data, merged.id, { ...input, intoId: kept.id }, scope.stamp);
 }

@@ -1,6 +1,18 @@
-import { idsOf, importPlayers, may, ROLES, type ImportInput, type Player } from '@hlm/shared';
+import {
+  allIdsOf,
+  idsOf,
+  importPlayers,
+  may,
+  restoreSeason,
+  ROLES,
+  seasonLabelled,
+  type ImportInput,
+  type Player,
+  type RestoreInput,
+} from '@hlm/shared';
 import { loadRecords } from '../../db/records';
 import type { TeamScope } from '../teams/teamAccess';
+import { departedIds, loadMergedInto } from './departedPlayers';
 
 const EDITING_ROLES = ROLES.filter((role) => may(role, 'edit'));
 
@@ -37,8 +49,14 @@ async function loadSources({ db, member }: TeamScope, ids: string[]) {
 export async function importRoster(scope: TeamScope, seasonId: string, input: ImportInput) {
   const { players: picks, lineConfigs = [] } = input;
   const sourceIds = picks.flatMap(({ sourcePlayerId }) => sourcePlayerId ?? []);
-  const own = await scope.load('players', { seasonId }, { id: [...idsOf(picks), ...sourceIds] });
-  const ownIds = new Set(idsOf(own));
+  const found = await scope.load('players', { seasonId }, { id: [...idsOf(picks), ...sourceIds] });
+  const foundIds = new Set(idsOf(found));
+  const merged = await loadMergedInto(
+    scope,
+    sourceIds.filter((id) => !foundIds.has(id)),
+  );
+  const own = [...found, ...merged.filter(({ id }) => !foundIds.has(id))];
+  const ownIds = new Set(own.flatMap(allIdsOf));
   const others = await loadSources(
     scope,
     sourceIds.filter((id) => !ownIds.has(id)),
@@ -54,4 +72,22 @@ export async function importRoster(scope: TeamScope, seasonId: string, input: Im
         : [],
   };
   return importPlayers(data, seasonId, input, scope.stamp);
+}
+
+export async function bringSeasonBack(scope: TeamScope, input: RestoreInput) {
+  const { season, players, lineConfigs = [] } = input;
+  const seasons = await scope.load('seasons');
+  // A colleague may have started the season again, and then that one takes it all.
+  const seasonId = [
+    season.id,
+    ...idsOf(seasons.filter((other) => seasonLabelled([other], season.label))),
+  ];
+  const data = {
+    seasons,
+    players: await scope.load('players', { seasonId }, { id: players.flatMap(allIdsOf) }),
+    deletedPlayerIds: await departedIds(scope, idsOf(players)),
+    lineConfigs: await scope.load('lineConfigs', { seasonId }, { id: idsOf(lineConfigs) }),
+    games: await scope.load('games', { seasonId }),
+  };
+  return restoreSeason(data, input, scope.stamp);
 }

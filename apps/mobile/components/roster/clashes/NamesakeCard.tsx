@@ -1,7 +1,8 @@
-import { playerName, statsLine, type Player } from '@hlm/shared';
+import { playerName, type Player } from '@hlm/shared';
 import { attempt } from '../../../stores/shell/feedback';
 import { keepTwoPlayers, makeOnePlayer } from '../../../stores/season/clashes';
-import { Box, Button, Card, JerseyCircle, PositionChip, Row, Text } from '../../kit';
+import { Box, Button, Card, Text } from '../../kit';
+import { MergePreview } from './MergePreview';
 
 interface NamesakeCardProps {
   teamId: string;
@@ -10,32 +11,15 @@ interface NamesakeCardProps {
   namesake: Player;
 }
 
-function Candidate({ player }: { player: Player }) {
-  const origin = player.sourcePlayerId ? 'Imported' : 'Typed in';
-  return (
-    <Row
-      title={playerName(player)}
-      tag={<PositionChip position={player.position} />}
-      detail={`${origin}${player.archived ? ', archived' : ''} · ${statsLine(player)}`}
-      leading={<JerseyCircle jersey={player.wantedJersey ?? player.jersey} />}
-    />
-  );
-}
-
 export function NamesakeCard({ teamId, place, player, namesake }: NamesakeCardProps) {
   const name = playerName(player);
-  const { jersey } = namesake.archived ? player : namesake;
   return (
     <Card stripe="blue" className="gap-2 p-4">
       <Box className="gap-1">
         <Text variant="name">Is this the same player?</Text>
         <Text variant="detail">{place}</Text>
       </Box>
-      <Box className="-mx-3">
-        <Candidate player={namesake} />
-        <Candidate player={player} />
-      </Box>
-      <Text>{`Yes makes them one player, number ${jersey}, with the lines and ice time of both. It can’t be undone.`}</Text>
+      <MergePreview player={player} into={namesake} />
       <Box className="flex-row flex-wrap gap-2">
         <Button
           label="Yes, the same"

@@ -1,11 +1,4 @@
-import {
-  jerseyTakenMessage,
-  nearestFreeJersey,
-  playerFields,
-  playerName,
-  takenJerseys,
-  type Player,
-} from '@hlm/shared';
+import { jerseyTakenMessage, playerFields, playerName, type Player } from '@hlm/shared';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { giveNumber, leaveOut } from '../../../stores/season/clashes';
 import { askToConfirm, attempt } from '../../../stores/shell/feedback';
@@ -16,17 +9,25 @@ interface NumberCardProps {
   place: string;
   player: Player;
   wantedJersey: number;
+  suggestion: number;
   roster: Player[];
 }
 
 const schema = playerFields.pick({ jersey: true });
 
-export function NumberCard({ teamId, place, player, wantedJersey, roster }: NumberCardProps) {
+export function NumberCard({
+  teamId,
+  place,
+  player,
+  wantedJersey,
+  suggestion,
+  roster,
+}: NumberCardProps) {
   const name = playerName(player);
-  const others = roster.filter((other) => other !== player && !other.archived);
-  const holder = others.find(({ jersey }) => jersey === wantedJersey);
-  const suggestion = holder ? nearestFreeJersey(wantedJersey, takenJerseys(others)) : wantedJersey;
-  const form = useSchemaForm(schema, { jersey: String(suggestion ?? player.jersey) });
+  const holder = roster.find(
+    (other) => other !== player && !other.archived && other.jersey === wantedJersey,
+  );
+  const form = useSchemaForm(schema, { jersey: String(suggestion) });
   const save = form.submit(({ jersey }) => giveNumber(teamId, player, jersey));
   const archive = async () => {
     const isSure = await askToConfirm({
