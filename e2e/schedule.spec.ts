@@ -72,6 +72,27 @@ test('a game at 11 pm on the last of the month is added, scored and deleted in t
   await expect(text(page, 'January 2040')).toBeHidden();
 });
 
+test('each new game starts a week after the last, and two slips are pointed out', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openSampleTeam(page, server.url, sample.coach, 'Schedule');
+  await tap(page, 'New game');
+  await field(page, 'Opponent').fill('Otters');
+  await field(page, 'Date and time').fill('2040-03-06T17:30');
+  await expect(text(page, 'Check the year: this game is set for Mar 6, 2040.')).toBeInViewport();
+  await tap(page, 'Save game');
+
+  await tap(page, 'New game');
+  // The clocks go forward in that week.
+  await expect(field(page, 'Date and time')).toHaveValue('2040-03-13T17:30');
+  await field(page, 'Opponent').fill(' otters');
+  await expect(page.getByRole('dialog').getByRole('alert')).toHaveCount(0);
+  await field(page, 'Date and time').fill('2040-03-06T17:30');
+  await expect(text(page, 'This game is already on the schedule.')).toBeInViewport();
+});
+
 test('an edit leaves alone the field that a colleague changed meanwhile', async ({
   page,
   server,

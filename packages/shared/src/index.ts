@@ -7,5 +7,6 @@ export * from './refusal';
 export * from './remembered';
 export * from './roles';
 export * from './roster';
+export * from './schedule';
 export * from './schemas';
 export * from './writes';

@@ -1,8 +1,15 @@
-import { gameForm, matchup, usualLines, type Game, type LineConfig } from '@hlm/shared';
+import {
+  gameForm,
+  matchup,
+  suggestedStart,
+  usualLines,
+  type Game,
+  type LineConfig,
+} from '@hlm/shared';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { useMay } from '../../hooks/useTeam';
+import { useMay, useSeasonRecords } from '../../hooks/useTeam';
 import { askToConfirm, attempt } from '../../stores/shell/feedback';
 import { openTeamData } from '../../stores/team/openTeam';
 import { addGame, changeGame, removeGame } from '../../stores/season/schedule';
@@ -10,18 +17,22 @@ import { Button, ChoiceField, ErrorText, MomentField, optionsOf, Sheet, TextFiel
 import { useSeasonLines } from '../lines/useSeasonLines';
 import { FormatRow } from './FormatRow';
 import { ScoreFields } from './ScoreFields';
+import { SlipNote } from './SlipNote';
 import { useStartingFormat } from './useStartingFormat';
 import { VENUE_LABELS } from './venues';
 
-const USUAL_START_HOUR = 19;
-
-function newGameValues(lineConfigs: readonly LineConfig[]) {
+function newGameValues(
+  lineConfigs: readonly LineConfig[],
+  games: readonly Game[],
+  justAddedId?: string,
+) {
+  const last = games.at(-1);
   return {
     opponent: '',
-    startsAt: new Date(new Date().setHours(USUAL_START_HOUR, 0, 0, 0)).toISOString(),
+    startsAt: suggestedStart(last, last?.id === justAddedId, new Date()),
     homeAway: 'home',
     location: '',
-    lineConfigId: usualLines(lineConfigs, openTeamData().games)?.id ?? null,
+    lineConfigId: usualLines(lineConfigs, games)?.id ?? null,
     format: openTeamData().team.lastFormat,
   };
 }
@@ -30,16 +41,28 @@ interface GameSheetProps {
   seasonId: string;
   /** Without one, the sheet adds a game. */
   game?: Game;
+  /** The game that the coach has just added, if any. */
+  justAddedId?: string;
   onClose: () => void;
   onAdded?: (gameId: string) => void;
   onDeleted?: () => void;
 }
 
-export function GameSheet({ seasonId, game, onClose, onAdded, onDeleted }: GameSheetProps) {
+export function GameSheet({
+  seasonId,
+  game,
+  justAddedId,
+  onClose,
+  onAdded,
+  onDeleted,
+}: GameSheetProps) {
   const lineConfigs = useSeasonLines(seasonId);
+  const games = useSeasonRecords('games', seasonId);
   const canEdit = useMay('edit');
   const [before] = useState(game);
-  const [values] = useState(() => before ?? newGameValues(lineConfigs));
+  // As they stood when the sheet opened, so that the new game is no duplicate of itself once saved.
+  const [others] = useState(() => games.filter(({ id }) => id !== game?.id));
+  const [values] = useState(() => before ?? newGameValues(lineConfigs, games, justAddedId));
   const { control, submit, error, isDirty, setValue } = useSchemaForm(gameForm, values);
   const format = useStartingFormat(useWatch({ control, name: 'format' }));
   const linesId = useWatch({ control, name: 'lineConfigId' });
@@ -79,6 +102,7 @@ export function GameSheet({ seasonId, game, onClose, onAdded, onDeleted }: GameS
       isDirty={isDirty}
       footer={
         <>
+          <SlipNote control={control} others={others} expectedStart={values.startsAt} />
           <ErrorText message={canEdit ? error : 'You now have view-only access to this team'} />
           <Button label="Save game" disabled={!canEdit} onPress={save} />
         </>

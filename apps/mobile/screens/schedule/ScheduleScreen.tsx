@@ -43,7 +43,12 @@ export function ScheduleScreen() {
         }
       />
       {isAdding && season && (
-        <GameSheet seasonId={season.id} onClose={() => setIsAdding(false)} onAdded={setAddedId} />
+        <GameSheet
+          seasonId={season.id}
+          justAddedId={addedId}
+          onClose={() => setIsAdding(false)}
+          onAdded={setAddedId}
+        />
       )}
     </Screen>
   );
