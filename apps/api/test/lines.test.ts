@@ -83,3 +83,78 @@ describe('units', () => {
     expect(await units()).toEqual({});
   });
 });
+
+test('a spare leaves their slot, and an archived spare leaves the lines', async () => {
+  await team.owner.patch(path, { spareSpots: { S1: ana } });
+  expect(await team.owner.get(path)).toMatchObject({
+    slots: { F1C: null },
+    spareSpots: { S1: ana },
+  });
+  await team.owner.patch(`/players/${ana}`, { archived: true });
+  expect((await team.owner.get(path)).spareSpots).toEqual({});
+});
+
+test('a player can’t be given a slot and be a spare at once', async () => {
+  const both = { slots: { F3C: ana }, spareSpots: { S1: ana } };
+  expect(await team.owner.send('PATCH', path, both)).toMatchObject(
+    refusal(422, 'A player can’t both fill a slot and be a spare', 'spareSpots'),
+  );
+});
+
+describe('a game', () => {
+  let game, sharedId;
+  beforeEach(async () => {
+    sharedId = path.split('/').at(-1);
+    game = `/games/${await team.addGame({ lineConfigId: sharedId })}`;
+  });
+
+  async function giveOwnLines(name) {
+    const id = await team.addLines({}, { name, madeForGameId: game.split('/').at(-1) });
+    await team.owner.patch(game, { lineConfigId: id });
+    return id;
+  }
+  const names = async () => (await team.snapshot()).lineConfigs.map(({ name }) => name);
+
+  test('with a score keeps the lines that it was played with, until the score goes', async () => {
+    await team.owner.patch(game, { scoreFor: 2, scoreAgainst: 1 });
+    await place({ F1C: leo, F2C: ana });
+    await team.owner.patch(game, { scoreFor: 3, scoreAgainst: 1 });
+    await team.owner.delete(path);
+    expect((await team.owner.get(game)).playedLines.slots).toMatchObject({ F1C: ana, F2C: leo });
+    await team.owner.patch(game, { scoreFor: null, scoreAgainst: null });
+    expect((await team.owner.get(game)).playedLines).toBeNull();
+  });
+
+  test('renames the lines that are named after it, and takes them along when deleted', async () => {
+    for (const name of ['vs Hawks', 'vs Hawks, Jan 31, 2026', 'Playoff']) await giveOwnLines(name);
+    await team.owner.patch(game, { opponent: 'Owls', homeAway: 'away' });
+    expect(await names()).toEqual(['Game lines', 'at Owls', 'at Owls, Jan 31, 2026', 'Playoff']);
+    await team.owner.delete(game);
+    expect(await names()).toEqual(['Game lines']);
+  });
+
+  test('that is deleted leaves its lines to another game that uses them', async () => {
+    await team.addGame({ lineConfigId: await giveOwnLines('vs Hawks') });
+    await team.owner.delete(game);
+    expect(await names()).toEqual(['Game lines', 'vs Hawks']);
+  });
+
+  test('keeps two coaches’ changes to different settings', async () => {
+    await team.owner.patch(game, { settings: { periodsSec: [900, 900] } });
+    await (await team.addStaff()).patch(game, { settings: { shiftSec: 45, minorSec: 90 } });
+    const format = { periodsSec: [900, 900], overtimesSec: [300], shiftSec: 45, minorSec: 90 };
+    expect((await team.owner.get(game)).format).toEqual(format);
+    expect((await team.snapshot()).team.lastFormat).toEqual(format);
+  });
+
+  test('keeps two coaches’ call-ups, and follows one who is merged', async () => {
+    const bo = await team.addPlayer(99, { firstName: ' ', lastName: 'Bo', callUp: true });
+    const kim = await team.addPlayer(98, { callUp: true });
+    await team.owner.patch(game, { callUps: { [bo]: { jersey: 9 } } });
+    await team.owner.patch(game, { callUps: { [kim]: {} } });
+    await team.owner.post(`/players/${kim}/merge`, { intoId: leo });
+    expect((await team.owner.get(game)).callUps).toEqual({ [bo]: { jersey: 9 }, [leo]: {} });
+    await team.owner.patch(game, { callUps: { [kim]: null } });
+    expect((await team.owner.get(game)).callUps).toEqual({ [bo]: { jersey: 9 } });
+  });
+});

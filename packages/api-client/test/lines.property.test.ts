@@ -41,8 +41,8 @@ async function openEditor({ email, password }) {
       patches.set(store.getState().queue.at(-1)!.key, patch);
     },
     /** As the app saves it, with who it saw. */
-    move(patch, id = sample.lineConfigId) {
-      const body = lineupPatch(slots(id), patch);
+    move(patch, id = sample.lineConfigId, fields = {}) {
+      const body = { ...lineupPatch(slots(id), patch), ...fields };
       syncClient.edit(sample.teamId, { type: 'updateLineConfig', id, body });
     },
     /** With `after`, its writes land but their answers are lost. */
@@ -218,11 +218,32 @@ describe('a coach’s waiting edit lands after a colleague’s', () => {
     ['one removes whom the other swapped', [remove('F1C')], swap('F1C', 'F2C'), '– 5 8 –'],
     ['one swaps whom the other removed', [swap('F1C', 'F2C')], remove('F1C'), '5 2 8 –'],
     ['one swaps whom the other replaced', [swap('F1C', 'F2C')], put('F1C'), '5 21 8 –'],
-    ['one swaps and undoes it', [swap('F1C', 'F2C'), swap('F1C', 'F2C')], put('F1C'), '21 5 8 –'],
+    ['one swaps and swaps back', [swap('F1C', 'F2C'), swap('F1C', 'F2C')], put('F1C'), '21 5 8 –'],
     ['one replaces whom the other swapped', [put('F1C')], swap('F1C', 'F2C'), '21 5 8 –'],
     ['both take the empty slot', [put('F4C')], swap('F3C', 'F4C'), '2 5 8 21'],
   ])('%s', async (_, waiting, meanwhile, expected) => {
     expect(centres(await meet(waiting, meanwhile))).toBe(expected);
+  });
+
+  test.each([
+    ['never left the device', 'before', remove('F1C'), '– 5 8 –'],
+    ['never left the device', 'before', swap('F1C', 'F3C'), '8 5 2 –'],
+    ['never left the device', 'before', put('F2C'), '2 21 8 –'],
+    ['landed unanswered', 'after', put('F3C'), '2 5 21 –'],
+    ['landed unanswered', 'after', put('F1C'), '21 2 8 –'],
+  ])('a move that %s and was undone erases nothing (%#)', async (_, drop, meanwhile, expected) => {
+    const [a, b] = devices;
+    await startAfresh({ ...sample.slots, F4C: null });
+    a.disconnect(drop);
+    a.move(swap('F1C', 'F2C')(a.slots()));
+    await a.syncClient.refresh();
+    a.disconnect();
+    a.move(swap('F1C', 'F2C')(a.slots()), sample.lineConfigId, { undo: true });
+    await b.reconnect();
+    b.move(meanwhile(b.slots()));
+    await converge([b, a, devices[2]]);
+    expect(centres(await serverSlots())).toBe(expected);
+    expect(centres(a.slots())).toBe(expected);
   });
 
   test('both trade the first line, and all three lines stay whole', async () => {

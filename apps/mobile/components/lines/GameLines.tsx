@@ -1,4 +1,4 @@
-import { areOwnLines, countOf, gamesUsing, spotsOf, type Game } from '@hlm/shared';
+import { areOwnLines, countOf, gamesUsing, sparesToList, spotsOf, type Game } from '@hlm/shared';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useMay, useSeasonRecords } from '../../hooks/useTeam';
@@ -55,7 +55,10 @@ export function GameLines({ game }: { game: Game }) {
               onPress={() => shareGameLines(game)}
             />
           </Box>
-          <SlotGrid placement={placementOf(spotsOf(lineup), here)} spareIds={lineup.spares} />
+          <SlotGrid
+            placement={placementOf(spotsOf(lineup), here)}
+            spareIds={sparesToList(game, lineup)}
+          />
           {mayEdit && <Button kind="secondary" label="Edit lines" onPress={edit} />}
           {mayEdit && config && !game.playedLines && !areOwnLines(config, game, games) && (
             <Button

@@ -5,6 +5,7 @@ import {
   lineupForGame,
   matchup,
   rosterForGame,
+  sparesToList,
   spotsOf,
   type Game,
   type LineConfig,
@@ -19,7 +20,7 @@ export function shareGameLines(game: Game) {
   const lineup = lineupForGame(data, game);
   const here = rosterForGame(data, game).filter(({ id }) => !lineup.absentIds.includes(id));
   const title = `Lines ${matchup(game)}, ${formatMoment(game.startsAt, 'date')}`;
-  return share(linesText(title, spotsOf(lineup), here, lineup.spares));
+  return share(linesText(title, spotsOf(lineup), here, sparesToList(game, lineup)));
 }
 
 export function shareLines(config: LineConfig) {

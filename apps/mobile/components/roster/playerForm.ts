@@ -1,4 +1,11 @@
-import { NO_STATS, notesField, notesLimitOf, playerFields, type PlayerFields } from '@hlm/shared';
+import {
+  firstNameOrBlank,
+  NO_STATS,
+  notesField,
+  notesLimitOf,
+  playerFields,
+  type PlayerFields,
+} from '@hlm/shared';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 
 const schema = playerFields.omit({ archived: true, callUp: true });
@@ -18,7 +25,10 @@ export const typedValuesOf = (player: Partial<PlayerFields> = {}) => ({
 
 export const usePlayerForm = (player?: Partial<PlayerFields>, heldNotes?: string | null) =>
   useSchemaForm(
-    schema.extend({ notes: notesField(notesLimitOf(heldNotes)) }),
+    schema.extend({
+      notes: notesField(notesLimitOf(heldNotes)),
+      ...(player?.firstName === '' && { firstName: firstNameOrBlank }),
+    }),
     typedValuesOf(player),
   );
 

@@ -81,6 +81,10 @@ export function lineupForGame(data: Squad, game: Game): PlannedLineup {
   };
 }
 
+/** The spares to list. A game with a score leaves out those who may have joined the team since. */
+export const sparesToList = ({ playedLines }: Game, { spares }: PlannedLineup): string[] =>
+  playedLines ? spareIdsOf(playedLines.spareSpots) : spares;
+
 /** The spots as screens show them: those of the absent are open. */
 export const withoutAbsent = (spots: Spots, absentIds: readonly string[]): Spots =>
   Object.fromEntries(

@@ -4,6 +4,7 @@ import { groupOfSpot, SPOT_SETS, type SpotKey, type Spots } from './spots';
 const playersIn = (spots: Spots, set: readonly SpotKey[]) =>
   new Set(set.flatMap((spot) => spots[spot] ?? []));
 
+const isSameSpot = (one: SpotKey, other: SpotKey) => one === other;
 const isSamePosition = (one: SpotKey, other: SpotKey) =>
   groupOfSpot(one) === groupOfSpot(other) && one.slice(2) === other.slice(2);
 const isSameGroup = (one: SpotKey, other: SpotKey) => groupOfSpot(one) === groupOfSpot(other);
@@ -46,7 +47,12 @@ function mergeSet(set: readonly SpotKey[], held: Spots, patch: Spots, was: Spots
   };
 
   for (const isFree of [isVacated, isEmptied, holdsReplaced, isOpen]) {
-    const fits = [isSamePosition, isSameGroup, ...(isFree === isOpen ? [] : [isAnywhere])];
+    const fits = [
+      isSameSpot,
+      isSamePosition,
+      isSameGroup,
+      ...(isFree === isOpen ? [] : [isAnywhere]),
+    ];
     for (const suits of fits)
       for (const from of [...pushedFrom].filter(isNoSpare))
         move(

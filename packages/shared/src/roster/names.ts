@@ -5,7 +5,7 @@ type Named = Pick<Player, 'firstName' | 'lastName'>;
 const REMOVED_PLAYER = 'Removed player';
 
 export const playerName = (player: Named | undefined): string =>
-  player ? `${player.firstName} ${player.lastName}` : REMOVED_PLAYER;
+  player ? `${player.firstName} ${player.lastName}`.trimStart() : REMOVED_PLAYER;
 
 /** "12 Ana Novak". */
 export const numberAndName = (player: (Named & Pick<Player, 'jersey'>) | undefined): string =>
@@ -16,7 +16,7 @@ export function splitCallUpName(name: string): Named {
   const [firstName = '', ...rest] = name.split(' ');
   return rest.length > 0
     ? { firstName, lastName: rest.join(' ') }
-    : { firstName: 'Call-up', lastName: firstName };
+    : { firstName: '', lastName: firstName };
 }
 
 /** A call-up may have one word for a name. Earlier releases put "Call-up" before it. */
@@ -46,7 +46,7 @@ export function shortName(player: Player | undefined, roster: readonly Player[])
   );
   if (sharers.length === 0) return player.lastName;
   const initial = initialOf(player);
-  return sharers.some((other) => initialOf(other) === initial)
+  return !initial || sharers.some((other) => initialOf(other) === initial)
     ? playerName(player)
     : `${initial}. ${player.lastName}`;
 }

@@ -41,6 +41,10 @@ const tidyLine = (text: string) => tidyParagraphs(text.replace(/[\s\u200B]+/g, '
 export const requiredLine = (label: string, maxLength: number) =>
   cleaned(maxLength, tidyLine, storableText(label, maxLength).min(1, `${label} is required`));
 
+/** Blank stays text. */
+export const lineOrBlank = (label: string, maxLength: number) =>
+  cleaned(maxLength, tidyLine, storableText(label, maxLength));
+
 export const optionalLine = (label: string, maxLength: number) =>
   cleaned(maxLength, (text) => tidyLine(text) || null, storableText(label, maxLength).nullable());
 

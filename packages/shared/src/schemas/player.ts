@@ -5,6 +5,7 @@ import {
   flag,
   idField,
   integerBetween,
+  lineOrBlank,
   optionalParagraphs,
   requiredLine,
   typedNumber,
@@ -83,10 +84,14 @@ export const playerFields = z.object({
   archived: flag('archived').optional(),
   callUp: flag('callUp').optional(),
 });
-export const playerInput = playerFields.extend({
-  id: idField('id'),
-  seasonId: idField('seasonId'),
-});
+/** A call-up may be known by one name, which is kept as the last. */
+export const firstNameOrBlank = lineOrBlank('First name', LIMITS.nameLength);
+export const playerInput = playerFields
+  .extend({ id: idField('id'), seasonId: idField('seasonId'), firstName: firstNameOrBlank })
+  .refine(({ firstName, callUp }) => firstName || callUp, {
+    error: 'First name is required',
+    path: ['firstName'],
+  });
 export const playerPatch = playerFields
   .extend({
     notes: joinedNotes,

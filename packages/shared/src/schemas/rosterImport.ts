@@ -2,13 +2,13 @@ import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { flag, idField } from './fields';
 import { lineConfigInput } from './lineConfig';
-import { heldPlayer, jerseyField, playerFields } from './player';
+import { firstNameOrBlank, heldPlayer, jerseyField, playerFields } from './player';
 import { seasonInput } from './season';
 
 /** What an import copies from a player. */
 const importedFields = playerFields
-  .pick({ firstName: true, lastName: true, jersey: true, position: true, shoots: true })
-  .extend({ lineageId: idField('lineageId') });
+  .pick({ lastName: true, jersey: true, position: true, shoots: true })
+  .extend({ firstName: firstNameOrBlank, lineageId: idField('lineageId') });
 export type ImportedFields = z.infer<typeof importedFields>;
 
 const importPick = z

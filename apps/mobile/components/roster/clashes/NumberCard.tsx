@@ -45,7 +45,7 @@ export function NumberCard({
       <Box className="gap-1">
         <Text variant="name">{`${name} needs a number`}</Text>
         <Text variant="detail">{place}</Text>
-        <Text>{`${cause} Until you choose, ${player.firstName} plays as ${player.jersey}.`}</Text>
+        <Text>{`${cause} Until you choose, ${player.firstName || player.lastName} plays as ${player.jersey}.`}</Text>
       </Box>
       <TextField
         control={form.control}
