@@ -4,6 +4,7 @@ import {
   lineupForGame,
   lineupPatch,
   linesOf,
+  makeLines,
   mergeSpots,
   mustBeFreeTonight,
   placePlayer,
@@ -87,6 +88,20 @@ test('whoever moves into an absent player’s slot leaves theirs for that player
   const absentIds = [slots.F1C];
   const move = placePlayer(withoutAbsent(slots, absentIds), slots.F2C, 'F1C');
   expect(keepingAbsent(slots, absentIds, move)).toEqual({ F1C: slots.F2C, F2C: slots.F1C });
+});
+
+test.each([
+  [11, 7, { F: 11, D: 6 }],
+  [13, 5, { F: 12, D: 5 }],
+  [16, 1, { F: 12, D: 4 }],
+  [10, 0, { F: 6, D: 4 }],
+])('lines made from %i forwards and %i defence fill %o', (forwards, defence, expected) => {
+  const skaters = Array.from({ length: forwards + defence }, (_, index) =>
+    playerWith(index + 1, { position: index < forwards ? 'C' : 'D' }),
+  );
+  const filled = Object.keys(makeLines(skaters));
+  const countOf = (group) => filled.filter((slot) => slot.startsWith(group)).length;
+  expect({ F: countOf('F'), D: countOf('D') }).toEqual(expected);
 });
 
 describe('a merge', () => {

@@ -4,13 +4,12 @@ import {
   linesForGame,
   lineupForGame,
   lineupPatch,
+  makeLines,
   mustFind,
   ownLinesId,
   ownLinesName,
-  placeEveryone,
   rosterForGame,
   spotsOf,
-  withoutAbsent,
   type Game,
   type LineupPatch,
   type Spots,
@@ -67,12 +66,12 @@ export function editGameLines(gameId: string, patch: Spots): void {
   if (Object.keys(patch).length > 0) saveGameLines(gameId, lineupPatch(seen, patch));
 }
 
-/** Places everyone who is here and has no slot, at their own position where they can be. */
+/** For a game whose slots are all empty. */
 export function makeLinesFromWhoIsHere(gameId: string): void {
   const [data, game] = [openTeamData(), shownGame(gameId)];
-  const { slots, absentIds } = lineupForGame(data, game);
+  const { absentIds } = lineupForGame(data, game);
   const here = rosterForGame(data, game).filter(({ id }) => !absentIds.includes(id));
-  editGameLines(gameId, placeEveryone(withoutAbsent(slots, absentIds), here));
+  editGameLines(gameId, makeLines(here));
 }
 
 export const markAbsent = (gameId: string, playerId: string, isAbsent: boolean): void =>

@@ -1,4 +1,5 @@
 import type { Player } from '../schemas/player';
+import { pickSpots } from './moves';
 import { isOffGroup, isOffPosition, unassignedPlayers } from './positions';
 import { groupOfLine, GROUPS, groupOfPosition, LINE_SLOTS, SLOT_KEYS, type SlotKey } from './slots';
 import type { Spots } from './spots';
@@ -23,6 +24,9 @@ const BY_FIVES = (['F1', 'D1', 'F2', 'D2', 'F3', 'D3', 'F4'] as const).flatMap(
   (line): readonly SlotKey[] => LINE_SLOTS[line],
 );
 
+const hasDefence = (roster: readonly Player[]) =>
+  roster.some(({ position, archived }) => position === 'D' && !archived);
+
 function fill(spots: Spots, roster: readonly Player[], slots: SlotKey[], fits: Suits[]): Spots {
   let waiting = unassignedPlayers(spots, roster);
   const patch: Spots = {};
@@ -45,8 +49,7 @@ export const fillEmptySlots = (spots: Spots, roster: readonly Player[]): Spots =
 export function placeEveryone(spots: Spots, roster: readonly Player[]): Spots {
   const waiting = unassignedPlayers(spots, roster).map(({ position }) => groupOfPosition(position));
   const open = (slots: SlotKey[]) => slots.filter((slot) => !spots[slot]);
-  const hasDefence = roster.some(({ position, archived }) => position === 'D' && !archived);
-  const wanted = hasDefence
+  const wanted = hasDefence(roster)
     ? GROUPS.flatMap((group) =>
         open(SLOT_KEYS)
           .filter((slot) => groupOfLine(slot) === group)
@@ -55,4 +58,18 @@ export function placeEveryone(spots: Spots, roster: readonly Player[]): Spots {
     : open(BY_FIVES).slice(0, waiting.filter((group) => group !== 'G').length);
   const first = fill(spots, roster, wanted, ANY_POSITION);
   return { ...first, ...fill({ ...spots, ...first }, roster, SLOT_KEYS, ANY_POSITION) };
+}
+
+/** Two forward lines and two pairs. */
+const isNeeded = (slot: SlotKey) => Number(slot[1]) <= 2;
+
+/** Lines from nothing. A skater whose group is full is a spare, unless the other group is short. */
+export function makeLines(roster: readonly Player[]): Spots {
+  const placed = placeEveryone({}, roster);
+  if (!hasDefence(roster)) return placed;
+  const stays = (slot: SlotKey) =>
+    roster.some(
+      (player) => player.id === placed[slot] && (isNeeded(slot) || !isOffGroup(player, slot)),
+    );
+  return pickSpots(placed, SLOT_KEYS.filter(stays));
 }

@@ -121,6 +121,7 @@ export type MergeInput = z.infer<typeof mergeInput>;
 /** A player as a device last held them. */
 export const heldPlayer = playerFields.extend({
   id: idField('id'),
+  firstName: firstNameOrBlank,
   notes: joinedNotes,
   lineageId: idField('lineageId'),
   sourcePlayerId: idField('sourcePlayerId').nullable().default(null),
