@@ -21,7 +21,7 @@ function exportApp(): void {
   });
 }
 
-/** Without skipWaiting, an update takes over only once the app is closed, so never during a game. */
+/** Without skipWaiting, a new release waits until the app asks for it, or has been closed. */
 async function addServiceWorker(): Promise<string[]> {
   const { generateSW, getManifest } = await import('workbox-build');
   const precache = {

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { claimStorage } from '../../platform/deviceStorage';
 import { keepAppForOffline } from '../../platform/offlineShell';
+import { takeNewReleases } from '../../platform/releases';
 import { onWake } from '../../platform/wakeEvents';
 import { restoreAccount, useAccount } from './account';
 import { restoreAwaitedCode } from './awaitedCode';
@@ -50,6 +51,13 @@ export async function openApp(): Promise<void> {
   }
 }
 
+/** Whether a restart would interrupt no game, and find everything stored. */
+function mayRestart(): boolean {
+  const state = useSync.getState();
+  const isOpenHere = useLaunch.getState().phase === 'ready';
+  return isOpenHere && !selectRunningGame(state) && state.unsaved.length === 0;
+}
+
 /** Starts the app, and returns the function that stops it. */
 export function launch(): () => void {
   void openApp().then(keepAppForOffline);
@@ -63,7 +71,9 @@ export function launch(): () => void {
   const stopHolding = holdShownSeason();
   const stopAnnouncing = announceLossOfEditing();
   const stopWatchingLinks = watchInviteLinks();
+  const stopUpdating = takeNewReleases(mayRestart);
   return () => {
+    stopUpdating();
     stopWatchingLinks();
     stopListening();
     stopShowingPush();
