@@ -34,6 +34,7 @@ module.exports = defineConfig([
   {
     files: ['**/test/**', 'e2e/**', 'bench/**'],
     rules: {
+      '@typescript-eslint/no-explicit-any': 'off',
       '@typescript-eslint/no-non-null-assertion': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },

@@ -5,6 +5,14 @@ const nodeProject = (displayName, folder) => ({
   transform: { '\\.ts$': '@swc/jest' },
 });
 
+const asMetro = (caller) => [
+  'babel-jest',
+  {
+    configFile: `${__dirname}/apps/mobile/babel.config.js`,
+    caller: { name: 'metro', bundler: 'metro', supportsReactCompiler: true, ...caller },
+  },
+];
+
 const phoneProject = (platform) => ({
   displayName: platform,
   rootDir: 'apps/mobile',
@@ -13,21 +21,14 @@ const phoneProject = (platform) => ({
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   globalSetup: '<rootDir>/test/support/compileStyles.js',
-  setupFilesAfterEnv: [
-    '<rootDir>/test/support/nativeModules.ts',
-    '<rootDir>/test/support/realStyles.ts',
-  ],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setUp.ts'],
+  // As in Metro, React Compiler passes over libraries.
   transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      {
-        configFile: `${__dirname}/apps/mobile/babel.config.js`,
-        caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
-      },
-    ],
+    'node_modules.*\\.[jt]sx?$': asMetro({ platform, isNodeModule: true }),
+    '\\.[jt]sx?$': asMetro({ platform }),
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|nativewind|its-fine|react-error-boundary|standard-navigation))',
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|nativewind|its-fine|react-error-boundary|standard-navigation|yoga-layout))',
   ],
 });
 
