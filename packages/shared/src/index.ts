@@ -1,4 +1,5 @@
 export * from './game';
+export * from './inviteCodes';
 export * from './limits';
 export * from './lines';
 export * from './namedIds';
@@ -6,5 +7,6 @@ export * from './refusal';
 export * from './remembered';
 export * from './roles';
 export * from './roster';
+export * from './schedule';
 export * from './schemas';
 export * from './writes';

@@ -1,12 +1,15 @@
 import { create } from 'zustand';
 import { claimStorage } from '../../platform/deviceStorage';
 import { keepAppForOffline } from '../../platform/offlineShell';
+import { takeNewReleases } from '../../platform/releases';
 import { onWake } from '../../platform/wakeEvents';
 import { restoreAccount, useAccount } from './account';
+import { restoreAwaitedCode } from './awaitedCode';
 import { loadDeviceId } from './device';
 import { reasonOf } from '../shell/feedback';
 import { noteLostTeams } from '../team/lostTeams';
 import { openTeam, restoreOpenTeam } from '../team/openTeam';
+import { restorePendingInvite, watchInviteLinks } from '../team/pendingInvite';
 import { showPushMessages } from './push';
 import { revokeRetiredTokens } from './retiredTokens';
 import { announceLossOfEditing } from '../team/roleChanges';
@@ -35,13 +38,25 @@ export async function openApp(): Promise<void> {
   try {
     releaseStorage?.();
     releaseStorage = claimStorage(stepAside);
-    await Promise.all([loadDeviceId().then(restoreAccount), restoreOpenTeam()]);
+    await Promise.all([
+      loadDeviceId().then(restoreAccount),
+      restoreOpenTeam(),
+      restoreAwaitedCode(),
+      restorePendingInvite(),
+    ]);
     const running = selectRunningGame(useSync.getState());
     if (running) openTeam(running.teamId, running.game.seasonId);
     useLaunch.setState({ phase: 'ready' });
   } catch (error) {
     useLaunch.setState({ phase: 'failed', reason: reasonOf(error) });
   }
+}
+
+/** Whether a restart would interrupt no game, and find everything stored. */
+function mayRestart(): boolean {
+  const state = useSync.getState();
+  const isOpenHere = useLaunch.getState().phase === 'ready';
+  return isOpenHere && !selectRunningGame(state) && state.unsaved.length === 0;
 }
 
 /** Starts the app, and returns the function that stops it. */
@@ -57,7 +72,11 @@ export function launch(): () => void {
   const stopHolding = holdShownSeason();
   const stopAnnouncing = announceLossOfEditing();
   const stopKeeping = keepPreparedLines();
+  const stopWatchingLinks = watchInviteLinks();
+  const stopUpdating = takeNewReleases(mayRestart);
   return () => {
+    stopUpdating();
+    stopWatchingLinks();
     stopKeeping();
     stopListening();
     stopShowingPush();
