@@ -3,27 +3,13 @@ import type { Action, Entry } from '../../schemas/entry';
 import { periodLengthMs, settingsOf } from '../../schemas/format';
 import { closingAtHorn, likelyClosing, type Closing } from '../advice/periodEnd';
 import { fitTo } from '../advice/rinkReading';
-import { replayOfStanding, type Replay } from '../bench/replay';
+import type { Replay } from '../bench/replay';
 import { lastOf, marksOf } from '../clock/marks';
-import { clockAt, type Clock } from '../clock/timeline';
 import type { PlayedGame } from '../corrections/playedGame';
 import { changesOf, type Change } from '../review/changes';
+import { justBefore, replayUntil } from '../review/earlier';
 import { lengthOf } from '../spans';
-import { isBackdated, momentOf } from '../standing/entryKinds';
-import { inOrderTold } from '../standing/standing';
-
-/** The game as it stood at a moment, with some backdated actions in it. */
-function replayUntil(replay: Replay, when: number, added: readonly Action[] = []): Replay {
-  const entries = added.map((action) => ({ ...replay.opening, ...action }) as Entry);
-  const told = inOrderTold([...replay.told, ...entries]).filter((entry) => momentOf(entry) <= when);
-  return replayOfStanding({ ...replay, told });
-}
-
-const justBefore = (entry: Entry) => (isBackdated(entry) ? entry.when : entry.at - 1);
-
-/** What the phone's clock showed when a reading was typed or a period was ended. */
-export const clockBefore = (replay: Replay, entry: Entry): Clock =>
-  clockAt(replayUntil(replay, justBefore(entry)), momentOf(entry));
+import { momentOf } from '../standing/entryKinds';
 
 /** The same reading, or the same end of a period, taken the other way: as of its own moment. */
 export function otherWay(replay: Replay, entry: Entry): Action[] {

@@ -1,8 +1,8 @@
 import type { Entry } from '../../schemas/entry';
 import type { Dressed } from '../../schemas/tap';
 import { countOf } from '../../roster/names';
-import { clockBefore } from '../actions/clockMends';
 import type { Replay } from '../bench/replay';
+import { clockBefore } from '../review/earlier';
 import type { LikelyMistake } from '../review/likelyMistakes';
 import type { PeriodEvent } from '../review/periodEvents';
 import { lengthOf } from '../spans';
