@@ -27,7 +27,7 @@ export const usePlayerForm = (player?: Partial<PlayerFields>, heldNotes?: string
   useSchemaForm(
     schema.extend({
       notes: notesField(notesLimitOf(heldNotes)),
-      ...(player?.firstName === '' && { firstName: firstNameOrBlank }),
+      firstName: player?.firstName === '' ? firstNameOrBlank : schema.shape.firstName,
     }),
     typedValuesOf(player),
   );

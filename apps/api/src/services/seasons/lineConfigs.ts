@@ -8,6 +8,7 @@ import {
   type LineConfigPatch,
 } from '@hlm/shared';
 import type { TeamScope } from '../teams/teamAccess';
+import { departedIds, loadMergedInto } from './departedPlayers';
 
 const placedIn = (lines: LineConfigPatch) => [
   ...new Set(
@@ -18,31 +19,21 @@ const placedIn = (lines: LineConfigPatch) => [
 ];
 
 /** The players that a write names, any of whom may have been deleted or merged while it waited. */
-async function loadPlaced<Lines extends LineConfigPatch>(
-  { db, team, load }: TeamScope,
-  seasonId: string | undefined,
-  lines: Lines,
-) {
+async function loadPlaced<Lines extends LineConfigPatch>(scope: TeamScope, lines: Lines) {
   const ids = placedIn(lines);
-  const found = await load('players', { id: ids });
-  if (found.length === ids.length) return { lines, players: found, deletedPlayerIds: [] };
-  const players = await load('players', { seasonId }, { id: ids });
-  const deleted = await db
-    .selectFrom('deletedPlayers')
-    .select('id')
-    .where('teamId', '=', team.id)
-    .where('id', 'in', ids)
-    .execute();
+  const found = await scope.load('players', { id: ids });
+  const missing = ids.filter((id) => !idsOf(found).includes(id));
+  const players = [...found, ...(await loadMergedInto(scope, missing))];
   return {
-    lines: withPlacedIds(lines, playerIdResolver(players)),
+    lines: missing.length > 0 ? withPlacedIds(lines, playerIdResolver(players)) : lines,
     players,
-    deletedPlayerIds: idsOf(deleted),
+    deletedPlayerIds: await departedIds(scope, missing),
   };
 }
 
 export async function createLineConfig(scope: TeamScope, input: LineConfigInput) {
   const { id, seasonId } = input;
-  const { lines, ...placed } = await loadPlaced(scope, seasonId, input);
+  const { lines, ...placed } = await loadPlaced(scope, input);
   const data = {
     ...placed,
     seasons: await scope.load('seasons', { id: seasonId }),
@@ -53,7 +44,7 @@ export async function createLineConfig(scope: TeamScope, input: LineConfigInput)
 
 export async function updateLineConfig(scope: TeamScope, id: string, patch: LineConfigPatch) {
   const lineConfigs = await scope.load('lineConfigs', { id });
-  const { lines, ...placed } = await loadPlaced(scope, lineConfigs[0]?.seasonId, patch);
+  const { lines, ...placed } = await loadPlaced(scope, patch);
   return rules.updateLineConfig({ ...placed, lineConfigs }, id, lines, scope.stamp);
 }
 
