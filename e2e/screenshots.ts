@@ -1,4 +1,4 @@
-// Makes the README's pictures from the real app and its sample team.
+// Makes the docs' pictures from the real app and its sample team.
 import { chromium } from '@playwright/test';
 import { seedSampleTeam } from '../apps/api/src/demo/sampleTeam';
 import { startStandIn } from '../apps/api/test/support/standIn';
@@ -6,7 +6,8 @@ import { goBack, openSampleTeam, openTab, queueEmptied, tap, text } from './supp
 import { sendLine, wait } from './support/bench';
 import { LAUNCH_OPTIONS, PHONE, TOUCH_DEVICE } from './support/browser';
 import { tapDeliberately } from './support/phone';
-import { centreOf, pointerOn, slot } from './support/drag';
+import { centreOf, drag, drawer, pointerOn, slot } from './support/drag';
+import { presenceOf } from './support/lines';
 import { rosterApi } from './support/roster';
 
 const CHANGES = { F2: 48, D2: 9, F3: 37, D3: 14, F4: 26, D1: 30, F1: 11 };
@@ -24,6 +25,7 @@ async function main() {
   await page.clock.install();
   await api.patch(`/line-configs/${sample.lineConfigId}`, {
     slots: { F4C: null, F4RW: null, F3RW: sample.slots.D3L, G2: null },
+    spareSpots: { S1: sample.slots.F4C },
   });
   await openSampleTeam(page, server.url, sample.coach, 'Lines');
   await tap(page, /^Game lines/);
@@ -37,6 +39,15 @@ async function main() {
   await api.patch(`/line-configs/${sample.lineConfigId}`, { slots: sample.slots });
 
   await openTab(page, 'Schedule');
+  await tap(page, /at Lynx/);
+  await tap(page, /^Who’s here/);
+  await presenceOf(page, 19).tap();
+  await tap(page, 'Edit lines');
+  await drag(page, slot(page, 'F4RW'), drawer(page));
+  await shoot('game-lines');
+  await goBack(page);
+  await goBack(page);
+
   await tap(page, /vs Bears/);
   await tap(page, 'Ice time summary');
   await shoot('summary');
