@@ -237,3 +237,10 @@ test('a missed change can be a penalty, or a pulled goalie', () => {
   const coach = play('start, wait 200, missed 14:00 penalty 12 minor, missed 11:50 pull 21');
   expect([coach.shifts(12), coach.seconds(21), coach.on('G')]).toEqual([[60, 20], [10], []]);
 });
+
+test('the manual’s worked game comes out as it says', () => {
+  const steps =
+    'start, wait 60, roll F, wait 80, line F1, wait 5, undo, wait 5, roll F, wait 60, roll F, wait 30, next';
+  const coach = play(steps, { periodsSec: [180, 180] });
+  expect([centreShifts(coach), coach.behind(32)]).toEqual([[46, 25, 65, 44], 16]);
+});
