@@ -2,7 +2,7 @@ import { playScript } from '../scripts/gameScript/play';
 import { SAMPLE_PLAYERS } from '../apps/api/src/demo/samplePlayers';
 import { clientOf } from '../apps/api/test/support/client';
 import { countOf, formatDuration } from '@hlm/shared';
-import { button, field, goBack, openSampleTeam, openTab, tap, text } from './support/app';
+import { button, field, goBack, queueEmptied, tap, text } from './support/app';
 import {
   endGame,
   expectSummaryRow,
@@ -11,8 +11,8 @@ import {
   fromMenu,
   gameClock,
   expectOnIce,
-  tickOf,
-  keyIn,
+  matchRink,
+  toggleTicks,
   openBench,
   openTodaysGame,
   pick,
@@ -63,11 +63,7 @@ test('acceptance check 9: with the clock paused, nobody’s ice time increases',
 /** Does one step of a game script through the screen. */
 async function perform(page, step: string) {
   const [verb, first, second] = step.split(' ');
-  const toggleTick = async () => {
-    await tap(page, 'Players');
-    await tickOf(page, Number(first)).tap();
-    await tap(page, 'Close');
-  };
+  const toggleTick = () => toggleTicks(page, Number(first));
   const steps = {
     start: () => tap(page, 'Start clock'),
     pause: () => tap(page, 'Pause clock'),
@@ -82,15 +78,11 @@ async function perform(page, step: string) {
     back: toggleTick,
     undo: () => tap(page, /^Undo /),
     end: () => endGame(page),
-    async clock() {
-      await page.getByTestId('set-clock').tap();
-      await keyIn(page, first.replace(':', ''));
-      await tap(page, /^(Just now|Set clock)$/);
-    },
+    rink: () => matchRink(page, first.replace(':', '')),
     async next() {
-      const isOver = (await gameClock(page).textContent()) === '0:00';
+      const isOver = (await gameClock(page).textContent())!.startsWith('+');
       await tap(page, 'Next period');
-      if (!isOver) await tap(page, /^End at /);
+      if (!isOver) await tap(page, 'It ended early');
     },
   };
   await steps[verb]();
@@ -104,7 +96,7 @@ test('a full game with every kind of step and a reload gives a colleague the rig
 }) => {
   const steps =
     `start, wait 45, line F2, line D2, wait 30, line F4, wait 4, undo, line F3, wait 10, sub 8 10, wait 20,
-    pause, wait 60, sit 14, start, wait 40, restart, wait 20, line F1, wait 30, back 14, off 5, wait 15, on 3, wait 70, clock 16:10, wait 2000,
+    pause, wait 60, sit 14, start, wait 40, restart, wait 20, line F1, wait 30, back 14, off 5, wait 15, on 3, wait 70, rink 16:10, wait 2000,
     next, line G2, line D1, start, wait 50, pause, next, undo, start, wait 45, line F3, wait 33, next,
     start, wait 61, end`.split(/,\s+/);
   await openBench(page, server.url, sample.coach);
@@ -247,37 +239,60 @@ test('period lengths are set per game, and the next game starts from them', asyn
   await expect(text(page, /12:00, 12:00, 15:00, OT 2 × 8:00/)).toBeVisible();
 });
 
-test('a game without lines can’t start, and says how to attach them', async ({
+test('tonight’s lines are the game’s until the faceoff, and the log’s after it', async ({
   page,
   server,
   sample,
 }) => {
-  await clientOf(server.url, sample.coach.token).patch(`/games/${sample.todayGameId}`, {
-    lineConfigId: null,
+  const swap = async (from: string, to: string) => {
+    await fromMenu(page, 'Tonight’s lines');
+    await drag(page, slot(page, from), slot(page, to));
+    await goBack(page);
+  };
+  await openBench(page, server.url, sample.coach);
+  await page.clock.resume();
+  await swap('F2C', 'F3C');
+  await tap(page, 'Start clock');
+  await swap('F2LW', 'F3LW');
+  await page.reload();
+  await expect(button(page, 'Send F2: 14 Byrne, 8 Haddad, 27 Russo')).toBeVisible();
+  await queueEmptied(page);
+  const api = clientOf(server.url, sample.coach.token);
+  const { lineConfigId } = await api.get(`/games/${sample.todayGameId}`);
+  const { F2C, F3C } = sample.slots;
+  expect((await api.get(`/line-configs/${lineConfigId}`)).slots).toEqual({
+    ...sample.slots,
+    F2C: F3C,
+    F3C: F2C,
   });
-  await openSampleTeam(page, server.url, sample.coach);
-  await openTab(page, 'Schedule');
-  await tap(page, /vs Hawks/);
-  await expect(button(page, 'Start game mode')).toBeDisabled();
-  await expect(text(page, /^Game mode needs lines\. Attach/)).toBeVisible();
+  expect((await api.get(`/line-configs/${sample.lineConfigId}`)).slots).toEqual(sample.slots);
 });
 
-test('tonight’s lines change during the game, and the saved ones stay', async ({
+test('a setting changed by mistake is all undone, and one that stands reaches the next game', async ({
   page,
   server,
   sample,
 }) => {
+  const setPeriods = async (minutes: string) => {
+    await fromMenu(page, 'Game settings');
+    await field(page, 'P1 minutes').fill(minutes);
+    await tap(page, 'Save settings');
+  };
+  const savedLengths = async () => {
+    await queueEmptied(page);
+    const game = await clientOf(server.url, sample.coach.token).get(`/games/${sample.todayGameId}`);
+    return game.format.periodsSec;
+  };
   await openBench(page, server.url, sample.coach);
-  await fromMenu(page, 'Tonight’s lines');
-  await expect(page.getByTestId('tonight-clock')).toContainText('20:00');
+  await tap(page, 'Start clock');
+  await wait(page, 90);
+  await setPeriods('1');
+  await expect(gameClock(page)).toHaveText('+0:30');
+  await tap(page, 'Undo settings');
+  await expect(gameClock(page)).toHaveText('18:30');
+  await setPeriods('15');
   await page.clock.resume();
-  await drag(page, slot(page, 'F2C'), slot(page, 'F3C'));
-  await goBack(page);
-  await page.reload();
-  await expect(button(page, 'Send F2: 11 Larsen, 8 Haddad, 27 Russo')).toBeVisible();
-  await expectUploaded(page);
-  expect(
-    (await clientOf(server.url, sample.coach.token).get(`/line-configs/${sample.lineConfigId}`))
-      .slots,
-  ).toEqual(sample.slots);
+  expect(await savedLengths()).toEqual([1200, 1200, 1200]);
+  await endGame(page);
+  await expect.poll(savedLengths).toEqual([900, 900, 900]);
 });

@@ -38,10 +38,11 @@ test('acceptance check 10: a game completed offline, across a reload, reaches th
   await wait(page, 30);
   await expect(text(page, OFFLINE_BANNER)).toBeVisible();
   await expect(text(page, 'On device')).toBeVisible();
-  await tap(page, 'End game');
+  await endGame(page);
+  await tap(page, 'Enter the score');
   await field(page, 'Our goals').fill('3');
   await field(page, 'Their goals').fill('1');
-  await tap(page, 'End and see summary');
+  await tap(page, 'Save score');
   await page.reload();
   await expectSummaryRow(page, 9, '1:00, 1 shift, average 1:00');
 

@@ -69,7 +69,7 @@ async function main() {
   await text(page, 'Uploaded').waitFor();
   await shoot('game-mode');
   await tap(page, 'End game');
-  await tap(page, 'End and see summary');
+  await tap(page, 'It ended early');
   await queueEmptied(page);
 
   const firstYear = new Date().getFullYear() + (new Date().getMonth() < 5 ? 0 : 1);

@@ -38,7 +38,7 @@ test('in WebKit, a coach adds a player, and tracks a game through a reload', asy
       .info()
       .attach('bench', { body: await browser.screenshot(), contentType: 'image/png' });
     await click('End game');
-    await click('End and see summary');
+    await click('It ended early');
     await expectControl('19 ');
     await expect
       .poll(() => api.get(`/games/${sample.todayGameId}`), { timeout: 20_000 })

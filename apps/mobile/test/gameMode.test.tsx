@@ -40,9 +40,11 @@ test('a game is tracked through a locked phone, ended and shared', async () => {
   expect(impactAsync).toHaveBeenCalledTimes(5);
 
   await press('End game');
+  await press('It ended early');
+  await press('Enter the score');
   await type('Our goals', '2');
   await type('Their goals', '0');
-  await press('End and see summary');
+  await press('Save score');
   expect(
     await screen.findByLabelText('9 Ana Novak: 1:00, 1 shift, average 1:00'),
   ).toBeOnTheScreen();

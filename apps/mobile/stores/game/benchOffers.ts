@@ -32,7 +32,7 @@ export function offersOf(game: PlayedGame, duties: readonly Duty[]) {
     ),
     nextUnit: once((kind: UnitKind) => nextUnit(game, kind, doors) ?? NOBODY),
     card: once((key: LineOrUnit) =>
-      isUnit(key) ? sendUnit(game, key, doors) : sendLine(game, key),
+      isUnit(key) ? sendUnit(game, key, doors) : sendLine(game, key, doors),
     ),
   };
 }
