@@ -12,3 +12,5 @@ export { typedStatsLine } from './typedValues';
 export * from './playerIds';
 export * from './importPreview';
 export { seasonLabelOn } from './seasonLabels';
+export * from './pasted/pastedRows';
+export * from './pasted/readPastedList';
