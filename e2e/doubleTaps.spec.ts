@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { seedSampleTeam } from '../apps/api/src/demo/sampleTeam';
-import { button, doubleTap, openSampleTeam, openTab, tap } from './support/app';
+import { button, doubleTap, field, openSampleTeam, openTab, tap } from './support/app';
 import { openBench } from './support/bench';
 import { doubleTapEverything } from './support/crawl/crawl';
 import { WATCH_EFFECTS } from './support/crawl/view';
@@ -35,6 +35,10 @@ const ENTRIES = {
   async ImportRoster(page, server, sample) {
     await rosterApi(server, sample).addSeasonPair(3);
     await at('ImportRoster')(page, server, sample);
+  },
+  async PasteRoster(page, server, sample) {
+    await at('PasteRoster')(page, server, sample);
+    await field(page, 'Your list').fill('Hi all!\n70 Bo Li D\n70 Eli Fox D');
   },
   async GameMode(page, server, sample) {
     await openBench(page, server.url, sample.coach);

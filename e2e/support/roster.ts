@@ -53,6 +53,11 @@ export const rosterRow = (page: Page, numberAndName: string) =>
 export const importRow = (page: Page, numberAndName: string) =>
   page.getByRole('checkbox', { name: new RegExp(`^${numberAndName}, `) });
 
+export async function pasteList(page: Page, list: string) {
+  await tap(page, 'Paste a list');
+  await field(page, 'Your list').fill(list);
+}
+
 export const openSeasons = (page: Page) => page.getByRole('button', { name: /^Season / }).tap();
 
 export async function fillPlayer(page: Page, firstName, lastName, jersey) {

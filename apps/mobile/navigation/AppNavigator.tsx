@@ -14,6 +14,7 @@ import { LineEditorScreen } from '../screens/lines/LineEditorScreen';
 import { SettingsScreen } from '../screens/account/SettingsScreen';
 import { RefusedChangesScreen } from '../screens/refused/RefusedChangesScreen';
 import { ImportRosterScreen } from '../screens/roster/ImportRosterScreen';
+import { PasteRosterScreen } from '../screens/roster/PasteRosterScreen';
 import { ChangesScreen } from '../screens/game/ChangesScreen';
 import { GameModeScreen } from '../screens/game/GameModeScreen';
 import { SummaryScreen } from '../screens/game/SummaryScreen';
@@ -108,6 +109,7 @@ export function AppNavigator() {
         <Stack.Screen name="LineEditor" component={LineEditorScreen} options={DRAGGED_IN} />
         <Stack.Screen name="GameLines" component={GameLinesScreen} options={DRAGGED_IN} />
         <Stack.Screen name="ImportRoster" component={ImportRosterScreen} />
+        <Stack.Screen name="PasteRoster" component={PasteRosterScreen} />
         <Stack.Screen name="GameDetail" component={GameDetailScreen} />
         {/* A thumb that slides off the bench's left edge must not leave the game. */}
         <Stack.Screen

@@ -12,6 +12,7 @@ export type StackRoutes = {
   RefusedChanges: undefined;
   TeamHome: NavigatorScreenParams<TabRoutes> | undefined;
   ImportRoster: undefined;
+  PasteRoster: undefined;
   LineEditor: { lineConfigId: string };
   GameDetail: { gameId: string };
   GameLines: { gameId: string };
@@ -46,6 +47,7 @@ const PARENTS: Record<Place, Place | undefined> = {
   Schedule: 'TeamList',
   Staff: 'TeamList',
   ImportRoster: 'Roster',
+  PasteRoster: 'Roster',
   LineEditor: 'Lines',
   GameDetail: 'Schedule',
   GameLines: 'GameDetail',

@@ -71,3 +71,15 @@ test('with no signal, a new season gets last season’s roster', async () => {
   expect(row('2 Ida Berg')).toBeNull();
   expect(openTeamData().players).toHaveLength(39);
 });
+
+test('a pasted list joins the roster', async () => {
+  await launchOnPhone();
+  await press('Import from season');
+  await press('Paste a list');
+  await type('Your list', 'No.,Player,Pos\n70,"St. Pierre, Maëlle",Centre\n71,Bo,G');
+  await type('Last name of number 71', 'Li');
+  await press('Import 2 players');
+
+  expect(wearing(70)).toMatchObject({ firstName: 'Maëlle', lastName: 'St. Pierre', position: 'C' });
+  expect(wearing(71)).toMatchObject({ firstName: 'Bo', lastName: 'Li', position: 'G' });
+});

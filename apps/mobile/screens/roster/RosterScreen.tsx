@@ -1,13 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import {
-  Box,
-  Button,
-  IconButton,
-  ListTitle,
-  Placeholder,
-  SectionLabel,
-} from '../../components/kit';
+import { Box, Button, IconButton, ListTitle, SectionLabel } from '../../components/kit';
+import { EmptyRoster } from '../../components/roster/EmptyRoster';
+import { FirstGamePrompt } from '../../components/roster/FirstGamePrompt';
 import { NewPlayerSheet } from '../../components/roster/NewPlayerSheet';
 import { PlayerSheet } from '../../components/roster/PlayerSheet';
 import { RosterList } from '../../components/roster/RosterList';
@@ -25,34 +20,28 @@ function Roster({ onAdd, onOpen }: RosterProps) {
   const players = useSeasonRecords('players');
   const mayEdit = useMay('edit');
   const activeCount = players.filter(({ archived }) => !archived).length;
-  const adding = { label: 'Add player', onPress: onAdd, disabled: !mayEdit };
-  const importing = { onPress: () => navigation.navigate('ImportRoster'), disabled: !mayEdit };
 
   const header =
     activeCount > 0 ? (
       <Box className="pb-1">
         <ListTitle title="Roster">
-          <IconButton filled icon="add" {...adding} />
+          <IconButton filled icon="add" label="Add player" disabled={!mayEdit} onPress={onAdd} />
         </ListTitle>
+        {mayEdit && season && <FirstGamePrompt seasonId={season.id} />}
         <SectionLabel label="Players" count={activeCount}>
-          <Button kind="link" label="Import from season" className="-mr-2 shrink" {...importing} />
+          <Button
+            kind="link"
+            label="Import from season"
+            className="-mr-2 shrink"
+            disabled={!mayEdit}
+            onPress={() => navigation.navigate('ImportRoster')}
+          />
         </SectionLabel>
       </Box>
     ) : (
       <Box className="gap-3">
         <ListTitle title="Roster" />
-        <Placeholder
-          icon="shirt"
-          title="No players yet"
-          message={
-            mayEdit
-              ? `Add players to ${season?.label} one by one, or bring over an earlier roster.`
-              : 'Players show here once a coach adds them. You have view-only access.'
-          }
-        >
-          <Button {...adding} />
-          <Button kind="secondary" label="Import from previous season" {...importing} />
-        </Placeholder>
+        <EmptyRoster hasArchived={players.length > 0} onAdd={onAdd} />
       </Box>
     );
 

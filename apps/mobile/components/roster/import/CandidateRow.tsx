@@ -1,19 +1,34 @@
-import { numberAndName, playerName, type ImportChoices, type ImportRow } from '@hlm/shared';
-import { Box, Icon, JerseyCircle, PositionChip, Row, TickRow } from '../../kit';
-import { CardSlice, type SlicePlace } from '../CardSlice';
+import { numberAndName, playerName, type ImportRow } from '@hlm/shared';
+import type { ReactNode } from 'react';
+import { Box, Button, Icon, JerseyCircle, PositionChip, Row, TickRow } from '../../kit';
+import { CardSlice } from '../CardSlice';
 import { RestoreButton } from '../RestoreButton';
+import type { RowFittings } from './Checklist';
 import { describeRow } from './describeRow';
-import { NumberFixer } from './NumberFixer';
+import { NumberFixer, UNDER_ROW } from './NumberFixer';
+import type { ChooseFor, RowChoice } from './useChoices';
 
-interface CandidateRowProps extends ImportRow, SlicePlace {
-  onChoose: (choices: ImportChoices) => void;
-  onEdit: (playerId: string) => void;
+export interface CandidateRowProps extends ImportRow, RowFittings {
+  chooseFor: ChooseFor;
+  /** Said of the player, where the row has nothing more pressing to say. */
+  note?: string;
+  /** By default, whenever the row has a problem or a typed number. */
+  showsNumber?: boolean;
+  control?: ReactNode;
+  /** Further fields, above the number's. */
+  children?: ReactNode;
 }
 
-/** A player of the earlier season. */
-export function CandidateRow({ isFirst, isLast, onChoose, onEdit, ...row }: CandidateRowProps) {
-  const { source, copy, ticked, problem, typedJersey } = row;
-  const { text, tone } = describeRow(row);
+const SAME: RowChoice = { isSame: true };
+const ANOTHER: RowChoice = { isSame: false, ticked: true };
+
+/** A player who can be imported. */
+export function CandidateRow(props: CandidateRowProps) {
+  const { isFirst, isLast, chooseFor, onEdit, note, control, children, ...row } = props;
+  const { source, copy, namesake, ticked, isSame, asksIfSame, problem, typedJersey } = row;
+  const { showsNumber = !!problem || typedJersey !== undefined } = props;
+  const choose = (choice: RowChoice) => chooseFor([row], choice);
+  const { text, tone } = describeRow(row, note);
   const player = (
     <Box className="flex-1">
       <Row
@@ -27,6 +42,15 @@ export function CandidateRow({ isFirst, isLast, onChoose, onEdit, ...row }: Cand
       />
     </Box>
   );
+  const answer = (label: string, relation: string, choice: RowChoice) => (
+    <Button
+      kind="secondary"
+      label={label}
+      spokenLabel={`${label}, ${playerName(source)} ${relation} ${playerName(namesake)}`}
+      className="flex-1"
+      onPress={() => choose(choice)}
+    />
+  );
   return (
     <CardSlice isFirst={isFirst} isLast={isLast}>
       {copy ? (
@@ -35,20 +59,30 @@ export function CandidateRow({ isFirst, isLast, onChoose, onEdit, ...row }: Cand
           {player}
         </Box>
       ) : (
-        <TickRow
-          label={[numberAndName(source), source.position, text].filter(Boolean).join(', ')}
-          ticked={ticked}
-          onChange={(isTicked) => onChoose({ [source.id]: { ticked: isTicked } })}
-          className="pl-3"
-        >
-          {player}
-        </TickRow>
+        <Box className="flex-row items-center">
+          <TickRow
+            label={[numberAndName(source), source.position, text].filter(Boolean).join(', ')}
+            ticked={ticked}
+            onChange={(isTicked) => choose(isSame ? ANOTHER : { ticked: isTicked })}
+            className="flex-1 pl-3"
+          >
+            {player}
+          </TickRow>
+          {control}
+        </Box>
       )}
-      {(problem || typedJersey !== undefined) && (
-        <NumberFixer
-          row={row}
-          onType={(typed) => onChoose({ [source.id]: { ticked, typedJersey: typed } })}
-        />
+      {asksIfSame ? (
+        <Box className={`${UNDER_ROW} max-w-[360px] flex-row`}>
+          {answer('Yes', 'is', SAME)}
+          {answer('No', 'is not', ANOTHER)}
+        </Box>
+      ) : (
+        <>
+          {children}
+          {showsNumber && (
+            <NumberFixer row={row} onType={(typed) => choose({ ticked, typedJersey: typed })} />
+          )}
+        </>
       )}
     </CardSlice>
   );

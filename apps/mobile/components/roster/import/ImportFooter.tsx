@@ -1,18 +1,21 @@
-import { describeImport, countOf, type ImportRow } from '@hlm/shared';
+import { countOf, type ImportRow } from '@hlm/shared';
 import { Button, Text, Touchable } from '../../kit';
-import type { ImportDraft } from './useImportDraft';
 
 interface ImportFooterProps {
-  draft: ImportDraft;
+  rows: ImportRow[];
+  note?: string;
+  label: string;
+  isEmpty: boolean;
   onShow: (row: ImportRow) => void;
   onImport: () => void;
 }
 
-export function ImportFooter({ draft, onShow, onImport }: ImportFooterProps) {
-  const { rows, tickedCount, lines } = draft;
+export function ImportFooter(props: ImportFooterProps) {
+  const { rows, note = 'Stats start at zero.', label, isEmpty, onShow, onImport } = props;
   const unsettled = rows.filter(({ problem }) => problem);
   const [first] = unsettled;
-  const isAllImported = rows.length > 0 && rows.every(({ copy }) => copy);
+  const noun = unsettled.every(({ suggestion }) => suggestion !== undefined) ? 'number' : 'player';
+  const isAllHere = rows.length > 0 && rows.every(({ copy, isSame }) => copy ?? isSame);
   return (
     <>
       {first ? (
@@ -21,7 +24,7 @@ export function ImportFooter({ draft, onShow, onImport }: ImportFooterProps) {
           className="-my-2 min-h-11 flex-row items-center justify-center gap-2"
         >
           <Text variant="detail" tone="amber" className="shrink">
-            Settle {countOf(unsettled.length, 'number')} first.
+            Settle {countOf(unsettled.length, noun)} first.
           </Text>
           <Text variant="detail" tone="teal" className="font-bold">
             Show
@@ -29,14 +32,10 @@ export function ImportFooter({ draft, onShow, onImport }: ImportFooterProps) {
         </Touchable>
       ) : (
         <Text variant="detail" className="py-1 text-center">
-          {isAllImported ? 'Everyone from that season is here already.' : 'Stats start at zero.'}
+          {isAllHere ? 'They are all on the roster already.' : note}
         </Text>
       )}
-      <Button
-        label={`Import ${describeImport(tickedCount, lines.length)}`}
-        onPress={onImport}
-        disabled={tickedCount + lines.length === 0 || !!first}
-      />
+      <Button label={label} onPress={onImport} disabled={isEmpty || !!first} />
     </>
   );
 }

@@ -1,19 +1,22 @@
 import { playerName, type ImportRow } from '@hlm/shared';
 import { Box, Button, Text, TextBox } from '../../kit';
 
+/** The classes of a field under a checklist's row, in line with its number. */
+export const UNDER_ROW = 'gap-2 pb-3 pl-12 pr-3';
+
 const BOX = { width: 64, textAlign: 'center' } as const;
 
 /** Settles a clash in its row. The suggestion takes a tap, so nobody is renumbered unseen. */
 export function NumberFixer({ row, onType }: { row: ImportRow; onType: (typed: string) => void }) {
-  const { source, typedJersey = '', problem, suggestion } = row;
+  const { source, typedJersey = '', suggestion } = row;
   return (
-    <Box className="flex-row flex-wrap items-center gap-2 pb-3 pl-12 pr-3">
+    <Box className={`${UNDER_ROW} flex-row flex-wrap items-center`}>
       <Text variant="detail" tone="soft">
         New number
       </Text>
       <TextBox
         aria-label={`New number for ${playerName(source)}`}
-        invalid={!!problem && typedJersey !== ''}
+        invalid={suggestion !== undefined && typedJersey !== ''}
         value={typedJersey}
         onChangeText={onType}
         keyboardType="number-pad"

@@ -2,15 +2,15 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { askToConfirm } from '../../../stores/shell/feedback';
 
-/** Asks before Back drops typed numbers. Returns the function that says they have been saved. */
-export function useAskBeforeLeaving(hasTypedNumbers: boolean): () => void {
+/** Asks before Back drops what is `unsaved`. Returns the function that says it has been saved. */
+export function useAskBeforeLeaving(unsaved: string | undefined): () => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
-  usePreventRemove(hasTypedNumbers, async ({ data }) => {
+  usePreventRemove(unsaved !== undefined, async ({ data }) => {
     const mayLeave =
       isSaved.current ||
       (await askToConfirm({
-        title: 'Discard the numbers you typed?',
+        title: `Discard ${unsaved}?`,
         message: 'Nobody has been imported yet.',
         confirmLabel: 'Discard',
         cancelLabel: 'Keep editing',
