@@ -17,7 +17,11 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 test('a format 2 database opens whole, with its sign-ins, keys and deletions', async () => {
-  for (const [path, answer] of Object.entries(answers))
+  // The upgrade changes games' totals, which moves their team's revision.
+  const unrevised = JSON.parse(
+    JSON.stringify(answers, (key, value) => (key === 'revision' ? undefined : value)),
+  );
+  for (const [path, answer] of Object.entries(unrevised))
     expect(await coach.get(path)).toMatchObject(answer);
   const signIn = { email, password: PASSWORD };
   expect((await coach.send('POST', '/auth/login', signIn)).status).toBe(200);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@hlm/shared';
+import { plainShiftsOf } from './support/costlyLogs';
 import { ENDED_AT, newTeam, refusal, shiftOf, uploadOf } from './support/team';
 import { testServer } from './support/testServer';
 
@@ -65,11 +66,9 @@ describe('uploads', () => {
   });
 
   test('take the largest game in one request, and nobody sees half of it', async () => {
-    const shifts = Array.from({ length: LIMITS.shiftsPerSession }, () =>
-      shiftOf(randomUUID(), 60, 0),
-    );
+    const { bench, shifts } = plainShiftsOf(LIMITS.shiftsPerSession, 50);
     let answered = false;
-    const uploading = upload({ shifts }).finally(() => (answered = true));
+    const uploading = upload({ bench, shifts }).finally(() => (answered = true));
     while (!answered) {
       expect([undefined, shifts.length]).toContain((await recordings())[0]?.shifts.length);
     }

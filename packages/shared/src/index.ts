@@ -2,6 +2,7 @@ export * from './game';
 export * from './inviteCodes';
 export * from './limits';
 export * from './lines';
+export * from './logSize';
 export * from './namedIds';
 export * from './refusal';
 export * from './remembered';

@@ -26,8 +26,12 @@ export const LIMITS = {
   gamesPerSeason: 500,
   sessionsPerGame: 50,
   shiftsPerSession: 5000,
-  /** Items in one list of an entry. Stored entries were allowed this many. */
-  entriesPerSession: 20_000,
+  entriesPerGame: 10_000,
+  megabytesPerGame: 5,
+  playersPerGame: 100,
+  playersOnIce: 20,
+  /** A game's taps times its breadth, as `logSize.ts` counts them. */
+  replayCost: 100_000,
   tapsPerChange: 30,
   pointsPerSpread: 1000,
 } as const;

@@ -1,70 +1,156 @@
-import { LruMap } from 'toad-cache';
+import { Readable } from 'node:stream';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
 import {
+  countBefore,
   EMPTY_LOG,
+  entriesOf,
+  inLogOrder,
+  LIMITS,
+  refusalOfLog,
+  sizeOfEntry,
+  sizeOfLog,
+  sum,
   withEntries,
   type Entry,
   type GameLog,
   type GameSession,
-  type SessionLog,
 } from '@hlm/shared';
 import { HOUR_MS } from '../time';
 import type { Db } from './tables';
 import { batchesOf } from './upsert';
 
-const KEPT_SESSIONS = 500;
+type SessionDigest = Pick<GameSession, 'id' | 'digest'>;
 
-/** Replayed sessions, so that a tap costs the same late in a game as early. */
-const recent = new LruMap<SessionLog>(KEPT_SESSIONS, HOUR_MS);
-
-/** A deleted session's id may come back in another team. */
-const keyOf = (teamId: string, sessionId: string) => `${teamId} ${sessionId}`;
-
-/** `known`, with the entries that arrived after as many as it has. */
-async function readOn(db: Db, sessionId: string, known?: SessionLog) {
-  const rows = await db
-    .selectFrom('entries')
-    .select('entry')
-    .where('sessionId', '=', sessionId)
-    .where('arrival', '>=', known?.entries.length ?? 0)
-    .execute();
-  const log = known ? { ...EMPTY_LOG, sessions: { [sessionId]: known } } : EMPTY_LOG;
-  const entries = rows.map(({ entry }) => entry);
-  return withEntries(log, entries).sessions[sessionId];
+export interface LoadedLog {
+  log: GameLog;
+  /** False for a log that was stored before the limits and is past them. Only its beginning is here. */
+  isWhole: boolean;
 }
 
-/** Memory is trusted only where it has the stored digest: it may be behind, or of a write that failed. */
-async function loadSession(db: Db, teamId: string, { id, digest }: GameSession) {
-  let session = recent.get(keyOf(teamId, id));
-  if (session && session.digest !== digest) session = await readOn(db, id, session);
-  if (session?.digest !== digest) session = await readOn(db, id);
-  if (!session) throw new Error(`Session ${id} has no entries`);
-  recent.set(keyOf(teamId, id), session);
-  return session;
+/** Few, since one entry can hold thousands of shifts. */
+const ENTRIES_A_PAGE = 50;
+const KEPT_BYTES = 64_000_000;
+
+/** Roughly what a log and its replay take up in memory. */
+function heapBytesOf({ log }: LoadedLog): number {
+  const { bytes, steps, breadth } = sizeOfLog(entriesOf(log));
+  return Math.ceil(1000 + 3 * bytes + 100 * steps * breadth);
+}
+
+/** Replayed games, so that a tap costs the same late in a game as early. */
+const recent = new LRUCache<string, LoadedLog & { digests: string }>({
+  maxSize: KEPT_BYTES,
+  sizeCalculation: heapBytesOf,
+  ttl: HOUR_MS,
+});
+
+/** A deleted game's id may come back in another team. */
+const keyOf = (teamId: string, gameId: string) => `${teamId} ${gameId}`;
+
+const digestsOf = (sessions: readonly SessionDigest[]) =>
+  sessions
+    .map(({ id, digest }) => id + digest)
+    .sort()
+    .join();
+
+/** A session's entries in the order that they arrived, from the `first`. */
+async function* pagesOf(db: Db, sessionId: string, first = 0): AsyncGenerator<Entry[]> {
+  for (let from = first; ; from += ENTRIES_A_PAGE) {
+    const rows = await db
+      .selectFrom('entries')
+      .select('entry')
+      .where('sessionId', '=', sessionId)
+      .where('arrival', '>=', from)
+      .orderBy('arrival')
+      .limit(ENTRIES_A_PAGE)
+      .execute();
+    if (rows.length > 0) yield rows.map(({ entry }) => entry);
+    if (rows.length < ENTRIES_A_PAGE) return;
+  }
+}
+
+async function* logAsText(db: Db, records: readonly SessionDigest[]) {
+  let separator = '';
+  yield '{"entries":[';
+  for (const { id } of records) {
+    for await (const page of pagesOf(db, id)) {
+      yield separator + JSON.stringify(page).slice(1, -1);
+      separator = ',';
+      await nextTurn();
+    }
+  }
+  yield ']}';
+}
+
+/** A log of any size as JSON. It takes no transaction, so other requests have their turn between pages. */
+export const streamLog = (db: Db, records: readonly SessionDigest[]): Readable =>
+  Readable.from(logAsText(db, records), { objectMode: false });
+
+/** The entries that `known` lacks. It stops reading once they are more than any game may hold. */
+async function readNewEntries(db: Db, records: readonly SessionDigest[], known: GameLog) {
+  const entries: Entry[] = [];
+  let bytes = 0;
+  for (const { id, digest } of records) {
+    const held = known.sessions[id];
+    if (held?.digest === digest) continue;
+    for await (const page of pagesOf(db, id, held?.entries.length)) {
+      entries.push(...page);
+      bytes += sum(page.map((entry) => sizeOfEntry(entry).bytes));
+      if (entries.length > LIMITS.entriesPerGame || bytes > LIMITS.megabytesPerGame * 1e6)
+        return entries;
+    }
+  }
+  return entries;
+}
+
+const sessionsOf = ({ sessions }: GameLog): SessionDigest[] =>
+  Object.entries(sessions).map(([id, { digest }]) => ({ id, digest }));
+
+/** Memory is trusted only where it leads to the stored digests: it may be of a write that failed. */
+export async function readLog(
+  db: Db,
+  records: readonly SessionDigest[],
+  known = EMPTY_LOG,
+): Promise<LoadedLog> {
+  const log = withEntries(known, await readNewEntries(db, records, known));
+  if (known !== EMPTY_LOG && digestsOf(sessionsOf(log)) !== digestsOf(records))
+    return readLog(db, records);
+  const entries = entriesOf(log);
+  if (!refusalOfLog(entries)) return { log, isWhole: true };
+
+  entries.sort(inLogOrder);
+  const counts = entries.map((_, index) => index + 1);
+  const fitting = countBefore(counts, (count) => !!refusalOfLog(entries.slice(0, count)));
+  return { log: withEntries(EMPTY_LOG, entries.slice(0, fitting)), isWhole: false };
 }
 
 export async function loadLog(
   db: Db,
   teamId: string,
-  records: readonly GameSession[],
-): Promise<GameLog> {
-  const sessions: Record<string, SessionLog> = {};
-  for (const record of records) sessions[record.id] = await loadSession(db, teamId, record);
-  return { ...EMPTY_LOG, sessions };
+  gameId: string,
+  records: readonly SessionDigest[],
+): Promise<LoadedLog> {
+  const [kept, digests] = [recent.get(keyOf(teamId, gameId)), digestsOf(records)];
+  if (kept?.digests === digests) return kept;
+  const loaded = await readLog(db, records, kept?.isWhole ? kept.log : EMPTY_LOG);
+  recent.set(keyOf(teamId, gameId), { ...loaded, digests });
+  return loaded;
 }
 
-/** `session` is the log with `added` in it. */
+/** `log` is the game's, with `added` in it. They are all of one session. */
 export async function storeEntries(
   db: Db,
   teamId: string,
-  session: SessionLog,
+  gameId: string,
+  log: GameLog,
   added: readonly Entry[],
 ): Promise<void> {
-  const first = session.entries.length - added.length;
   const rows = added.map((entry, index) => ({
     sessionId: entry.sessionId,
-    arrival: first + index,
+    arrival: (log.sessions[entry.sessionId]?.entries.length ?? 0) - added.length + index,
     entry,
   }));
   for (const batch of batchesOf(rows)) await db.insertInto('entries').values(batch).execute();
-  if (added[0]) recent.set(keyOf(teamId, added[0].sessionId), session);
+  recent.set(keyOf(teamId, gameId), { log, isWhole: true, digests: digestsOf(sessionsOf(log)) });
 }

@@ -8,6 +8,7 @@ import { format2Players } from './migrations/format2Players';
 import { format3Imports } from './migrations/format3Imports';
 import { format3Lines } from './migrations/format3Lines';
 import { format3Accounts } from './migrations/format3Accounts';
+import { format3Totals } from './migrations/format3Totals';
 import { openPostgres } from './postgres';
 import { openPool } from './postgresPool';
 import { connectSqlite, openSqlite } from './sqlite';
@@ -24,6 +25,7 @@ const MIGRATIONS = {
   '0006_format3Lines': format3Lines,
   '0007_format3Accounts': format3Accounts,
   '0008_format3Imports': format3Imports,
+  '0009_format3Totals': format3Totals,
 };
 
 export interface StoragePlace {

@@ -12,23 +12,20 @@ const PREFIX_LENGTH = 8;
 
 const NAMES_SHIFTS: Entry['type'][] = ['snapshot', 'saveShift', 'correct'];
 
-function chosenIdsOf(log: GameLog, sessionId: string): Set<string> {
-  const hasChosen = log.sessions[sessionId]?.entries.some(({ type }) =>
-    NAMES_SHIFTS.includes(type),
-  );
+function chosenIdsOf(log: GameLog, sessionId: string): Set<string> | undefined {
+  const { entries = [] } = log.sessions[sessionId] ?? {};
+  const hasChosen = entries.some(({ type }) => NAMES_SHIFTS.includes(type));
   const replay = hasChosen ? replayAlone(log, sessionId) : undefined;
-  const ids = replay ? idsOf(shiftRecordsOf(replay)) : [];
-  const prefix = sessionId.slice(0, PREFIX_LENGTH);
-  return new Set(replay?.opening.upload ? ids : ids.filter((id) => !id.startsWith(prefix)));
+  if (!replay) return undefined;
+  const [ids, prefix] = [idsOf(shiftRecordsOf(replay)), sessionId.slice(0, PREFIX_LENGTH)];
+  return new Set(replay.opening.upload ? ids : ids.filter((id) => !id.startsWith(prefix)));
 }
 
-export async function storeShiftIds(
-  db: Db,
-  sessionId: string,
-  before: GameLog,
-  after: GameLog,
-): Promise<void> {
-  const [had, has] = [chosenIdsOf(before, sessionId), chosenIdsOf(after, sessionId)];
+export async function storeShiftIds(db: Db, log: GameLog, sessionId: string): Promise<void> {
+  const has = chosenIdsOf(log, sessionId);
+  if (!has) return;
+  const rows = db.selectFrom('shiftIds').select('id').where('sessionId', '=', sessionId);
+  const had = new Set(idsOf(await rows.execute()));
   for (const ids of batchesOf([...had].filter((id) => !has.has(id)))) {
     await db
       .deleteFrom('shiftIds')

@@ -1,3 +1,4 @@
+import { streamLog } from '../db/logs';
 import type { Context } from '../services/context';
 import { accountRoutes } from './account';
 import { authRoutes } from './auth';
@@ -33,5 +34,5 @@ export function registerRoutes(api: Api, context: Context): void {
   playerRoutes(team);
   lineConfigRoutes(team);
   gameRoutes(team);
-  sessionRoutes(team);
+  sessionRoutes(team, (sessions) => streamLog(context.storage.db, sessions));
 }

@@ -8,7 +8,7 @@ import {
 } from '@hlm/shared';
 import { UPLOAD_BYTES } from '../http/input';
 import { uploadShifts } from '../services/games/plainUploads';
-import { listSessions, readLog, uploadEntries } from '../services/games/sessions';
+import { answerLog, listSessions, uploadEntries, type StreamLog } from '../services/games/sessions';
 import { removeShift, saveShift } from '../services/games/shifts';
 import type { TeamRouter } from './teamRouter';
 
@@ -16,7 +16,7 @@ const shiftQuery = z.object({
   correction: z.literal('true', { error: 'correction must be true, or left out' }).optional(),
 });
 
-export function sessionRoutes(team: TeamRouter): void {
+export function sessionRoutes(team: TeamRouter, streamLog: StreamLog): void {
   team.read('/games/:id/sessions', {
     summary: 'List a game’s recordings with their shifts',
     needs: 'read',
@@ -30,7 +30,10 @@ export function sessionRoutes(team: TeamRouter): void {
     needs: 'read',
     anchor: 'gameLogs',
     answer: gameLogSchema,
-    run: (scope, { id }) => readLog(scope, id),
+    run(scope, { id }, reply) {
+      reply.type('application/json; charset=utf-8');
+      return answerLog(scope, id, streamLog);
+    },
   });
 
   team.write('PUT', '/sessions/:id', {

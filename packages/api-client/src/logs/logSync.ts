@@ -1,6 +1,7 @@
 import {
   changeSetSchema,
   gameLogSchema,
+  groupBy,
   may,
   type ChangeSet,
   type Entry,
@@ -17,7 +18,8 @@ import type { HeldLog } from './heldLog';
 import { creationOf, REFUSALS } from './logStatus';
 import { gameInputFor } from './movedLog';
 
-const ENTRIES_PER_REQUEST = 500;
+/** About 500 taps. It keeps a request under the server's limits on bytes and on list items. */
+const VALUES_PER_REQUEST = 10_000;
 const LIVE_GAMES_FOLLOWED = 2;
 
 /** Brings each log and the server's to their union. It waits for no queued write but its game's own. */
@@ -181,17 +183,21 @@ export class LogSync {
   }
 }
 
+const countValues = (entry: Entry) => JSON.stringify(entry).split(/[,[]/).length;
+
 /** Each request carries entries of one session. */
 function batchesOf(entries: readonly Entry[]): Entry[][] {
   const batches: Entry[][] = [];
-  const filling = new Map<string, Entry[]>();
-  for (const entry of entries) {
-    const batch = filling.get(entry.sessionId);
-    if (batch && batch.length < ENTRIES_PER_REQUEST) batch.push(entry);
-    else {
-      const next = [entry];
-      batches.push(next);
-      filling.set(entry.sessionId, next);
+  for (const own of groupBy(entries, ({ sessionId }) => sessionId).values()) {
+    let room = 0;
+    for (const entry of own) {
+      const values = countValues(entry);
+      if (values > room) {
+        batches.push([]);
+        room = VALUES_PER_REQUEST;
+      }
+      batches.at(-1)?.push(entry);
+      room -= values;
     }
   }
   return batches;

@@ -38,7 +38,7 @@ const entry = <const Type extends string, Shape extends z.ZodRawShape>(type: Typ
 
 const entryId = idField('A named entry');
 const ids = (label: string, max: number) => z.array(idField(label)).max(max);
-const entryIds = ids('A named entry', LIMITS.entriesPerSession);
+const entryIds = ids('A named entry', LIMITS.entriesPerGame);
 const taps = z.array(tapSchema).min(1).max(LIMITS.tapsPerChange);
 const clockMs = clockReading('clockMs');
 const offsetMs = (label: string) => integerBetween(label, -LONGEST_PERIOD_MS, LONGEST_PERIOD_MS);

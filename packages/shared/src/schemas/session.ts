@@ -41,12 +41,12 @@ export type SessionDetail = z.infer<typeof sessionDetailSchema>;
 /** The answer of `GET /games/:id/log`. */
 export const gameLogSchema = z.object({ entries: z.array(entrySchema) });
 
-const ENTRY_LIMIT = `The limit is ${LIMITS.entriesPerSession} entries in a recording`;
+const ENTRY_LIMIT = `The limit is ${LIMITS.entriesPerGame} entries in a game`;
 
 /** The body of `PUT /sessions/:id` from the app: any of the session's entries, in any order. */
 export const logUpload = z.object({
   gameId: idField('gameId'),
-  entries: z.array(entrySchema).min(1, 'Send an entry').max(LIMITS.entriesPerSession, ENTRY_LIMIT),
+  entries: z.array(entrySchema).min(1, 'Send an entry').max(LIMITS.entriesPerGame, ENTRY_LIMIT),
 });
 export type LogUpload = z.infer<typeof logUpload>;
 

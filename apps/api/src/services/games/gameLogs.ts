@@ -1,22 +1,26 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
+  entriesOf,
   gameFromLog,
   LIMITS,
   mergedIdsOf,
   mustFit,
-  openingOf,
+  mustFitInGame,
   Refusal,
+  sizeOfEntry,
+  sizeOfLog,
+  sum,
   withEntries,
   withMergedPlayers,
   type Entry,
   type Game,
   type GameLog,
   type GameSession,
-  type SessionLog,
 } from '@hlm/shared';
 import { loadLog, storeEntries } from '../../db/logs';
 import { storeShiftIds } from '../../db/shiftIds';
 import { batchesOf } from '../../db/upsert';
-import { mustFitInSession } from './logLimits';
+import { countedAfterUpload } from './plainSessions';
 import { sessionRecordOf } from './sessionRecords';
 import type { TeamScope } from '../teams/teamAccess';
 import type { Outcome } from '../teams/teamWrites';
@@ -32,24 +36,32 @@ export interface StoredGame {
 const MOST_PUSHED_BYTES = 32 * 1024;
 
 /** A caller gets this far only for a game that the team has, or once had. */
-export async function loadGame(scope: TeamScope, gameId: string): Promise<StoredGame> {
+export async function loadGameToRead(scope: TeamScope, gameId: string) {
   const [game] = await scope.load('games', { id: gameId });
   if (!game) throw new Refusal(410, 'This game was deleted');
   const sessions = await scope.load('sessions', { gameId });
-  return { game, sessions, log: await loadLog(scope.db, scope.team.id, sessions) };
+  const { log, isWhole } = await loadLog(scope.db, scope.team.id, gameId, sessions);
+  return { game, sessions, log, isWhole };
 }
 
-/** The log as it reads with the players' present ids. */
-export const readThroughRoster = async ({ load }: TeamScope, { seasonId }: Game, log: GameLog) =>
-  withMergedPlayers(log, mergedIdsOf(await load('players', { seasonId })));
-
-/** The game with what follows from its log. Only its totals name players. */
-export async function upToDate(scope: TeamScope, game: Game, log: GameLog): Promise<Game> {
-  const current = gameFromLog(game, log);
-  if (!current.totals) return current;
-  const merged = await readThroughRoster(scope, game, log);
-  return merged === log ? current : gameFromLog(game, merged);
+export async function loadGame(scope: TeamScope, gameId: string): Promise<StoredGame> {
+  const stored = await loadGameToRead(scope, gameId);
+  if (stored.isWhole) return stored;
+  throw new Refusal(422, 'This game’s log is past the limits, so it can be read but not changed');
 }
+
+/** The log as it reads with the players' present ids. It is `log` itself unless it names a former one. */
+export async function readThroughRoster({ load }: TeamScope, { seasonId }: Game, log: GameLog) {
+  const merges = Object.entries(mergedIdsOf(await load('players', { seasonId })));
+  if (merges.length === 0) return log;
+  const { playerIds, listedIds } = sizeOfLog(entriesOf(log));
+  const named = merges.filter(([formerId]) => playerIds.has(formerId) || listedIds.has(formerId));
+  return withMergedPlayers(log, Object.fromEntries(named));
+}
+
+/** The game with what follows from its log. */
+export const upToDate = async (scope: TeamScope, game: Game, log: GameLog): Promise<Game> =>
+  gameFromLog(game, await readThroughRoster(scope, game, log));
 
 /** The game's session of this id, or none if it is new and there is room for it. */
 export async function sessionToWrite(scope: TeamScope, { sessions }: StoredGame, id: string) {
@@ -85,25 +97,21 @@ export async function addToLog(
   added: Entry[],
 ): Promise<Outcome> {
   const { db, team, stamp } = scope;
-  const before = stored.log.sessions[sessionId];
-  mustFitInSession(before?.entries ?? [], added);
+  mustFitInGame(entriesOf(stored.log).concat(added));
   const log = withEntries(stored.log, added);
-  const session = log.sessions[sessionId] as SessionLog;
-  const upload = openingOf(session)?.upload;
-  if (upload) mustFit(upload.shifts.length, LIMITS.shiftsPerSession, 'shifts in a game');
-
-  const takesOver = !(before && openingOf(before)) && upload?.continues === stored.game.sessionId;
-  const game = await upToDate(scope, takesOver ? { ...stored.game, sessionId } : stored.game, log);
-  const isSmall = JSON.stringify(added).length <= MOST_PUSHED_BYTES;
+  const countedId = countedAfterUpload(stored, log, sessionId);
+  const read = await readThroughRoster(scope, stored.game, log);
+  const game = gameFromLog({ ...stored.game, sessionId: countedId }, read);
+  const isSmall = sum(added.map((entry) => sizeOfEntry(entry).bytes)) <= MOST_PUSHED_BYTES;
   return {
     changed: {
-      sessions: [sessionRecordOf(game.id, log, sessionId, stamp.now)],
-      games: game === stored.game ? [] : [game],
+      sessions: [sessionRecordOf(game.id, read, sessionId, stamp.now)],
+      games: isDeepStrictEqual(game, stored.game) ? [] : [game],
     },
     entries: { gameId: game.id, ...(isSmall && { added }) },
     async storeDetail() {
-      await storeEntries(db, team.id, session, added);
-      await storeShiftIds(db, sessionId, stored.log, log);
+      await storeEntries(db, team.id, game.id, log, added);
+      await storeShiftIds(db, read, sessionId);
     },
   };
 }

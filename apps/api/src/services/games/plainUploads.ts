@@ -13,11 +13,10 @@ import {
   type PlainUpload,
   type SessionLog,
   type Snapshot,
-  type Span,
 } from '@hlm/shared';
 import { mustBeOwnShiftIds } from '../../db/shiftIds';
 import { addToLog, hasOthersPlayer, loadGame, sessionToWrite, type StoredGame } from './gameLogs';
-import { countOwnEntries, uploadedOf } from './sessionRecords';
+import { countOwnEntries, uploadedOf } from './plainSessions';
 import type { TeamScope } from '../teams/teamAccess';
 import type { Outcome } from '../teams/teamWrites';
 
@@ -52,7 +51,7 @@ export async function addSnapshot(
 ): Promise<Outcome> {
   const { sessionId, shifts: saved, bench } = uploaded;
   const session = stored.log.sessions[sessionId];
-  const { shifts: before = [], players: dressed = {} } = (session && uploadedOf(session)) ?? {};
+  const { shifts: before = [], players: dressed = {} } = uploadedOf(session) ?? {};
   const savedIds = new Set(idsOf(saved));
   if (savedIds.size < saved.length) throw new Refusal(422, 'Two shifts have one id', 'shifts');
 
@@ -107,12 +106,6 @@ export async function uploadStateOf({ db }: TeamScope, id: string, session: Sess
   };
 }
 
-/** An upload's clock says how far its game got, also where it has no shifts. */
-export function uploadReaches(session: SessionLog, { period, endClockMs }: Span): boolean {
-  const upload = uploadedOf(session);
-  return !!upload && (upload.period - period || endClockMs - upload.clockMs) >= 0;
-}
-
 export async function uploadShifts(
   scope: TeamScope,
   id: string,
@@ -130,7 +123,7 @@ export async function uploadShifts(
     if (isClosed)
       throw new Refusal(409, 'This recording was corrected, or is kept by the app', 'version');
   }
-  const benchBefore = session && uploadedOf(session)?.bench;
+  const benchBefore = uploadedOf(session)?.bench;
   return addSnapshot(scope, stored, {
     ...progress,
     sessionId: id,

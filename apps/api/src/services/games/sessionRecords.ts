@@ -1,5 +1,4 @@
 import {
-  openingOf,
   progressOf,
   replayAlone,
   shiftRecordsOf,
@@ -8,17 +7,10 @@ import {
   type GameSession,
   type SessionDetail,
   type SessionLog,
-  type Snapshot,
 } from '@hlm/shared';
+import { versionOf } from './plainSessions';
 
 const HIGHEST_VERSION = 1_000_000_000;
-
-/** All that a session's uploads of plain shifts come to, if it began with one. */
-export const uploadedOf = (session: SessionLog): Snapshot | undefined => openingOf(session)?.upload;
-
-/** The entries that are no upload: taps, mends and corrections. */
-export const countOwnEntries = ({ entries }: SessionLog): number =>
-  entries.reduce((count, { type }) => count + Number(type !== 'snapshot'), 0);
 
 /** A session whose opening has yet to arrive stands at the beginning. */
 function progressBeforeOpening({ entries }: SessionLog) {
@@ -39,12 +31,11 @@ export function sessionRecordOf(
   const { bench: _, ...progress } = replay
     ? progressOf(replay, Date.parse(now))
     : progressBeforeOpening(session);
-  const version = (uploadedOf(session)?.version ?? 0) + countOwnEntries(session);
   return {
     ...progress,
     id,
     gameId,
-    version: Math.min(version, HIGHEST_VERSION),
+    version: Math.min(versionOf(session), HIGHEST_VERSION),
     updatedAt: now,
     digest: session.digest,
   };

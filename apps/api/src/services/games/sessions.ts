@@ -1,25 +1,37 @@
+import type { Readable } from 'node:stream';
 import {
   entriesOf,
   idsNamedIn,
   Refusal,
   type Entry,
+  type GameSession,
   type LogUpload,
   type SessionDetail,
 } from '@hlm/shared';
-import { addToLog, hasOthersPlayer, loadGame, readThroughRoster, sessionToWrite } from './gameLogs';
+import {
+  addToLog,
+  hasOthersPlayer,
+  loadGame,
+  loadGameToRead,
+  readThroughRoster,
+  sessionToWrite,
+} from './gameLogs';
 import { sessionDetailOf } from './sessionRecords';
 import type { TeamScope } from '../teams/teamAccess';
 import type { Outcome } from '../teams/teamWrites';
 
 export async function listSessions(scope: TeamScope, gameId: string): Promise<SessionDetail[]> {
-  const { game, sessions, log } = await loadGame(scope, gameId);
+  const { game, sessions, log } = await loadGameToRead(scope, gameId);
   const read = await readThroughRoster(scope, game, log);
   return sessions.flatMap((own) => sessionDetailOf(own, read));
 }
 
-export async function readLog(scope: TeamScope, gameId: string) {
-  const { log } = await loadGame(scope, gameId);
-  return { entries: entriesOf(log) };
+export type StreamLog = (sessions: readonly GameSession[]) => Readable;
+
+/** A log that is past the limits is never held in memory. It is read as it is sent. */
+export async function answerLog(scope: TeamScope, gameId: string, stream: StreamLog) {
+  const { log, sessions, isWhole } = await loadGameToRead(scope, gameId);
+  return isWhole ? { entries: entriesOf(log) } : stream(sessions);
 }
 
 /** An entry never changes, so the first to arrive with an id stands. */

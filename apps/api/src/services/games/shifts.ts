@@ -17,14 +17,8 @@ import {
 } from '@hlm/shared';
 import { sessionsNearShift } from '../../db/shiftIds';
 import { addToLog, loadGame, readThroughRoster } from './gameLogs';
-import {
-  addSnapshot,
-  mustBeOwnShifts,
-  nextStamp,
-  uploadReaches,
-  uploadStateOf,
-} from './plainUploads';
-import { uploadedOf } from './sessionRecords';
+import { addSnapshot, mustBeOwnShifts, nextStamp, uploadStateOf } from './plainUploads';
+import { uploadedOf, uploadReaches } from './plainSessions';
 import { gone, type TeamScope } from '../teams/teamAccess';
 import type { Outcome } from '../teams/teamWrites';
 

@@ -1,5 +1,4 @@
-import { LIMITS } from '../../limits';
-import { mustFit, Refusal } from '../../refusal';
+import { Refusal } from '../../refusal';
 import type { Action } from '../../schemas/entry';
 import { periodLengthMs, type GameFormat } from '../../schemas/format';
 import type { Replay } from '../bench/replay';
@@ -40,8 +39,7 @@ export function playedAtTapped(
 
 /** Throws the `Refusal` to show if what a coach entered can't be so. Any stored entry is readable. */
 export function mustBeSoundAction(replay: Replay, action: Action): void {
-  const { format, bench, entries } = replay;
-  mustFit(entries.length + 1, LIMITS.entriesPerSession, 'taps in a game');
+  const { format, bench } = replay;
   if ((action.type === 'set' || action.type === 'fit') && !action.when)
     mustBeOnTheClock(format, { period: bench.period, clockMs: action.clockMs });
   if (action.type === 'claim' && action.rink) {

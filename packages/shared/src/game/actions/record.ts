@@ -1,3 +1,4 @@
+import { mustFitInGame } from '../../logSize';
 import type { Action, ActionOf, Entry } from '../../schemas/entry';
 import type { Player } from '../../schemas/player';
 import type { Dressed } from '../../schemas/tap';
@@ -6,7 +7,7 @@ import { benchAt, replayAlone, type Replay } from '../bench/replay';
 import { applyTap } from '../bench/taps';
 import { clockAt } from '../clock/timeline';
 import { isLive } from '../standing/entryKinds';
-import { withEntries, type GameLog } from '../standing/gameLog';
+import { entriesOf, withEntries, type GameLog } from '../standing/gameLog';
 import { mustBeSoundAction } from './checks';
 
 /** Who enters something, and the moment that it speaks of. */
@@ -87,6 +88,7 @@ export function entriesFor(
   if (!first || (isLive(first) && (replay.end || changesNothing(replay, first, signature))))
     return [];
   for (const action of actions) mustBeSoundAction(replay, action);
+  mustFitInGame(entriesOf(replay.log).concat(entries));
   const { at, serial } = placeFor(replay, first);
   return entries.map((entry, index) => {
     return { ...entry, at, serial: serial + index, ...(index > 0 && { partOf: first.id }) };
