@@ -10,9 +10,9 @@ import {
   tap,
   text,
 } from './support/app';
-import { drag, slot, spare } from './support/drag';
+import { drag, drawer, slot, spare } from './support/drag';
 import { expect, test } from './support/fixtures';
-import { expectChanges, openLines, PRACTICE, shownLines } from './support/lines';
+import { expectChanges, openLines, PRACTICE, savedLines, shownLines } from './support/lines';
 
 test('everything can be done by tapping', async ({ page, server, sample }) => {
   await openLines(page, server.url, sample.coach);
@@ -70,7 +70,7 @@ test('filling moves nobody, and Undo steps back through each change', async ({
   const forwards = { F3LW: 14, F3C: 10, F3RW: 23, F4LW: 16, F4RW: 28 };
   await expectChanges(page, { G2: 8, ...forwards, D2L: 3, D2R: 6, D3L: 5, D3R: 7 });
   await tap(page, 'Fill empty slots');
-  await expect(text(page, 'No unassigned player can take the empty slots')).toBeVisible();
+  await expect(text(page, 'Nobody who is left can take the empty slots')).toBeVisible();
 
   await tap(page, 'Undo');
   await expectChanges(page, { G2: 8 });
@@ -100,13 +100,16 @@ test('lines are made, duplicated, renamed and deleted from the list', async ({
   await openSampleTeam(page, server.url, sample.coach, 'Lines');
   await expectAccessible(page);
   await tap(page, 'New lines');
+  await expect(field(page, 'Name')).toHaveValue('Game lines (2)');
+  await page.getByRole('radio', { name: 'Practice' }).tap();
+  await expect(field(page, 'Name')).toHaveValue('Practice lines');
+  await field(page, 'Name').fill('');
   await tap(page, 'Create lines');
   await expect(text(page, 'Name is required')).toBeVisible();
   await field(page, 'Name').fill('game LINES');
   await tap(page, 'Create lines');
   await expect(text(page, 'Other lines of this season have that name')).toBeVisible();
   await field(page, 'Name').fill('  Penalty  kill ');
-  await page.getByRole('radio', { name: 'Practice' }).tap();
   await tap(page, 'Create lines');
   await expect(page.getByRole('heading', { name: 'Penalty kill' })).toBeVisible();
   await expect(spare(page, 2)).toBeVisible();
@@ -144,9 +147,8 @@ test('a game gets lines of its own, and shared ones are edited only on purpose',
   await openSampleTeam(page, server.url, sample.coach, 'Schedule');
   await tap(page, /Hawks/);
   await expectAccessible(page);
-  await tap(page, 'Edit lines');
-  await expect(button(page, 'All 3 games')).toContainText(/vs Bears .*at Lynx/);
-  await doubleTap(page, 'This game only');
+  await doubleTap(page, 'Edit lines');
+  await expect(text(page, 'This game only')).toBeVisible();
   await drag(page, slot(page, 'F1C'), slot(page, 'F2C'));
   await goBack(page);
   await expect(page.getByRole('img', { name: 'Line 2 centre: 17 Léo Tremblay' })).toBeVisible();
@@ -162,6 +164,34 @@ test('a game gets lines of its own, and shared ones are edited only on purpose',
   await expect(text(page, 'No lines attached')).toBeVisible();
   await tap(page, 'Attach lines');
   await tap(page, PRACTICE);
-  await tap(page, 'Edit lines');
-  await expectChanges(page, {});
+  await tap(page, 'Edit for all games');
+  await drag(page, slot(page, 'F1C'), slot(page, 'F3C'));
+  await expect.poll(() => savedLines(server.url, sample)).toMatchObject({ F3C: 17 });
+});
+
+test('spares are dragged, swapped, undone and shared as slots are', async ({
+  page,
+  context,
+  server,
+  sample,
+}) => {
+  await context.grantPermissions(['clipboard-read']);
+  await openLines(page, server.url, sample.coach);
+  await drag(page, spare(page, 3), slot(page, 'S1'));
+  await drag(page, slot(page, 'F1C'), slot(page, 'S2'));
+  await drag(page, slot(page, 'S1'), slot(page, 'D1L'));
+  await expectChanges(page, { F1C: null, D1L: 3, S1: 2, S2: 17 });
+  await tap(page, 'Undo');
+  await spare(page, 5).tap();
+  await tap(page, 'Move to…');
+  await tap(page, 'Make a spare');
+  await drag(page, slot(page, 'S2'), drawer(page));
+  await expectAccessible(page);
+  await queueEmptied(page);
+  await page.reload();
+  await expectChanges(page, { F1C: null, S1: 3, S3: 5 });
+  await tap(page, 'Share lines');
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain('SPARES\n#3 Roy\n#5 Ito');
 });

@@ -221,3 +221,19 @@ test('the editor says when its changes won’t reach a live game', async ({
   await tap(bench, /^Start( the)?( clock)?$/);
   await expect(text(page, /won’t reach the bench of the live Hawks game/)).toBeVisible();
 });
+
+test('a colleague who edited while the editor was closed is named once, on opening it', async ({
+  page,
+  server,
+  sample,
+}) => {
+  await openSampleTeam(page, server.url, sample.coach, 'Lines');
+  await colleagueSets(server, sample, { D1L: null });
+  await tap(page, /^Power play practice.*by Alex Morgan/);
+  await expect(text(page, 'Updated by Alex Morgan')).toBeVisible();
+  await goBack(page);
+  await expect(text(page, 'Updated by Alex Morgan')).toBeHidden({ timeout: 10_000 });
+  await tap(page, /^Power play practice/);
+  await expectChanges(page, { D1L: null });
+  expect(await text(page, /^Updated by/).count()).toBe(0);
+});

@@ -1,5 +1,6 @@
 import { clientOf } from '../apps/api/test/support/client';
 import { expectAccessible, field, goBack, openTab, queueEmptied, tap, text } from './support/app';
+import { openTodaysGame } from './support/bench';
 import { drag, drawer, slot, spare } from './support/drag';
 import { expect, test } from './support/fixtures';
 import { expectChanges, openLines, PRACTICE, shownLines } from './support/lines';
@@ -49,8 +50,8 @@ test('a call-up joins the drawer, and Fill can place them out of position', asyn
   server,
   sample,
 }) => {
-  await openLines(page, server.url, sample.coach, 'Game lines');
-  await drag(page, slot(page, 'D3R'), drawer(page));
+  await openTodaysGame(page, server.url, sample.coach);
+  await tap(page, 'Edit lines');
   await clientOf(server.url, sample.coach.token).delete(`/players/${sample.slots.D3R}`);
   await tap(page, 'Add a call-up');
   await field(page, 'Jersey number').fill('44');

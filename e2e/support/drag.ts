@@ -13,7 +13,9 @@ export const slot = (page: Page, key: string) =>
 
 /** A player in the drawer, by jersey number. */
 export const spare = (page: Page, jersey: number) =>
-  page.getByRole('button', { name: new RegExp(`^Unassigned: ${jersey} `) });
+  page
+    .getByTestId('spares')
+    .getByRole('button', { name: new RegExp(`^(Unassigned|Spare): ${jersey} `) });
 
 export const drawer = (page: Page) => page.getByTestId('drawer').filter({ visible: true });
 

@@ -77,3 +77,7 @@ export async function goOffline(page: Page, server) {
   server.switchboard.dropSockets();
   await expect(text(page, OFFLINE_BANNER)).toBeVisible();
 }
+
+/** A player's tick under Who's here. */
+export const presenceOf = (page: Page, jersey: number) =>
+  page.getByRole('checkbox', { name: new RegExp(`^${jersey} .* is here$`) });

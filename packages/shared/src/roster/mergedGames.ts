@@ -39,7 +39,9 @@ export function gamesAfterMerge(games: readonly Game[], players: readonly Player
   return games.flatMap((game) => {
     const renamed = {
       ...withMarkedIds(game, currentId),
-      playedLines: game.playedLines && linesOf(spotsOf(withPlacedIds(game.playedLines, currentId))),
+      ...(game.playedLines && {
+        playedLines: linesOf(spotsOf(withPlacedIds(game.playedLines, currentId))),
+      }),
       absentIds: [...new Set(game.absentIds.map(currentId))],
       totals: game.totals && folded(game.totals, currentId),
     };

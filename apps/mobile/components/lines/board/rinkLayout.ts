@@ -25,6 +25,8 @@ const ROW_HEIGHT = { min: 44, max: 104 };
 const ICE_MARGIN = 4;
 /** Behind each goal line. */
 export const ICE_END = 14;
+/** How much of each end is given up before the rink scrolls. */
+const END_GIVE = 12;
 /** Android takes a swipe from this near the screen's side as Back. */
 const BACK_GESTURE_EDGE = 24;
 const SPOT_WIDTH = { min: 76, max: 140 };
@@ -74,7 +76,7 @@ export function layOutRink(viewport: Frame, page: RinkPage, spareRows: number): 
   const room = viewport.height - spareRows * spareHeight;
   const fitted = Math.floor((room - rinkHeight(0)) / ROWS);
   const rowHeight = clamp(fitted, ROW_HEIGHT.min, ROW_HEIGHT.max);
-  const contentHeight = Math.max(room, rinkHeight(rowHeight));
+  const contentHeight = Math.max(room, rinkHeight(rowHeight) - 2 * END_GIVE);
   const height = Math.min(contentHeight - 2 * ICE_MARGIN, rinkHeight(ROW_HEIGHT.max));
   const width = Math.min(viewport.width - 2 * ICE_MARGIN, Math.max(440, Math.round(height * 0.72)));
   const ice = {
