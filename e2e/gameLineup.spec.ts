@@ -160,3 +160,28 @@ test('a setting that a colleague changes while the sheet is open stays', async (
     shiftSec: 90,
   });
 });
+
+test('a game with a score keeps its lines, and the only game that uses them edits a copy', async ({
+  page,
+  server,
+  sample,
+}) => {
+  const api = apiAs(server, sample.coach);
+  const path = `/line-configs/${sample.practiceLinesId}`;
+  await api.patch(`/games/${sample.todayGameId}`, {
+    lineConfigId: sample.practiceLinesId,
+    scoreFor: 3,
+    scoreAgainst: 1,
+  });
+  await api.patch(path, { slots: { F1LW: sample.slots.F4LW } });
+  const { slots } = await api.get(path);
+  await openTodaysGame(page, server.url, sample.coach);
+  await expect(onPage(page, 'Line 1 left wing: 9 Ana Novak')).toBeAttached();
+
+  await tap(page, 'Edit lines');
+  await drag(page, slot(page, 'F1LW'), slot(page, 'F2LW'));
+  await goBack(page);
+  await queueEmptied(page);
+  await expect(onPage(page, 'Line 2 left wing: 9 Ana Novak')).toBeAttached();
+  expect((await api.get(path)).slots).toEqual(slots);
+});

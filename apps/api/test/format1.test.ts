@@ -21,6 +21,10 @@ test('a format 1 database opens whole, with its sign-ins and idempotency keys', 
     const [{ id: teamId }] = await coach.get('/teams');
     for (const player of await coach.get(`/players?teamId=${teamId}`))
       expect(player).toMatchObject({ callUp: false, formerIds: [] });
+    const { games, lineConfigs } = await coach.get(`/teams/${teamId}/snapshot`);
+    const scored = games.find(({ scoreFor }) => scoreFor !== null);
+    const { slots } = lineConfigs.find(({ id }) => id === scored.lineConfigId);
+    expect(scored.playedLines).toEqual({ slots, spareSpots: {}, units: {} });
     const write = (key) => coach.patch(queued.path, queued.body, { 'idempotency-key': key });
     expect((await write(queued.key)).repeated).toBe(true);
     expect((await write('new')).changed.players).toMatchObject([queued.body]);

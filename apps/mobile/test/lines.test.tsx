@@ -15,7 +15,7 @@ configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 const BOARD = { width: 390, height: 720 };
 const drawer = drawerBelow(BOARD);
-const { formations } = layOutRink(drawer.rinkViewport, 'lines');
+const { formations } = layOutRink(drawer.rinkViewport, 'lines', 1);
 const FIRST_SPARE = { ...drawerTileFrame(drawer, 0, 1), top: drawer.viewport.top };
 const rowOf = (key) => formations.find(({ line }) => line === key)!.handle;
 const at = (key) =>
@@ -72,11 +72,9 @@ test('each kind of drop saves one patch, with a tick at lift and drop', async ()
 test('a pair dragged by its label trades places, and Undo puts it back', async () => {
   const { D1L, D1R, D3L, D3R } = await openEditor();
   await drag(rowOf('D1'), rowOf('D3'));
+  expect(savedPatches()).toEqual([{ D1L: D3L, D1R: D3R, D3L: D1L, D3R: D1R }]);
   await press('Undo');
-  expect(savedPatches()).toEqual([
-    { D1L: D3L, D1R: D3R, D3L: D1L, D3R: D1R },
-    { D1L, D1R, D3L, D3R },
-  ]);
+  expect(savedPatches()).toEqual([{ D1L, D1R, D3L, D3R }]);
 });
 
 test('an interrupted drag, or a drop off every target, changes nothing', async () => {
@@ -99,7 +97,7 @@ test('a tap slow enough to lift a player still opens their sheet', async () => {
 
 test('a line’s handle lies clear of Android’s back gesture, however narrow the phone', () => {
   for (const width of [320, 360, 412]) {
-    const rink = layOutRink({ left: 0, top: 0, width, height: 500 }, 'lines');
+    const rink = layOutRink({ left: 0, top: 0, width, height: 500 }, 'lines', 0);
     for (const { handle, frame } of rink.formations) {
       expect(handle.left).toBeGreaterThanOrEqual(24);
       expect(frame.left + frame.width).toBeLessThanOrEqual(width - 24);

@@ -70,6 +70,12 @@ describe('a call-up', () => {
     expect(() => mustBeFreeTonight(lineup, 5)).toThrow('Number 5 is already taken');
   });
 
+  test('gives a number back to its owner who comes after all', () => {
+    expect(lineupWith({ players, game: calledUp({ jersey: 5 }) }).players[callUp.id].jersey).toBe(
+      44,
+    );
+  });
+
   test('fills a hole, but starts no line alone', () => {
     const slotWith = (spots) =>
       slotCallUp(lineupWith({ players, spots, game: calledUp({}) }), callUp.id);

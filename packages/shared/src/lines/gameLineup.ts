@@ -37,13 +37,19 @@ export function rosterForGame(data: Squad, game: Game): Player[] {
     if (archived && !(game.playedLines && placedIds.has(id))) return false;
     return !callUp || id in callUps || (placedIds.has(id) && !areLinesBorrowed);
   };
+  const roster = data.players.filter(
+    (player) => player.seasonId === game.seasonId && isInGame(player),
+  );
+  // A borrowed number goes back to its owner if they come after all.
+  const isOwnerHere = (jersey: number) =>
+    roster.some(
+      (owner) => !owner.callUp && owner.jersey === jersey && !game.absentIds.includes(owner.id),
+    );
   return sortByJersey(
-    data.players
-      .filter((player) => player.seasonId === game.seasonId && isInGame(player))
-      .map((player) => {
-        const { jersey } = callUps[player.id] ?? {};
-        return jersey === undefined ? player : { ...player, jersey };
-      }),
+    roster.map((player) => {
+      const { jersey } = callUps[player.id] ?? {};
+      return jersey === undefined || isOwnerHere(jersey) ? player : { ...player, jersey };
+    }),
   );
 }
 
