@@ -7,7 +7,7 @@ import type { Replay } from '../bench/replay';
 import { lastOf, marksOf } from '../clock/marks';
 import type { PlayedGame } from '../corrections/playedGame';
 import { changesOf, type Change } from '../review/changes';
-import { justBefore, replayUntil } from '../review/earlier';
+import { justBefore, replayBefore, replayUntil } from '../review/earlier';
 import { lengthOf } from '../spans';
 import { momentOf } from '../standing/entryKinds';
 
@@ -18,7 +18,7 @@ export function otherWay(replay: Replay, entry: Entry): Action[] {
     { type: 'remove', entryIds: [entry.id] },
     { ...action, when } as Action,
   ];
-  const before = () => replayUntil(replay, when);
+  const before = () => replayBefore(replay, entry);
   if (entry.type === 'fit') return instead({ type: 'set', clockMs: entry.clockMs });
   if (entry.type === 'set') return instead(fitTo(before(), entry.clockMs, when));
   if (entry.type !== 'next' && entry.type !== 'end') return [];
@@ -58,7 +58,7 @@ export function nextPeriodBeganAt(replay: Replay, { moves: [{ mark }], period }:
   const remove: Action = { type: 'remove', entryIds: [later.id] };
   const wasLate = later.type === 'next' && momentOf(later) - when < lengthMs / 2;
   if (wasLate) return [...begun, remove, { type: 'start', when: momentOf(later) }];
-  const until = replayUntil(replay, justBefore(later), begun);
+  const until = replayBefore(replay, later, begun);
   return [...begun, remove, closingAsOf(until, later.type, justBefore(later), false)];
 }
 

@@ -13,6 +13,14 @@ export function replayUntil(replay: Replay, when: number, added: readonly Action
 
 export const justBefore = (entry: Entry) => (isBackdated(entry) ? entry.when : entry.at - 1);
 
+/** The game that an entry found, even one that was itself backdated. */
+export const replayBefore = (replay: Replay, entry: Entry, added?: readonly Action[]): Replay =>
+  replayUntil(
+    { ...replay, told: replay.told.filter(({ id }) => id !== entry.id) },
+    justBefore(entry),
+    added,
+  );
+
 /** What the phone's clock showed when a reading was typed or a period was ended. */
 export const clockBefore = (replay: Replay, entry: Entry): Clock =>
-  clockAt(replayUntil(replay, justBefore(entry)), momentOf(entry));
+  clockAt(replayBefore(replay, entry), momentOf(entry));

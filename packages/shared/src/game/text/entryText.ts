@@ -49,7 +49,7 @@ export function describeTaps(taps: readonly Tap[], players: Dressed): string {
   const sent = taps.flatMap((tap) => sentBy(tap, players) ?? []);
   const others = taps.filter((tap) => sentBy(tap, players) === undefined);
   return [
-    ...others.map((tap) => describeOther(tap, players)),
+    ...new Set(others.map((tap) => describeOther(tap, players))),
     ...(sent.length > 0 ? [`${inWords(sent) || 'nobody'} on`] : []),
   ].join(', ');
 }

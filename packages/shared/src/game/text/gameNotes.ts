@@ -20,6 +20,8 @@ export function gameNotes(game: PlayedGame, isCounted: boolean): string[] {
   const played = periods.filter((period) => lengthOf(period) > 0);
   const last = played.at(-1);
   const reached = last && describeReading(format, { ...last, clockMs: last.endClockMs });
+  const stop =
+    last?.endClockMs === 0 ? `after the ${periodName(format, last.period)}` : `at ${reached}`;
   const gaps = [...groupBy(gapsOf(game), ({ door }) => door)].map(([door, spans]) => {
     const isAll = sum(spans.map(lengthOf)) === sum(played.map(lengthOf));
     const where = isAll
@@ -38,7 +40,7 @@ export function gameNotes(game: PlayedGame, isCounted: boolean): string[] {
     !isCounted && 'This is not the recording that counts for the game.',
     isLive && `Live: ${reached ? `totals up to ${reached}` : 'no time has been played yet'}.`,
     ...gaps,
-    untrackedMs(game) > 0 && `Partial: the recording ends at ${reached}.`,
+    untrackedMs(game) > 0 && `Partial: the recording ends ${stop}.`,
     !isLive && !last && 'Partial: no record of the clock has arrived.',
     fitted.length > 0 && `Fitted to the rink’s clock${fittedIn}, so times are estimates.`,
   ].filter((note) => typeof note === 'string');

@@ -22,7 +22,7 @@ function playerLine(row: PlayerIceTime, roster: readonly Player[]): string {
 }
 
 export const BEHIND_MEANING =
-  '“Behind” is the time short of a fair share: the ice time of a player’s group, split evenly among those who could play.';
+  '“Behind” is the time short of a fair share: the ice time of a player’s group, split evenly among those who could play. Only recorded time counts.';
 
 /** One short line a player, since chat apps don't keep columns aligned. */
 export function summaryText(
