@@ -20,6 +20,8 @@ interface ChangeSheetProps {
 export function ChangeSheet({ shown, change, input, players, onClose }: ChangeSheetProps) {
   const { lineup, format } = shown.played;
   const [taps, setTaps] = useState<(Tap | null)[]>(change.taps);
+  // A double minor is one tap twice, and is edited as one.
+  const kinds = change.taps.map((tap) => JSON.stringify(tap));
   const shownTime = input.format(input.msOf(change));
   const asTapped = input.timeOf(input.msOf(change));
   const isByClock = 'period' in asTapped;
@@ -59,16 +61,21 @@ export function ChangeSheet({ shown, change, input, players, onClose }: ChangeSh
       }
     >
       <TimeStepper control={form.control} input={input} />
-      {change.taps.map((tapped, index) => (
-        <TapPicker
-          key={index}
-          lineup={lineup}
-          players={players}
-          tapped={tapped}
-          tap={taps[index] ?? null}
-          onChange={(tap) => setTaps(taps.map((other, place) => (place === index ? tap : other)))}
-        />
-      ))}
+      {kinds.map(
+        (kind, index) =>
+          kinds.indexOf(kind) === index && (
+            <TapPicker
+              key={kind}
+              lineup={lineup}
+              players={players}
+              tapped={change.taps[index] as Tap}
+              tap={taps[index] ?? null}
+              onChange={(tap) =>
+                setTaps(taps.map((other, at) => (kinds[at] === kind ? tap : other)))
+              }
+            />
+          ),
+      )}
       {isByClock && hasNextPeriod && (
         <Button
           kind="secondary"

@@ -98,11 +98,11 @@ export function GoaliePicker({ played, players, missed, onChange }: MissedPicker
   );
   return (
     <>
-      {choices('The goalie was pulled for', skatersOf(played, players))}
       {choices(
-        'Or a goalie went in',
+        'A goalie went in',
         players.filter(({ id }) => goalieIds.includes(id)),
       )}
+      {choices('Or the goalie was pulled for', skatersOf(played, players))}
     </>
   );
 }

@@ -25,7 +25,7 @@ export function TimeStepper({ control, input }: { control: FormControl; input: T
       onPress={() =>
         field.onChange(input.format(Math.min(Math.max((typedMs ?? 0) + byMs, leastMs), mostMs)))
       }
-      className="flex-1"
+      className="grow"
     />
   );
   return (
@@ -40,17 +40,19 @@ export function TimeStepper({ control, input }: { control: FormControl; input: T
           invalid={!!fieldState.error}
           value={field.value}
           onChangeText={(typed) => type(typed, isPastZero || typed.includes('+'))}
-          className="w-24 text-center font-bold"
+          className="w-20 text-center font-bold"
         />
         {stepButton('Later', -STEP_MS)}
+        {leastMs < 0 && (
+          <Choice
+            label="Past"
+            detail="0:00"
+            spokenLabel="Past 0:00"
+            isChosen={isPastZero}
+            onPress={() => type(field.value, !isPastZero)}
+          />
+        )}
       </Box>
-      {leastMs < 0 && (
-        <Choice
-          label="Past 0:00"
-          isChosen={isPastZero}
-          onPress={() => type(field.value, !isPastZero)}
-        />
-      )}
     </FieldFrame>
   );
 }

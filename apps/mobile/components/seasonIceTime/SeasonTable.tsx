@@ -23,6 +23,9 @@ interface SeasonTableProps {
   onOpen: (player: Player) => void;
 }
 
+/** More would push the table out of view. */
+const NAMED_GAMES = 3;
+
 const partOfShare = ({ iceMs, shareMs }: SeasonRow) => (shareMs > 0 ? iceMs / shareMs : 0);
 
 /** A skater's bar is their part of a fair share, and a goalie's their time in net. */
@@ -31,24 +34,27 @@ export function SeasonTable({
   onOpen,
 }: SeasonTableProps) {
   const formatMoment = useFormatMoment();
-  const missing = partGames.map(
-    (game) => `${formatMoment(game.startsAt, 'date')} ${matchup(game)}: ${describeMissing(game)}.`,
-  );
+  const missing = partGames
+    .slice(-NAMED_GAMES)
+    .reverse()
+    .map(
+      (game) =>
+        `${formatMoment(game.startsAt, 'date')} ${matchup(game)}: ${describeMissing(game)}.`,
+    );
+  const unnamed = partGames.length - missing.length;
+  const earlier = unnamed > 0 ? [`And ${unnamed} earlier, marked in each player’s games.`] : [];
   const topPart = Math.max(1, ...skaters.map(partOfShare));
   const topNetMs = Math.max(...goalies.map(({ averageMs }) => averageMs ?? 0));
   const items = [skaters, goalies].flatMap((rows) =>
     rows.map((row, index) => ({ row, ...placeIn(rows, index) })),
   );
   const draw = (row: SeasonRow) => {
-    const { player, inNet, gameCount, partCount, averageMs, behindMs } = row;
+    const { player, inNet, gameCount, averageMs, behindMs } = row;
     return (
       <TimeRow
         jersey={player.jersey}
         name={playerName(player)}
-        labels={[
-          ...(partCount > 0 ? [countOf(partCount, 'partial game')] : []),
-          ...(behindMs === null ? [] : [behindText(behindMs)]),
-        ]}
+        labels={behindMs === null ? [] : [behindText(behindMs)]}
         figures={[formatDuration(averageMs), String(gameCount)]}
         bar={inNet ? (averageMs ?? 0) / topNetMs : partOfShare(row) / topPart}
         mark={inNet ? undefined : 1 / topPart}
@@ -72,7 +78,9 @@ export function SeasonTable({
           {missing.length > 0 && (
             <Callout
               stripe="blue"
-              message={['Partial, and left out of the averages:', ...missing].join('\n')}
+              message={['Partial, and left out of the averages:', ...missing, ...earlier].join(
+                '\n',
+              )}
             />
           )}
         </Box>
