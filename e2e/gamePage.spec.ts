@@ -103,7 +103,7 @@ test('a stray recording is discarded offline, frees the device, and can be resto
   await goOffline(page);
   await goBack(page);
   await discard();
-  await tap(page, 'Undo');
+  await tap(page, 'Restore recording');
   await expect(button(page, 'Return to game mode')).toBeVisible();
   await discard();
   await page.context().setOffline(false);
@@ -154,7 +154,7 @@ test('the season’s table works offline, and a player’s text names no other c
   await expect(text(page, /^6 games tracked/)).toBeVisible();
   await expectAccessible(page);
   await scrollDownTo(button(page, /^11 Emil/));
-  await tap(page, new RegExp(`^11 Emil Larsen: 5 games, average ${average} a game, \\d+% of`));
+  await tap(page, new RegExp(`^11 Emil Larsen: 5 games, average ${average} a game`));
   await expectAccessible(page);
   await tap(page, 'Share these games');
   await expect(text(page, 'Copied. Paste it into a message.')).toBeVisible();

@@ -14,7 +14,7 @@ test('a missed change is added after the game', async () => {
   await press('Start clock');
   now += 90_000;
   await press('End game');
-  await press('End and see summary');
+  await press('It ended early');
 
   await press('Changes');
   await press('Add a missed change');
