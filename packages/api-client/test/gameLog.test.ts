@@ -1,5 +1,5 @@
-import { entriesOf, undoOf } from '@hlm/shared';
-import { benchOf } from './support/bench';
+import { entriesOf, shiftEdit, undoOf } from '@hlm/shared';
+import { benchOf, iceSecOf } from './support/bench';
 import { until } from './support/device';
 import { gameDay } from './support/gameDay';
 
@@ -42,6 +42,19 @@ describe('one phone', () => {
     expect(phone.requests.filter(({ url }) => url !== '/teams')).toMatchObject([
       { data: { entries: [{ type: 'change' }] } },
     ]);
+  });
+
+  test('entries with long lists go in requests that the server takes', async () => {
+    const phone = await day.phone();
+    phone.isOffline = true;
+    faceOff(phone);
+    const spread = Array.from({ length: 500 }, (_, index) => [500 - index, index]);
+    for (let fit = 1; fit <= 12; fit++) {
+      day.rink.wait(30);
+      phone.bench.enter({ type: 'fit', clockMs: 1_200_000 - fit * 20_000, spread });
+    }
+    await Object.assign(phone, { isOffline: false }).sync();
+    expect(phone.status().state).toBe('uploaded');
   });
 
   test('a full disk is shown at once, and the stale game that reopens lessens nothing', async () => {
@@ -241,6 +254,59 @@ describe('when the server says no', () => {
     await phone.sync();
     expect(await serverIceSec()).toMatchObject({ F1C: 30, F2C: 30 });
     expect(phone.status().state).toBe('uploaded');
+  });
+
+  test('a game deleted with one door unsent comes back with both doors', async () => {
+    const coach = await day.phone();
+    faceOff(coach);
+    roll(coach, 'F2');
+    await coach.sync();
+    const assistant = await day.phone(await day.team.addStaff());
+    assistant.isOffline = true;
+    assistant.bench.enter({ type: 'claim', duties: ['D'] });
+    roll(assistant, 'D2');
+    end(coach);
+    await coach.sync();
+    await day.rink.api().delete(`/games/${day.gameId}`);
+    await Object.assign(assistant, { isOffline: false }).sync();
+    expect(assistant.status()).toEqual({ state: 'refused', reason: 'This game was deleted.' });
+
+    assistant.device.syncClient.moveLogToTeam(day.gameId, day.team.id);
+    for (const phone of [assistant, coach, coach]) await phone.sync();
+    expect(await serverIceSec()).toEqual({ F1C: 30, F2C: 60, D1L: 60, D2L: 30, G1: 90 });
+  });
+
+  test('a game moved to another team keeps its mends and corrections, and their undoing', async () => {
+    const phone = await day.phone();
+    faceOff(phone);
+    roll(phone, 'F2', 'F3', 'F1');
+    end(phone);
+    const { bench } = phone;
+    const shiftOf = (slot) =>
+      bench.played().shifts.find((s) => s.playerId === day.team.slots[slot])!;
+    const later = (slot) => {
+      const shift = shiftOf(slot);
+      const [startClockMs, endClockMs] = [shift.startClockMs - 10_000, shift.endClockMs - 5000];
+      return shiftEdit(bench.played(), shift.playerId, shift, {
+        period: 1,
+        startClockMs,
+        endClockMs,
+      });
+    };
+    bench.enter(later('F2C'));
+    bench.enter(later('F3C'));
+    bench.undo();
+    bench.enter({ type: 'deleteShift', shiftId: shiftOf('F1C').id });
+    const played = { F1C: 30, F2C: 25, F3C: 30, D1L: 120, G1: 120 };
+    await phone.sync();
+    expect(await serverIceSec()).toEqual(played);
+
+    const other = await day.rink.addTeam();
+    await phone.sync();
+    phone.device.syncClient.moveLogToTeam(day.gameId, other.id);
+    await phone.sync();
+    const [{ totals }] = (await other.snapshot()).games;
+    expect(bySlot(iceSecOf(totals), other.slots)).toEqual(played);
   });
 
   test('an uploaded game that is deleted leaves the device, and stays deleted', async () => {
