@@ -40,6 +40,13 @@ describe('past 0:00', () => {
     expect(sum(coach.seconds(11, 12, 13, 21, 22, 23, 31, 33))).toBe(3 * 900 - 120);
   });
 
+  test('penalties alone show that play went on', () => {
+    const coach = play(
+      'start, wait 920, penalty 2 minor, wait 70, penalty 3 minor, wait 130, next',
+    );
+    expect([coach.game.periods[0].isFitted, coach.bench.penalties]).toEqual([true, []]);
+  });
+
   test('a clock that was left running stops adding time', () => {
     expect(play('start, wait 500000').seconds(12)).toEqual([1800]);
   });

@@ -1,5 +1,5 @@
 import type { ActionOf } from '../../schemas/entry';
-import { periodLengthMs } from '../../schemas/format';
+import { periodLengthMs, settingsOf } from '../../schemas/format';
 import type { Replay } from '../bench/replay';
 import { hornAt } from '../clock/fit';
 import { lastOf, markOf, marksOf } from '../clock/marks';
@@ -32,10 +32,15 @@ export function closingAtHorn(
 function wasPlayedPastZero({ marks, format, history }: Replay, at: number): boolean {
   const now = markOf(marks, lastOf(marks).entry, at);
   const lengthMs = periodLengthMs(format, now.period);
-  const moves = history.moves.filter((move) => move.period === now.period && move.incoming.length);
+  const moves = history.moves.filter(
+    ({ period, incoming, outgoing }) =>
+      period === now.period && incoming.length + outgoing.length > 0,
+  );
   const late = moves.filter(({ mark }) => mark.playedMs >= lengthMs);
   const [first] = late;
-  if (!first || holdsWholeShift(late)) return !!first;
+  if (!first) return false;
+  const tappingMs = (late.at(-1) ?? first).mark.playedMs - first.mark.playedMs;
+  if (holdsWholeShift(late) || tappingMs > settingsOf(format).shiftSec * 1000) return true;
   const beforeMs = moves[moves.indexOf(first) - 1]?.mark.playedMs ?? 0;
   const followsPlay = first.mark.playedMs - beforeMs <= quietMs(format);
   return followsPlay && now.playedMs - first.mark.playedMs > STARTERS_MS;
