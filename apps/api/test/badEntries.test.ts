@@ -46,6 +46,25 @@ test('any well-formed entries are taken, and leave a game that the app can read'
   await fc.assert(property, SEEDED);
 });
 
+test('such entries by the thousand are taken or meet a limit, and leave a game to read', async () => {
+  const property = fc.asyncProperty(oddSession, async ([first, ...rest]) => {
+    const gameId = await team.addGame();
+    const rounds = Array.from({ length: Math.floor(400 / (rest.length || 1)) }, (_, round) =>
+      rest.map((entry) => ({ ...entry, at: FACE_OFF + round * 20_000 + (entry.at % 20_000) })),
+    );
+    for (const entries of [rounds.flat(), rounds.flat(), rounds.flat()]) {
+      const { status, body } = await team.owner.send(
+        'PUT',
+        ...uploadOf(gameId, [first, ...entries]),
+      );
+      if (status !== 200)
+        expect([status, body.message]).toEqual([422, expect.stringMatching(/^The limit is/)]);
+    }
+    await expectReadable(gameId);
+  });
+  await fc.assert(property, { ...SEEDED, numRuns: SEEDED.numRuns / 5, endOnFailure: true });
+});
+
 test('a bad value anywhere in an upload gives no 5xx, and is stored only if readable', async () => {
   const property = fc.asyncProperty(
     oddSession,
