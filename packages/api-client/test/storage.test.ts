@@ -93,6 +93,24 @@ test.each([1, 2])(
   },
 );
 
+test('a device store of format 3 opens whole', async () => {
+  device = await openOffline(fixture(3));
+  const { teams, queue, unreadable } = device.state();
+  const [{ games, lineConfigs }] = Object.values(teams);
+  expect([unreadable, queue.map(({ write }) => write.type)]).toEqual([
+    [],
+    ['updateLineConfig', 'updateGame'],
+  ]);
+  expect(lineConfigs.flatMap(({ spareSpots }) => Object.values(spareSpots))).toHaveLength(1);
+  expect(games.flatMap(({ callUps }) => Object.values(callUps))).toEqual([{ jersey: 77 }]);
+  const hawks = benchAgainst('Hawks');
+  expect([hawks.game().status, device.statusOf(hawks.game().id).state]).toEqual([
+    'final',
+    'onDevice',
+  ]);
+  expect(hawks.secondsOf(17, 9, 11, 30)).toEqual([55, 60, 60, 120]);
+});
+
 test('a format 1 correction left by a sign-out is sent once its game has been fetched', async () => {
   const { coach, teamId, finishedGameId: gameId } = await seedSampleTeam(server.url);
   const shifts = async () =>
