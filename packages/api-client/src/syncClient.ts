@@ -8,7 +8,6 @@ import { inheritStorage, prefixOfAccount } from './storage/accounts';
 import { cachesYieldingTo, type StorageUse } from './storage/eviction';
 import { Format1Migration } from './storage/format1/migrate';
 import { STORED } from './storage/names';
-import { loadTeams } from './storage/storedTeams';
 import { VersionedStorage, type KeyValueStorage } from './storage/versionedStorage';
 import { ConfirmedCopy } from './sync/confirmedCopy';
 import { lostSeason, type KeptSeason } from './sync/keptSeason';
@@ -95,7 +94,9 @@ export class SyncClient {
     const fetchIfOffline = () => store.getState().connection === 'offline' && fetchTeams();
     this.loops = {
       writes: new RetryLoop(context, () => sender.sendQueue().finally(fetchIfOffline)),
-      teams: new RetryLoop(context, () => this.confirmed.refresh(this.clock.beginMeasuring())),
+      teams: new RetryLoop(context, () =>
+        this.confirmed.refresh(this.clock.beginMeasuring(), (teamId) => this.isInUse(teamId)),
+      ),
       logs: new RetryLoop(context, async () => {
         await this.migration.takeCorrections();
         await this.logSync.syncAll(this.socket?.options.teamId).finally(fetchIfOffline);
@@ -204,6 +205,7 @@ export class SyncClient {
       onPush: (push) => void this.receive(teamId, push),
       onLost: () => void this.loops.teams.run(),
     });
+    if (this.confirmed.isPartial(teamId)) void this.loops.teams.run();
     void this.loops.logs.run();
   }
 
@@ -241,12 +243,7 @@ export class SyncClient {
   private async load(): Promise<void> {
     const { storage, store } = this.context;
     store.setState(EMPTY_SYNC_STATE);
-    const [confirmed] = await Promise.all([
-      loadTeams(storage),
-      this.clock.load(),
-      this.seasons.load(),
-    ]);
-    setAndOverlay(this.context, { confirmed });
+    await Promise.all([this.confirmed.load(), this.clock.load(), this.seasons.load()]);
     await this.logs.open();
     const outbox = await this.migration.run();
     setAndOverlay(this.context, { ...outbox });
@@ -279,6 +276,12 @@ export class SyncClient {
         : await this.confirmed.apply(push);
     if (connection === 'offline') await this.refresh();
     else if (!isInStep) await this.loops.teams.run();
+  }
+
+  /** A log is synced against its team's games, and a refused write is judged by the whole team. */
+  private isInUse(teamId: string): boolean {
+    const held = [...this.context.store.getState().refused, ...this.logs.all()];
+    return [...held.map((one) => one.teamId), ...this.storageUse().teamIdsInUse].includes(teamId);
   }
 
   private storageUse(): StorageUse {

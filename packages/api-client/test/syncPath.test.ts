@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { seedSampleTeam } from '../../../apps/api/src/demo/sampleTeam';
 import { clientOf } from '../../../apps/api/test/support/client';
 import { startStandIn } from '../../../apps/api/test/support/standIn';
-import { GAME, newTeam, PLAYER } from '../../../apps/api/test/support/team';
+import { ENDED_AT, GAME, newTeam, PLAYER } from '../../../apps/api/test/support/team';
 import { createHttp, Unreachable } from '../src';
 import { openDevice, until, type Device } from './support/device';
 
@@ -152,6 +152,35 @@ describe('when storage is short', () => {
     server.switchboard.clear();
     await sync();
     expect(team().seasons).toHaveLength(2);
+  });
+
+  test('a launch with 30 teams fetches those that changed, and a team’s past when it is opened', async () => {
+    const teams = [];
+    for (let count = 1; count < 30; count++) {
+      const team = await newTeam(api);
+      await team.addPlayer(1, { seasonId: await team.addSeason({ label: '2024–25' }) });
+      await team.addSession(await team.addGame(), { endedAt: ENDED_AT });
+      await team.addGame({ opponent: 'Owls' });
+      teams.push(team);
+    }
+    await launch();
+    const room = sizeOf(new Map([...device.items].filter(([key]) => key.includes('/team/')))) + 100;
+    await launchWithRoomFor(room);
+    expect([stored('team').length, stored('played-games').length]).toEqual([30, 0]);
+
+    const [changed, opened] = teams;
+    await changed.addPlayer(2);
+    const fetched: string[] = [];
+    server.switchboard.set(
+      ({ url }) => void (url.endsWith('/snapshot') && fetched.push(url.split('/')[2])),
+    );
+    await launchWithRoomFor(room, device.items);
+    expect(fetched).toEqual([changed.id]);
+    const team = () => device.state().teams[opened.id];
+    expect(team().games).toMatchObject([{ opponent: 'Owls' }]);
+    device.syncClient.watchTeam(opened.id);
+    await until(() => team().games.length === 2 && team().seasons.length === 2);
+    expect(fetched).toEqual([changed.id, opened.id]);
   });
 
   test('signing in keeps every team’s current season before any old one, and warns of nothing', async () => {

@@ -9,10 +9,11 @@ export interface StorageUse {
 
 const NEVER_YIELDS = Infinity;
 
-/** Old seasons go first, then the logs of played games, and then idle teams. */
+/** Old seasons and idle teams' played games go first, then games' logs, and then idle teams. */
 function rankOf(name: string, { teamIdsInUse, cachedGameIds }: StorageUse): number {
   const isInUse = teamIdsInUse.some((teamId) => name.endsWith(teamId));
   if (name.startsWith(STORED.oldSeasons(''))) return isInUse ? 1 : 0;
+  if (name.startsWith(STORED.playedGames(''))) return isInUse ? NEVER_YIELDS : 0.5;
   if (name.startsWith(STORED.team(''))) return isInUse ? NEVER_YIELDS : 3;
   const age = cachedGameIds.findIndex((gameId) => isOfLog(name, gameId));
   return age < 0 ? NEVER_YIELDS : 2 + age / cachedGameIds.length;

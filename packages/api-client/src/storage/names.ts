@@ -6,6 +6,7 @@ export const STORED = {
   email: 'email',
   team: (teamId: string) => `team/${teamId}`,
   oldSeasons: (teamId: string) => `old-seasons/${teamId}`,
+  playedGames: (teamId: string) => `played-games/${teamId}`,
   log: (gameId: string) => `log/${gameId}`,
   logPages: (gameId: string) => `entries/${gameId}/`,
   logPage: (gameId: string, page: number) => `entries/${gameId}/${String(page).padStart(5, '0')}`,

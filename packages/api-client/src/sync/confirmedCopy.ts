@@ -8,7 +8,7 @@ import {
   type TeamData,
 } from '@hlm/shared';
 import { isRefusal } from '../errors';
-import { removeTeam, saveTeam } from '../storage/storedTeams';
+import { loadTeams, removeTeam, saveTeam } from '../storage/storedTeams';
 import { setAndOverlay, withWrite } from './overlay';
 import { tryEach } from './retryLoop';
 import { omit, type SyncContext } from './state';
@@ -30,6 +30,8 @@ interface Landed {
 export class ConfirmedCopy {
   /** For each fetch under way, the answers that came since it began. Its snapshot may lack them. */
   private readonly fetches = new Set<Landed[]>();
+  /** By team, the revision of a copy whose past was left out of storage. */
+  private readonly partialAt = new Map<string, number | undefined>();
 
   constructor(
     private readonly context: SyncContext,
@@ -41,6 +43,17 @@ export class ConfirmedCopy {
       onReplaced: (before: TeamData | undefined, after: TeamData, isSnapshot: boolean) => void;
     },
   ) {}
+
+  async load(): Promise<void> {
+    const stored = await loadTeams(this.context.storage);
+    for (const { data, partialAt } of stored) this.partialAt.set(data.team.id, partialAt);
+    const confirmed = Object.fromEntries(stored.map(({ data }) => [data.team.id, data]));
+    setAndOverlay(this.context, { confirmed });
+  }
+
+  isPartial(teamId: string): boolean {
+    return this.partialAt.get(teamId) !== undefined;
+  }
 
   /** False if the change set doesn't follow on from the copy, which then needs fetching. */
   async apply(changeSet: ChangeSet): Promise<boolean> {
@@ -74,8 +87,14 @@ export class ConfirmedCopy {
     if (!(await this.apply(changeSet))) await this.fetch(changeSet.teamId);
   }
 
-  /** Fetches every team that has changed, so that each one opens later with no signal. */
-  async refresh(onServerTime: (serverMs: number) => void): Promise<void> {
+  /**
+   * Fetches every team that has changed, so that each one opens later with no signal. A past that
+   * storage had no room for is fetched only for a team that is in use.
+   */
+  async refresh(
+    onServerTime: (serverMs: number) => void,
+    isInUse: (teamId: string) => boolean,
+  ): Promise<void> {
     const { store, http } = this.context;
     const knownIds = Object.keys(store.getState().confirmed);
     const listed = await http.request(listedTeamSchema.array(), {
@@ -87,12 +106,14 @@ export class ConfirmedCopy {
       if (!listed.some(({ id }) => id === teamId)) await this.forget(teamId);
     }
     await tryEach(listed, async ({ id, revision }) => {
-      if (this.get(id)?.revision !== revision) await this.fetch(id);
+      const held = (isInUse(id) ? undefined : this.partialAt.get(id)) ?? this.get(id)?.revision;
+      if (held !== revision) await this.fetch(id);
     });
     if (store.getState().connection === 'connecting') store.setState({ connection: 'online' });
   }
 
   async forget(teamId: string): Promise<void> {
+    this.partialAt.delete(teamId);
     setAndOverlay(this.context, {
       confirmed: omit(this.context.store.getState().confirmed, teamId),
     });
@@ -149,12 +170,13 @@ export class ConfirmedCopy {
 
   private keep(data: TeamData, isSnapshot = false): Promise<void> {
     const before = this.get(data.team.id);
+    this.partialAt.delete(data.team.id);
     this.show(data);
     this.listeners.onReplaced(before, data, isSnapshot);
     const { storage, store } = this.context;
-    const seasonIds = Object.values(store.getState().logs)
+    const gamesInUse = Object.values(store.getState().logs)
       .filter(({ game, hasUnsent }) => hasUnsent || game.status === 'live')
-      .map(({ game }) => game.seasonId);
-    return saveTeam(storage, data, seasonIds);
+      .map(({ game }) => game);
+    return saveTeam(storage, data, gamesInUse);
   }
 }
