@@ -512,6 +512,20 @@ test('a player who was left out is asked for a number on returning', async () =>
   expect(coach.wearing(9).id).toBe(idsInGame[8]);
 });
 
+test.each([
+  ['player', () => coach.deletePlayer(coach.roster(fromId)[0])],
+  ['season', () => coach.deleteSeason(fromId)],
+])('deleting a %s asks again if a colleague has since typed a note there', async (_, remove) => {
+  const [{ id }] = coach.roster(fromId);
+  remove();
+  colleague.changePlayer(id, { notes: 'Nut allergy' });
+  await reconnect();
+  expect([coach.refused(), await savedPlayer(id)]).toMatchObject([
+    [{ field: 'covers' }],
+    { notes: 'Nut allergy' },
+  ]);
+});
+
 test('deleting one’s own copy asks before it takes a colleague’s', async () => {
   coach.importSeason(fromId, intoId);
   coach.deletePlayer(coach.wearing(9));

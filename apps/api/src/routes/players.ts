@@ -39,7 +39,7 @@ export function playerRoutes(team: TeamRouter): void {
     needs: 'edit',
     anchor: 'players',
     body: deleteInput,
-    run: (scope, { id, body }) => removePlayer(scope, id, body?.covers),
+    run: (scope, { id, body }) => removePlayer(scope, id, body ?? {}),
   });
 
   team.write('POST', '/players/:id/merge', {

@@ -26,6 +26,6 @@ export function seasonRoutes(team: TeamRouter): void {
     needs: 'edit',
     anchor: 'seasons',
     body: deleteInput,
-    run: (scope, { id, body }) => removeSeason(scope, id, body?.covers),
+    run: (scope, { id, body }) => removeSeason(scope, id, body ?? {}),
   });
 }

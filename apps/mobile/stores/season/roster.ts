@@ -1,5 +1,5 @@
+import { covering } from '@hlm/api-client';
 import {
-  allIdsOf,
   idsOf,
   mustFind,
   numberAndName,
@@ -27,8 +27,11 @@ export function changePlayer(id: string, body: PlayerPatch): void {
   if (Object.keys(body).length > 0) editTeam({ type: 'updatePlayer', id, body });
 }
 
+/** Deletes no more than `player` held when the coach was asked. */
 export const removePlayer = (player: Player): void =>
-  editTeam({ type: 'deletePlayer', id: player.id, covers: allIdsOf(player) });
+  editTeam(
+    covering({ type: 'deletePlayer', id: player.id }, { ...openTeamData(), players: [player] }),
+  );
 
 export function restorePlayer(player: Player, changes: PlayerPatch = {}): void {
   changePlayer(player.id, { ...changes, archived: false });

@@ -1,4 +1,4 @@
-import type { Changes, Stamp, TeamData } from '@hlm/shared';
+import type { Changes, Cover, Stamp, TeamData } from '@hlm/shared';
 import { z } from 'zod';
 
 export type ReplaceId = (id: string) => string;
@@ -8,7 +8,7 @@ type Named = (id: string, unknown: string) => string;
 
 /** All that the queue, the sender and the screens know of one kind of write. */
 export interface WriteKind<W> {
-  /** It is sent with its `body`, or with its `covers`. */
+  /** It is sent with its `body`, or with what it covers. */
   route(write: W): `${'POST' | 'PATCH' | 'DELETE'} /${string}`;
   /** It was checked when it was made, so it never waits on a clash with a colleague's. */
   settlesClashes?: true;
@@ -20,7 +20,7 @@ export interface WriteKind<W> {
   /** The fields that name other records, with each id passed through `replace`. */
   needs?(write: W, replace: ReplaceId): Partial<W>;
   /** All that a delete would take with it now. */
-  covers?(data: TeamData, write: W): string[];
+  covers?(data: TeamData, write: W): Cover;
   /** In a coach's words, such as "Add 12 Ana Novak". */
   title(write: W, named: Named): string;
 }

@@ -5,7 +5,7 @@ import { gameName, linesName, seasonName } from './recordNames';
 import { replaceIn, writeKind } from './writeKind';
 
 const id = z.string();
-const covers = shared.coveredIds.optional();
+const deletion = { id, ...shared.coverSchema.shape };
 
 const itself = (write: { id: string }) => write.id;
 const itsSeason = ({ body }: { body: { seasonId: string } }) => body.seasonId;
@@ -64,11 +64,14 @@ export const WRITE_KINDS = [
   }),
   writeKind({
     type: 'deleteSeason',
-    fields: { id, covers },
+    fields: deletion,
     route: ({ id }) => `DELETE /seasons/${id}`,
-    rule: (data, { id, covers }) => shared.deleteSeason(data, id, covers),
+    rule: (data, { id, ...cover }) => shared.deleteSeason(data, id, cover),
     subject: itself,
-    covers: (data, { id }) => Object.values(shared.contentsOfSeason(data, id)).flat(),
+    covers: (data, { id }) => ({
+      covers: Object.values(shared.contentsOfSeason(data, id)).flat(),
+      typed: shared.typedDigestsOf(shared.inSeason(data.players, id)),
+    }),
     title: ({ id }, named) => `Delete ${named(id, 'a season')}`,
   }),
 
@@ -117,12 +120,14 @@ export const WRITE_KINDS = [
   }),
   writeKind({
     type: 'deletePlayer',
-    fields: { id, covers },
+    fields: deletion,
     route: ({ id }) => `DELETE /players/${id}`,
-    rule: (data, { id, covers }, stamp) => shared.deletePlayer(data, id, stamp, covers),
+    rule: (data, { id, ...cover }, stamp) => shared.deletePlayer(data, id, stamp, cover),
     subject: itself,
-    covers: ({ players }, { id }) =>
-      players.map(shared.allIdsOf).find((ids) => ids.includes(id)) ?? [],
+    covers({ players }, { id }) {
+      const deleted = players.filter((player) => shared.allIdsOf(player).includes(id));
+      return { covers: deleted.flatMap(shared.allIdsOf), typed: shared.typedDigestsOf(deleted) };
+    },
     title: ({ id }, named) => `Delete ${named(id, 'a player')}`,
   }),
   writeKind({
@@ -161,11 +166,11 @@ export const WRITE_KINDS = [
   }),
   writeKind({
     type: 'deleteLineConfig',
-    fields: { id, covers },
+    fields: deletion,
     route: ({ id }) => `DELETE /line-configs/${id}`,
     rule: (data, { id, covers }) => shared.deleteLineConfig(data, id, covers),
     subject: itself,
-    covers: ({ games }, { id }) => idsOf(shared.gamesUsing(games, id)),
+    covers: ({ games }, { id }) => ({ covers: idsOf(shared.gamesUsing(games, id)) }),
     title: ({ id }, named) => `Delete ${named(id, 'a set of lines')}`,
   }),
 
@@ -194,11 +199,11 @@ export const WRITE_KINDS = [
   }),
   writeKind({
     type: 'deleteGame',
-    fields: { id, covers },
+    fields: deletion,
     route: ({ id }) => `DELETE /games/${id}`,
     rule: (data, { id, covers }) => shared.deleteGame(data, id, covers),
     subject: itself,
-    covers: (data, { id }) => shared.resultsOfGame(data, id),
+    covers: (data, { id }) => ({ covers: shared.resultsOfGame(data, id) }),
     title: ({ id }, named) => `Delete ${named(id, 'a game')}`,
   }),
 ] as const;

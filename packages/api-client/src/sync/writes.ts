@@ -19,7 +19,7 @@ export const kindOf = ({ type }: Write) => KINDS_BY_TYPE.get(type) as WriteKind<
 export function requestOf(write: Write): AxiosRequestConfig {
   const { route, settlesClashes } = kindOf(write);
   const [method, url] = route(write).split(' ');
-  const data = 'body' in write ? write.body : { covers: write.covers };
+  const data = 'body' in write ? write.body : { covers: write.covers, typed: write.typed };
   return { method, url, data, ...(settlesClashes && { params: { settleClashes: true } }) };
 }
 
@@ -50,10 +50,10 @@ export function idsNeededBy(write: Write): string[] {
 }
 
 /** A delete that takes what `data` shows, and nothing that a colleague has added since. */
-export function covering<W extends Write>(write: W, data: TeamData): W {
-  const covers = kindOf(write).covers?.(data, write);
-  return covers ? { ...write, covers } : write;
-}
+export const covering = <W extends Write>(write: W, data: TeamData): W => ({
+  ...write,
+  ...kindOf(write).covers?.(data, write),
+});
 
 const queuedWriteSchema = z.object({
   /** Sent as the Idempotency-Key. */

@@ -10,6 +10,7 @@ import {
   openClashes,
   previewImport,
 } from '@hlm/shared';
+import { GAME } from '../../../../apps/api/test/support/team';
 import { covering, lostSeasonOf } from '../../src';
 import type { Device } from './device';
 
@@ -38,8 +39,7 @@ export function rosterActions(device: Device, teamId: string) {
         body: { ...body, was: changedPlayerFields(shown, body).was },
       });
     },
-    deletePlayer: (player) =>
-      edit({ type: 'deletePlayer', id: player.id, covers: allIdsOf(player) }),
+    deletePlayer: (player) => edit(covering({ type: 'deletePlayer', id: player.id }, data())),
     merge: ({ player, namesake }) =>
       edit({
         type: 'mergePlayers',
@@ -51,6 +51,7 @@ export function rosterActions(device: Device, teamId: string) {
       device.syncClient.bringSeasonBack(lostSeasonOf(device.state(), entry)!),
     addLines: (seasonId, name, slots) =>
       create('createLineConfig', { seasonId, name, kind: 'game', slots }),
+    addGame: (seasonId) => create('createGame', { seasonId, ...GAME }),
     place: (id, slots) => edit({ type: 'updateLineConfig', id, body: { slots } }),
     /** Imports the rows that start ticked and that `wants` accepts. Returns what was sent. */
     importSeason(

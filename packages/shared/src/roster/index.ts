@@ -8,7 +8,7 @@ export * from './seasons';
 export * from './names';
 export * from './onePlayer';
 export * from './playerEdits';
-export { typedStatsLine } from './typedValues';
+export { typedDigestsOf, typedStatsLine } from './typedValues';
 export * from './playerIds';
 export * from './importPreview';
 export { seasonLabelOn } from './seasonLabels';

@@ -16,7 +16,11 @@ function joined(one: Row, other: Row): Row {
   return {
     ...main,
     iceSec: main.iceSec + rest.iceSec,
-    shareSec: main.shareSec + rest.shareSec,
+    // One child who was dressed twice for the whole game is owed one share of it.
+    shareSec:
+      main.attendance || rest.attendance
+        ? main.shareSec + rest.shareSec
+        : Math.max(main.shareSec, rest.shareSec),
     shifts: main.shifts + rest.shifts,
   };
 }

@@ -1,4 +1,4 @@
-import type { Player, PlayerPatch, Stats } from '../schemas/player';
+import { NO_STATS, type Player, type PlayerPatch, type Stats } from '../schemas/player';
 import { patched } from '../writes/changes';
 
 /** What only a coach can have typed. When two coaches' values meet, neither is dropped. */
@@ -58,3 +58,12 @@ export function joinedValues(one: Typed, other: Typed): Typed {
   };
   return noting(noting(joined, one.stats), other.stats);
 }
+
+/** For each player with a note or a stat, a number that changes with them. */
+export const typedDigestsOf = (players: readonly Typed[]): number[] =>
+  players
+    .filter(({ notes, stats }) => notes || Object.values(stats).some(Boolean))
+    .map(({ notes, stats }) => `${namesOf(NO_STATS).map((name) => stats[name])} ${notes}`)
+    .map((text) =>
+      [...text].reduce((sum, char) => (Math.imul(sum, 31) + char.charCodeAt(0)) | 0, 0),
+    );

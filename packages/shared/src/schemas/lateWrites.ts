@@ -7,7 +7,17 @@ export const clashQuery = z.object({
 });
 
 /** The ids of everything that the caller agreed would go with a deleted record. */
-export const coveredIds = z.array(idField('An entry of covers'), {
+const coveredIds = z.array(idField('An entry of covers'), {
   error: 'covers must be a list',
 });
-export const deleteInput = z.object({ covers: coveredIds.optional() }).nullish();
+export const coverSchema = z.object({
+  covers: coveredIds.optional(),
+  /** A digest of each player's notes and stats, as the caller saw them. */
+  typed: z
+    .array(z.int({ error: 'An entry of typed must be a whole number' }), {
+      error: 'typed must be a list',
+    })
+    .optional(),
+});
+export type Cover = z.infer<typeof coverSchema>;
+export const deleteInput = coverSchema.nullish();

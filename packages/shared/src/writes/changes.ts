@@ -11,9 +11,9 @@ export interface Stamp {
 }
 
 /** A delete takes only what was confirmed. Without `covers`, it takes whatever is there. */
-export function mustBeCovered(
-  ids: readonly string[],
-  covers: readonly string[] | undefined,
+export function mustBeCovered<Id>(
+  ids: readonly Id[],
+  covers: readonly Id[] | undefined,
   message: string,
 ): void {
   const covered = new Set(covers ?? ids);

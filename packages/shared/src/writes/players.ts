@@ -7,7 +7,8 @@ import { gamesAfterMerge } from '../roster/mergedGames';
 import { playerName } from '../roster/names';
 import { onePlayerOf } from '../roster/onePlayer';
 import { allIdsOf, withPlacedIds } from '../roster/playerIds';
-import { editedValues } from '../roster/typedValues';
+import { editedValues, typedDigestsOf } from '../roster/typedValues';
+import type { Cover } from '../schemas/lateWrites';
 import type { LineConfig } from '../schemas/lineConfig';
 import {
   NO_STATS,
@@ -120,13 +121,18 @@ export function deletePlayer(
   data: RostersAndLines,
   id: string,
   stamp: Stamp,
-  covers?: readonly string[],
+  { covers, typed }: Cover = {},
 ): Changes {
   const player = mustFind(data.players, id, 'player');
   mustBeCovered(
     allIdsOf(player),
     covers,
     `A colleague has also added ${playerName(player)}, and the two are now one player`,
+  );
+  mustBeCovered(
+    typedDigestsOf([player]),
+    typed,
+    `A colleague has since changed the notes or stats of ${playerName(player)}`,
   );
   return {
     changed: { lineConfigs: linesReplacing(data.lineConfigs, id, null, stamp) },

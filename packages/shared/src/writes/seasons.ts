@@ -1,6 +1,8 @@
 import { LIMITS } from '../limits';
 import { mustBeNew, mustFind, mustFit, Refusal } from '../refusal';
 import { seasonLabelled, sortSeasons } from '../roster/seasons';
+import { typedDigestsOf } from '../roster/typedValues';
+import type { Cover } from '../schemas/lateWrites';
 import type { Season, SeasonInput, SeasonPatch } from '../schemas/season';
 import type { Changes, TeamData } from '../schemas/sync';
 import { idsOf, inSeason, mustBeCovered, patched, type Stamp } from './changes';
@@ -61,17 +63,15 @@ export const latestOtherSeason = ({ seasons }: Seasons, id: string): Season | un
 export function deleteSeason(
   data: Seasons & SeasonData,
   id: string,
-  covers?: readonly string[],
+  { covers, typed }: Cover = {},
 ): Changes {
   const season = mustFind(data.seasons, id, 'season');
   const latestOther = latestOtherSeason(data, id);
   if (!latestOther) throw new Refusal(409, 'A team needs at least one season');
   const contents = contentsOfSeason(data, id);
-  mustBeCovered(
-    Object.values(contents).flat(),
-    covers,
-    `A colleague has added to ${season.label} since you chose to delete it`,
-  );
+  const message = `A colleague has added to ${season.label} since you chose to delete it`;
+  mustBeCovered(Object.values(contents).flat(), covers, message);
+  mustBeCovered(typedDigestsOf(inSeason(data.players, id)), typed, message);
   return {
     changed: { seasons: season.isCurrent ? [{ ...latestOther, isCurrent: true }] : [] },
     removed: { seasons: [id], ...contents },

@@ -3,6 +3,7 @@ import {
   deletePlayer,
   mergePlayers,
   updatePlayer,
+  type Cover,
   type MergeInput,
   type PlayerInput,
   type PlayerPatch,
@@ -37,10 +38,10 @@ export async function editPlayer(scope: TeamScope, givenId: string, patch: Playe
 }
 
 /** A former id leads to the player only where `covers` says what was meant. */
-export async function removePlayer(scope: TeamScope, id: string, covers?: string[]) {
-  const player = await (covers ? findPlayer(scope, id) : scope.find('players', id));
+export async function removePlayer(scope: TeamScope, id: string, cover?: Cover) {
+  const player = await (cover?.covers ? findPlayer(scope, id) : scope.find('players', id));
   const lineConfigs = await scope.load('lineConfigs', { seasonId: player.seasonId });
-  return deletePlayer({ players: [player], lineConfigs }, player.id, scope.stamp, covers);
+  return deletePlayer({ players: [player], lineConfigs }, player.id, scope.stamp, cover);
 }
 
 export async function mergePlayer(scope: TeamScope, id: string, input: MergeInput) {

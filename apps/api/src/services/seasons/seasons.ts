@@ -3,6 +3,7 @@ import {
   deleteSeason,
   idsOf,
   updateSeason,
+  type Cover,
   type SeasonInput,
   type SeasonPatch,
 } from '@hlm/shared';
@@ -14,7 +15,7 @@ export const addSeason = async ({ load, stamp }: TeamScope, input: SeasonInput) 
 export const editSeason = async ({ load }: TeamScope, id: string, patch: SeasonPatch) =>
   updateSeason({ seasons: await load('seasons') }, id, patch);
 
-export async function removeSeason({ load }: TeamScope, seasonId: string, covers?: string[]) {
+export async function removeSeason({ load }: TeamScope, seasonId: string, cover?: Cover) {
   const games = await load('games', { seasonId });
   const data = {
     seasons: await load('seasons'),
@@ -23,5 +24,5 @@ export async function removeSeason({ load }: TeamScope, seasonId: string, covers
     games,
     sessions: await load('sessions', { gameId: idsOf(games) }),
   };
-  return deleteSeason(data, seasonId, covers);
+  return deleteSeason(data, seasonId, cover);
 }
