@@ -212,7 +212,7 @@ export const EXAMPLES: Record<string, Example> = {
   ],
   'PUT /shifts/:id': [
     'editor',
-    (t) => [`/shifts/${t.shift.id}`, { ...t.shift, sessionId: t.sessionId, endClockMs: 0 }],
+    (t) => [`/shifts/${t.shift.id}`, { ...t.shift, sessionId: t.sessionId, endClockMs: 1_100_000 }],
   ],
   'DELETE /shifts/:id': ['editor', (t) => [`/shifts/${t.shift.id}`]],
 };
