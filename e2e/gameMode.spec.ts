@@ -112,6 +112,7 @@ test('a full game with every kind of step and a reload gives a colleague the rig
       SAMPLE_PLAYERS.map(({ fields }) => [fields.jersey, fields.position]),
     ),
     lines: Object.fromEntries(SAMPLE_PLAYERS.map(({ slot, fields }) => [slot, fields.jersey])),
+    spares: [],
     steps,
   });
   expect([totals[30], totals[35]]).toEqual([
@@ -128,7 +129,7 @@ test('a full game with every kind of step and a reload gives a colleague the rig
   await expectSummaryRow(colleague, 16, '0:00, 0 shifts, average –, did not play');
 });
 
-test('an extra attacker is flagged, moves no target, and leaves with the next line', async ({
+test('an extra attacker is flagged, moves no target, and stays while the net is empty', async ({
   page,
   server,
   sample,
@@ -155,7 +156,7 @@ test('an extra attacker is flagged, moves no target, and leaves with the next li
   expect(await targets()).toEqual(before);
   await expect(button(page, 'Undo 30 off')).toBeEnabled();
   await sendLine(page, 'F2');
-  await expectOnIce(page, [...F2, 2, 4]);
+  await expectOnIce(page, [...F2, 16, 2, 4]);
 });
 
 test('a skater who trades places with the goalie stays in net when their old line is sent', async ({

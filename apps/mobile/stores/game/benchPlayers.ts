@@ -67,8 +67,8 @@ export const isHere = (bench: BenchState, playerId: string): boolean =>
 
 /** Until the game is played it marks an absence, for all staff, and starts nothing. */
 export function setHere(playerId: string, here: boolean): void {
-  const { game, bench, clock, roster, draft } = liveGame();
-  const isAbsence = !here && bench.gameMs === 0 && !clock.running;
+  const { game, bench, clock, roster, draft, isCutOff } = liveGame();
+  const isAbsence = !here && bench.gameMs === 0 && !clock.running && !isCutOff;
   clearPicked();
   if (isAbsence || (here && game.absentIds.includes(playerId)))
     void attempt(() => changeGameIfThere(game, { absent: { [playerId]: !here } }));

@@ -100,11 +100,10 @@ export function matchRink(clockMs: number, at: number): void {
 
 /** The team's next game starts from the settings that this one ended with. */
 export function closePeriod(closing: Closing, at: number): void {
-  const { game, replay } = liveGame();
+  const { game, replay, isCutOff } = liveGame();
   if (!enterOnBench([closing], at)) return;
   if (closing.type === 'next') showToast(describeClosing(replay, closing, at));
-  else if (replay.format !== replay.opening.format)
-    changeGameIfThere(game, { format: replay.format });
+  else if (!isCutOff) changeGameIfThere(game, { format: replay.format });
 }
 
 export const closeAtHorn = (type: Closing['type'], at: number): void =>
