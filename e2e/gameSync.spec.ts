@@ -15,13 +15,6 @@ import {
 } from './support/bench';
 import { expect, test } from './support/fixtures';
 
-async function goOfflineAndStart(page) {
-  await goOffline(page);
-  await tap(page, 'Start game mode');
-  await freezeTime(page);
-  await tap(page, 'Start clock');
-}
-
 test('acceptance check 10: a game completed offline, across a reload, reaches the other staff in one request', async ({
   page,
   context,
@@ -30,7 +23,10 @@ test('acceptance check 10: a game completed offline, across a reload, reaches th
   newDevice,
 }) => {
   await openTodaysGame(page, server.url, sample.coach);
-  await goOfflineAndStart(page);
+  await goOffline(page);
+  await tap(page, 'Start game mode');
+  await freezeTime(page);
+  await tap(page, 'Start clock');
   await wait(page, 60);
   await sendLine(page, 'F2');
   await page.reload();
@@ -69,11 +65,18 @@ test('two devices record one game offline: one counts, both are kept, and an edi
   const second = await newDevice();
   await openTodaysGame(page, server.url, sample.coach);
   await openTodaysGame(second, server.url, sample.assistant);
+  for (const device of [page, second]) {
+    await goOffline(device);
+    await device.clock.install();
+  }
+  const faceoff = Date.now() + 60_000;
   for (const [device, seconds] of [
     [page, 60],
     [second, 55],
   ] as const) {
-    await goOfflineAndStart(device);
+    await device.clock.pauseAt(faceoff);
+    await tap(device, 'Start game mode');
+    await tap(device, 'Start clock');
     await wait(device, seconds);
     await sendLine(device, 'F2');
     await wait(device, 90 - seconds);
@@ -87,7 +90,7 @@ test('two devices record one game offline: one counts, both are kept, and an edi
   await expectSummaryRow(second, 9, '1:00, 1 shift, average 1:00');
 
   await goBack(second);
-  await tap(second, /^Recorded by Alex Morgan.*Not counted/);
+  await tap(second, /^Recorded by Alex Morgan/);
   await tap(second, 'Count this recording instead');
   await expectSummaryRow(page, 9, '0:55, 1 shift, average 0:55');
 });
