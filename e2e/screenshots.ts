@@ -8,9 +8,14 @@ import { LAUNCH_OPTIONS, PHONE, TOUCH_DEVICE } from './support/browser';
 import { tapDeliberately } from './support/phone';
 import { centreOf, drag, drawer, pointerOn, slot } from './support/drag';
 import { presenceOf } from './support/lines';
-import { rosterApi } from './support/roster';
+import { pasteList, rosterApi } from './support/roster';
 
 const CHANGES = { F2: 48, D2: 9, F3: 37, D3: 14, F4: 26, D1: 30, F1: 11 };
+const PASTED = `Hi all, here is our team!
+#4 Noah Tremblay (D)
+9 Maëlle St. Pierre – centre
+Sam D'Amico, goalie
+4 Mary-Kate Okafor RW`;
 
 async function main() {
   const [server, browser] = await Promise.all([startStandIn(), chromium.launch(LAUNCH_OPTIONS)]);
@@ -90,6 +95,8 @@ async function main() {
   await tap(page, /^Wolves U14/);
   await tap(page, 'Import from season');
   await shoot('import');
+  await pasteList(page, PASTED);
+  await shoot('paste');
   await Promise.all([browser.close(), server.close()]);
 }
 
