@@ -61,12 +61,14 @@ function SignInSteps({ email }: { email: string }) {
 
 export function SignInScreen() {
   const email = useAccount(({ user }) => user?.email ?? '');
+  const isInvited = usePendingInvite(({ code }) => !!code);
   useEffect(clearAddress, []);
   useEffect(watchHeldAccounts, []);
   return (
     <CentredPage>
       <Box className="items-center gap-2 pb-2">
-        <Image source={icon} aria-hidden style={ICON_SIZE} />
+        {/* An invite's welcome needs this room on a small phone. */}
+        {!isInvited && <Image source={icon} aria-hidden style={ICON_SIZE} />}
         <Text variant="plain" role="heading" className="text-center text-24 font-bold">
           Hockey Lineup Manager
         </Text>
