@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import Libsql from 'libsql';
 import { SOCKET_CLOSE } from '@hlm/shared';
+import { beginErasingAccount } from '../src/services/accounts/account';
 import { purgeExpired } from '../src/services/housekeeping';
 import { DAY_MS } from '../src/time';
 import { signUp } from './support/client';
@@ -13,6 +16,11 @@ import { newTeam, refusal } from './support/team';
 import { testServer } from './support/testServer';
 
 const server = testServer();
+
+const filesIn = (dataDir) =>
+  readdirSync(dataDir)
+    .map((name) => readFileSync(join(dataDir, name), 'latin1'))
+    .join();
 
 test('a new name reaches each of the coach’s teams as a change set', async () => {
   const coach = await server.signUp('Sam');
@@ -158,10 +166,7 @@ test('an idempotency key is kept for 180 days, and an unused code until it expir
 
 test('deleted names leave no bytes behind in SQLite’s files', async () => {
   const dataDir = mkdtempSync(join(tmpdir(), 'hockey-'));
-  const files = () =>
-    readdirSync(dataDir)
-      .map((name) => readFileSync(join(dataDir, name), 'latin1'))
-      .join();
+  const files = () => filesIn(dataDir);
   const onDisk = await startStandIn({ dataDir });
   try {
     const team = await newTeam(await signUp(onDisk.url, 'Quentin'));
@@ -176,4 +181,62 @@ test('deleted names leave no bytes behind in SQLite’s files', async () => {
     await onDisk.close();
     rmSync(dataDir, { recursive: true });
   }
+});
+
+test('a backup that is being made delays the erasing of those bytes, and not the server', async () => {
+  const dataDir = mkdtempSync(join(tmpdir(), 'hockey-'));
+  const onDisk = await startStandIn({ dataDir });
+  const backup = new Libsql(join(dataDir, 'hockey.db'));
+  try {
+    const coach = await signUp(onDisk.url, 'Quentin');
+    backup.exec('begin; select count(*) from users');
+    await coach.delete('/account');
+    expect(filesIn(dataDir)).toContain('Quentin');
+    backup.exec('commit');
+    while (filesIn(dataDir).includes('Quentin')) await sleep(50);
+  } finally {
+    backup.close();
+    await onDisk.close();
+    rmSync(dataDir, { recursive: true });
+  }
+});
+
+test('an account is erased in steps, and a server that stopped half way finishes it', async () => {
+  const team = await fullTeam(server.url);
+  for (let count = 0; count < 10; count++) await team.addSession(await team.addGame());
+  const { db } = server.context.storage;
+  const user = await db
+    .selectFrom('users')
+    .selectAll()
+    .where('id', '=', team.owner.id)
+    .executeTakeFirstOrThrow();
+  await beginErasingAccount(db, user);
+  expect(await server.dump()).not.toContain(team.owner.email);
+
+  const purging = purgeExpired(server.context);
+  const seen = new Set<number>();
+  while (!seen.has(0)) {
+    seen.add(
+      (await db.selectFrom('sessions').select('id').where('teamId', '=', team.id).execute()).length,
+    );
+    await nextTurn();
+  }
+  await purging;
+  expect(seen.size).toBeGreaterThan(2);
+  const stored = await server.dump();
+  for (const trace of [team.owner.id, team.id, team.sessionId]) expect(stored).not.toContain(trace);
+});
+
+test('a deleted season leaves nothing but the ids of its players and games', async () => {
+  const team = await fullTeam(server.url);
+  const teamCount = async () =>
+    (await server.context.storage.db.selectFrom('teams').select('id').execute()).length;
+  await purgeExpired(server.context);
+  const before = await teamCount();
+  await team.owner.delete(`/seasons/${team.seasonId}`);
+  const stored = await server.dump(['deletedPlayers', 'deletedGames']);
+  for (const trace of [team.seasonId, team.playerId, team.gameId, team.sessionId])
+    expect(stored).not.toContain(trace);
+  expect(await teamCount()).toBe(before);
+  expect((await team.owner.send('GET', `/games/${team.gameId}/log`)).status).toBe(410);
 });

@@ -24,6 +24,9 @@ export const LIMITS = {
   lineConfigsPerSeason: 500,
   spares: 30,
   gamesPerSeason: 500,
+  /** A season has 100 numbers. */
+  absentPerGame: 100,
+  callUpsPerGame: 30,
   sessionsPerGame: 50,
   shiftsPerSession: 5000,
   entriesPerGame: 10_000,

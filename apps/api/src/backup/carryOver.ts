@@ -85,7 +85,7 @@ async function carryStaff(db: Db, { users, teams, memberships }: Access) {
     if (!restored) continue;
     const staff = memberships.filter(({ teamId, userId }) => teamId === id && userIds.has(userId));
     await db.deleteFrom('memberships').where('teamId', '=', id).execute();
-    await db.insertInto('memberships').values(staff).execute();
+    if (staff.length > 0) await db.insertInto('memberships').values(staff).execute();
   }
 }
 

@@ -9,6 +9,7 @@ import { format3Imports } from './migrations/format3Imports';
 import { format3Lines } from './migrations/format3Lines';
 import { format3Accounts } from './migrations/format3Accounts';
 import { format3Totals } from './migrations/format3Totals';
+import { format3Indexes } from './migrations/format3Indexes';
 import { openPostgres } from './postgres';
 import { openPool } from './postgresPool';
 import { connectSqlite, openSqlite } from './sqlite';
@@ -26,6 +27,7 @@ const MIGRATIONS = {
   '0007_format3Accounts': format3Accounts,
   '0008_format3Imports': format3Imports,
   '0009_format3Totals': format3Totals,
+  '0010_format3Indexes': format3Indexes,
 };
 
 export interface StoragePlace {

@@ -19,6 +19,7 @@ export async function openPostgres(connectionString: string): Promise<Storage> {
         if (announcements.length > 0) await notify(transaction, announcements);
         return result;
       }),
+    read: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
     // Autovacuum does this.
     scrub: () => Promise.resolve(),
     async close() {

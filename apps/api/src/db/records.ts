@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { sql } from 'kysely';
 import {
   COLLECTIONS,
   gameSchema,
@@ -29,6 +31,10 @@ const COLUMNS: Record<Collection, string[]> = {
   sessions: sessionSchema.keyof().options,
 };
 
+/** Beside a narrower condition, SQLite may still take the team's index and read every season. */
+const UNINDEXED_TEAM_ID = sql<string>`"teamId" || ''`;
+const INDEXED = ['id', 'seasonId', 'gameId'];
+
 /** A team's records that fit any of `matches`, or all of them, oldest first. */
 export async function loadRecords<C extends Collection>(
   db: Db,
@@ -41,10 +47,12 @@ export async function loadRecords<C extends Collection>(
     .filter((fields) => fields.every(([, values]) => values.length > 0));
   if (matches.length > 0 && conditions.length === 0) return [];
 
+  const hasNarrowerIndex =
+    matches.length > 0 && matches.every((match) => INDEXED.some((field) => field in match));
   const rows = await untyped(db)
     .selectFrom(collection as string)
     .select(COLUMNS[collection])
-    .where('teamId', '=', teamId)
+    .where(hasNarrowerIndex ? UNINDEXED_TEAM_ID : 'teamId', '=', teamId)
     .$if(conditions.length > 0, (query) =>
       query.where((eb) =>
         eb.or(
@@ -57,6 +65,30 @@ export async function loadRecords<C extends Collection>(
     .orderBy('sortKey')
     .execute();
   return rows as unknown as RecordOf<C>[];
+}
+
+const RECORDS_A_PAGE = 200;
+
+/** All of a team's or a season's records, oldest first. Other requests are served between one page and the next. */
+export async function* pagesOfRecords<C extends Collection>(
+  db: Db,
+  collection: C,
+  [parent, parentId]: ['teamId' | 'seasonId', string],
+) {
+  const first = untyped(db)
+    .selectFrom(collection as string)
+    .select([...COLUMNS[collection], 'sortKey'] as string[])
+    .where(parent, '=', parentId)
+    .orderBy('sortKey')
+    .orderBy('id')
+    .limit(RECORDS_A_PAGE);
+  for (let page = first; ; await nextTurn()) {
+    const rows = await page.execute();
+    const last = rows.at(-1);
+    if (last) yield rows.map(({ sortKey: _, ...record }) => record as unknown as RecordOf<C>);
+    if (!last || rows.length < RECORDS_A_PAGE) return;
+    page = first.where(sql<boolean>`("sortKey", id) > (${last.sortKey}, ${last.id})`);
+  }
 }
 
 const listOf = (given: unknown): unknown[] => [given ?? []].flat();
@@ -74,7 +106,11 @@ export async function storeChanges(
   for (const collection of COLLECTIONS) {
     const ids = removed?.[collection];
     if (!ids?.length) continue;
-    await db.deleteFrom(collection).where('teamId', '=', teamId).where('id', 'in', ids).execute();
+    await db
+      .deleteFrom(collection)
+      .where(UNINDEXED_TEAM_ID, '=', teamId)
+      .where('id', 'in', ids)
+      .execute();
   }
   if (removed?.players?.length) {
     await db

@@ -22,6 +22,8 @@ export interface Storage {
   db: Db;
   news: EventEmitter<News>;
   transact<T>(work: (transaction: Transaction) => Promise<T>): Promise<T>;
+  /** All that `work` reads is of one moment, and however long it takes, no write waits for it. */
+  read<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** Lets go of deleted data that the engine still holds. */
   scrub(): Promise<void>;
   close(): Promise<void>;

@@ -5,6 +5,20 @@ import { LIMITS, mustFit, Refusal } from '@hlm/shared';
 export const BODY_BYTES = 128 * 1024;
 export const UPLOAD_BYTES = 2 * 1024 * 1024;
 
+/** More than a full season has. Parsing costs by the value, and 2 MB can hold a million. */
+export const MOST_VALUES = 75_000;
+
+function countValues(json: string): number {
+  let [count, isInText] = [0, false];
+  for (let at = 0; at < json.length; at++) {
+    const character = json[at];
+    if (character === '\\') at++;
+    else if (character === '"') isInText = !isInText;
+    else if (!isInText && (character === ',' || character === '[' || character === '{')) count++;
+  }
+  return count;
+}
+
 /** A schema checks every item of a list before its length, which is slow for a huge one. */
 function mustHaveShortLists(body: unknown): void {
   const pending = [body];
@@ -49,8 +63,12 @@ export function readInput(app: FastifyInstance): void {
   // Clients label an empty body in many ways, and nothing here takes anything but JSON.
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) =>
-    body === '' ? done(null, undefined) : parseJson(request, body, done),
-  );
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') return done(null, undefined);
+    if (countValues(body) <= MOST_VALUES) return parseJson(request, body, done);
+    return done(
+      new Refusal(422, `The limit is ${MOST_VALUES.toLocaleString('en')} values in a request`),
+    );
+  });
   app.setValidatorCompiler(validate);
 }

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import { idField, teamDataSchema } from '@hlm/shared';
+import { pagesOfRecords, type Collection, type RecordOf } from '../db/records';
+import { Paged } from '../http/longAnswers';
+import type { TeamScope } from '../services/teams/teamAccess';
 import { teamInQuery } from './shapes';
 import { bySeasonId, byTeamId, type TeamRouter } from './teamRouter';
 
@@ -19,6 +22,15 @@ const parentInQuery = z
   .partial()
   .refine(({ teamId, seasonId }) => teamId ?? seasonId, 'teamId or seasonId is required');
 
+export const allOf = <C extends Collection>(
+  { db, team }: TeamScope,
+  collection: C,
+  seasonId?: string,
+) =>
+  new Paged(
+    pagesOfRecords(db, collection, seasonId ? ['seasonId', seasonId] : ['teamId', team.id]),
+  );
+
 /** Every collection is listed and read in the same way. */
 export function collectionReadRoutes(team: TeamRouter): void {
   for (const [url, collection, words] of OF_TEAM) {
@@ -32,15 +44,14 @@ export function collectionReadRoutes(team: TeamRouter): void {
     });
   }
   for (const [url, collection, words] of OF_SEASON) {
-    team.read(url, {
+    team.readInPages(url, {
       summary: `List a season’s or a team’s ${words}`,
       needs: 'read',
       query: parentInQuery,
       anchor: ({ query: { seasonId, teamId = '' } }) =>
         seasonId ? bySeasonId({ seasonId }) : byTeamId({ teamId }),
-      answer: teamDataSchema.shape[collection],
-      run: ({ load }, { query: { seasonId } }) =>
-        seasonId ? load(collection, { seasonId }) : load(collection),
+      answer: teamDataSchema.shape[collection] as z.ZodType<RecordOf<typeof collection>[]>,
+      run: (scope, { query: { seasonId } }) => allOf(scope, collection, seasonId),
     });
   }
   for (const [url, collection, words] of [...OF_TEAM, ...OF_SEASON]) {

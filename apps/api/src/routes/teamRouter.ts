@@ -1,7 +1,9 @@
 import type { FastifyReply, FastifyRequest, FastifySchema, HTTPMethods } from 'fastify';
 import type { z } from 'zod';
 import { changeSetSchema, type Permission } from '@hlm/shared';
+import { longAnswer, type InPages } from '../http/longAnswers';
 import type { Context } from '../services/context';
+import { eraseDeleted } from '../services/erasing';
 import {
   enterToWrite,
   readTeam,
@@ -79,12 +81,30 @@ export function teamRouter(api: Api, context: Context) {
       );
     },
 
+    /** For answers that grow with the whole team. `null` is an answer with no body. */
+    readInPages<Query, Answer>(
+      url: string,
+      route: TeamRoute<unknown, Query, NoInfer<InPages<Answer>> | null> & {
+        answer: z.ZodType<Answer>;
+      },
+    ) {
+      async function run(scope: TeamScope, input: Input<unknown, Query>, reply: FastifyReply) {
+        const answer = await route.run(scope, input, reply);
+        return answer && longAnswer(answer, reply);
+      }
+      add('GET', url, { ...route, run }, { answer: route.answer }, (access, read) =>
+        readTeam(context, access, read),
+      );
+    },
+
     /** Makes the team's next revision, and answers its change set. */
     write<Body, Query>(method: HTTPMethods, url: string, route: TeamRoute<Body, Query, Outcome>) {
       const schema = { headers: writeHeaders, answer: changeSetSchema };
-      add(method, url, route, schema, (access, run, request) =>
-        writeToTeam(context, { ...access, ...writerOf(request) }, run),
-      );
+      add(method, url, route, schema, async (access, run, request) => {
+        const changeSet = await writeToTeam(context, { ...access, ...writerOf(request) }, run);
+        if (changeSet.removed?.seasons?.length) await eraseDeleted(context);
+        return changeSet;
+      });
     },
 
     /** Writes what devices don't hold, so there is no revision and no push. */

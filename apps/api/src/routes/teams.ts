@@ -8,7 +8,9 @@ import {
   updateTeam,
 } from '@hlm/shared';
 import type { Context } from '../services/context';
-import { createTeam, deleteTeam, listTeams, loadSnapshot } from '../services/teams/teams';
+import type { TeamScope } from '../services/teams/teamAccess';
+import { createTeam, deleteTeam, listTeams } from '../services/teams/teams';
+import { allOf } from './collectionReads';
 import { writeHeaders, writerOf, type Api } from './shapes';
 import type { TeamRouter } from './teamRouter';
 
@@ -34,6 +36,17 @@ export function ownTeamsRoutes(api: Api, context: Context): void {
   );
 }
 
+const snapshotOf = (scope: TeamScope) => ({
+  revision: scope.revision,
+  team: scope.team,
+  memberships: allOf(scope, 'memberships'),
+  seasons: allOf(scope, 'seasons'),
+  players: allOf(scope, 'players'),
+  lineConfigs: allOf(scope, 'lineConfigs'),
+  games: allOf(scope, 'games'),
+  sessions: allOf(scope, 'sessions'),
+});
+
 export function teamRoutes(team: TeamRouter): void {
   team.read('/teams/:id', {
     summary: 'Read a team',
@@ -43,7 +56,7 @@ export function teamRoutes(team: TeamRouter): void {
     run: (scope) => ({ ...scope.team, role: scope.member.role, revision: scope.revision }),
   });
 
-  team.read('/teams/:id/snapshot', {
+  team.readInPages('/teams/:id/snapshot', {
     summary: 'Read all of a team but its logs and invites',
     needs: 'read',
     anchor: 'teams',
@@ -52,7 +65,7 @@ export function teamRoutes(team: TeamRouter): void {
       const etag = `"${scope.revision}"`;
       reply.header('etag', etag);
       // A proxy that compresses the answer puts W/ before the tag.
-      if (!reply.request.headers['if-none-match']?.includes(etag)) return loadSnapshot(scope);
+      if (!reply.request.headers['if-none-match']?.includes(etag)) return snapshotOf(scope);
       reply.code(304);
       return null;
     },

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql, type Expression } from 'kysely';
+import type { Team } from '@hlm/shared';
 import type { Db, Tables } from '../db/tables';
 import { DAY_MS, shifted } from '../time';
 import type { Context } from './context';
@@ -43,6 +45,26 @@ export async function eraseInSteps(
     where (${columns}) in (select ${columns} from ${table} where ${which} limit ${rows})
   `;
   while ((await step.execute(db)).numAffectedRows) await nextTurn();
+}
+
+/** Long enough ago for a team to be due for erasing. */
+const LONG_AGO = new Date(0).toISOString();
+
+/**
+ * A season's logs are too many to delete in one transaction. So all of the season moves to a
+ * deleted team of their own, which nobody can open, and which `eraseDeleted` then takes in steps.
+ */
+export async function setSeasonAside(db: Db, team: Team, seasonId: string): Promise<void> {
+  const aside = { teamId: randomUUID() };
+  await db
+    .insertInto('teams')
+    .values({ ...team, id: aside.teamId, revision: 0, deletedAt: LONG_AGO })
+    .execute();
+  const games = db.selectFrom('games').select('id').where('seasonId', '=', seasonId);
+  await db.updateTable('sessions').set(aside).where('gameId', 'in', games).execute();
+  for (const table of ['games', 'lineConfigs', 'players'] as const)
+    await db.updateTable(table).set(aside).where('seasonId', '=', seasonId).execute();
+  await db.updateTable('seasons').set(aside).where('id', '=', seasonId).execute();
 }
 
 async function eraseTeam(db: Db, teamId: string): Promise<void> {

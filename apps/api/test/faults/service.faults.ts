@@ -1,12 +1,5 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import {
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  symlinkSync,
-  utimesSync,
-  writeFileSync,
-} from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, utimesSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { newSite, ROOT } from '../support/serverProcess';
 
@@ -37,7 +30,8 @@ const valuesIn = (unit: string, name: string) =>
       await site.start();
       const [bin, backups] = [join(site.folder, 'bin'), join(site.folder, 'backups')];
       for (const folder of [bin, backups]) mkdirSync(folder);
-      symlinkSync(join(ROOT, 'dist/api/src/main.js'), join(bin, 'hockey-lineup-manager'));
+      const installed = `#!/bin/sh\nexec node '${join(ROOT, 'dist/api/src/main.js')}' "$@"`;
+      writeFileSync(join(bin, 'hockey-lineup-manager'), installed, { mode: 0o700 });
       writeFileSync(join(backups, 'hockey-old.db'), '');
       utimesSync(join(backups, 'hockey-old.db'), 0, 0);
 

@@ -61,7 +61,7 @@ function withAbsences(absentIds: string[], absent: Record<string, boolean>): str
   const ids = [...new Set([...absentIds, ...Object.keys(absent)])].filter(
     (playerId) => absent[playerId] ?? true,
   );
-  mustFit(ids.length, LIMITS.playersPerSeason, 'absent players in a game');
+  mustFit(ids.length, LIMITS.absentPerGame, 'absent players in a game');
   return ids;
 }
 
@@ -69,7 +69,7 @@ function withCallUps(held: Game['callUps'], patch: GamePatch['callUps']): Game['
   const callUps = Object.entries({ ...held, ...patch }).flatMap(([id, callUp]) =>
     callUp ? [[id, callUp] as const] : [],
   );
-  mustFit(callUps.length, LIMITS.playersPerSeason, 'call-ups in a game');
+  mustFit(callUps.length, LIMITS.callUpsPerGame, 'call-ups in a game');
   return Object.fromEntries(callUps);
 }
 

@@ -33,7 +33,11 @@ export async function editGame(scope: TeamScope, id: string, patch: GamePatch) {
   const data = {
     team,
     games,
-    lineConfigs: await load('lineConfigs', { id: linesId }, { madeForGameId: id }),
+    lineConfigs: await load(
+      'lineConfigs',
+      { id: linesId },
+      { seasonId: games[0]?.seasonId, madeForGameId: id },
+    ),
     sessions: await load('sessions', { id: patch.sessionId }),
   };
   const players =
@@ -50,10 +54,11 @@ export async function editGame(scope: TeamScope, id: string, patch: GamePatch) {
 }
 
 export async function removeGame({ load }: TeamScope, id: string, covers?: string[]) {
-  const lineConfigs = await load('lineConfigs', { madeForGameId: id });
+  const seasonId = (await load('games', { id }))[0]?.seasonId;
+  const lineConfigs = await load('lineConfigs', { seasonId, madeForGameId: id });
   const data = {
     lineConfigs,
-    games: await load('games', { id }, { lineConfigId: idsOf(lineConfigs) }),
+    games: await load('games', { id }, { seasonId, lineConfigId: idsOf(lineConfigs) }),
     sessions: await load('sessions', { gameId: id }),
   };
   return deleteGame(data, id, covers);

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { idsOf, type Player } from '@hlm/shared';
 import type { TeamScope } from '../teams/teamAccess';
 
@@ -23,7 +24,8 @@ export async function loadMergedInto(
     .selectFrom('players')
     .select(['id', 'formerIds'])
     .where('teamId', '=', team.id)
-    .where((eb) => eb(eb.cast<string>('formerIds', 'text'), '!=', '[]'))
+    // Written as the index of merged players is, so that it is used.
+    .where((eb) => eb(eb.cast<string>('formerIds', 'text'), '!=', sql.lit('[]')))
     .execute();
   const wanted = new Set(ids);
   const holders = merged.filter(({ formerIds }) => formerIds.some((id) => wanted.has(id)));

@@ -49,9 +49,7 @@ export async function updateLineConfig(scope: TeamScope, id: string, patch: Line
 }
 
 export async function deleteLineConfig({ load }: TeamScope, id: string, covers?: string[]) {
-  const data = {
-    lineConfigs: await load('lineConfigs', { id }),
-    games: await load('games', { lineConfigId: id }),
-  };
-  return rules.deleteLineConfig(data, id, covers);
+  const lineConfigs = await load('lineConfigs', { id });
+  const games = await load('games', { seasonId: lineConfigs[0]?.seasonId, lineConfigId: id });
+  return rules.deleteLineConfig({ lineConfigs, games }, id, covers);
 }

@@ -7,6 +7,7 @@ import {
   type SeasonInput,
   type SeasonPatch,
 } from '@hlm/shared';
+import { setSeasonAside } from '../erasing';
 import type { TeamScope } from '../teams/teamAccess';
 
 export const addSeason = async ({ load, stamp }: TeamScope, input: SeasonInput) =>
@@ -15,7 +16,7 @@ export const addSeason = async ({ load, stamp }: TeamScope, input: SeasonInput) 
 export const editSeason = async ({ load }: TeamScope, id: string, patch: SeasonPatch) =>
   updateSeason({ seasons: await load('seasons') }, id, patch);
 
-export async function removeSeason({ load }: TeamScope, seasonId: string, cover?: Cover) {
+export async function removeSeason({ db, team, load }: TeamScope, seasonId: string, cover?: Cover) {
   const games = await load('games', { seasonId });
   const data = {
     seasons: await load('seasons'),
@@ -24,5 +25,7 @@ export async function removeSeason({ load }: TeamScope, seasonId: string, cover?
     games,
     sessions: await load('sessions', { gameId: idsOf(games) }),
   };
-  return deleteSeason(data, seasonId, cover);
+  const changes = deleteSeason(data, seasonId, cover);
+  await setSeasonAside(db, team, seasonId);
+  return changes;
 }

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import {
+  idsOf,
   INVITE_CODE_CHARACTERS,
   LIMITS,
   mustFind,
@@ -12,6 +13,7 @@ import {
 } from '@hlm/shared';
 import { loadRecords } from '../../db/records';
 import type { Transaction } from '../../db/storage';
+import { batchesOf } from '../../db/upsert';
 import { DAY_MS, shifted } from '../../time';
 import { limitWrongGuesses } from '../accounts/attempts';
 import type { Context } from '../context';
@@ -22,6 +24,7 @@ import type { Caller } from '../accounts/tokens';
 import { lockCaller } from '../accounts/users';
 
 const LIFETIME_MS = 7 * DAY_MS;
+const SPENT_INVITES_KEPT = 500;
 
 const newCharacter = () => INVITE_CODE_CHARACTERS[randomInt(INVITE_CODE_CHARACTERS.length)];
 
@@ -49,8 +52,12 @@ export const findInvite = async (scope: TeamScope, id: string): Promise<Invite> 
 
 export async function addInvite(scope: TeamScope, role: InviteRole): Promise<Invite> {
   const { db, team, stamp } = scope;
-  const open = (await listInvites(scope)).filter(({ status }) => status === 'open');
+  const invites = await listInvites(scope);
+  const open = invites.filter(({ status }) => status === 'open');
   mustFit(open.length + 1, LIMITS.openInvitesPerTeam, 'open invites for a team');
+  const oldest = invites.filter(({ status }) => status !== 'open').slice(0, -SPENT_INVITES_KEPT);
+  for (const ids of batchesOf(idsOf(oldest)))
+    await db.deleteFrom('invites').where('id', 'in', ids).execute();
   const added = await db
     .insertInto('invites')
     .values({

@@ -66,7 +66,12 @@ function teamIdOf({ table, id }: Anchor, userId = '') {
     );
   if (table === 'gameLogs')
     return fn.coalesce(
-      selectFrom('games').select('teamId').where('id', '=', id),
+      // A deleted season's games lie in a deleted team until they are erased.
+      selectFrom('games')
+        .innerJoin('teams', 'teams.id', 'games.teamId')
+        .select('games.teamId')
+        .where('games.id', '=', id)
+        .where('teams.deletedAt', 'is', null),
       selectFrom('deletedGames').select('teamId').where('id', '=', id),
     );
   if (table === 'shifts') return sessionsNearShift(id, userId).select('sessions.teamId').limit(1);
@@ -134,15 +139,12 @@ export const readTeam = <T>(
   access: Access,
   read: (scope: TeamScope) => T | Promise<T>,
 ): Promise<T> =>
-  context.storage.db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .execute(async (db) => {
-      const team = await db
-        .selectFrom('teams')
-        .selectAll()
-        .where('id', '=', teamIdOf(access.anchor, access.caller.id))
-        .where('deletedAt', 'is', null)
-        .executeTakeFirst();
-      return read(await admit(db, team, access, context.now()));
-    });
+  context.storage.read(async (db) => {
+    const team = await db
+      .selectFrom('teams')
+      .selectAll()
+      .where('id', '=', teamIdOf(access.anchor, access.caller.id))
+      .where('deletedAt', 'is', null)
+      .executeTakeFirst();
+    return read(await admit(db, team, access, context.now()));
+  });

@@ -6,7 +6,6 @@ import {
   mustFit,
   type Changes,
   type ChangeSet,
-  type TeamData,
   type TeamInput,
 } from '@hlm/shared';
 import type { Db } from '../../db/tables';
@@ -56,15 +55,4 @@ export const createTeam = (
 
 export const deleteTeam = ({ team, stamp }: TeamScope): Changes => ({
   changed: { team: { ...team, deletedAt: stamp.now } },
-});
-
-export const loadSnapshot = async ({ revision, team, load }: TeamScope): Promise<TeamData> => ({
-  revision,
-  team,
-  memberships: await load('memberships'),
-  seasons: await load('seasons'),
-  players: await load('players'),
-  lineConfigs: await load('lineConfigs'),
-  games: await load('games'),
-  sessions: await load('sessions'),
 });
