@@ -43,6 +43,12 @@ async function main() {
   await goBack(page);
   await api.patch(`/line-configs/${sample.lineConfigId}`, { slots: sample.slots });
 
+  await openTab(page, 'Staff');
+  await tap(page, 'Invite staff');
+  await tap(page, 'Create invite');
+  await shoot('invite');
+  await tap(page, 'Close');
+
   await openTab(page, 'Schedule');
   await tap(page, /at Lynx/);
   await tap(page, /^Who’s here/);
