@@ -28,6 +28,7 @@ export interface PastedRow extends ImportRow {
 }
 
 const PASTED_SEASON = 'pasted';
+const FNV_PRIME = 0x1000000000000000000013bn;
 const FORWARDS_IN_TURN: Position[] = ['LW', 'C', 'RW'];
 const nameFields = playerFields.pick({ firstName: true, lastName: true });
 
@@ -38,7 +39,7 @@ const nameFields = playerFields.pick({ firstName: true, lastName: true });
 function idOf(seasonId: string, key: string): string {
   let hash = 0x6c62272e07bb014262b821756295c58dn;
   for (const character of key + seasonId)
-    hash = BigInt.asUintN(128, (hash ^ BigInt(character.charCodeAt(0))) * (2n ** 88n + 0x13bn));
+    hash = BigInt.asUintN(128, (hash ^ BigInt(character.charCodeAt(0))) * FNV_PRIME);
   const digits = hash.toString(16).padStart(32, '0');
   return digits.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
 }
