@@ -32,6 +32,8 @@ export function useDragGuard(area: RefObject<View | null>): () => void {
     const cancel = (event: Event) => {
       if (isClaimed.current && event.cancelable) event.preventDefault();
     };
+    // React Native for Web would follow each move, though no view of its own has the touch.
+    const keepMove = (event: Event) => isClaimed.current && event.stopPropagation();
     const swallow = (event: MouseEvent) => {
       // A click from a keyboard or a screen reader has no count.
       if (isClaimed.current && event.detail > 0) event.stopPropagation();
@@ -40,6 +42,7 @@ export function useDragGuard(area: RefObject<View | null>): () => void {
     document.addEventListener('pointerup', cancelOrphan, options);
     element.addEventListener('pointerup', repeatLastMove, options);
     element.addEventListener('click', swallow, options);
+    element.addEventListener('touchmove', keepMove, options);
     for (const type of ['touchmove', 'touchend', 'contextmenu'])
       element.addEventListener(type, cancel, options);
     return () => listening.abort();

@@ -37,7 +37,6 @@ function DrawerTile({
       testID={`spare-${player.id}`}
       aria-label={`${standing}: ${numberAndName(player)}, ${player.position}${isOut ? ', out' : ''}`}
       onPress={() => onPress({ kind: 'drawer', playerId: player.id })}
-      className="web:[content-visibility:auto]"
       style={size}
     >
       {isLeft ? (
