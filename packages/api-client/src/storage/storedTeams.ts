@@ -1,4 +1,11 @@
-import { idsOf, teamDataSchema, type Game, type TeamData } from '@hlm/shared';
+import {
+  gameSchema,
+  idsOf,
+  teamDataSchema,
+  type Game,
+  type GameTotals,
+  type TeamData,
+} from '@hlm/shared';
 import { z } from 'zod';
 import { STORED } from './names';
 import type { VersionedStorage } from './versionedStorage';
@@ -6,7 +13,11 @@ import type { VersionedStorage } from './versionedStorage';
 /** No server has this revision, so no push is ever applied to a copy that bears it. */
 const INCOMPLETE = -1;
 
-const partSchema = teamDataSchema.pick({
+/** Totals are most of a team, and were checked when they came. Doing it again slows every launch. */
+const totals = z.custom<GameTotals>(Array.isArray).nullable().default(null);
+const storedDataSchema = teamDataSchema.extend({ games: gameSchema.extend({ totals }).array() });
+
+const partSchema = storedDataSchema.pick({
   revision: true,
   players: true,
   lineConfigs: true,
@@ -15,7 +26,7 @@ const partSchema = teamDataSchema.pick({
 });
 type Part = z.infer<typeof partSchema>;
 
-const storedTeamSchema = teamDataSchema.extend({
+const storedTeamSchema = storedDataSchema.extend({
   oldSeasonIds: z.string().array().optional(),
   hasPlayedGames: z.boolean().optional(),
 });
