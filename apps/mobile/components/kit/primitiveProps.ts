@@ -9,6 +9,7 @@ type Measure =
   | 'left'
   | 'width'
   | 'height'
+  | 'minHeight'
   | 'maxWidth'
   | `padding${'Top' | 'Right' | 'Bottom' | 'Left'}`;
 

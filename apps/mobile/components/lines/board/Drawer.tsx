@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { Box, Button, IconButton, SectionLabel, Text } from '../../kit';
 import { DRAWER_HEADING, type DrawerLayout } from './drawerLayout';
 
@@ -13,6 +14,7 @@ interface DrawerProps {
 
 /** The panel behind the players who can be placed. It keeps its size, so the rink stays still. */
 export function Drawer({ layout, title, count, hasPlayers, onFill, onCallUp }: DrawerProps) {
+  const { fontScale } = useWindowDimensions();
   const edge = layout.axis === 'x' ? 'rounded-t-xl border-t' : 'rounded-tl-xl border-l border-t';
   return (
     <Box
@@ -25,7 +27,7 @@ export function Drawer({ layout, title, count, hasPlayers, onFill, onCallUp }: D
           {onFill && (
             <Button
               kind="link"
-              label={layout.frame.width < 360 ? 'Fill' : 'Fill empty slots'}
+              label={layout.frame.width / fontScale < 360 ? 'Fill' : 'Fill empty slots'}
               spokenLabel="Fill empty slots"
               onPress={onFill}
             />
