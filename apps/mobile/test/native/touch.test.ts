@@ -12,17 +12,16 @@ import {
   withTestId,
 } from '../support/native/app';
 import { land, tapAt } from '../support/native/fingers';
-import { onIce, openBench } from '../support/native/bench';
+import { onIce, openBench, pass } from '../support/native/bench';
 import { shownViews } from '../support/native/screen';
-import { commands, emit, isScrollView, isTextInput } from '../support/native/shadowTree';
+import { commands, emit, isScrollView, isTextInput, rootView } from '../support/native/shadowTree';
+import { updatesBetween } from '../support/native/updates';
 import { drawn, system } from '../support/native/system';
 
 const FIRST_FORWARDS = [9, 17, 21];
 const SECOND_FORWARDS = [11, 19, 27];
 const FIRST_PAIR = [2, 4];
 const SECOND_PAIR = [5, 6];
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('on the bench', () => {
   beforeEach(async () => {
@@ -87,11 +86,28 @@ describe('on the bench', () => {
     expect(onIce()).toEqual(expect.arrayContaining(SECOND_FORWARDS));
   });
 
+  test.each([/^Next forwards/, /^Send D2/])(
+    'a line change by %s updates only the words and colours of native views',
+    async (name) => {
+      await pass(40);
+      await tap(/^Next both/);
+      await pass(40);
+      await tap(/^Next defence/);
+      await pass(40);
+      const before = rootView();
+      await tap(name);
+      const updates = updatesBetween(before, rootView());
+      expect(updates.filter(({ change }) => change === 'text')).not.toEqual([]);
+      const looks = /^(text|opacity|testID|accessibility(Label|State))$|color$/i;
+      expect(updates.filter(({ change }) => !looks.test(change))).toEqual([]);
+    },
+  );
+
   test('a screen reader’s press counts after a touch that pressed nothing', async () => {
     const point = await pointOn(/^Next forwards/);
     await tapAt(point);
     await tapAt(point, 150);
-    jest.spyOn(performance, 'now').mockReturnValue(performance.now() + 2000);
+    await pass(2);
     emit(await control(/^Next defence/), 'topClick');
     await drawn();
     expect(onIce()).toEqual(expect.arrayContaining(SECOND_PAIR));

@@ -1,8 +1,5 @@
 // Launches the whole app on the stand-in phone, and uses it as a coach does.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fork, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
-import { AppState } from 'react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import ReactFabric from 'react-native/Libraries/Renderer/shims/ReactFabric';
 import type { SampleTeam } from '../../../../api/src/demo/sampleTeam';
@@ -12,6 +9,7 @@ import { DEVICES } from './device';
 import { tapAt } from './fingers';
 import { network, setSignal } from './network';
 import { middleOf, scrollIntoView, shownViews } from './screen';
+import { askServer } from './server';
 import { emit, isTextInput, reactProps, rootView, textOf, type NativeView } from './shadowTree';
 import { changeDevice, drawn } from './system';
 
@@ -19,18 +17,12 @@ type Name = string | RegExp;
 
 const PATIENCE_MS = 20_000;
 
-let server: ChildProcess;
-beforeAll(() => {
-  server = fork(require.resolve('./serverProcess.ts'), { execArgv: ['--import', 'tsx'] });
-  configureReanimatedLogger({ level: ReanimatedLogLevel.error });
-});
-afterAll(() => server.disconnect());
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 afterEach(quit);
 
 /** A new copy of the demo's team on the real server, and a phone that holds nothing. */
 export async function newTeamAndPhone(): Promise<SampleTeam & { url: string }> {
-  server.send('seed');
-  const [sample] = await once(server, 'message');
+  const sample = await askServer('seed');
   network.serverUrl = sample.url;
   setSignal(true);
   await Promise.all([AsyncStorage.clear(), tokenVault.clear(), changeDevice(DEVICES[0]!)]);
@@ -61,12 +53,6 @@ export async function openSampleTeam(tab: string) {
   await tap(/^Wolves U14/);
   await tap(tab);
   return sample;
-}
-
-export async function comeToTheFront() {
-  for (const [event, listener] of jest.mocked(AppState.addEventListener).mock.calls)
-    if (event === 'change') listener('active');
-  await drawn();
 }
 
 const matches = (text: string, name: Name) =>

@@ -32,3 +32,14 @@ globalThis.WebSocket = class extends NodeSocket {
     if (!network.hasSignal) this.terminate();
   }
 } as never;
+
+/** Someone else's requests, which need no signal of the phone's. The presets replace `fetch`. */
+export function apiAs({ token }: { token: string }) {
+  const api = jest.requireActual('axios/dist/node/axios.cjs').create({
+    adapter: 'http',
+    baseURL: network.serverUrl,
+    headers: { authorization: `Bearer ${token}` },
+  });
+  api.interceptors.response.use(({ data }) => data);
+  return api;
+}

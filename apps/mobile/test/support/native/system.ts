@@ -1,5 +1,5 @@
 // What the phone tells the app by itself, once it has drawn a commit.
-import { Dimensions, Platform } from 'react-native';
+import { AppState, Dimensions, Platform } from 'react-native';
 import { device, type Device } from './device';
 import { modalView, placedViews } from './screen';
 import { commitListeners, emit, reactProps } from './shadowTree';
@@ -65,5 +65,16 @@ export async function changeDevice(to: Device): Promise<void> {
   const window = { width: to.width, height: to.height, scale: 2, fontScale: to.fontScale };
   Dimensions.set({ window, screen: window });
   reportSoon();
+  await drawn();
+}
+
+const appStateListeners = new Set<(state: 'active') => void>();
+jest.mocked(AppState.addEventListener).mockImplementation((event, listener) => {
+  if (event === 'change') appStateListeners.add(listener);
+  return { remove: () => appStateListeners.delete(listener) } as never;
+});
+
+export async function comeToTheFront(): Promise<void> {
+  [...appStateListeners].forEach((listener) => listener('active'));
   await drawn();
 }
