@@ -8,6 +8,7 @@ import { strengthOf } from '../bench/availability';
 import type { BenchState } from '../bench/benchState';
 import {
   playersIn,
+  playersOnIce,
   SKATER_GROUPS,
   skatersOnIce,
   spotsAt,
@@ -29,7 +30,7 @@ type Spots = OnIce['F'];
 type Doors = readonly SkaterGroup[];
 
 function sending(onIce: Partial<OnIce>, as?: LineOrUnit): Sending {
-  const playerIds = playersIn(Object.values(onIce).flat());
+  const playerIds = playersOnIce(onIce);
   return {
     taps: playerIds.length > 0 ? [{ type: 'ice', onIce, ...(as && { as }) }] : [],
     playerIds,

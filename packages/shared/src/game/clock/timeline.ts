@@ -1,3 +1,4 @@
+import { remembered } from '../../remembered';
 import type { Entry } from '../../schemas/entry';
 import { periodLengthMs, type GameFormat } from '../../schemas/format';
 import type { ClockReading } from '../spans';
@@ -94,21 +95,22 @@ function apply(fold: Fold, entry: Entry): void {
   }
 }
 
-/** Each game's latest timeline, which a new entry only extends. */
-const folds = new WeakMap<Entry, { entries: readonly Entry[]; fold: Fold; sessions: number }>();
+/** Each game's latest timeline, by how many sessions it joins, which a new entry only extends. */
+const foldsOf = remembered(
+  (_: Entry) => new Map<number, { entries: readonly Entry[]; fold: Fold }>(),
+);
 
 export function timelineOf(standing: Standing): Timeline {
   const { opening, told, overruled, format, recordings } = standing;
   const counts = ({ id }: Entry) => !overruled.get(id)?.includes('clock');
   const entries = overruled.size > 0 ? told.filter(counts) : told;
-  const known = folds.get(opening);
+  const known = foldsOf(opening).get(recordings.length);
   const goesOn =
     known?.fold.format === format &&
-    known.sessions === recordings.length &&
     known.entries.every((entry, index) => entry === entries[index]);
   const fold = goesOn ? { ...known.fold, marks: [...known.fold.marks] } : openingFold(standing);
   for (const entry of entries.slice(goesOn ? known.entries.length : 0)) apply(fold, entry);
-  folds.set(opening, { entries, fold, sessions: recordings.length });
+  foldsOf(opening).set(recordings.length, { entries, fold });
   return { format, marks: fold.marks, end: fold.end };
 }
 
