@@ -51,7 +51,7 @@ const THEME = {
 
 const SCREEN_OPTIONS = {
   headerTintColor: palette.teal,
-  headerTitleStyle: { color: palette.white, fontWeight: '700' },
+  headerTitleStyle: { color: palette.white, fontFamily: 'System', fontWeight: '700' },
   headerBackButtonDisplayMode: 'minimal',
   ...HEADER_FITTINGS,
 } as const;

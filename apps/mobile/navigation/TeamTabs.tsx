@@ -37,7 +37,12 @@ export function TeamTabs() {
           headerShown: false,
           tabBarInactiveTintColor: palette.muted,
           tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
-          tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
+          tabBarLabelStyle: {
+            fontFamily: 'System',
+            fontSize: 12,
+            lineHeight: 16,
+            fontWeight: '600',
+          },
           tabBarAccessibilityLabel: route.name,
           tabBarIcon: ({ focused }) => (
             <Icon name={ICONS[route.name]} colour={focused ? 'teal' : 'muted'} />
