@@ -24,11 +24,6 @@ export function useRecordedGame(gameId: string): Game | undefined {
   return useGame(gameId) ?? copy;
 }
 
-export const useStaffName = (userId: string | undefined): string =>
-  useTeam(
-    ({ memberships }) => memberships.find((member) => member.userId === userId)?.displayName,
-  ) ?? 'A former member';
-
 /** The log of one of the open team's games. */
 export function useLogOf({ id }: Game) {
   const teamId = useOpenTeam((choice) => choice.teamId ?? '');

@@ -20,7 +20,7 @@ export function DoorChanges({ shown, onLateTap }: { shown: ShownGame; onLateTap:
   const { game, played, now } = shown;
   const canEdit = useMay('edit');
   const [opened, setOpened] = useState<{ sheet: MendSheet; at: number }>();
-  const open = (sheet: MendSheet) => setOpened({ sheet, at: gameNow() });
+  const open = (sheet: MendSheet) => setOpened({ sheet, at: Math.round(gameNow()) });
   const events = ownChangeEvents(played.replay, deviceId());
   return (
     <Screen

@@ -1,5 +1,7 @@
 import { dequal } from 'dequal/lite';
+import { Refusal } from '../../refusal';
 import type { Action } from '../../schemas/entry';
+import { LONGEST_PERIOD_MS } from '../../schemas/shift';
 import type { Tap } from '../../schemas/tap';
 import type { Move } from '../bench/benchState';
 import { replayOfStanding, type Replay } from '../bench/replay';
@@ -127,6 +129,8 @@ export function mendsOfChange(
       'when' in time
         ? change.at - time.when
         : onTheSecond(change.moves[0].mark.playedMs) - playedAtTapped(replay, time, now);
+    if (Math.abs((change.moves[0].mark.earlierMs ?? 0) + earlierMs) > LONGEST_PERIOD_MS)
+      throw new Refusal(422, 'That is too far from when it was tapped', 'clockMs');
     actions.push(moveChange(change, earlierMs, 'when' in time));
   }
   return removedIds.length > 0 ? [...actions, { type: 'remove', entryIds: removedIds }] : actions;

@@ -29,13 +29,6 @@ export function chartRowsOf(game: PlayedGame): ChartRow[] {
     .sort((a, b) => GROUPS.indexOf(a.group) - GROUPS.indexOf(b.group));
 }
 
-/** The shifts that run on from a reading. */
-export const shiftsAt = (shifts: readonly PlayedShift[], { period, clockMs }: ClockReading) =>
-  shifts.filter(
-    (shift) =>
-      shift.period === period && shift.startClockMs >= clockMs && shift.endClockMs < clockMs,
-  );
-
 /** The shift closest to a reading, if any is within `reachMs` of it. */
 export function nearestShift(
   shifts: readonly PlayedShift[],
