@@ -1,8 +1,9 @@
 // Makes the docs' pictures from the real app and its sample team.
 import { chromium } from '@playwright/test';
+import { addEarlierGames } from '../apps/api/src/demo/sampleClub';
 import { seedSampleTeam } from '../apps/api/src/demo/sampleTeam';
 import { startStandIn } from '../apps/api/test/support/standIn';
-import { goBack, openSampleTeam, openTab, queueEmptied, tap, text } from './support/app';
+import { button, goBack, openSampleTeam, openTab, queueEmptied, tap, text } from './support/app';
 import { pick, sendLine, sendNext, wait } from './support/bench';
 import { LAUNCH_OPTIONS, PHONE, TOUCH_DEVICE } from './support/browser';
 import { tapDeliberately } from './support/phone';
@@ -64,8 +65,14 @@ async function main() {
   await shoot('summary');
   await goBack(page);
   await goBack(page);
+  await addEarlierGames(server.url, sample);
+  await tap(page, 'Season ice time');
+  await shoot('season');
+  await goBack(page);
 
-  await tap(page, /vs Hawks/);
+  await button(page, /vs Hawks/)
+    .first()
+    .tap();
   await tap(page, 'Start game mode');
   await tap(page, 'Start clock');
   for (const [line, seconds] of [
@@ -79,6 +86,12 @@ async function main() {
   await wait(page, 22);
   await text(page, 'Uploaded').waitFor();
   await shoot('game-mode');
+  await tap(page, /^Fix/);
+  await shoot('changes');
+  await page.getByTestId('period-event').nth(1).tap();
+  await shoot('mend');
+  await tap(page, 'Close');
+  await goBack(page);
   await pick(page, 19);
   await tap(page, 'Sit penalty, hurt');
   await shoot('bench-sit');
