@@ -95,7 +95,7 @@ async function main() {
   await pick(page, 19);
   await tap(page, 'Sit penalty, hurt');
   await shoot('bench-sit');
-  await tap(page, 'Minor 2:00');
+  await tap(page.getByRole('dialog'), 'Minor 2:00');
   await wait(page, 45);
   await sendNext(page, 'both');
   await wait(page, 85);
