@@ -85,6 +85,7 @@ export class SyncClient {
       onBehind: fetchTeams,
       onReplaced: (before, after, isSnapshot) => {
         if (isSnapshot && this.seasons.refillPlayers(before, after)) void this.loops.writes.run();
+        if (this.seasons.resumeWaiting(after)) void this.loops.writes.run();
         this.seasons.keepLost(before, after);
       },
     });

@@ -314,6 +314,27 @@ describe('a season that a colleague deleted', () => {
     expect([coach.data().seasons[1].label, await savedRoster()]).toMatchObject(['Next', [ROOKIE]]);
   });
 
+  test('takes all that waited for it once someone else has brought it back', async () => {
+    const goneId = await team.addPlayer(40, { ...ROOKIE, seasonId: intoId });
+    await reconnect();
+    failCoach({ drop: 'before' });
+    coach.changePlayer(goneId, { notes: 'Captain' });
+    coach.importSeason(fromId, intoId);
+    await team.owner.delete(`/seasons/${intoId}`);
+    await reconnect();
+    expect(coach.refused()).toMatchObject([{ dependants: [{}] }]);
+    await coach.syncClient.close('cache');
+
+    const season = { id: intoId, teamId: team.id, label: 'Next' };
+    await team.owner.post('/seasons/restore', { season, players: [] });
+    coach = await launch(account, coach.items);
+    await coach.sync();
+    expect(numbersOf(await savedRoster())).toEqual(ONE_TO_15);
+    expect(coach.refused()).toMatchObject([
+      { write: { id: goneId }, subjectName: '40 Noa Weiss', dependants: [] },
+    ]);
+  });
+
   test('holds up no import from it', async () => {
     coach.changePlayer(coach.roster(fromId)[0].id, { notes: 'Captain' });
     coach.importSeason(fromId, intoId);

@@ -72,6 +72,14 @@ export class SeasonKeeper {
     return writes.length > 0;
   }
 
+  /** Queues what waited for a season that is back, whoever brought it. True if there was any. */
+  resumeWaiting({ seasons }: TeamData): boolean {
+    const { refused } = this.context.store.getState();
+    const waiting = refused.filter((entry) => seasons.some(({ id }) => id === entry.lostSeasonId));
+    for (const { key } of waiting) this.queue.retry(key);
+    return waiting.length > 0;
+  }
+
   /** Queues the season with its players and lines, then the games in use, then all that waited on it. */
   bringBack(lost: KeptSeason): void {
     const state = this.context.store.getState();

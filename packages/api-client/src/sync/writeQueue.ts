@@ -66,18 +66,20 @@ export class WriteQueue {
 
   /** All the writes to a deleted season, game or set of lines are set aside together. */
   setAside(queued: QueuedWrite, { status, message: reason, field }: Refusal): void {
-    const { queue, refused } = this.outbox;
+    const { queue, refused, confirmed, keptSeasons } = this.context.store.getState();
     // A deleted player holds up nothing: lines leave a hole, and an import carries what it copies.
     const isAboutPlayer = ['updatePlayer', 'mergePlayers'].includes(queued.write.type);
     const isSubjectGone = status === 404 && !field && !isAboutPlayer;
-    const lost = status === 404 && lostSeasonOf(this.context.store.getState(), queued);
+    const lost =
+      status === 404 ? lostSeasonOf({ teams: confirmed, keptSeasons }, queued) : undefined;
     const { dependants, rest } = splitOffDependants(
       queue.filter(({ key }) => key !== queued.key),
       [...idsCreatedBy(queued.write), ...(isSubjectGone ? [subjectIdOf(queued.write)] : [])],
       this.context.newId,
       lost ? idsIn(lost) : [],
     );
-    this.update({ queue: rest, refused: [...refused, { ...queued, reason, field, dependants }] });
+    const entry = { ...queued, reason, field, lostSeasonId: lost?.season.id, dependants };
+    this.update({ queue: rest, refused: [...refused, entry] });
   }
 
   /** Queues a refused write again, as it was or fixed, with its dependants behind it. */
@@ -85,6 +87,7 @@ export class WriteQueue {
     const entry = this.outbox.refused.find((other) => other.key === key);
     if (!entry) return;
     const queued = this.stamp(entry.teamId, fixed ?? entry.write);
+    if (!fixed) queued.subjectName ??= entry.subjectName;
     this.update({
       queue: [...this.outbox.queue, queued, ...entry.dependants],
       refused: this.outbox.refused.filter((other) => other !== entry),

@@ -70,6 +70,8 @@ const refusedWriteSchema = queuedWriteSchema.extend({
   reason: z.string(),
   /** The field that the server found at fault. */
   field: z.string().optional(),
+  /** The deleted season that it waits for. */
+  lostSeasonId: z.string().optional(),
   /** Later writes that need what this one would have created, or what it found deleted. */
   dependants: z.array(queuedWriteSchema),
 });

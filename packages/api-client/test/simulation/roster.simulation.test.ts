@@ -133,6 +133,8 @@ test.each(SEEDS)('nobody is doubled or lost (seed %i)', async (seed) => {
         if (lostSeasonOf(device.state(), entry)) rosterActions(device, team.id).bringBack(entry);
       await syncAll();
     }
+    // The others send what waited for a season only on learning that it is back.
+    await syncAll();
     const owner = rosterActions(devices[0], team.id);
     // An archived player is asked about only on returning to the roster.
     for (const { id, archived } of owner.data().players)
