@@ -242,6 +242,15 @@ describe('a takeover', () => {
     expect(gapsOf(assistant.game(300))).toEqual([]);
   });
 
+  test('by the other door leaves the clock before it as the coach ran it', () => {
+    const coach = opened('coach').play([-10, claim('F')], [0, start]);
+    const door = new Phone('door').hear(coach).play([5, claim('D')], [40, send('D2')]);
+    coach.play([60, pause], [90, start]);
+    door.play([100, send('D3')], [150, takeOver(1, 480, 'F1', 'D3')]);
+    door.play([160, pause], [170, start], [180, pause], [190, start], [200, end]);
+    expect(door.hear(coach).times(200, ...PAIRS)).toEqual([40, 30, 80]);
+  });
+
   test('in a later period names the rest of the one before', () => {
     const { assistant } = lostSignal();
     expect(gapsOf(assistant.play([3000, takeOver(2, 600)], [3010, end]).game(3010))).toEqual([

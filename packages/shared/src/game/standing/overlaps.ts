@@ -28,28 +28,39 @@ function around(times: readonly number[] = [], at: number): [number, number] {
 }
 
 /** What each device did, and when. */
-function activityOf(entries: readonly Entry[], { lineup }: Opening) {
+function activityOf(entries: readonly Entry[], { lineup, sessionId: countedId }: Opening) {
   const doorsOf = (entry: Entry) =>
     entry.type === 'change' ? entry.taps.flatMap((tap) => doorsOfTap(tap, lineup.players)) : [];
   const pickers = new Set(entries.filter(isDoorClaim).map(({ deviceId }) => deviceId));
+  const takeovers = entries.filter(
+    (entry) => entry.type === 'claim' && !isDoorClaim(entry) && entry.sessionId === countedId,
+  );
   const byDevice = groupBy(entries.filter(isLive), ({ deviceId }) => deviceId);
   const devices = [...byDevice].map(([deviceId, own]) => {
     const times = own.map(({ at }) => at);
     const atDoor = (door: Group) =>
       own.filter((entry) => doorsOf(entry).includes(door)).map(({ at }) => at);
     const doors = { F: atDoor('F'), D: atDoor('D'), G: atDoor('G') };
-    const clockUses = own.filter(({ type }) => type !== 'change').length;
+    const uses = own.filter(({ type }) => type !== 'change');
+    const tookOverAt = takeovers.find((claim) => claim.deviceId === deviceId)?.at ?? Infinity;
+    const clock = {
+      clockUses: uses.length,
+      usesBeforeTakeover: countBefore(uses, ({ at }) => at >= tookOverAt),
+    };
     const { sessionId } = own[0] as Entry;
-    return { deviceId, sessionId, times, doors, clockUses, hasPicked: pickers.has(deviceId) };
+    return { deviceId, sessionId, times, doors, ...clock, hasPicked: pickers.has(deviceId) };
   });
   return { doorsOf, devices };
 }
 type Device = ReturnType<typeof activityOf>['devices'][number];
 
-/** Of those who run a clock, one who picked no door, or else whoever uses it most. */
+/**
+ * Of those who run a clock, one who picked no door, or else whoever uses it most. A takeover leads
+ * from its own moment, so what follows it has no say in who led before.
+ */
 function timekeeperOf(devices: readonly Device[], countedId: string): Device | undefined {
-  const rank = ({ clockUses, hasPicked, sessionId }: Device) =>
-    clockUses === 0 || hasPicked ? clockUses : 1e9 + Number(sessionId === countedId);
+  const rank = ({ usesBeforeTakeover: uses, hasPicked, sessionId }: Device) =>
+    uses === 0 || hasPicked ? uses : 1e9 + Number(sessionId === countedId);
   return [...devices].sort((a, b) => rank(b) - rank(a))[0];
 }
 
