@@ -3,6 +3,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { idsOf } from '@hlm/shared';
 import { MOST_VALUES } from '../src/http/input';
+import { identify } from '../src/services/accounts/tokens';
+import { draft, writeToTeam } from '../src/services/teams/teamWrites';
+import { inTurns } from '../src/turns';
 import { newTeam, refusal } from './support/team';
 import { testServer } from './support/testServer';
 
@@ -31,6 +34,35 @@ test('a write doesn’t wait for a read, which goes on seeing its own moment', a
     return [before, written, await query.executeTakeFirstOrThrow()].map(({ revision }) => revision);
   });
   expect(revisions).toEqual([1, 2, 1]);
+});
+
+test.each([
+  ['stands if the team is unchanged', undefined, 1],
+  ['is worked out again after a colleague’s write', 'Lynx', 2],
+])('a drafted change %s', async (_, newName, runs) => {
+  const team = await newTeam(await server.signUp());
+  const caller = await identify(server.context.storage.db, team.owner.token);
+  const access = { caller, anchor: { table: 'teams', id: team.id }, needs: 'edit' } as const;
+  const rename = jest.fn((scope) => ({
+    changed: { team: { ...scope.team, name: `${scope.team.name} B` } },
+  }));
+  const change = await draft(server.context, access, rename);
+  if (newName) await team.owner.patch(`/teams/${team.id}`, { name: newName });
+  const { name } = await team.owner.get(`/teams/${team.id}`);
+  await writeToTeam(server.context, access, change);
+  expect(await team.owner.get(`/teams/${team.id}`)).toMatchObject({ name: `${name} B` });
+  expect(rename).toHaveBeenCalledTimes(runs);
+});
+
+test('other requests are answered during sliced work', async () => {
+  const coach = await server.signUp();
+  let health;
+  void coach.get('/health').then((answer) => (health = answer));
+  function* untilAnswered() {
+    while (!health) yield;
+    return health;
+  }
+  expect(await inTurns(untilAnswered())).toEqual({ status: 'ok' });
 });
 
 test('a body of too many values is refused, and commas in its text don’t count', async () => {

@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import {
   countBefore,
@@ -17,6 +16,7 @@ import {
   type GameSession,
 } from '@hlm/shared';
 import { HOUR_MS } from '../time';
+import { shareTurn } from '../turns';
 import type { Db } from './tables';
 import { batchesOf } from './upsert';
 
@@ -67,6 +67,7 @@ async function* pagesOf(db: Db, sessionId: string, first = 0): AsyncGenerator<En
       .execute();
     if (rows.length > 0) yield rows.map(({ entry }) => entry);
     if (rows.length < ENTRIES_A_PAGE) return;
+    await shareTurn();
   }
 }
 
@@ -77,7 +78,6 @@ async function* logAsText(db: Db, records: readonly SessionDigest[]) {
     for await (const page of pagesOf(db, id)) {
       yield separator + JSON.stringify(page).slice(1, -1);
       separator = ',';
-      await nextTurn();
     }
   }
   yield ']}';

@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { sql } from 'kysely';
 import {
   COLLECTIONS,
@@ -11,6 +10,7 @@ import {
   type Changes,
   type TeamData,
 } from '@hlm/shared';
+import { shareTurn } from '../turns';
 import type { Db } from './tables';
 import { untyped, upsert } from './upsert';
 
@@ -82,7 +82,7 @@ export async function* pagesOfRecords<C extends Collection>(
     .orderBy('sortKey')
     .orderBy('id')
     .limit(RECORDS_A_PAGE);
-  for (let page = first; ; await nextTurn()) {
+  for (let page = first; ; await shareTurn()) {
     const rows = await page.execute();
     const last = rows.at(-1);
     if (last) yield rows.map(({ sortKey: _, ...record }) => record as unknown as RecordOf<C>);

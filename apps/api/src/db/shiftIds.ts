@@ -1,5 +1,5 @@
 import { expressionBuilder } from 'kysely';
-import { idInUse, idsOf, replayAlone, shiftRecordsOf, type Entry, type GameLog } from '@hlm/shared';
+import { idInUse, idsOf, shiftRecordsOf, type Entry, type Replay } from '@hlm/shared';
 import type { Db, Tables } from './tables';
 import { batchesOf } from './upsert';
 
@@ -12,18 +12,16 @@ const PREFIX_LENGTH = 8;
 
 const NAMES_SHIFTS: Entry['type'][] = ['snapshot', 'saveShift', 'correct'];
 
-function chosenIdsOf(log: GameLog, sessionId: string): Set<string> | undefined {
+/** Of a session that is replayed alone. */
+export function chosenIdsOf(replay: Replay): Set<string> | undefined {
+  const { log, sessionId } = replay;
   const { entries = [] } = log.sessions[sessionId] ?? {};
-  const hasChosen = entries.some(({ type }) => NAMES_SHIFTS.includes(type));
-  const replay = hasChosen ? replayAlone(log, sessionId) : undefined;
-  if (!replay) return undefined;
+  if (!entries.some(({ type }) => NAMES_SHIFTS.includes(type))) return undefined;
   const [ids, prefix] = [idsOf(shiftRecordsOf(replay)), sessionId.slice(0, PREFIX_LENGTH)];
   return new Set(replay.opening.upload ? ids : ids.filter((id) => !id.startsWith(prefix)));
 }
 
-export async function storeShiftIds(db: Db, log: GameLog, sessionId: string): Promise<void> {
-  const has = chosenIdsOf(log, sessionId);
-  if (!has) return;
+export async function storeShiftIds(db: Db, sessionId: string, has: Set<string>): Promise<void> {
   const rows = db.selectFrom('shiftIds').select('id').where('sessionId', '=', sessionId);
   const had = new Set(idsOf(await rows.execute()));
   for (const ids of batchesOf([...had].filter((id) => !has.has(id)))) {

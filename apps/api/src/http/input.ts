@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifySchemaCompiler } from 'fastify';
 import { z } from 'zod';
 import { LIMITS, mustFit, Refusal } from '@hlm/shared';
+import { beginTurn, shareTurn } from '../turns';
 
 export const BODY_BYTES = 128 * 1024;
 export const UPLOAD_BYTES = 2 * 1024 * 1024;
@@ -65,10 +66,13 @@ export function readInput(app: FastifyInstance): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) => {
     if (body === '') return done(null, undefined);
+    beginTurn();
     if (countValues(body) <= MOST_VALUES) return parseJson(request, body, done);
     return done(
       new Refusal(422, `The limit is ${MOST_VALUES.toLocaleString('en')} values in a request`),
     );
   });
   app.setValidatorCompiler(validate);
+  // Parsing a large body, checking it and acting on it each take a turn of their own.
+  for (const stage of ['preValidation', 'preHandler'] as const) app.addHook(stage, shareTurn);
 }

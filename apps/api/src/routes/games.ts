@@ -17,6 +17,7 @@ export function gameRoutes(team: TeamRouter): void {
     needs: 'edit',
     anchor: 'games',
     body: gamePatch,
+    isDrafted: true,
     run: (scope, { id, body }) => editGame(scope, id, body),
   });
 

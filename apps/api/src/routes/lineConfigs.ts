@@ -29,6 +29,7 @@ export function lineConfigRoutes(team: TeamRouter): void {
     needs: 'edit',
     anchor: 'lineConfigs',
     body: deleteInput,
+    isDrafted: true,
     run: (scope, { id, body }) => deleteLineConfig(scope, id, body?.covers),
   });
 }

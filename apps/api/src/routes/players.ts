@@ -31,6 +31,7 @@ export function playerRoutes(team: TeamRouter): void {
     anchor: 'players',
     body: playerPatch,
     query: clashQuery,
+    isDrafted: true,
     run: (scope, { id, body, query }) => editPlayer(withClashQuery(scope, query), id, body),
   });
 
@@ -39,6 +40,7 @@ export function playerRoutes(team: TeamRouter): void {
     needs: 'edit',
     anchor: 'players',
     body: deleteInput,
+    isDrafted: true,
     run: (scope, { id, body }) => removePlayer(scope, id, body ?? {}),
   });
 
@@ -47,6 +49,7 @@ export function playerRoutes(team: TeamRouter): void {
     needs: 'edit',
     anchor: 'players',
     body: mergeInput,
+    isDrafted: true,
     run: (scope, { id, body }) => mergePlayer(scope, id, body),
   });
 
@@ -58,6 +61,7 @@ export function playerRoutes(team: TeamRouter): void {
     query: clashQuery,
     status: 201,
     bodyLimit: IMPORT_BYTES,
+    isDrafted: true,
     run: (scope, { id, body, query }) => importRoster(withClashQuery(scope, query), id, body),
   });
 
@@ -67,6 +71,7 @@ export function playerRoutes(team: TeamRouter): void {
     anchor: ({ body }) => byTeamId(body.season),
     body: restoreInput,
     bodyLimit: IMPORT_BYTES,
+    isDrafted: true,
     run: (scope, { body }) => bringSeasonBack(scope, body),
   });
 }

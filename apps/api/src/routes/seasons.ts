@@ -26,6 +26,7 @@ export function seasonRoutes(team: TeamRouter): void {
     needs: 'edit',
     anchor: 'seasons',
     body: deleteInput,
+    isDrafted: true,
     run: (scope, { id, body }) => removeSeason(scope, id, body ?? {}),
   });
 }

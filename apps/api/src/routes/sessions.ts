@@ -41,6 +41,7 @@ export function sessionRoutes(team: TeamRouter, streamLog: StreamLog): void {
     needs: 'edit',
     body: z.union([plainUpload, logUpload]),
     bodyLimit: UPLOAD_BYTES,
+    isDrafted: true,
     anchor: ({ body }) => ({ table: 'entries' in body ? 'gameLogs' : 'games', id: body.gameId }),
     run: (scope, { id, body }) =>
       'entries' in body ? uploadEntries(scope, id, body) : uploadShifts(scope, id, body),
@@ -50,6 +51,7 @@ export function sessionRoutes(team: TeamRouter, streamLog: StreamLog): void {
     summary: 'Add or retime a shift',
     needs: 'edit',
     body: shiftInput,
+    isDrafted: true,
     query: shiftQuery,
     anchor: ({ body }) => ({ table: 'sessions', id: body.sessionId }),
     run: (scope, { id, body, query }) => saveShift(scope, { id, ...body }, !!query.correction),
@@ -59,6 +61,7 @@ export function sessionRoutes(team: TeamRouter, streamLog: StreamLog): void {
     summary: 'Delete a shift',
     needs: 'edit',
     anchor: 'shifts',
+    isDrafted: true,
     query: shiftQuery,
     run: (scope, { id, query }) => removeShift(scope, id, !!query.correction),
   });

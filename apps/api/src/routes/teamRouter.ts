@@ -11,7 +11,8 @@ import {
   type Anchor,
   type TeamScope,
 } from '../services/teams/teamAccess';
-import { writeToTeam, type Outcome } from '../services/teams/teamWrites';
+import { draft, writeToTeam, type Outcome } from '../services/teams/teamWrites';
+import { shareTurn } from '../turns';
 import { idInPath, writeHeaders, writerOf, type Api } from './shapes';
 
 interface Input<Body, Query> {
@@ -35,6 +36,11 @@ interface TeamRoute<Body, Query, Result> {
 
 type Answering<Body, Query, Result> = TeamRoute<Body, Query, Result> & {
   answer: z.ZodType<NoInfer<NonNullable<Result>>>;
+};
+
+type Writing<Body, Query> = TeamRoute<Body, Query, Outcome> & {
+  /** `run` may take long and writes nothing itself, so it runs before the lock is taken. */
+  isDrafted?: true;
 };
 
 type Enter<Result> = (
@@ -98,10 +104,12 @@ export function teamRouter(api: Api, context: Context) {
     },
 
     /** Makes the team's next revision, and answers its change set. */
-    write<Body, Query>(method: HTTPMethods, url: string, route: TeamRoute<Body, Query, Outcome>) {
+    write<Body, Query>(method: HTTPMethods, url: string, route: Writing<Body, Query>) {
       const schema = { headers: writeHeaders, answer: changeSetSchema };
       add(method, url, route, schema, async (access, run, request) => {
-        const changeSet = await writeToTeam(context, { ...access, ...writerOf(request) }, run);
+        const change = route.isDrafted ? await draft(context, access, run) : run;
+        const changeSet = await writeToTeam(context, { ...access, ...writerOf(request) }, change);
+        await shareTurn();
         if (changeSet.removed?.seasons?.length) await eraseDeleted(context);
         return changeSet;
       });

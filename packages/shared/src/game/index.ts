@@ -26,6 +26,7 @@ export * from './review/changes';
 export * from './review/likelyMistakes';
 export * from './review/periodEvents';
 export * from './review/shiftChart';
+export type { Sliced } from './slices';
 export * from './spans';
 export { dutiesOf, type Holder, type Holders } from './standing/duties';
 export * from './standing/gameLog';

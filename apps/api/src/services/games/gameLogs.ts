@@ -6,10 +6,14 @@ import {
   mergedIdsOf,
   mustFit,
   mustFitInGame,
+  playedAsOf,
   Refusal,
+  replayingAlone,
+  replayingOf,
   sizeOfEntry,
   sizeOfLog,
   sum,
+  tallyOf,
   withEntries,
   withMergedPlayers,
   type Entry,
@@ -18,8 +22,9 @@ import {
   type GameSession,
 } from '@hlm/shared';
 import { loadLog, storeEntries } from '../../db/logs';
-import { storeShiftIds } from '../../db/shiftIds';
+import { chosenIdsOf, storeShiftIds } from '../../db/shiftIds';
 import { batchesOf } from '../../db/upsert';
+import { inTurns, shareTurn } from '../../turns';
 import { countedAfterUpload } from './plainSessions';
 import { sessionRecordOf } from './sessionRecords';
 import type { TeamScope } from '../teams/teamAccess';
@@ -59,9 +64,18 @@ export async function readThroughRoster({ load }: TeamScope, { seasonId }: Game,
   return withMergedPlayers(log, Object.fromEntries(named));
 }
 
-/** The game with what follows from its log. */
-export const upToDate = async (scope: TeamScope, game: Game, log: GameLog): Promise<Game> =>
-  gameFromLog(game, await readThroughRoster(scope, game, log));
+/** The game with what follows from its log, as read through the roster. */
+export async function upToDate(game: Game, read: GameLog): Promise<Game> {
+  const replay = await inTurns(replayingOf(read, game.sessionId));
+  // Each stage is remembered, so the next finds it done.
+  if (replay?.end) {
+    const played = playedAsOf(replay, 0);
+    await shareTurn();
+    tallyOf(played);
+    await shareTurn();
+  }
+  return gameFromLog(game, read);
+}
 
 /** The game's session of this id, or none if it is new and there is room for it. */
 export async function sessionToWrite(scope: TeamScope, { sessions }: StoredGame, id: string) {
@@ -96,12 +110,15 @@ export async function addToLog(
   sessionId: string,
   added: Entry[],
 ): Promise<Outcome> {
-  const { db, team, stamp } = scope;
+  const { team, stamp } = scope;
+  await shareTurn();
   mustFitInGame(entriesOf(stored.log).concat(added));
   const log = withEntries(stored.log, added);
   const countedId = countedAfterUpload(stored, log, sessionId);
   const read = await readThroughRoster(scope, stored.game, log);
-  const game = gameFromLog({ ...stored.game, sessionId: countedId }, read);
+  const game = await upToDate({ ...stored.game, sessionId: countedId }, read);
+  const alone = await inTurns(replayingAlone(read, sessionId));
+  const shiftIds = alone && chosenIdsOf(alone);
   const isSmall = sum(added.map((entry) => sizeOfEntry(entry).bytes)) <= MOST_PUSHED_BYTES;
   return {
     changed: {
@@ -109,9 +126,9 @@ export async function addToLog(
       games: isDeepStrictEqual(game, stored.game) ? [] : [game],
     },
     entries: { gameId: game.id, ...(isSmall && { added }) },
-    async storeDetail() {
+    async storeDetail(db) {
       await storeEntries(db, team.id, game.id, log, added);
-      await storeShiftIds(db, read, sessionId);
+      if (shiftIds) await storeShiftIds(db, sessionId, shiftIds);
     },
   };
 }

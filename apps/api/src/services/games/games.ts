@@ -12,7 +12,7 @@ import {
   type GameInput,
   type GamePatch,
 } from '@hlm/shared';
-import { loadGame, upToDate } from './gameLogs';
+import { loadGame, readThroughRoster, upToDate } from './gameLogs';
 import type { TeamScope } from '../teams/teamAccess';
 
 export async function addGame({ team, load }: TeamScope, input: GameInput) {
@@ -49,7 +49,8 @@ export async function editGame(scope: TeamScope, id: string, patch: GamePatch) {
   const { log } = await loadGame(scope, id);
   if (!recordingsOf(log).some((each) => each.sessionId === patch.sessionId && isInForce(each)))
     throw new Refusal(422, 'That recording is empty or discarded', 'sessionId');
-  const game = await upToDate(scope, mustFind(changed?.games ?? [], id, 'game'), log);
+  const edited = mustFind(changed?.games ?? [], id, 'game');
+  const game = await upToDate(edited, await readThroughRoster(scope, edited, log));
   return { changed: { ...changed, games: [game] } };
 }
 

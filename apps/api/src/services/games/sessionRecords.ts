@@ -5,6 +5,7 @@ import {
   type Entry,
   type GameLog,
   type GameSession,
+  type Replay,
   type SessionDetail,
   type SessionLog,
 } from '@hlm/shared';
@@ -41,14 +42,12 @@ export function sessionRecordOf(
   };
 }
 
-/** A session with its bench and shifts, once its opening has arrived. */
-export function sessionDetailOf(record: GameSession, log: GameLog): SessionDetail[] {
-  const replay = replayAlone(log, record.id);
-  if (!replay) return [];
+/** A session with its bench and shifts. */
+export function sessionDetailOf(record: GameSession, replay: Replay): SessionDetail {
   const { bench } = progressOf(replay, Date.parse(record.updatedAt));
   const shifts = shiftRecordsOf(replay).sort(
     (a, b) =>
       a.period - b.period || b.startClockMs - a.startClockMs || (a.playerId < b.playerId ? -1 : 1),
   );
-  return [{ ...record, bench, shifts }];
+  return { ...record, bench, shifts };
 }

@@ -3,11 +3,13 @@ import {
   entriesOf,
   idsNamedIn,
   Refusal,
+  replayingAlone,
   type Entry,
   type GameSession,
   type LogUpload,
   type SessionDetail,
 } from '@hlm/shared';
+import { inTurns, shareTurn } from '../../turns';
 import {
   addToLog,
   hasOthersPlayer,
@@ -23,7 +25,13 @@ import type { Outcome } from '../teams/teamWrites';
 export async function listSessions(scope: TeamScope, gameId: string): Promise<SessionDetail[]> {
   const { game, sessions, log } = await loadGameToRead(scope, gameId);
   const read = await readThroughRoster(scope, game, log);
-  return sessions.flatMap((own) => sessionDetailOf(own, read));
+  const details: SessionDetail[] = [];
+  for (const record of sessions) {
+    const replay = await inTurns(replayingAlone(read, record.id));
+    if (replay) details.push(sessionDetailOf(record, replay));
+  }
+  await shareTurn();
+  return details;
 }
 
 export type StreamLog = (sessions: readonly GameSession[]) => Readable;
@@ -31,6 +39,7 @@ export type StreamLog = (sessions: readonly GameSession[]) => Readable;
 /** A log that is past the limits is never held in memory. It is read as it is sent. */
 export async function answerLog(scope: TeamScope, gameId: string, stream: StreamLog) {
   const { log, sessions, isWhole } = await loadGameToRead(scope, gameId);
+  await shareTurn();
   return isWhole ? { entries: entriesOf(log) } : stream(sessions);
 }
 

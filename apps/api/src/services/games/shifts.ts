@@ -6,8 +6,8 @@ import {
   playedAsOf,
   playerIdResolver,
   Refusal,
-  replayAlone,
-  replayOf,
+  replayingAlone,
+  replayingOf,
   shiftRecordsOf,
   type Action,
   type GameSession,
@@ -16,6 +16,7 @@ import {
   type Span,
 } from '@hlm/shared';
 import { sessionsNearShift } from '../../db/shiftIds';
+import { inTurns } from '../../turns';
 import { addToLog, loadGame, readThroughRoster } from './gameLogs';
 import { addSnapshot, mustBeOwnShifts, nextStamp, uploadStateOf } from './plainUploads';
 import { uploadedOf, uploadReaches } from './plainSessions';
@@ -29,7 +30,7 @@ async function openSession(scope: TeamScope, record: GameSession) {
   const stored = await loadGame(scope, record.gameId);
   const session = stored.log.sessions[record.id];
   const read = await readThroughRoster(scope, stored.game, stored.log);
-  const replay = replayAlone(read, record.id);
+  const replay = await inTurns(replayingAlone(read, record.id));
   return session && replay && { record, stored, session, replay };
 }
 type OpenSession = NonNullable<Awaited<ReturnType<typeof openSession>>>;
@@ -62,10 +63,10 @@ function mustFitAmongShifts(shift: Shift, replay: Replay): void {
 }
 
 /** A session that is part of the game was played as far as the game was. */
-function mustLieInPlay({ stamp }: TeamScope, open: OpenSession, span: Span): void {
+async function mustLieInPlay({ stamp }: TeamScope, open: OpenSession, span: Span) {
   const { stored, session, replay } = open;
   if (uploadReaches(session, span)) return;
-  const whole = replayOf(replay.log, stored.game.sessionId);
+  const whole = await inTurns(replayingOf(replay.log, stored.game.sessionId));
   const isPart = whole?.recordings.some(({ sessionId }) => sessionId === replay.sessionId);
   mustHaveBeenPlayed(playedAsOf(whole && isPart ? whole : replay, Date.parse(stamp.now)), span);
 }
@@ -88,7 +89,7 @@ export async function saveShift(
   const playerId = playerIdResolver(roster)(shift.playerId);
   mustFitAmongShifts({ ...shift, playerId, sessionId }, open.replay);
   const corrected = { ...shift, endClockMs };
-  mustLieInPlay(scope, open, corrected);
+  await mustLieInPlay(scope, open, corrected);
   return correct(scope, open, { type: 'saveShift', shift: corrected, keepsEnd: false });
 }
 

@@ -5,6 +5,7 @@ import {
   updatePlayer,
   type Cover,
   type MergeInput,
+  type Player,
   type PlayerInput,
   type PlayerPatch,
 } from '@hlm/shared';
@@ -44,17 +45,25 @@ export async function removePlayer(scope: TeamScope, id: string, cover?: Cover) 
   return deletePlayer({ players: [player], lineConfigs }, player.id, scope.stamp, cover);
 }
 
+/** The two, and whoever refers to the first. No index finds those, so it takes a season at a time. */
+async function loadTouchedByMerge({ load }: TeamScope, id: string, keptId: string) {
+  const matches = [
+    { id: [id, keptId] },
+    { namesakeId: id },
+    { sourcePlayerId: id },
+    { lineageId: id },
+  ];
+  const players: Player[] = [];
+  for (const { id: seasonId } of await load('seasons'))
+    players.push(...(await load('players', ...matches.map((match) => ({ ...match, seasonId })))));
+  return players;
+}
+
 export async function mergePlayer(scope: TeamScope, id: string, input: MergeInput) {
   const [merged, kept] = [await findPlayer(scope, id), await findPlayer(scope, input.intoId)];
   const { seasonId } = merged;
   const data = {
-    players: await scope.load(
-      'players',
-      { id: [merged.id, kept.id] },
-      { namesakeId: merged.id },
-      { sourcePlayerId: merged.id },
-      { lineageId: merged.id },
-    ),
+    players: await loadTouchedByMerge(scope, merged.id, kept.id),
     lineConfigs: await scope.load('lineConfigs', { seasonId }),
     games: await scope.load('games', { seasonId }),
   };

@@ -9,6 +9,7 @@ import {
 } from '@hlm/shared';
 import { setSeasonAside } from '../erasing';
 import type { TeamScope } from '../teams/teamAccess';
+import type { Outcome } from '../teams/teamWrites';
 
 export const addSeason = async ({ load, stamp }: TeamScope, input: SeasonInput) =>
   createSeason({ seasons: await load('seasons') }, input, stamp);
@@ -16,7 +17,11 @@ export const addSeason = async ({ load, stamp }: TeamScope, input: SeasonInput) 
 export const editSeason = async ({ load }: TeamScope, id: string, patch: SeasonPatch) =>
   updateSeason({ seasons: await load('seasons') }, id, patch);
 
-export async function removeSeason({ db, team, load }: TeamScope, seasonId: string, cover?: Cover) {
+export async function removeSeason(
+  { team, load }: TeamScope,
+  seasonId: string,
+  cover?: Cover,
+): Promise<Outcome> {
   const games = await load('games', { seasonId });
   const data = {
     seasons: await load('seasons'),
@@ -26,6 +31,5 @@ export async function removeSeason({ db, team, load }: TeamScope, seasonId: stri
     sessions: await load('sessions', { gameId: idsOf(games) }),
   };
   const changes = deleteSeason(data, seasonId, cover);
-  await setSeasonAside(db, team, seasonId);
-  return changes;
+  return { ...changes, setAside: (db) => setSeasonAside(db, team, seasonId) };
 }

@@ -10,6 +10,7 @@ import {
 import { loadRecords, type Collection, type Match, type RecordOf } from '../../db/records';
 import { sessionsNearShift } from '../../db/shiftIds';
 import type { Db, Tables } from '../../db/tables';
+import { shareTurn } from '../../turns';
 import type { Context } from '../context';
 import type { Caller } from '../accounts/tokens';
 
@@ -84,8 +85,11 @@ export function scopeOf(
   member: Membership,
   now: string,
 ): TeamScope {
-  const load: TeamScope['load'] = (collection, ...matches) =>
-    loadRecords(db, team.id, collection, matches);
+  const load: TeamScope['load'] = async (collection, ...matches) => {
+    const records = await loadRecords(db, team.id, collection, matches);
+    await shareTurn();
+    return records;
+  };
   return {
     db,
     team,

@@ -2,8 +2,9 @@ import { Refusal, type Changes, type ChangeSet } from '@hlm/shared';
 import { storeChanges } from '../../db/records';
 import type { Transaction } from '../../db/storage';
 import type { Db } from '../../db/tables';
+import { shareTurn } from '../../turns';
 import type { Context } from '../context';
-import { enterToWrite, type Access, type TeamScope } from './teamAccess';
+import { enterToWrite, readTeam, type Access, type TeamScope } from './teamAccess';
 import type { Caller } from '../accounts/tokens';
 
 export interface Writer {
@@ -11,19 +12,24 @@ export interface Writer {
   idempotencyKey?: string;
 }
 
-/** Changes, with a step that stores what devices don't hold, once the records it refers to exist. */
-export type Outcome = Changes & { storeDetail?(): Promise<void> };
+export type Outcome = Changes & {
+  /** Moves rows that the changes would otherwise delete at once. */
+  setAside?(db: Db): Promise<void>;
+  /** Stores what devices don't hold, once the records that it refers to exist. */
+  storeDetail?(db: Db): Promise<void>;
+};
 
 /** Stores changes as the team's next revision, and announces them. The team must be locked. */
 export async function commitChanges(
   { db, announce }: Transaction,
   { team, member, revision: previous }: TeamScope,
-  { storeDetail, ...changes }: Outcome,
+  { setAside, storeDetail, ...changes }: Outcome,
 ): Promise<ChangeSet> {
   const revision = previous + 1;
   await db.updateTable('teams').set({ revision }).where('id', '=', team.id).execute();
+  await setAside?.(db);
   await storeChanges(db, team.id, revision, changes);
-  await storeDetail?.();
+  await storeDetail?.(db);
   const author = { id: member.userId, displayName: member.displayName };
   const changeSet = { teamId: team.id, revision, author, ...changes };
   announce({ changeSet });
@@ -77,12 +83,34 @@ export async function writeOnce(
   }
 }
 
+type Change = (scope: TeamScope) => Outcome | Promise<Outcome>;
+
 export const writeToTeam = (
   context: Context,
   access: Access & Writer,
-  change: (scope: TeamScope) => Outcome | Promise<Outcome>,
+  change: Change,
 ): Promise<ChangeSet> =>
   writeOnce(context, access, async (transaction, now) => {
     const scope = await enterToWrite(transaction.db, access, now);
     return commitChanges(transaction, scope, await change(scope));
   });
+
+/**
+ * Works out a change that only reads, before any lock is taken, so that no other write waits for it.
+ * The result stands, a refusal too, unless the team has changed since. Then it is worked out again.
+ */
+export async function draft(context: Context, access: Access, change: Change): Promise<Change> {
+  let drafted: { scope: TeamScope; outcome: ReturnType<Change> } | undefined;
+  await readTeam(context, access, (scope) => {
+    drafted = { scope, outcome: change(scope) };
+    return drafted.outcome;
+  }).catch((error: unknown) => {
+    // The write meets the same refusal, and can tell whether it is a repeat's.
+    if (!(error instanceof Refusal)) throw error;
+  });
+  await shareTurn();
+  return (scope) =>
+    drafted?.scope.team.id === scope.team.id && drafted.scope.revision === scope.revision
+      ? drafted.outcome
+      : change(scope);
+}

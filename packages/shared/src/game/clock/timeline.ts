@@ -1,6 +1,7 @@
 import { remembered } from '../../remembered';
 import type { Entry } from '../../schemas/entry';
 import { periodLengthMs, type GameFormat } from '../../schemas/format';
+import type { Sliced } from '../slices';
 import type { ClockReading } from '../spans';
 import { isBackdated, isLive, quietMs } from '../standing/entryKinds';
 import type { Standing } from '../standing/standing';
@@ -100,7 +101,7 @@ const foldsOf = remembered(
   (_: Entry) => new Map<number, { entries: readonly Entry[]; fold: Fold }>(),
 );
 
-export function timelineOf(standing: Standing): Timeline {
+export function* timelineOf(standing: Standing): Sliced<Timeline> {
   const { opening, told, overruled, format, recordings } = standing;
   const counts = ({ id }: Entry) => !overruled.get(id)?.includes('clock');
   const entries = overruled.size > 0 ? told.filter(counts) : told;
@@ -109,7 +110,10 @@ export function timelineOf(standing: Standing): Timeline {
     known?.fold.format === format &&
     known.entries.every((entry, index) => entry === entries[index]);
   const fold = goesOn ? { ...known.fold, marks: [...known.fold.marks] } : openingFold(standing);
-  for (const entry of entries.slice(goesOn ? known.entries.length : 0)) apply(fold, entry);
+  for (const entry of entries.slice(goesOn ? known.entries.length : 0)) {
+    apply(fold, entry);
+    yield;
+  }
   foldsOf(opening).set(recordings.length, { entries, fold });
   return { format, marks: fold.marks, end: fold.end };
 }
