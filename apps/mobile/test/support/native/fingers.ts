@@ -27,7 +27,6 @@ function send(type: string, finger: Finger) {
   });
   const touch = asTouch(finger);
   emit(finger.target, type, { ...touch, changedTouches: [touch], touches: down.map(asTouch) });
-  return drawn();
 }
 
 function takesSlides(view: NativeView, axis: 'x' | 'y'): boolean {
@@ -38,21 +37,21 @@ function takesSlides(view: NativeView, axis: 'x' | 'y'): boolean {
   return scrollRange(view) > 0 || (Platform.OS === 'ios' && alwaysBounces);
 }
 
-/** Puts a finger down, `afterMs` after the last thing that any finger did. */
-export async function land(point: Point, afterMs = 2000) {
+function putDown(point: Point, afterMs = 2000) {
   nowMs += afterMs;
   // Android looks for a view only under the first finger.
   const target = (Platform.OS === 'android' && down[0]?.target) || viewAt(point)!;
   const identifier = [0, 1, 2].find((id) => down.every((other) => other.identifier !== id))!;
   const finger = { ...point, identifier, target };
   down.push(finger);
-  await send('topTouchStart', finger);
+  send('topTouchStart', finger);
 
   async function end(type: string) {
     if (!down.includes(finger)) return;
     nowMs += CONTACT_MS;
     down = down.filter((other) => other !== finger);
-    await send(type, finger);
+    send(type, finger);
+    await drawn();
   }
 
   return {
@@ -63,9 +62,19 @@ export async function land(point: Point, afterMs = 2000) {
       const scrolls =
         Math.hypot(x, y) > SCROLL_SLOP &&
         ancestorsOf(target).some((view) => takesSlides(view, axis));
-      await (scrolls ? end('topTouchCancel') : send('topTouchMove', finger));
+      if (scrolls) return end('topTouchCancel');
+      send('topTouchMove', finger);
+      await drawn();
     },
   };
 }
 
-export const tapAt = async (point: Point, afterMs?: number) => (await land(point, afterMs)).lift();
+/** Puts a finger down, `afterMs` after the last thing that any finger did. */
+export async function land(point: Point, afterMs?: number) {
+  const finger = putDown(point, afterMs);
+  await drawn();
+  return finger;
+}
+
+/** It lifts at once, since a long press goes by real time, which a busy machine would give it. */
+export const tapAt = (point: Point, afterMs?: number) => putDown(point, afterMs).lift();
