@@ -27,7 +27,6 @@ function presentModal() {
   const isWanted = !!modalView()?.props.visible;
   if (isWanted === isModalWanted) return;
   isModalWanted = isWanted;
-  if (!isWanted && Platform.OS === 'android') system.isModalPresented = false;
   setTimeout(() => {
     const modal = modalView();
     system.isModalPresented = isWanted;
@@ -37,6 +36,8 @@ function presentModal() {
 }
 
 function reportSoon() {
+  // Android's dialog goes with the commit itself.
+  if (Platform.OS === 'android' && !modalView()?.props.visible) system.isModalPresented = false;
   if (isReportDue) return;
   isReportDue = true;
   setImmediate(() => {
