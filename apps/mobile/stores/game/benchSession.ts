@@ -84,7 +84,10 @@ export function benchSessionOf(sources: BenchSources, openedAt: number): BenchSe
     : may(role, 'edit') && game.status === 'scheduled';
   const hasNoWord = replay.holders.clock ? isOffline : replay.bench.period === 1;
   return {
-    ...{ teamId: team.id, game, replay, draft },
+    teamId: team.id,
+    game,
+    replay,
+    draft,
     roster: rosterOf(sources, replay),
     duties: mayRecord ? dutiesOf(replay, deviceId()) : [],
     isCutOff: !!begun && hasNoWord && isOffTheClock(replay, deviceId()),

@@ -51,8 +51,12 @@ export const shiftsLengthMs = (shifts: readonly PlayedShift[]): number => sum(sh
 const averageShiftMs = (shifts: readonly PlayedShift[]) =>
   shifts.length ? shiftsLengthMs(shifts) / shifts.length : null;
 
-function attendanceOf({ phases }: PlayedGame, playerId: string): Attendance | undefined {
-  const reasons = phases.map(({ squad }) => squad.out[playerId]);
+const squadsOf = remembered(({ phases }: PlayedGame) => [
+  ...new Set(phases.map(({ squad }) => squad)),
+]);
+
+function attendanceOf(game: PlayedGame, playerId: string): Attendance | undefined {
+  const reasons = squadsOf(game).map(({ out }) => out[playerId]);
   const isAway = (reason: (typeof reasons)[number]) => reason === 'absent' || reason === 'sitting';
   if (reasons.includes('hurt')) return 'hurt';
   if (!isAway(reasons[0])) return undefined;
@@ -110,7 +114,7 @@ export const summarise = remembered((game: PlayedGame): IceTimeSummary => {
     if (group) members[group].add(playerId);
     if (netMs > 0) members.G.add(playerId);
   }
-  const outIds = game.phases.flatMap(({ squad }) => Object.keys(squad.out));
+  const outIds = squadsOf(game).flatMap(({ out }) => Object.keys(out));
   for (const playerId of new Set(playersIn([...Object.values(game.lineup.slots), ...outIds]))) {
     const group = ownGroup(game.lineup, playerId);
     if (!tally[playerId]) members[group === 'D' && isPool(game) ? 'F' : group].add(playerId);
