@@ -11,7 +11,9 @@ let site;
 beforeEach(async () => void (site = await newSite()));
 afterEach(() => site.clear());
 
-/** Uploads ever newer versions of one recording. Version n holds 40 shifts of n milliseconds. */
+const PLAYER_IDS = Array.from({ length: 10 }, () => randomUUID());
+
+/** Uploads ever newer versions of one recording. In version n, each shift lasts n milliseconds. */
 function recorderOf(gameId) {
   const path = `/sessions/${randomUUID()}`;
   const recorder = {
@@ -19,8 +21,8 @@ function recorderOf(gameId) {
     acknowledged: 0,
     async uploadNext(client) {
       const version = recorder.acknowledged + 1;
-      const shifts = Array.from({ length: 40 }, () => ({
-        ...shiftOf(randomUUID(), 0, 0),
+      const shifts = PLAYER_IDS.map((playerId) => ({
+        ...shiftOf(playerId, 0, 0),
         startClockMs: version,
       }));
       const upload = uploadOf(gameId, { version, whole: true, shifts });
@@ -56,7 +58,7 @@ test('50 rounds of kill -9 during writes lose nothing acknowledged, and leave no
       expect([recorder.acknowledged, recorder.acknowledged + 1]).toContain(stored?.version ?? 0);
       if (stored) {
         expect(stored.shifts.map((shift) => shift.startClockMs)).toEqual(
-          Array(40).fill(stored.version),
+          PLAYER_IDS.map(() => stored.version),
         );
       }
       // The write whose answer was lost is sent again, as a device would.
