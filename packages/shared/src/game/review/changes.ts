@@ -74,8 +74,8 @@ export const recordsTaps = ({ opening, marks }: Replay, period: number): boolean
 /** The device's changes that don't count: another recorded the same door, or had ended the game. */
 export const uncountedChanges = ({ told, overruled, end }: Replay, deviceId: string) =>
   told.filter(
-    ({ id, type, at, ...entry }) =>
-      type === 'change' &&
+    (entry) =>
+      entry.type === 'change' &&
       entry.deviceId === deviceId &&
-      (overruled.has(id) || (!!end && at > end.at)),
+      (overruled.has(entry.id) || (!!end && entry.at > end.at)),
   );
