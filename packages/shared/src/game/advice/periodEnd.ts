@@ -2,7 +2,7 @@ import type { ActionOf } from '../../schemas/entry';
 import { periodLengthMs, settingsOf } from '../../schemas/format';
 import type { Replay } from '../bench/replay';
 import { hornAt } from '../clock/fit';
-import { lastOf, markOf, marksOf } from '../clock/marks';
+import { markAt, marksOf } from '../clock/marks';
 import { clockAt } from '../clock/timeline';
 import { quietMs } from '../standing/entryKinds';
 import { holdsWholeShift, spreadOf } from './spread';
@@ -22,7 +22,7 @@ export function closingAtHorn(
   horn?: number,
 ): Closing {
   const { marks, format } = replay;
-  const now = markOf(marks, lastOf(marks).entry, at);
+  const now = markAt(marks, at);
   const untilAt = horn ?? hornAt(marks, now, format);
   const spread = spreadOf(replay, periodLengthMs(format, now.period), at, untilAt);
   return { type, finish: 'fit', spread };
@@ -30,7 +30,7 @@ export function closingAtHorn(
 
 /** Changes past 0:00 are play if the phone was ahead, and the next period's starters if it was right. */
 function wasPlayedPastZero({ marks, format, history }: Replay, at: number): boolean {
-  const now = markOf(marks, lastOf(marks).entry, at);
+  const now = markAt(marks, at);
   const lengthMs = periodLengthMs(format, now.period);
   const moves = history.moves.filter(
     ({ period, incoming, outgoing }) =>

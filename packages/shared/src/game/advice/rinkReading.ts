@@ -1,7 +1,7 @@
 import type { ActionOf } from '../../schemas/entry';
 import { periodLengthMs, type GameFormat } from '../../schemas/format';
 import type { Replay } from '../bench/replay';
-import { lastOf, markOf } from '../clock/marks';
+import { lastOf, markAt } from '../clock/marks';
 import { stretchesToFit } from '../clock/stretches';
 import { clockAt } from '../clock/timeline';
 import { sum } from '../spans';
@@ -26,7 +26,7 @@ export function aheadOfRinkMs(replay: Replay, clockMs: number, at: number): numb
 /** A difference of about one stoppage arose just now, unless that would lose a shift or ignore a pause. */
 export function matchingFor(replay: Replay, clockMs: number, at: number): Matching {
   const { marks, history } = replay;
-  const now = markOf(marks, lastOf(marks).entry, at);
+  const now = markAt(marks, at);
   const aheadMs = aheadOfRinkMs(replay, clockMs, at);
   const playedMs = now.playedMs - aheadMs;
   const undone = history.moves.filter(

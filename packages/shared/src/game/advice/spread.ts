@@ -3,7 +3,7 @@ import type { Spread } from '../../schemas/entry';
 import { periodLengthMs, settingsOf } from '../../schemas/format';
 import type { Move, Phase } from '../bench/benchState';
 import { playOn, type Replay } from '../bench/replay';
-import { lastOf, markOf, type Mark } from '../clock/marks';
+import { markAt, type Mark } from '../clock/marks';
 import { sharedOut, stretchesToFit, type Stretch } from '../clock/stretches';
 import { lengthOf, overlapMs, sum } from '../spans';
 
@@ -123,7 +123,7 @@ function lengthsOf(replay: Replay, stretches: Stretch[], totalMs: number, now: n
  * period to `playedMs`. Play stopped at `untilAt`. The entry stores the answer, so this can improve.
  */
 export function spreadOf(replay: Replay, playedMs: number, at: number, untilAt = at): Spread {
-  const now = markOf(replay.marks, lastOf(replay.marks).entry, at);
+  const now = markAt(replay.marks, at);
   const marks = [...replay.marks, now].map((mark): Mark =>
     mark.at > untilAt ? { ...mark, at: untilAt } : mark,
   );

@@ -38,6 +38,10 @@ export function markOf(marks: readonly Mark[], entry: Entry, moment = momentOf(e
   return { entry, at, period, playedMs: playedAt(last, at), running };
 }
 
+/** Where the clock stands at a moment, if nothing more is entered. */
+export const markAt = (marks: readonly Mark[], at: number): Mark =>
+  markOf(marks, lastOf(marks).entry, at);
+
 /** Where a period's marks begin and end. */
 export const rangeOf = (marks: readonly Mark[], period: number): [number, number] => [
   countBefore(marks, (mark) => mark.period >= period),
