@@ -2,6 +2,7 @@ import { LIMITS } from './limits';
 import { idsNamedIn } from './namedIds';
 import { Refusal } from './refusal';
 import { remembered } from './remembered';
+import { resumed } from './resumed';
 import type { Entry } from './schemas/entry';
 import type { OnIce } from './schemas/shift';
 import type { Tap } from './schemas/tap';
@@ -78,10 +79,21 @@ export const sizeOfEntry = remembered((entry: Entry) => {
   };
 });
 
-/** How much some entries come to, found without replaying them. */
-export function sizeOfLog(entries: readonly Entry[]) {
-  const [playerIds, listedIds, deviceIds] = [new Set<string>(), new Set<string>(), new Set()];
-  let [bytes, steps, breadth, spots] = [0, 0, 0, 0];
+interface Size {
+  bytes: number;
+  steps: number;
+  breadth: number;
+  spots: number;
+  playerIds: Set<string>;
+  listedIds: Set<string>;
+  deviceIds: Set<string>;
+}
+
+const addedUp = resumed((entries: readonly Entry[], before: Size | undefined): Size => {
+  let { bytes = 0, steps = 0, breadth = 0, spots = 0 } = before ?? {};
+  const playerIds = new Set(before?.playerIds);
+  const listedIds = new Set(before?.listedIds);
+  const deviceIds = new Set(before?.deviceIds);
   for (const entry of entries) {
     const size = sizeOfEntry(entry);
     bytes += size.bytes;
@@ -92,8 +104,16 @@ export function sizeOfLog(entries: readonly Entry[]) {
     for (const id of size.listedIds) listedIds.add(id);
     deviceIds.add(entry.deviceId);
   }
-  breadth += Math.max(LEAST_BREADTH, playerIds.size) + SLIGHT * (listedIds.size + deviceIds.size);
-  return { bytes, steps, breadth, spots, playerIds, listedIds };
+  return { bytes, steps, breadth, spots, playerIds, listedIds, deviceIds };
+});
+
+/** How much some entries come to, found without replaying them. */
+export function sizeOfLog(entries: readonly Entry[]): Size {
+  const size = addedUp(entries);
+  const { playerIds, listedIds, deviceIds } = size;
+  const named =
+    Math.max(LEAST_BREADTH, playerIds.size) + SLIGHT * (listedIds.size + deviceIds.size);
+  return { ...size, breadth: size.breadth + named };
 }
 
 /** The first limit that all of a game's entries break, if any. */

@@ -119,10 +119,10 @@ export async function readLog(
   const entries = entriesOf(log);
   if (!refusalOfLog(entries)) return { log, isWhole: true };
 
-  entries.sort(inLogOrder);
-  const counts = entries.map((_, index) => index + 1);
-  const fitting = countBefore(counts, (count) => !!refusalOfLog(entries.slice(0, count)));
-  return { log: withEntries(EMPTY_LOG, entries.slice(0, fitting)), isWhole: false };
+  const inOrder = [...entries].sort(inLogOrder);
+  const counts = inOrder.map((_, index) => index + 1);
+  const fitting = countBefore(counts, (count) => !!refusalOfLog(inOrder.slice(0, count)));
+  return { log: withEntries(EMPTY_LOG, inOrder.slice(0, fitting)), isWhole: false };
 }
 
 export async function loadLog(

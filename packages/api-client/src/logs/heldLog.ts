@@ -97,8 +97,10 @@ export class HeldLog {
     if (!this.isLoaded || this.isEmpty) return;
     const { teamId, game, isOwn, refusal, usedAt } = this;
     const { entries } = this.stored;
-    const firstUnsent = this.unsent.size ? entries.findIndex(({ id }) => this.unsent.has(id)) : -1;
-    const sentCount = firstUnsent < 0 ? entries.length : firstUnsent;
+    // From the end, where the unsent ones are.
+    let sentCount = entries.length;
+    for (let left = this.unsent.size; left > 0 && sentCount > 0;)
+      if (this.unsent.has((entries[--sentCount] as Entry).id)) left--;
     const cached = this.isCache ? { digest: this.digest, usedAt } : undefined;
     this.stored.save({ teamId, game, isOwn, sentCount, refusal, cached });
   }

@@ -19,6 +19,7 @@ export { isPool, poolSpots } from './bench/lines';
 export * from './bench/replay';
 export type { Mark } from './clock/marks';
 export { clockAt, type Clock } from './clock/timeline';
+export * from './corrections/gameSoFar';
 export type { Gap } from './corrections/gaps';
 export * from './corrections/playedGame';
 export * from './corrections/shiftRules';

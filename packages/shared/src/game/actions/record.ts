@@ -88,9 +88,10 @@ export function entriesFor(
   if (!first || (isLive(first) && (replay.end || changesNothing(replay, first, signature))))
     return [];
   for (const action of actions) mustBeSoundAction(replay, action);
-  mustFitInGame(entriesOf(replay.log).concat(entries));
   const { at, serial } = placeFor(replay, first);
-  return entries.map((entry, index) => {
+  const placed = entries.map((entry, index) => {
     return { ...entry, at, serial: serial + index, ...(index > 0 && { partOf: first.id }) };
   });
+  mustFitInGame(entriesOf(replay.log).concat(placed));
+  return placed;
 }

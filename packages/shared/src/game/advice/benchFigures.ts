@@ -3,8 +3,8 @@ import { periodLengthMs, settingsOf } from '../../schemas/format';
 import { isAvailable, isUsualCount, playersOfLine, strengthOf } from '../bench/availability';
 import type { BenchState } from '../bench/benchState';
 import { playersIn, playersOnIce, skatersOnIce, spotsAt, type SkaterGroup } from '../bench/ice';
-import { doorOf, isPool } from '../bench/lines';
-import type { PlayedGame } from '../corrections/playedGame';
+import { doorsOf, isPool } from '../bench/lines';
+import type { GameSoFar } from '../corrections/gameSoFar';
 import { sum } from '../spans';
 import { behindMs, tallyOf } from '../totals/tally';
 
@@ -46,18 +46,21 @@ export function shiftTimerMs(state: BenchState, group: Group): number {
   return Math.max(0, Math.min(inPeriodMs, gameMs - Math.max(sent[group].gameMs, sinceMs)));
 }
 
+/** In shifts: the lead that is let pass, and the most by which a shift is cut. */
+const LEAD_ALLOWED = 0.5;
+const MOST_CUT = 0.25;
+
 /** Two lines can only alternate, so under even time the one that is ahead is called in early. */
-export function isShiftOver(game: PlayedGame, group: SkaterGroup): boolean {
+export function isShiftOver(game: GameSoFar, group: SkaterGroup): boolean {
   const { bench } = game;
   const { shiftSec, rotation } = settingsOf(bench.format);
+  const shiftMs = shiftSec * 1000;
   const timerMs = shiftTimerMs(bench, group);
-  const { members } = doorOf(bench, group);
   const on = isPool(bench) ? skatersOnIce(bench.onIce) : playersIn(bench.onIce[group]);
-  const alternates = rotation !== 'position' && on.length > 0 && members.length === 2 * on.length;
+  const alternates = on.length > 0 && doorsOf(bench)[group].length === 2 * on.length;
+  if (rotation === 'position' || !alternates) return timerMs >= shiftMs;
   // They have gained half of this shift on their share, and their lead is twice what is left.
-  const leadMs = alternates
-    ? (-2 * sum(on.map((id) => behindMs(tallyOf(game)[id])))) / on.length - timerMs
-    : 0;
-  const earlyMs = Math.max(0, Math.min(leadMs - shiftSec * 500, shiftSec * 250));
-  return timerMs >= shiftSec * 1000 - earlyMs;
+  const leadMs = (-2 * sum(on.map((id) => behindMs(tallyOf(game)[id])))) / on.length - timerMs;
+  const cutMs = Math.max(0, Math.min(leadMs - LEAD_ALLOWED * shiftMs, MOST_CUT * shiftMs));
+  return timerMs >= shiftMs - cutMs;
 }

@@ -10,8 +10,8 @@ import { settingsOf } from '../../schemas/format';
 import { playersOfLine } from '../bench/availability';
 import type { BenchState } from '../bench/benchState';
 import { playersIn, skatersOnIce, spotsAt, type SkaterGroup } from '../bench/ice';
-import { doorOf, isPool } from '../bench/lines';
-import type { PlayedGame } from '../corrections/playedGame';
+import { doorsOf, isPool, positionsAt } from '../bench/lines';
+import type { GameSoFar } from '../corrections/gameSoFar';
 import { sum } from '../spans';
 import { behindMs, tallyOf } from '../totals/tally';
 
@@ -48,17 +48,17 @@ function linesOf(bench: BenchState, group: SkaterGroup, members: readonly string
  * A group at its door. Everyone who waits falls behind at one rate, so comparing them gives the
  * same answer from one change to the next.
  */
-function queueOf(game: PlayedGame, group: SkaterGroup, count: number, taken: readonly string[]) {
+function queueOf(game: GameSoFar, group: SkaterGroup, count: number, taken: readonly string[]) {
   const { bench } = game;
-  const door = doorOf(bench, group);
-  const members = door.members.filter((id) => !taken.includes(id));
+  const members = doorsOf(bench)[group].filter((id) => !taken.includes(id));
   const { lines, staysWhole } = linesOf(bench, group, count > 1 ? members : []);
   const on = skatersOnIce(bench.onIce).filter((id) => members.includes(id));
   // Filling in is no turn, unless the whole group went on one by one.
   const sent = on.filter((id) => !bench.fillIns.includes(id));
   const waiting = members.filter((id) => !(sent.length > 0 ? sent : on).includes(id));
 
-  const behind = (id: string) => behindMs(tallyOf(game)[id]);
+  const tally = tallyOf(game);
+  const behind = (id: string) => behindMs(tally[id]);
   const furtherBy = (one: string, other: string) => Math.round(behind(one) - behind(other));
   const mostBehindFirst = (ids: readonly string[]) => [...ids].sort((a, b) => furtherBy(b, a));
   const waited = (id: string) => bench.sent[group].count - (bench.cameOn[id]?.turn ?? 0);
@@ -69,7 +69,6 @@ function queueOf(game: PlayedGame, group: SkaterGroup, count: number, taken: rea
   const twoRounds = 2 * Math.ceil(members.length / count);
   const isDue = (id: string, place: number) => waited(id) + changesUntil(place) >= twoRounds;
   return {
-    ...door,
     members,
     waiting,
     lines,
@@ -105,16 +104,16 @@ function fromLine({ ids }: Line, following: Line | undefined, queue: Queue, coun
   return [...(isEven ? mostBehindFirst(own) : own), ...fillers].slice(0, count);
 }
 
-function fromDoor({ waiting, centres, wingers, isByPosition }: Queue, count: number): string[] {
-  const [centre] = centres.filter((id) => waiting.includes(id));
-  const wings = wingers.filter((id) => waiting.includes(id)).slice(0, 2);
-  const isLine = isByPosition && count === 3 && centre && wings.length === 2;
-  return isLine ? playersIn([wings[0], centre, wings[1]]) : waiting.slice(0, count);
+function fromDoor(bench: BenchState, group: SkaterGroup, waiting: string[], count: number) {
+  const { centres = [], wingers = [] } = (count === 3 && positionsAt(bench, group)) || {};
+  const centre = centres.find((id) => waiting.includes(id));
+  const [left, right] = wingers.filter((id) => waiting.includes(id));
+  return left && centre && right ? [left, centre, right] : waiting.slice(0, count);
 }
 
 /** Who of a group goes on next, leaving out `taken`, and the line that they go as. */
 export function nextOfGroup(
-  game: PlayedGame,
+  game: GameSoFar,
   group: SkaterGroup,
   count: number,
   taken: readonly string[] = [],
@@ -126,7 +125,9 @@ export function nextOfGroup(
     return { playerIds: [...waiting, ...(isEven ? mostBehindFirst(on) : on)].slice(0, count) };
   }
   const [line, following] = linesInTurn(queue);
-  let going = line ? fromLine(line, following, queue, count) : fromDoor(queue, count);
+  let going = line
+    ? fromLine(line, following, queue, count)
+    : fromDoor(game.bench, group, waiting, count);
 
   /** Each claimant may take the place of the chosen player who is furthest ahead. */
   function offerTo(claimants: readonly string[], isOwed: (one: string, over: string) => boolean) {

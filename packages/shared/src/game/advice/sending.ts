@@ -15,8 +15,8 @@ import {
   USUAL_SPOTS,
   type SkaterGroup,
 } from '../bench/ice';
-import { availableOfLine, availableOfUnit, doorOf, isPool, poolSpots } from '../bench/lines';
-import type { PlayedGame } from '../corrections/playedGame';
+import { availableOfLine, availableOfUnit, doorsOf, isPool, poolSpots } from '../bench/lines';
+import type { GameSoFar } from '../corrections/gameSoFar';
 import { nextOfGroup } from './rotation';
 
 /** A button's players, and the taps that send just them. */
@@ -52,8 +52,9 @@ const skatersWanted = (bench: BenchState) => strengthOf(bench) + (extraAttacker(
 /** The usual shape. A group that hasn't the players leaves its spots to the other. */
 function shapeOf(bench: BenchState): Record<SkaterGroup, number> {
   const total = skatersWanted(bench);
-  const [forwards = 0, defence = 0] = SKATER_GROUPS.map((g) => doorOf(bench, g).members.length);
-  const D = Math.min(defence, Math.max(spotsAt(strengthOf(bench)).D, total - forwards));
+  const { F: forwards, D: defence } = doorsOf(bench);
+  const usual = spotsAt(strengthOf(bench)).D;
+  const D = Math.min(defence.length, Math.max(usual, total - forwards.length));
   return { F: total - D, D };
 }
 
@@ -85,7 +86,7 @@ function inSpots({ lineup }: BenchState, group: SkaterGroup, playerIds: string[]
 
 /** Fills a group up to `count` from the order. */
 function toppedUp(
-  game: PlayedGame,
+  game: GameSoFar,
   group: SkaterGroup,
   spots: Spots,
   count: number,
@@ -97,7 +98,7 @@ function toppedUp(
 }
 
 /** Adds the taps that bring the other group, of whom `stay` may stay, to the right count. */
-function withOtherGroup(game: PlayedGame, group: SkaterGroup, own: Sending, stay: Spots): Sending {
+function withOtherGroup(game: GameSoFar, group: SkaterGroup, own: Sending, stay: Spots): Sending {
   const { bench } = game;
   const other = otherThan(group);
   const count = Math.min(skatersWanted(bench) - own.playerIds.length, shapeOf(bench)[other] + 1);
@@ -117,7 +118,7 @@ function withOtherGroup(game: PlayedGame, group: SkaterGroup, own: Sending, stay
 }
 
 /** One group changes. A player who came out of the box into the other's spot gives it back. */
-function nextAlone(game: PlayedGame, group: SkaterGroup, doors: Doors): Sending {
+function nextAlone(game: GameSoFar, group: SkaterGroup, doors: Doors): Sending {
   const { bench } = game;
   const hasBoth = doors.includes(otherThan(group));
   const isOutOfPlace = (id: string) =>
@@ -130,7 +131,7 @@ function nextAlone(game: PlayedGame, group: SkaterGroup, doors: Doors): Sending 
   return hasBoth ? withOtherGroup(game, group, own, stay) : own;
 }
 
-const isFromBox = ({ bench, replay }: PlayedGame, playerId: string): boolean =>
+const isFromBox = ({ bench, replay }: GameSoFar, playerId: string): boolean =>
   replay.history.moves.some(
     ({ mark }) =>
       mark.entry.id === bench.cameOn[playerId]?.entryId &&
@@ -138,7 +139,7 @@ const isFromBox = ({ bench, replay }: PlayedGame, playerId: string): boolean =>
   );
 
 /** What Next sends for one group or both, on a device that runs `doors`. */
-export function nextUp(game: PlayedGame, groups: Doors, doors: Doors = SKATER_GROUPS): Sending {
+export function nextUp(game: GameSoFar, groups: Doors, doors: Doors = SKATER_GROUPS): Sending {
   const { bench } = game;
   if (isPool(bench)) {
     const { playerIds } = nextOfGroup(game, 'F', skatersWanted(bench));
@@ -154,7 +155,7 @@ export function nextUp(game: PlayedGame, groups: Doors, doors: Doors = SKATER_GR
 }
 
 /** A line goes out as it is, holes and all. Short-handed, it is cut down or filled to the right count. */
-export function sendLine(game: PlayedGame, line: LineKey, doors: Doors = SKATER_GROUPS): Sending {
+export function sendLine(game: GameSoFar, line: LineKey, doors: Doors = SKATER_GROUPS): Sending {
   const { bench } = game;
   const group = groupOfLine(line);
   if (group === 'G') return sending({ G: availableOfLine(bench, line) }, line);
@@ -170,7 +171,7 @@ export function sendLine(game: PlayedGame, line: LineKey, doors: Doors = SKATER_
 }
 
 /** A unit is cut down to the strength, and its unavailable players are replaced from the order. */
-export function sendUnit(game: PlayedGame, unit: UnitKey, doors: Doors = SKATER_GROUPS): Sending {
+export function sendUnit(game: GameSoFar, unit: UnitKey, doors: Doors = SKATER_GROUPS): Sending {
   const { bench } = game;
   const isOvertime = bench.period > bench.format.periodsSec.length;
   // Three skaters, when no two penalties call for them, mean that the game is three a side.
@@ -195,11 +196,11 @@ export function sendUnit(game: PlayedGame, unit: UnitKey, doors: Doors = SKATER_
   return beginsThree ? { ...sent, taps: [{ type: 'skaters', skaters: 3 }, ...sent.taps] } : sent;
 }
 
-export const filledUnits = ({ lineup }: BenchState, kind: UnitKind): UnitKey[] =>
+export const filledUnits = ({ lineup }: Pick<BenchState, 'lineup'>, kind: UnitKind): UnitKey[] =>
   UNIT_KINDS[kind].filter((unit) => isUnitFilled(lineup.units, unit));
 
 /** The units of a kind take turns. After any line has been sent, the first unit starts again. */
-export function nextUnit(game: PlayedGame, kind: UnitKind, doors: Doors = SKATER_GROUPS) {
+export function nextUnit(game: GameSoFar, kind: UnitKind, doors: Doors = SKATER_GROUPS) {
   const units = filledUnits(game.bench, kind);
   const unit =
     units.find((each) => doors.some((door) => game.bench.sent[door].as !== each)) ?? units[0];

@@ -1,4 +1,5 @@
 import { remembered } from '../../remembered';
+import { runTo, stopsWithin, type Run } from '../../resumed';
 import type { Entry } from '../../schemas/entry';
 import { periodLengthMs, type GameFormat } from '../../schemas/format';
 import type { Sliced } from '../slices';
@@ -97,24 +98,22 @@ function apply(fold: Fold, entry: Entry): void {
 }
 
 /** Each game's latest timeline, by how many sessions it joins, which a new entry only extends. */
-const foldsOf = remembered(
-  (_: Entry) => new Map<number, { entries: readonly Entry[]; fold: Fold }>(),
-);
+const runsOf = remembered((_: Entry) => new Map<number, Run<Entry, Fold>>());
 
 export function* timelineOf(standing: Standing): Sliced<Timeline> {
   const { opening, told, overruled, format, recordings } = standing;
   const counts = ({ id }: Entry) => !overruled.get(id)?.includes('clock');
   const entries = overruled.size > 0 ? told.filter(counts) : told;
-  const known = foldsOf(opening).get(recordings.length);
-  const goesOn =
-    known?.fold.format === format &&
-    known.entries.every((entry, index) => entry === entries[index]);
-  const fold = goesOn ? { ...known.fold, marks: [...known.fold.marks] } : openingFold(standing);
-  for (const entry of entries.slice(goesOn ? known.entries.length : 0)) {
+  const stops = stopsWithin(runsOf(opening).get(recordings.length), entries).filter(
+    ({ total }) => total.format === format,
+  );
+  const from = stops.at(-1);
+  const fold = from ? { ...from.total, marks: from.total.marks.slice() } : openingFold(standing);
+  for (const entry of entries.slice(from?.count)) {
     apply(fold, entry);
     yield;
   }
-  foldsOf(opening).set(recordings.length, { entries, fold });
+  runsOf(opening).set(recordings.length, runTo(entries, fold, stops));
   return { format, marks: fold.marks, end: fold.end };
 }
 

@@ -5,6 +5,7 @@ import type { PlayedShift } from '../bench/benchState';
 import type { Replay } from '../bench/replay';
 import { onTheSecond, placeOf } from '../clock/marks';
 import { groupBy, lengthOf, without, type Span } from '../spans';
+import { besideChanges } from '../standing/entryKinds';
 
 /** What is left of a shift outside the cuts. The API names shifts, so each piece has an id. */
 export const shiftWithout = (shift: PlayedShift, cuts: readonly Span[]): PlayedShift[] =>
@@ -51,7 +52,8 @@ function corrected({ marks, format }: Replay, own: PlayedShift[], entry: EntryOf
 /** The shifts as their corrections leave them, in no order. The later of two wins. */
 export function withCorrections(replay: Replay, recorded: PlayedShift[]): PlayedShift[] {
   const types = ['correct', 'saveShift', 'deleteShift'];
-  if (!replay.entries.some(({ type }) => types.includes(type))) return recorded;
+  const entries = besideChanges(replay.entries);
+  if (!entries.some(({ type }) => types.includes(type))) return recorded;
   const byPlayer = groupBy(recorded, ({ playerId }) => playerId);
   let formatThen = replay.opening.format;
 
@@ -81,7 +83,7 @@ export function withCorrections(replay: Replay, recorded: PlayedShift[]): Played
     byPlayer.set(playerId, lengthOf(saved) > 0 ? [...others, saved] : others);
   }
 
-  for (const entry of replay.entries) {
+  for (const entry of entries) {
     if (entry.type === 'format') formatThen = entry.format;
     else if (entry.type === 'saveShift') save(entry);
     else if (entry.type === 'deleteShift') take(entry.shiftId);

@@ -1,3 +1,4 @@
+import type { Entry } from '../../schemas/entry';
 import type { Tap } from '../../schemas/tap';
 import type { Move } from '../bench/benchState';
 import type { Replay } from '../bench/replay';
@@ -72,10 +73,12 @@ export const recordsTaps = ({ opening, marks }: Replay, period: number): boolean
   marks.slice(opening.upload ? 1 : 0).some((mark) => mark.period === period);
 
 /** The device's changes that don't count: another recorded the same door, or had ended the game. */
-export const uncountedChanges = ({ told, overruled, end }: Replay, deviceId: string) =>
-  told.filter(
+export function uncountedChanges({ told, overruled, end }: Replay, deviceId: string): Entry[] {
+  if (overruled.size === 0 && !end) return [];
+  return told.filter(
     (entry) =>
       entry.type === 'change' &&
       entry.deviceId === deviceId &&
       (overruled.has(entry.id) || (!!end && entry.at > end.at)),
   );
+}

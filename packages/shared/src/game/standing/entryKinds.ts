@@ -1,3 +1,4 @@
+import { remembered } from '../../remembered';
 import type { Entry } from '../../schemas/entry';
 import { settingsOf, type GameFormat } from '../../schemas/format';
 import type { Tap } from '../../schemas/tap';
@@ -8,6 +9,11 @@ const PREPARATIONS: Tap['type'][] = ['lineup', 'sit', 'back', 'skaters'];
 /** A tap or a use of the clock. The rest are mends, and say nothing of who is recording. */
 export const isLive = (entry: Entry): boolean =>
   entry.type === 'change' || (CLOCK_TYPES.has(entry.type) && !isBackdated(entry));
+
+/** Nearly all of a game's entries are changes, so whatever looks for another kind looks among these. */
+export const besideChanges = remembered((entries: readonly Entry[]): Entry[] =>
+  entries.filter(({ type }) => type !== 'change'),
+);
 
 /** A use of the clock that was entered afterwards. */
 export const isBackdated = (entry: Entry): entry is Entry & { when: number } =>

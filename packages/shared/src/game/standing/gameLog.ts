@@ -79,7 +79,7 @@ export function withEntries(log: GameLog, entries: readonly Entry[]): GameLog {
 }
 
 export const entriesOf = (log: GameLog): Entry[] =>
-  Object.values(log.sessions).flatMap(({ entries }) => entries);
+  Array<Entry>().concat(...Object.values(log.sessions).map(({ entries }) => entries));
 
 export const withMergedPlayers = (log: GameLog, mergedIds: GameLog['mergedIds']): GameLog =>
   dequal(log.mergedIds, mergedIds) ? log : withEntries({ sessions: {}, mergedIds }, entriesOf(log));

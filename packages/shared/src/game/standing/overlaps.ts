@@ -3,7 +3,7 @@ import { DUTIES, type Duty, type Entry } from '../../schemas/entry';
 import type { Dressed, Tap } from '../../schemas/tap';
 import { countBefore, groupBy } from '../spans';
 import { isDoorClaim, withClockStarted, type Holders } from './duties';
-import { isLive, quietMs } from './entryKinds';
+import { besideChanges, isLive, quietMs } from './entryKinds';
 import type { Opening } from './plainShifts';
 
 /** Two devices' taps this close together are of one change. */
@@ -135,7 +135,8 @@ export function overlapsOf(entries: readonly Entry[], opening: Opening): Overlap
     if (holders[duty]?.deviceId === deviceId) heardAt[duty] = at;
   }
 
-  for (const entry of entries) {
+  // One device's changes overlap nothing, and pass no duty on.
+  for (const entry of isShared ? entries : besideChanges(entries)) {
     if (entry.type === 'claim') {
       if (entry.rink && isClockOverruled(entry)) overruled.set(entry.id, ['clock']);
       const takesLead = entry.sessionId === opening.sessionId || isDoorClaim(entry);
@@ -144,7 +145,7 @@ export function overlapsOf(entries: readonly Entry[], opening: Opening): Overlap
         if (takesLead) leads[duty] = deviceOf(entry);
       }
     } else if (entry.type === 'change') {
-      const doors = isShared ? doorsOf(entry) : [];
+      const doors = doorsOf(entry);
       const lost = doors.filter((door) => isDoorOverruled(entry, door));
       if (lost.length > 0) overruled.set(entry.id, lost);
       for (const door of doors) if (door !== 'G' && !lost.includes(door)) note(entry, door);

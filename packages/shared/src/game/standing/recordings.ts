@@ -1,7 +1,7 @@
 import { remembered } from '../../remembered';
 import type { Entry } from '../../schemas/entry';
 import { groupBy } from '../spans';
-import { beginsGame } from './entryKinds';
+import { beginsGame, besideChanges } from './entryKinds';
 import { inLogOrder, type GameLog } from './gameLog';
 import { openingOf, type Opening } from './plainShifts';
 import { withoutUndone } from './undone';
@@ -22,7 +22,7 @@ function recordingOf(opening: Opening, entries: Entry[]): Recording {
   const haveAllLeft = () =>
     entries.every((entry) => leavers.has(entry.deviceId) || !beginsGame(entry));
   let discard: Entry | undefined;
-  for (const entry of entries.filter((each) => each.type === 'discard')) {
+  for (const entry of besideChanges(entries).filter((each) => each.type === 'discard')) {
     leavers.add(entry.deviceId);
     if (!entry.onlyOwn || haveAllLeft()) discard = entry;
   }
@@ -35,19 +35,15 @@ function recordingOf(opening: Opening, entries: Entry[]): Recording {
 /** Every session that has an opening, oldest first. */
 export const recordingsOf = remembered((log: GameLog): Recording[] => {
   const sessions = Object.values(log.sessions);
-  const [first, ...others] = sessions.map(({ read }) => read);
-  const all =
-    others.length > 0
-      ? others
-          .flat()
-          .concat(first ?? [])
-          .sort(inLogOrder)
-      : first;
-  const bySession = groupBy(withoutUndone(all ?? []), ({ sessionId }) => sessionId);
+  const isAlone = sessions.length === 1;
+  const all = Array<Entry>().concat(...sessions.map(({ read }) => read));
+  const standing = withoutUndone(isAlone ? all : all.sort(inLogOrder));
+  const bySession = isAlone ? undefined : groupBy(standing, ({ sessionId }) => sessionId);
+  const entriesIn = (id: string) => (bySession ? (bySession.get(id) ?? []) : standing);
   return sessions
     .flatMap((session) => openingOf(session) ?? [])
     .sort(inLogOrder)
-    .map((opening) => recordingOf(opening, bySession.get(opening.sessionId) ?? []));
+    .map((opening) => recordingOf(opening, entriesIn(opening.sessionId)));
 });
 
 /** It has begun and is not discarded, so it can count. */

@@ -1,7 +1,7 @@
 import type { Entry } from '../../schemas/entry';
 import type { GameFormat } from '../../schemas/format';
 import type { Holders } from './duties';
-import { beginsGame, isBackdated, momentOf } from './entryKinds';
+import { beginsGame, besideChanges, isBackdated, momentOf } from './entryKinds';
 import { inLogOrder, type GameLog } from './gameLog';
 import { overlapsOf, type Overlaps } from './overlaps';
 import type { Opening } from './plainShifts';
@@ -27,14 +27,18 @@ export interface Standing extends Overlaps {
 
 /** A leaver's changes go, but their clock stays, since the others' changes are placed by it. */
 function leaversOf(entries: readonly Entry[]): string[] {
-  const discards = entries.filter((entry) => entry.type === 'discard' && entry.onlyOwn);
+  const discards = besideChanges(entries).filter(
+    (entry) => entry.type === 'discard' && entry.onlyOwn,
+  );
   const hasCarriedOn = ({ deviceId, at }: Entry) =>
     entries.some((entry) => entry.deviceId === deviceId && entry.at > at && beginsGame(entry));
   return discards.filter((discard) => !hasCarriedOn(discard)).map(({ deviceId }) => deviceId);
 }
 
 export const inOrderTold = (entries: Entry[]): Entry[] =>
-  entries.some(isBackdated) ? [...entries].sort((a, b) => momentOf(a) - momentOf(b)) : entries;
+  besideChanges(entries).some(isBackdated)
+    ? [...entries].sort((a, b) => momentOf(a) - momentOf(b))
+    : entries;
 
 export function standingOf(
   log: GameLog,
@@ -57,7 +61,10 @@ export function standingOf(
     entries,
     leavers,
     overruled,
-    format: entries.filter((entry) => entry.type === 'format').at(-1)?.format ?? opening.format,
+    format:
+      besideChanges(entries)
+        .filter((entry) => entry.type === 'format')
+        .at(-1)?.format ?? opening.format,
     told: inOrderTold(kept),
     holders: Object.fromEntries(stayers) as Holders,
   };
