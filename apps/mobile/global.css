@@ -103,3 +103,12 @@
     user-select: none;
   }
 }
+
+@layer utilities {
+  /* As on a phone, it only clips. A browser then keeps no scroll state for it, and repaints it alone. */
+  div.overflow-hidden,
+  button.overflow-hidden {
+    overflow: clip;
+    isolation: isolate;
+  }
+}

@@ -12,6 +12,8 @@ afterEach(() => jest.restoreAllMocks());
 test('a game is tracked through a locked phone, ended and shared', async () => {
   let now = Date.now();
   jest.spyOn(Date, 'now').mockImplementation(() => now);
+  // Both clocks stand, or a slow machine would look like a phone whose time was set back.
+  jest.spyOn(performance, 'now').mockReturnValue(performance.now());
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const unlockAfter = (seconds) =>
     act(async () => {

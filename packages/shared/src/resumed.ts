@@ -17,12 +17,16 @@ export const RECENT_STOPS = 4;
 export function stopsWithin<Item, Total>(
   run: Run<Item, Total> | undefined,
   items: readonly Item[],
-  isSame: (earlier: Item, item: Item) => boolean = Object.is,
+  isSame?: (earlier: Item, item: Item) => boolean,
 ): Stop<Total>[] {
   if (!run) return [];
   const most = Math.min(run.items.length, items.length);
   let shared = 0;
-  while (shared < most && isSame(run.items[shared] as Item, items[shared] as Item)) shared++;
+  for (; shared < most; shared++) {
+    const earlier = run.items[shared] as Item;
+    const item = items[shared] as Item;
+    if (isSame ? !isSame(earlier, item) : earlier !== item) break;
+  }
   return run.stops.filter(({ count }) => count <= shared);
 }
 
@@ -34,7 +38,7 @@ export function runTo<Item, Total>(items: readonly Item[], total: Total, stops: 
 
 /** Adds up a list, going on from where it last got to. `extend` must leave `before` as it is. */
 export function resumed<Item extends object, Total, Given = void>(
-  extend: (items: readonly Item[], before: Total | undefined, given: Given) => Total,
+  extend: (added: readonly Item[], before: Total | undefined, given: Given) => Total,
 ) {
   const runs = new WeakMap<Item, Run<Item, Total>>();
   return (items: readonly Item[], given: Given): Total => {

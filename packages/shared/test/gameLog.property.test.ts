@@ -278,6 +278,15 @@ test('after any fit, total time is the head count times the clock played, and no
   });
 });
 
+test('a log read through a merge again, as the server does at each tap, replays only the tap', () => {
+  const phone = new Phone().open().play([0, start], [5, line('F2')], [10, line('F3')]);
+  const movesRead = () =>
+    replayOf(withMergedPlayers(phone.log, { [slots.F1C]: slots.F2C }), null).history.moves;
+  const before = movesRead();
+  phone.play([15, line('F4')]);
+  expect(movesRead()[1]).toBe(before[1]);
+});
+
 test('a tap, or its undo, late in a game works out nothing early in it again', () => {
   const phone = new Phone().open().play([0, start]);
   for (let turn = 1; turn < 200; turn++) phone.play([turn * 5, line(`F${(turn % 4) + 1}`)]);

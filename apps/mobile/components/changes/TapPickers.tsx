@@ -86,7 +86,8 @@ export function LinePicker(props: PickerProps & { group: Group; onIceIds: readon
   const { lineup, players, group, onIceIds, tap, onChange } = props;
   const isOwn = (playerId: string) => ownGroup(lineup, playerId) === group;
   const sentIds = sentAs(tap) ? undefined : playersSent(tap);
-  const sendPlayers = (ids: string[]) => onChange({ type: 'ice', onIce: { [group]: ids } });
+  const sendPlayers = (ids: readonly string[]) =>
+    onChange({ type: 'ice', onIce: { [group]: [...ids] } });
   const startFrom =
     tap?.type === 'line'
       ? playersOfLine(lineup.slots, tap.line)

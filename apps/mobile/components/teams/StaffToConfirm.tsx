@@ -1,18 +1,13 @@
-import { useShallow } from 'zustand/react/shallow';
+import { useSyncInView } from '../../hooks/useSyncInView';
 import { useAccount } from '../../stores/account/account';
-import { useSync } from '../../stores/sync/sync';
 import { Callout } from '../kit';
 
 /** After a restore of the server, leads an owner to the staff of each of their teams. */
 export function StaffToConfirm({ onOpen }: { onOpen: (teamId: string) => void }) {
   const userId = useAccount(({ user }) => user?.id);
-  const teams = useSync(
-    useShallow((state) =>
-      Object.values(state.teams)
-        .map(({ team }) => team)
-        .filter(({ ownerId, staffUnconfirmed }) => staffUnconfirmed && ownerId === userId),
-    ),
-  );
+  const teams = Object.values(useSyncInView((state) => state.teams))
+    .map(({ team }) => team)
+    .filter(({ ownerId, staffUnconfirmed }) => staffUnconfirmed && ownerId === userId);
   return teams.map(({ id, name }) => (
     <Callout
       key={id}

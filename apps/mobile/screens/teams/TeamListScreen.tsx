@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import { Button, IconButton, ListTitle, Loading, Placeholder } from '../../components/kit';
 import { KeptGames } from '../../components/refused/KeptGames';
 import { OfflineAdvice } from '../../components/shell/OfflineAdvice';
@@ -14,6 +13,7 @@ import { TeamCard } from '../../components/teams/TeamCard';
 import { useAction } from '../../hooks/useAction';
 import { useHeader } from '../../hooks/useHeader';
 import { useRefreshInView } from '../../hooks/useRefreshInView';
+import { useSyncInView } from '../../hooks/useSyncInView';
 import type { ScreenProps } from '../../navigation/routes';
 import { openTeam } from '../../stores/team/openTeam';
 import { refreshTeams, useSync } from '../../stores/sync/sync';
@@ -60,13 +60,9 @@ function NoTeams({ onCreate }: { onCreate: () => void }) {
 export function TeamListScreen({ navigation }: ScreenProps<'TeamList'>) {
   useHeader('Lineup Manager', SETTINGS_BUTTON);
   useRefreshInView();
-  const teamIds = useSync(
-    useShallow(({ teams }) =>
-      Object.values(teams)
-        .sort((a, b) => a.team.name.localeCompare(b.team.name))
-        .map(({ team }) => team.id),
-    ),
-  );
+  const teamIds = Object.values(useSyncInView(({ teams }) => teams))
+    .sort((a, b) => a.team.name.localeCompare(b.team.name))
+    .map(({ team }) => team.id);
   const [sheet, setSheet] = useState<'new' | 'join'>();
   const close = () => setSheet(undefined);
   const open = (teamId: string) => {

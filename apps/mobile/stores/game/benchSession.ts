@@ -13,12 +13,16 @@ import {
   rosterForGame,
   sortByJersey,
   uncountedChanges,
+  type BenchState,
   type Duty,
   type Entry,
   type Game,
+  type LineConfig,
   type Player,
   type Replay,
+  type Slots,
 } from '@hlm/shared';
+import memoizeOne from 'memoize-one';
 import { useAccount } from '../account/account';
 import { deviceId } from '../account/device';
 import { useOpenTeam } from '../team/openTeam';
@@ -39,6 +43,12 @@ export interface BenchSession {
   uncountedCount: number;
 }
 
+const squadOf = memoizeOne((players: Player[], lineConfigs: LineConfig[]) => ({
+  players,
+  lineConfigs,
+}));
+type Squad = ReturnType<typeof squadOf>;
+
 /** Everything that a bench's session depends on. A deleted game lives on in its log. */
 export function selectBenchSources(state: SyncState, gameId: string) {
   const data = state.teams[useOpenTeam.getState().teamId ?? ''];
@@ -49,8 +59,7 @@ export function selectBenchSources(state: SyncState, gameId: string) {
     team: data.team,
     game,
     log: selectLog(state, gameId),
-    lineConfigs: data.lineConfigs,
-    players: data.players,
+    squad: squadOf(data.players, data.lineConfigs),
     role: data.memberships.find((member) => member.userId === userId)?.role ?? 'viewer',
     isOffline: state.connection === 'offline',
   };
@@ -58,23 +67,24 @@ export function selectBenchSources(state: SyncState, gameId: string) {
 export type BenchSources = NonNullable<ReturnType<typeof selectBenchSources>>;
 
 function draftOf(sources: BenchSources, openedAt: number): Entry {
-  const { absentIds, ...lineup } = lineupForGame(sources, sources.game);
+  const { absentIds, ...lineup } = lineupForGame(sources.squad, sources.game);
   const format = formatForTeam(sources.game.format, sources.team);
   return openingEntry({ format, lineup, absentIds }, signature(openedAt));
 }
 
 /** Whoever is in tonight's lines stays on the bench, even if they have since left the game's list. */
-function rosterOf(sources: BenchSources, { bench }: Replay): Player[] {
-  const listed = rosterForGame(sources, sources.game);
-  const { G1, G2 } = bench.lineup.slots;
-  const others = inSeason(sources.players, sources.game.seasonId).filter(
-    ({ id }) => (bench.groups[id] || id === G1 || id === G2) && !listed.some((p) => p.id === id),
-  );
-  return sortByJersey([...listed, ...others]);
-}
+const rosterOf = memoizeOne(
+  (squad: Squad, game: Game, { G1, G2 }: Slots, groups: BenchState['groups']): Player[] => {
+    const listed = rosterForGame(squad, game);
+    const others = inSeason(squad.players, game.seasonId).filter(
+      ({ id }) => (groups[id] || id === G1 || id === G2) && !listed.some((p) => p.id === id),
+    );
+    return sortByJersey([...listed, ...others]);
+  },
+);
 
 export function benchSessionOf(sources: BenchSources, openedAt: number): BenchSession {
-  const { team, game, log, role, isOffline } = sources;
+  const { team, game, squad, log, role, isOffline } = sources;
   const begun = replayOf(log, game.sessionId);
   const draft = begun ? undefined : draftOf(sources, openedAt);
   const replay = begun ?? draftReplay(log, draft as Entry);
@@ -82,13 +92,14 @@ export function benchSessionOf(sources: BenchSources, openedAt: number): BenchSe
   const mayRecord = begun
     ? may(role, 'edit') || isRecordedBy(log, game.sessionId, deviceId())
     : may(role, 'edit') && game.status === 'scheduled';
-  const hasNoWord = replay.holders.clock ? isOffline : replay.bench.period === 1;
+  const { bench, holders } = replay;
+  const hasNoWord = holders.clock ? isOffline : bench.period === 1;
   return {
     teamId: team.id,
     game,
     replay,
     draft,
-    roster: rosterOf(sources, replay),
+    roster: rosterOf(squad, game, bench.lineup.slots, bench.groups),
     duties: mayRecord ? dutiesOf(replay, deviceId()) : [],
     isCutOff: !!begun && hasNoWord && isOffTheClock(replay, deviceId()),
     uncountedCount: uncountedChanges(replay, deviceId()).length,

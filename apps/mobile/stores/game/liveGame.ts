@@ -1,26 +1,29 @@
 import {
   clockAt,
   entryToUndo,
+  gameSoFar,
+  isAvailable,
   isPool,
   isShiftOver,
-  playedAsOf,
+  NO_TIME,
   playersIn,
   playersOnIce,
   settingsOf,
   shiftTimerMs,
+  shownBehindMs,
   SKATER_GROUPS,
   tallyOf,
   unitKindFor,
   type BenchState,
   type Clock,
+  type Duty,
   type Entry,
-  type PlayedGame,
+  type GameSoFar,
   type SkaterGroup,
   type Tally,
 } from '@hlm/shared';
 import { dequal } from 'dequal/lite';
 import { create } from 'zustand';
-import { shallow } from 'zustand/shallow';
 import { hapticTick } from '../../platform/haptics';
 import { onWake } from '../../platform/wakeEvents';
 import { offersOf, type Offers } from './benchOffers';
@@ -44,6 +47,8 @@ export interface LiveGame extends BenchSession {
   clock: Clock;
   onIceIds: ReadonlySet<string>;
   tally: Tally;
+  /** The waiting skaters who are shown to be behind, and by how much. */
+  behind: ReadonlyMap<string, number>;
   offers: Offers;
   shifts: Record<SkaterGroup, { timerMs: number; isOver: boolean }>;
   undoable: Entry | undefined;
@@ -55,7 +60,7 @@ export interface LiveGame extends BenchSession {
 export const useLiveGame = create<{ live?: LiveGame; followedId?: string }>(() => ({}));
 
 /** A door with no running clock to go by times its shifts by the time of day. */
-function shiftOf(game: PlayedGame, group: SkaterGroup, timeOfDay: number | undefined) {
+function shiftOf(game: GameSoFar, group: SkaterGroup, timeOfDay: number | undefined) {
   const { bench, replay } = game;
   if (timeOfDay === undefined)
     return { timerMs: shiftTimerMs(bench, group), isOver: isShiftOver(game, group) };
@@ -65,18 +70,29 @@ function shiftOf(game: PlayedGame, group: SkaterGroup, timeOfDay: number | undef
   return { timerMs, isOver: timerMs >= settingsOf(bench.format).shiftSec * 1000 };
 }
 
-/** Between two entries, only a penalty or a sit that runs out changes who can be sent. */
-const outCount = ({ penalties, sitting }: BenchState) =>
-  penalties.length + Object.keys(sitting).length;
+/** A colleague's door may not have arrived, so it isn't judged. */
+function behindOf(game: GameSoFar, duties: readonly Duty[], onIceIds: ReadonlySet<string>) {
+  const { bench, format } = game;
+  const tally = tallyOf(game);
+  const judgesAll = duties.length === 0 || isPool(bench);
+  const behind = new Map<string, number>();
+  for (const playerId of bench.order) {
+    const behindMs = shownBehindMs(tally[playerId] ?? NO_TIME, format);
+    if (!behindMs || onIceIds.has(playerId) || !isAvailable(bench, playerId)) continue;
+    if (judgesAll || duties.includes(bench.groups[playerId] as Duty))
+      behind.set(playerId, behindMs);
+  }
+  return behind;
+}
 
 function readSession(session: BenchSession, before: LiveGame | undefined): LiveGame {
   const { replay, duties, roster, isCutOff } = session;
   const at = gameNow();
-  const [played, clock] = [playedAsOf(replay, at), clockAt(replay, at)];
+  const played = gameSoFar(replay, at);
+  const clock = clockAt(replay, at);
   const { bench } = played;
+  const onIceIds = new Set(playersOnIce(bench.onIce));
   const isUnchanged = before?.replay === replay;
-  const offersHold =
-    isUnchanged && dequal(before.duties, duties) && outCount(before.bench) === outCount(bench);
   const timeOfDay = isCutOff && !clock.running ? at : undefined;
   const seenAt = Math.max(before?.at ?? 0, replay.entries.at(-1)?.at ?? 0);
   const ranMs = clockAt(replay, seenAt).clockMs - clock.clockMs;
@@ -87,9 +103,10 @@ function readSession(session: BenchSession, before: LiveGame | undefined): LiveG
     clock,
     // Every tile is redrawn when the roster is another list.
     roster: before && dequal(before.roster, roster) ? before.roster : roster,
-    onIceIds: new Set(playersOnIce(bench.onIce)),
+    onIceIds,
     tally: tallyOf(played),
-    offers: offersHold ? before.offers : offersOf(played, duties),
+    behind: behindOf(played, duties, onIceIds),
+    offers: offersOf(played, duties, before?.offers),
     shifts: { F: shiftOf(played, 'F', timeOfDay), D: shiftOf(played, 'D', timeOfDay) },
     undoable: entryToUndo(replay, deviceId(), at),
     ranUnseenMs: ranMs >= LONG_ABSENCE_MS ? ranMs : isUnchanged ? before.ranUnseenMs : 0,
@@ -107,6 +124,9 @@ function announce(live: LiveGame, before: LiveGame | undefined): void {
     live.duties.includes(group) && live.shifts[group].isOver && !before.shifts[group].isOver;
   if (SKATER_GROUPS.some(isDue)) hapticTick();
 }
+
+const isSame = (sources: BenchSources, earlier: BenchSources | undefined) =>
+  (Object.keys(sources) as (keyof BenchSources)[]).every((key) => sources[key] === earlier?.[key]);
 
 /** Keeps `useLiveGame` on a game, and returns the function that stops it. */
 function followGame(gameId: string): () => void {
@@ -130,7 +150,7 @@ function followGame(gameId: string): () => void {
 
   function follow(): void {
     const latest = selectBenchSources(useSync.getState(), gameId);
-    if (!latest || shallow(latest, sources)) return;
+    if (!latest || isSame(latest, sources)) return;
     sources = latest;
     publish(benchSessionOf(latest, openedAt));
   }

@@ -1,4 +1,5 @@
 import { splitSpots, SPOT_SETS, spotsOf, type SpotFields, type Spots } from '../lines/spots';
+import { remembered } from '../remembered';
 import type { Player } from '../schemas/player';
 
 type Identified = Pick<Player, 'id' | 'formerIds'>;
@@ -6,8 +7,10 @@ type Identified = Pick<Player, 'id' | 'formerIds'>;
 export const allIdsOf = ({ id, formerIds }: Identified): string[] => [id, ...formerIds];
 
 /** Each id that a player once had, with the one that they have now. */
-export const mergedIdsOf = (players: readonly Identified[]): Record<string, string> =>
-  Object.fromEntries(players.flatMap(({ id, formerIds }) => formerIds.map((was) => [was, id])));
+export const mergedIdsOf = remembered(
+  (players: readonly Identified[]): Readonly<Record<string, string>> =>
+    Object.fromEntries(players.flatMap(({ id, formerIds }) => formerIds.map((was) => [was, id]))),
+);
 
 /** Gives the id that a player has now for one that they once had. Any other id stays as it is. */
 export function playerIdResolver(players: readonly Identified[]): (id: string) => string {

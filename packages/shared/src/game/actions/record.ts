@@ -6,7 +6,7 @@ import { hasNextPeriod } from '../advice/benchFigures';
 import { benchAt, replayAlone, type Replay } from '../bench/replay';
 import { applyTap } from '../bench/taps';
 import { clockAt } from '../clock/timeline';
-import { isLive } from '../standing/entryKinds';
+import { isLive, outlineOf } from '../standing/entryKinds';
 import { entriesOf, withEntries, type GameLog } from '../standing/gameLog';
 import { mustBeSoundAction } from './checks';
 
@@ -43,7 +43,7 @@ function changesNothing(replay: Replay, action: Action, { deviceId, at }: Signat
       return !hasNextPeriod(replay.bench);
     case 'change': {
       // A colleague's taps may still be on their way, so the players on show may not be those on.
-      const isShared = () => replay.entries.some((entry) => entry.deviceId !== deviceId);
+      const isShared = () => [...outlineOf(replay.entries).deviceIds].some((id) => id !== deviceId);
       const before = benchAt(replay, at);
       const isIdle = action.taps.every((tap) => applyTap(before, tap, '') === before);
       return isIdle && !(action.taps.some(({ type }) => type === 'ice') && isShared());

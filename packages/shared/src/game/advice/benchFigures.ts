@@ -2,7 +2,7 @@ import { groupOfLine, type Group, type LineKey } from '../../lines/slots';
 import { periodLengthMs, settingsOf } from '../../schemas/format';
 import { isAvailable, isUsualCount, playersOfLine, strengthOf } from '../bench/availability';
 import type { BenchState } from '../bench/benchState';
-import { playersIn, playersOnIce, skatersOnIce, spotsAt, type SkaterGroup } from '../bench/ice';
+import { groupOnIce, playersIn, skatersOnIce, spotsAt, type SkaterGroup } from '../bench/ice';
 import { doorsOf, isPool } from '../bench/lines';
 import type { GameSoFar } from '../corrections/gameSoFar';
 import { sum } from '../spans';
@@ -28,13 +28,13 @@ export function isLineOn(state: BenchState, line: LineKey): boolean {
   return on.length >= (state.sent[group].as === line ? 1 : spotsAt(strengthOf(state))[group]);
 }
 
-/** Game clock since the last of the line's waiting players came off. Null if it is on, or all sit. */
-export function lineRestMs(state: BenchState, line: LineKey): number | null {
-  const busy = playersOnIce(state.onIce);
+/** Game clock since the last of the line's waiting players came off. Null if none of them waits. */
+export function lineRestMs(state: BenchState, line: LineKey): number | 'on' | null {
+  if (isLineOn(state, line)) return 'on';
   const waiting = playersOfLine(state.lineup.slots, line).filter(
-    (playerId) => !busy.includes(playerId) && isAvailable(state, playerId),
+    (playerId) => !groupOnIce(state.onIce, playerId) && isAvailable(state, playerId),
   );
-  if (waiting.length === 0 || isLineOn(state, line)) return null;
+  if (waiting.length === 0) return null;
   return state.gameMs - Math.max(...waiting.map((playerId) => state.lastOnMs[playerId] ?? 0));
 }
 

@@ -62,9 +62,10 @@ function queueOf(game: GameSoFar, group: SkaterGroup, count: number, taken: read
   const furtherBy = (one: string, other: string) => Math.round(behind(one) - behind(other));
   const mostBehindFirst = (ids: readonly string[]) => [...ids].sort((a, b) => furtherBy(b, a));
   const waited = (id: string) => bench.sent[group].count - (bench.cameOn[id]?.turn ?? 0);
+  const linePlaces = lines.map(({ ids }) => waiting.findIndex((id) => ids.includes(id)));
   const changesUntil = (place: number) =>
     staysWhole
-      ? lines.filter(({ ids }) => waiting.slice(0, place + 1).some((id) => ids.includes(id))).length
+      ? linePlaces.filter((first) => first >= 0 && first <= place).length
       : Math.ceil((place + 1) / count);
   const twoRounds = 2 * Math.ceil(members.length / count);
   const isDue = (id: string, place: number) => waited(id) + changesUntil(place) >= twoRounds;
@@ -97,11 +98,13 @@ function linesInTurn({ lines, members, waiting, overdue, isEven, behind }: Queue
 /** A hole goes to whoever is furthest behind and whose own line isn't about to go. */
 function fromLine({ ids }: Line, following: Line | undefined, queue: Queue, count: number) {
   const { waiting, isEven, mostBehindFirst } = queue;
-  const own = waiting.filter((id) => ids.includes(id));
+  const rested = waiting.filter((id) => ids.includes(id));
+  const own = isEven ? mostBehindFirst(rested) : rested;
+  if (own.length >= count) return own.slice(0, count);
   const others = mostBehindFirst(waiting.filter((id) => !ids.includes(id)));
   const isFollowing = (id: string) => Number(following?.ids.includes(id) ?? false);
   const fillers = others.sort((a, b) => isFollowing(a) - isFollowing(b));
-  return [...(isEven ? mostBehindFirst(own) : own), ...fillers].slice(0, count);
+  return [...own, ...fillers].slice(0, count);
 }
 
 function fromDoor(bench: BenchState, group: SkaterGroup, waiting: string[], count: number) {

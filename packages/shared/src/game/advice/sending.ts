@@ -2,6 +2,7 @@ import type { LineOrUnit } from '../../lines/moves';
 import { groupOfLine, LINE_SLOTS, slotOfPlayer, type LineKey } from '../../lines/slots';
 import { isUnitFilled, spotsOfUnit } from '../../lines/spots';
 import { UNIT_KINDS, type UnitKey, type UnitKind } from '../../lines/units';
+import { remembered } from '../../remembered';
 import type { OnIce } from '../../schemas/shift';
 import type { Tap } from '../../schemas/tap';
 import { strengthOf } from '../bench/availability';
@@ -50,13 +51,13 @@ function extraAttacker(bench: BenchState): string | undefined {
 const skatersWanted = (bench: BenchState) => strengthOf(bench) + (extraAttacker(bench) ? 1 : 0);
 
 /** The usual shape. A group that hasn't the players leaves its spots to the other. */
-function shapeOf(bench: BenchState): Record<SkaterGroup, number> {
+const shapeOf = remembered((bench: BenchState): Record<SkaterGroup, number> => {
   const total = skatersWanted(bench);
   const { F: forwards, D: defence } = doorsOf(bench);
   const usual = spotsAt(strengthOf(bench)).D;
   const D = Math.min(defence.length, Math.max(usual, total - forwards.length));
   return { F: total - D, D };
-}
+});
 
 /** When one group changes short-handed, it makes up the count, whichever group is missing a player. */
 function countAlone(bench: BenchState, group: SkaterGroup): number {
@@ -74,9 +75,9 @@ function filled(spots: Spots, playerIds: readonly string[]): Spots {
 
 /** Each player stands where their slot is, if nobody else does. */
 function inSpots({ lineup }: BenchState, group: SkaterGroup, playerIds: string[]): Spots {
+  const places = playerIds.map((id) => slotOfPlayer(lineup.slots, id)?.slice(2));
   const own = LINE_SLOTS[`${group}1`].map(
-    (slot) =>
-      playerIds.find((id) => slotOfPlayer(lineup.slots, id)?.slice(2) === slot.slice(2)) ?? null,
+    (slot) => playerIds[places.indexOf(slot.slice(2))] ?? null,
   );
   return filled(
     own,

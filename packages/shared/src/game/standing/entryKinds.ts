@@ -1,4 +1,5 @@
 import { remembered } from '../../remembered';
+import { resumed } from '../../resumed';
 import type { Entry } from '../../schemas/entry';
 import { settingsOf, type GameFormat } from '../../schemas/format';
 import type { Tap } from '../../schemas/tap';
@@ -10,10 +11,28 @@ const PREPARATIONS: Tap['type'][] = ['lineup', 'sit', 'back', 'skaters'];
 export const isLive = (entry: Entry): boolean =>
   entry.type === 'change' || (CLOCK_TYPES.has(entry.type) && !isBackdated(entry));
 
-/** Nearly all of a game's entries are changes, so whatever looks for another kind looks among these. */
-export const besideChanges = remembered((entries: readonly Entry[]): Entry[] =>
-  entries.filter(({ type }) => type !== 'change'),
+interface Outline {
+  /** Nearly all entries are changes, so whatever looks for another kind looks among these. */
+  besideChanges: Entry[];
+  deviceIds: Set<string>;
+}
+
+export const outlineOf = remembered(
+  resumed((added: readonly Entry[], before: Outline | undefined): Outline => {
+    const outline = {
+      besideChanges: before?.besideChanges.slice() ?? [],
+      deviceIds: new Set(before?.deviceIds),
+    };
+    for (const entry of added) {
+      outline.deviceIds.add(entry.deviceId);
+      if (entry.type !== 'change') outline.besideChanges.push(entry);
+    }
+    return outline;
+  }),
 );
+
+export const besideChanges = (entries: readonly Entry[]): Entry[] =>
+  outlineOf(entries).besideChanges;
 
 /** A use of the clock that was entered afterwards. */
 export const isBackdated = (entry: Entry): entry is Entry & { when: number } =>

@@ -1,5 +1,6 @@
 import { dequal } from 'dequal/lite';
 import { withIdsReplaced } from '../../namedIds';
+import { remembered } from '../../remembered';
 import type { Entry } from '../../schemas/entry';
 import { groupBy } from '../spans';
 
@@ -41,13 +42,29 @@ export function digestWith(digest: string, newIds: readonly string[]): string {
 export const shiftIdPartOf = (playerId: string): string =>
   `${playerId.slice(-8, -4)}-${playerId.slice(-4)}`;
 
+const byShiftIdPart = remembered(
+  (ids: GameLog['mergedIds']) =>
+    new Map(Object.entries(ids).map(([from, to]) => [shiftIdPartOf(from), to])),
+);
+
 /** Entries with some players' ids replaced, in the ids of their shifts too. */
 export function withPlayersReplaced(entries: readonly Entry[], ids: GameLog['mergedIds']) {
-  const parts = new Map(Object.entries(ids).map(([from, to]) => [shiftIdPartOf(from), to]));
+  const parts = byShiftIdPart(ids);
   return withIdsReplaced(entries, (id) => {
     const playerId = parts.get(id.slice(9, 18));
     return ids[id] ?? (playerId ? id.slice(0, 9) + shiftIdPartOf(playerId) + id.slice(18) : id);
   });
+}
+
+const readings = new WeakMap<Entry, { mergedIds: GameLog['mergedIds']; read: Entry }>();
+
+/** The same object for the same merges, so that a replay can go on from the last. */
+function readWith(mergedIds: GameLog['mergedIds'], entry: Entry): Entry {
+  const known = readings.get(entry);
+  if (known && dequal(known.mergedIds, mergedIds)) return known.read;
+  const read = withPlayersReplaced([entry], mergedIds)[0] as Entry;
+  readings.set(entry, { mergedIds, read });
+  return read;
 }
 
 function sessionWith({ sessions, mergedIds }: GameLog, sessionId: string, given: Entry[]) {
@@ -63,7 +80,12 @@ function sessionWith({ sessions, mergedIds }: GameLog, sessionId: string, given:
     isAppended ? held.concat(more) : held.concat(more).sort(inLogOrder);
   const entries = joined(before.entries, added);
   const hasMerges = Object.keys(mergedIds).length > 0;
-  const read = hasMerges ? joined(before.read, withPlayersReplaced(added, mergedIds)) : entries;
+  const read = hasMerges
+    ? joined(
+        before.read,
+        added.map((entry) => readWith(mergedIds, entry)),
+      )
+    : entries;
   const addedIds = added.map(({ id }) => id);
   return { entries, read, digest: digestWith(before.digest, addedIds) };
 }

@@ -3,7 +3,7 @@ import { DUTIES, type Duty, type Entry } from '../../schemas/entry';
 import type { Dressed, Tap } from '../../schemas/tap';
 import { countBefore, groupBy } from '../spans';
 import { isDoorClaim, withClockStarted, type Holders } from './duties';
-import { besideChanges, isLive, quietMs } from './entryKinds';
+import { besideChanges, isLive, outlineOf, quietMs } from './entryKinds';
 import type { Opening } from './plainShifts';
 
 /** Two devices' taps this close together are of one change. */
@@ -75,7 +75,7 @@ export interface Overlaps {
  * latest to claim it, or else the timekeeper.
  */
 export function overlapsOf(entries: readonly Entry[], opening: Opening): Overlaps {
-  const isShared = entries.some(({ deviceId }) => deviceId !== entries[0]?.deviceId);
+  const isShared = outlineOf(entries).deviceIds.size > 1;
   const { doorsOf, devices } = activityOf(isShared ? entries : [], opening);
   const deviceOf = ({ deviceId }: Entry) => devices.find((device) => device.deviceId === deviceId);
   const quiet = quietMs(opening.format);

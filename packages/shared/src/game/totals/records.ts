@@ -1,12 +1,15 @@
 import type { Game } from '../../schemas/game';
 import type { Player } from '../../schemas/player';
 import type { Bench, Shift } from '../../schemas/shift';
-import type { GameLineup } from '../../schemas/tap';
+import type { GameLineup, Tap } from '../../schemas/tap';
+import type { History } from '../bench/benchState';
+import type { SkaterGroup } from '../bench/ice';
 import { benchAt, replayOf, type Replay } from '../bench/replay';
 import { lastOf } from '../clock/marks';
 import { clockAt } from '../clock/timeline';
 import { playedAsOf } from '../corrections/playedGame';
 import { dutiesOf } from '../standing/duties';
+import { outlineOf } from '../standing/entryKinds';
 import type { GameLog } from '../standing/gameLog';
 
 /** A game's `sessionId` and `status`, given its log and the session that counted until now. */
@@ -20,7 +23,7 @@ export function gameStatusOf(log: GameLog, countedId: string | null) {
 export function isRecordedBy(log: GameLog, countedId: string | null, deviceId: string): boolean {
   const replay = replayOf(log, countedId);
   if (!replay || replay.end || replay.leavers.includes(deviceId)) return false;
-  const hasEntries = replay.entries.some((entry) => entry.deviceId === deviceId);
+  const hasEntries = outlineOf(replay.entries).deviceIds.has(deviceId);
   return hasEntries && dutiesOf(replay, deviceId).length > 0;
 }
 
@@ -32,19 +35,23 @@ export const withNumbersWorn = (roster: readonly Player[], { players }: GameLine
 const untouchedUpload = ({ opening, marks }: Replay) =>
   marks.length === 1 ? opening.upload : undefined;
 
+const lineSentBy = (tap: Tap) =>
+  tap.type === 'line' ? tap.line : tap.type === 'ice' ? tap.as : undefined;
+
+/** Of the line that is on, or else of the last that a group went on as. */
+function lineNumberOf({ moves }: History, group: SkaterGroup, onAs: string | undefined): number {
+  const isOwn = (key: string | undefined) => key?.[0] === group;
+  let key = onAs;
+  for (let index = moves.length - 1; index >= 0 && !isOwn(key); index--)
+    key = moves[index]?.mark.taps?.map(lineSentBy).filter(isOwn).at(-1);
+  return isOwn(key) ? Number(key?.[1]) : 1;
+}
+
 /** The spec's `GameSession` fields that follow from one session, as of `now`. */
 export function progressOf(replay: Replay, now: number) {
   const { opening, holders, end, history } = replay;
   const { period, clockMs, running } = clockAt(replay, now);
   const { format, lineup, onIce, sitting, penalties, sent } = benchAt(replay, now);
-  const lineNumber = (group: 'F' | 'D') => {
-    const keys = history.moves
-      .flatMap(({ mark }) => mark.taps ?? [])
-      .map((tap) => {
-        return tap.type === 'line' ? tap.line : tap.type === 'ice' ? tap.as : undefined;
-      });
-    return Number([...keys, sent[group].as].filter((key) => key?.[0] === group).at(-1)?.[1] ?? 1);
-  };
   const out = [...Object.keys(sitting), ...penalties.map(({ playerId }) => playerId)];
   const bench: Bench = { format, slots: lineup.slots, onIce, sitting: [...new Set(out)] };
   const upload = untouchedUpload(replay);
@@ -55,8 +62,8 @@ export function progressOf(replay: Replay, now: number) {
     period,
     clockMs: upload?.clockMs ?? clockMs,
     running: upload?.running ?? (running && clockMs > 0),
-    onIceForward: upload?.onIceForward ?? lineNumber('F'),
-    onIceDefense: upload?.onIceDefense ?? lineNumber('D'),
+    onIceForward: upload?.onIceForward ?? lineNumberOf(history, 'F', sent.F.as),
+    onIceDefense: upload?.onIceDefense ?? lineNumberOf(history, 'D', sent.D.as),
     startedAt: opening.upload?.startedAt ?? new Date(opening.at).toISOString(),
     endedAt: end ? new Date(end.at).toISOString() : null,
     continues: opening.upload?.continues ?? null,
