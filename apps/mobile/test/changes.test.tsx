@@ -8,6 +8,7 @@ afterEach(() => jest.restoreAllMocks());
 test('a missed change is added after the game', async () => {
   let now = Date.now();
   jest.spyOn(Date, 'now').mockImplementation(() => now);
+  jest.spyOn(performance, 'now').mockReturnValue(performance.now());
   await launchOnPhone('Schedule');
   await press(/vs Hawks/);
   await press('Start game mode');

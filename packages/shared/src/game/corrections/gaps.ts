@@ -1,4 +1,4 @@
-import type { Point } from '../../schemas/entry';
+import type { Entry, Point } from '../../schemas/entry';
 import { periodLengthMs, settingsOf } from '../../schemas/format';
 import type { BenchState } from '../bench/benchState';
 import { SKATER_GROUPS, type SkaterGroup } from '../bench/ice';
@@ -21,25 +21,26 @@ const SILENT_SHIFTS = 5;
 function silentDoor(replay: Replay, bench: BenchState, door: SkaterGroup): Gap[] {
   const { holders, told, marks, format, history } = replay;
   const deviceId = holders[door]?.deviceId;
-  const isHeard = (entry: (typeof told)[number]) =>
-    entry.deviceId === deviceId && (entry.type === 'change' || entry.type === 'claim');
-  const sinceAt = told.filter(isHeard).at(-1)?.at ?? -Infinity;
+  const isHeard = (entry?: Entry) =>
+    entry?.deviceId === deviceId && (entry?.type === 'change' || entry?.type === 'claim');
+  let index = told.length - 1;
+  while (index >= 0 && !isHeard(told[index])) index--;
+  const sinceAt = told[index]?.at ?? -Infinity;
   const since = pointAt(marks, sinceAt);
   const shiftMs = settingsOf(format).shiftSec * 1000;
   const from = { ...since, playedMs: since.playedMs && since.playedMs + shiftMs };
   const playedMs = periodLengthMs(format, bench.period) - bench.clockMs;
   const spans = spansBetween(format, from, { period: bench.period, playedMs });
-  const changes = history.moves.filter(
-    ({ mark, incoming }) => mark.at > sinceAt && incoming.length,
-  );
+  const changesSince = () =>
+    history.moves.filter(({ mark, incoming }) => mark.at > sinceAt && incoming.length).length;
   const isSilent =
-    changes.length >= SILENT_SHIFTS && sum(spans.map(lengthOf)) >= SILENT_SHIFTS * shiftMs;
+    sum(spans.map(lengthOf)) >= SILENT_SHIFTS * shiftMs && changesSince() >= SILENT_SHIFTS;
   return isSilent ? spans.map((span) => ({ ...span, door })) : [];
 }
 
 /** What a device recorded before anyone else did, once it has discarded its part. */
 function leftPart({ leavers, told, marks, format }: Replay): Gap[] {
-  const isOfStayer = (entry: (typeof told)[number]) =>
+  const isOfStayer = (entry: Entry) =>
     !leavers.includes(entry.deviceId) && (isLive(entry) || entry.type === 'claim');
   const first = leavers.length > 0 ? told.find(isOfStayer) : undefined;
   return first ? spansBetween(format, BEGINNING, pointAt(marks, first.at)) : [];

@@ -1,4 +1,5 @@
 import { groupOfLine, groupOfPosition, GROUPS, type Group } from '../../lines/slots';
+import { remembered } from '../../remembered';
 import { DUTIES, type Duty, type Entry } from '../../schemas/entry';
 import type { Dressed, Tap } from '../../schemas/tap';
 import { countBefore, groupBy } from '../spans';
@@ -27,20 +28,25 @@ function around(times: readonly number[] = [], at: number): [number, number] {
   return [times[index - 1] ?? -Infinity, times[index] ?? Infinity];
 }
 
+const doorsInGame = remembered(({ lineup }: Opening) =>
+  remembered((entry: Entry) =>
+    entry.type === 'change' ? entry.taps.flatMap((tap) => doorsOfTap(tap, lineup.players)) : [],
+  ),
+);
+
 /** What each device did, and when. */
-function activityOf(entries: readonly Entry[], { lineup, sessionId: countedId }: Opening) {
-  const doorsOf = (entry: Entry) =>
-    entry.type === 'change' ? entry.taps.flatMap((tap) => doorsOfTap(tap, lineup.players)) : [];
-  const pickers = new Set(entries.filter(isDoorClaim).map(({ deviceId }) => deviceId));
-  const takeovers = entries.filter(
-    (entry) => entry.type === 'claim' && !isDoorClaim(entry) && entry.sessionId === countedId,
+function devicesOf(entries: readonly Entry[], opening: Opening) {
+  const doorsOf = doorsInGame(opening);
+  const claims = besideChanges(entries).filter(({ type }) => type === 'claim');
+  const pickers = new Set(claims.filter(isDoorClaim).map(({ deviceId }) => deviceId));
+  const takeovers = claims.filter(
+    (claim) => !isDoorClaim(claim) && claim.sessionId === opening.sessionId,
   );
   const byDevice = groupBy(entries.filter(isLive), ({ deviceId }) => deviceId);
-  const devices = [...byDevice].map(([deviceId, own]) => {
+  return [...byDevice].map(([deviceId, own]) => {
     const times = own.map(({ at }) => at);
-    const atDoor = (door: Group) =>
-      own.filter((entry) => doorsOf(entry).includes(door)).map(({ at }) => at);
-    const doors = { F: atDoor('F'), D: atDoor('D'), G: atDoor('G') };
+    const doors: Record<Group, number[]> = { F: [], D: [], G: [] };
+    for (const entry of own) for (const door of doorsOf(entry)) doors[door].push(entry.at);
     const uses = own.filter(({ type }) => type !== 'change');
     const tookOverAt = takeovers.find((claim) => claim.deviceId === deviceId)?.at ?? Infinity;
     const clock = {
@@ -50,9 +56,8 @@ function activityOf(entries: readonly Entry[], { lineup, sessionId: countedId }:
     const { sessionId } = own[0] as Entry;
     return { deviceId, sessionId, times, doors, ...clock, hasPicked: pickers.has(deviceId) };
   });
-  return { doorsOf, devices };
 }
-type Device = ReturnType<typeof activityOf>['devices'][number];
+type Device = ReturnType<typeof devicesOf>[number];
 
 /**
  * Of those who run a clock, one who picked no door, or else whoever uses it most. A takeover leads
@@ -76,7 +81,8 @@ export interface Overlaps {
  */
 export function overlapsOf(entries: readonly Entry[], opening: Opening): Overlaps {
   const isShared = outlineOf(entries).deviceIds.size > 1;
-  const { doorsOf, devices } = activityOf(isShared ? entries : [], opening);
+  const doorsOf = doorsInGame(opening);
+  const devices = isShared ? devicesOf(entries, opening) : [];
   const deviceOf = ({ deviceId }: Entry) => devices.find((device) => device.deviceId === deviceId);
   const quiet = quietMs(opening.format);
   const keeper = timekeeperOf(devices, opening.sessionId);
