@@ -62,6 +62,17 @@ test('a transaction that the database ends by itself fails with the cause', asyn
     expect((await run('show statement_timeout')).rows).toEqual([{ statement_timeout: '15s' }]);
   });
 
+  test('lets a transaction of many short queries outlast that limit', async () => {
+    const db = openPool(POSTGRES_URL, 500);
+    const answered = await db.transaction().execute(async (transaction) => {
+      for (let query = 0; query < 24; query++)
+        await sql`select pg_sleep(0.05)`.execute(transaction);
+      return sql`select 1 as one`.execute(transaction);
+    });
+    expect(answered.rows).toEqual([{ one: 1 }]);
+    await db.destroy();
+  });
+
   test('hangs up on a connection that has gone silent, and opens another', async () => {
     const url = new URL(POSTGRES_URL);
     const [port, host] = [Number(url.port), url.hostname];

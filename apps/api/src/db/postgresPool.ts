@@ -27,7 +27,12 @@ function cutOffAfter(limitMs: number, pool: Pool): void {
       setTimeout(() => client.end(), limitMs),
     ),
   );
-  pool.on('release', (_error, client) => clearTimeout(deadlines.get(client)));
+  // A large team is read in many queries, and each answer shows that the connection is alive.
+  pool.on('connect', (client) => client.on('drain', () => deadlines.get(client)?.refresh()));
+  pool.on('release', (_error, client) => {
+    clearTimeout(deadlines.get(client));
+    deadlines.delete(client);
+  });
 }
 
 /** The database cancels a query after `timeoutMs`. If it says nothing for twice that, we hang up. */
