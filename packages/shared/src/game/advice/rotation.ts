@@ -9,7 +9,7 @@ import {
 import { settingsOf } from '../../schemas/format';
 import { playersOfLine } from '../bench/availability';
 import type { BenchState } from '../bench/benchState';
-import { playersIn, skatersOnIce, spotsAt, type SkaterGroup } from '../bench/ice';
+import { skatersOnIce, spotsAt, type SkaterGroup } from '../bench/ice';
 import { doorsOf, isPool, positionsAt } from '../bench/lines';
 import type { GameSoFar } from '../corrections/gameSoFar';
 import { sum } from '../spans';
