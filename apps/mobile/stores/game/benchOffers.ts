@@ -40,7 +40,7 @@ export function offersOf(game: GameSoFar, duties: readonly Duty[], shown?: Offer
     onIce,
     order,
     fillIns,
-    sentAs: [sent.F.as, sent.D.as],
+    changes: [sent.F.count, sent.F.as, sent.D.count, sent.D.as],
     skaters,
     period,
     lineup,

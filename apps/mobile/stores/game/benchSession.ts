@@ -43,11 +43,11 @@ export interface BenchSession {
   uncountedCount: number;
 }
 
-const squadOf = memoizeOne((players: Player[], lineConfigs: LineConfig[]) => ({
+const teamRecordsOf = memoizeOne((players: Player[], lineConfigs: LineConfig[]) => ({
   players,
   lineConfigs,
 }));
-type Squad = ReturnType<typeof squadOf>;
+type TeamRecords = ReturnType<typeof teamRecordsOf>;
 
 /** Everything that a bench's session depends on. A deleted game lives on in its log. */
 export function selectBenchSources(state: SyncState, gameId: string) {
@@ -59,7 +59,7 @@ export function selectBenchSources(state: SyncState, gameId: string) {
     team: data.team,
     game,
     log: selectLog(state, gameId),
-    squad: squadOf(data.players, data.lineConfigs),
+    records: teamRecordsOf(data.players, data.lineConfigs),
     role: data.memberships.find((member) => member.userId === userId)?.role ?? 'viewer',
     isOffline: state.connection === 'offline',
   };
@@ -67,16 +67,16 @@ export function selectBenchSources(state: SyncState, gameId: string) {
 export type BenchSources = NonNullable<ReturnType<typeof selectBenchSources>>;
 
 function draftOf(sources: BenchSources, openedAt: number): Entry {
-  const { absentIds, ...lineup } = lineupForGame(sources.squad, sources.game);
+  const { absentIds, ...lineup } = lineupForGame(sources.records, sources.game);
   const format = formatForTeam(sources.game.format, sources.team);
   return openingEntry({ format, lineup, absentIds }, signature(openedAt));
 }
 
 /** Whoever is in tonight's lines stays on the bench, even if they have since left the game's list. */
 const rosterOf = memoizeOne(
-  (squad: Squad, game: Game, { G1, G2 }: Slots, groups: BenchState['groups']): Player[] => {
-    const listed = rosterForGame(squad, game);
-    const others = inSeason(squad.players, game.seasonId).filter(
+  (records: TeamRecords, game: Game, { G1, G2 }: Slots, groups: BenchState['groups']): Player[] => {
+    const listed = rosterForGame(records, game);
+    const others = inSeason(records.players, game.seasonId).filter(
       ({ id }) => (groups[id] || id === G1 || id === G2) && !listed.some((p) => p.id === id),
     );
     return sortByJersey([...listed, ...others]);
@@ -84,7 +84,7 @@ const rosterOf = memoizeOne(
 );
 
 export function benchSessionOf(sources: BenchSources, openedAt: number): BenchSession {
-  const { team, game, squad, log, role, isOffline } = sources;
+  const { team, game, records, log, role, isOffline } = sources;
   const begun = replayOf(log, game.sessionId);
   const draft = begun ? undefined : draftOf(sources, openedAt);
   const replay = begun ?? draftReplay(log, draft as Entry);
@@ -99,7 +99,7 @@ export function benchSessionOf(sources: BenchSources, openedAt: number): BenchSe
     game,
     replay,
     draft,
-    roster: rosterOf(squad, game, bench.lineup.slots, bench.groups),
+    roster: rosterOf(records, game, bench.lineup.slots, bench.groups),
     duties: mayRecord ? dutiesOf(replay, deviceId()) : [],
     isCutOff: !!begun && hasNoWord && isOffTheClock(replay, deviceId()),
     uncountedCount: uncountedChanges(replay, deviceId()).length,
