@@ -1,6 +1,14 @@
 import type { Page } from '@playwright/test';
 import { touchTwice } from '../phone';
-import { fillFields, pointOn, settledView, takeEffects, type Control, type View } from './view';
+import {
+  fillFields,
+  pointOn,
+  scrollDown,
+  settledView,
+  takeEffects,
+  type Control,
+  type View,
+} from './view';
 
 export interface Territory {
   /** Opens the first screen on a new device, with new data. */
@@ -108,6 +116,13 @@ export async function doubleTapEverything(territory: Territory) {
     return true;
   }
 
+  /** A list may draw a far row while it measures itself, and then not again until the row is near. */
+  async function scrollTo(key: string) {
+    while (!view.controls.some((each) => each.key === key) && (await scrollDown(page)))
+      view = await settledView(page);
+    return press(key);
+  }
+
   /** Closes what is open, which is quicker than loading the page again. */
   async function backOut() {
     for (let depth = 0; depth < 4; depth++) {
@@ -130,6 +145,7 @@ export async function doubleTapEverything(territory: Territory) {
       () => reopen().then(() => follow(short)),
       () => startAfresh().then(() => walk(short)),
       () => startAfresh().then(() => walk(trail)),
+      () => scrollTo(key),
     ];
     for (const way of ways) if (toTap.has(key)) await way();
     if (toTap.delete(key)) missed.push(key);

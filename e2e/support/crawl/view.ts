@@ -110,6 +110,21 @@ export async function pointOn(page: Page, { index }: Control) {
   }
 }
 
+/** Scrolls each list in view by half its height. False once none can go further. */
+export async function scrollDown(page: Page): Promise<boolean> {
+  const hasMoved = await page.evaluate(() =>
+    [...document.querySelectorAll('[tabindex="0"]')]
+      .map((list) => {
+        const before = list.scrollTop;
+        list.scrollTop += list.clientHeight / 2;
+        return list.scrollTop > before;
+      })
+      .includes(true),
+  );
+  await sleep(DRAWING_MS);
+  return hasMoved;
+}
+
 // `window.event` is set only while an event's handlers and their microtasks run, so a clock's tick
 // or a server's answer is never taken for the effect of a touch.
 export const WATCH_EFFECTS = `{
