@@ -8,6 +8,7 @@ import {
   ownGroup,
   playersIn,
   playersOfLine,
+  sentAs,
   poolSpots,
   UNIT_KEYS,
   isUnitFilled,
@@ -49,12 +50,6 @@ export function PlayerChoices({ players, chosenIds, onPress }: PlayerChoicesProp
       ))}
     </Choices>
   );
-}
-
-/** The line or unit that a tap sends, or that its players went as. */
-function sentAs(tap: Tap | null) {
-  if (tap?.type === 'line') return tap.line;
-  return tap?.type === 'unit' ? tap.unit : tap?.type === 'ice' ? tap.as : undefined;
 }
 
 function playersSent(tap: Tap | null): string[] | undefined {

@@ -17,6 +17,7 @@ export type * from './bench/benchState';
 export * from './bench/ice';
 export { isPool, poolSpots } from './bench/lines';
 export * from './bench/replay';
+export { sentAs } from './bench/taps';
 export type { Mark } from './clock/marks';
 export { clockAt, type Clock } from './clock/timeline';
 export * from './corrections/gameSoFar';

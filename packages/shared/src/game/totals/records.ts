@@ -1,10 +1,11 @@
 import type { Game } from '../../schemas/game';
 import type { Player } from '../../schemas/player';
 import type { Bench, Shift } from '../../schemas/shift';
-import type { GameLineup, Tap } from '../../schemas/tap';
+import type { GameLineup } from '../../schemas/tap';
 import type { History } from '../bench/benchState';
 import type { SkaterGroup } from '../bench/ice';
 import { benchAt, replayOf, type Replay } from '../bench/replay';
+import { sentAs } from '../bench/taps';
 import { lastOf } from '../clock/marks';
 import { clockAt } from '../clock/timeline';
 import { playedAsOf } from '../corrections/playedGame';
@@ -35,15 +36,12 @@ export const withNumbersWorn = (roster: readonly Player[], { players }: GameLine
 const untouchedUpload = ({ opening, marks }: Replay) =>
   marks.length === 1 ? opening.upload : undefined;
 
-const lineSentBy = (tap: Tap) =>
-  tap.type === 'line' ? tap.line : tap.type === 'ice' ? tap.as : undefined;
-
 /** Of the line that is on, or else of the last that a group went on as. */
 function lineNumberOf({ moves }: History, group: SkaterGroup, onAs: string | undefined): number {
   const isOwn = (key: string | undefined) => key?.[0] === group;
   let key = onAs;
   for (let index = moves.length - 1; index >= 0 && !isOwn(key); index--)
-    key = moves[index]?.mark.taps?.map(lineSentBy).filter(isOwn).at(-1);
+    key = moves[index]?.mark.taps?.map(sentAs).filter(isOwn).at(-1);
   return isOwn(key) ? Number(key?.[1]) : 1;
 }
 
